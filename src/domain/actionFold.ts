@@ -1,0 +1,95 @@
+import { sortBy, uniqBy } from "es-toolkit/array";
+import type { Action, ActionEvent, ActionSource, ActionTerms } from "./action";
+import { hasRole } from "./people";
+
+type Raise = ActionEvent & { terms: ActionTerms; source: ActionSource };
+
+function isRaise(event: ActionEvent): event is Raise {
+  const { title, assigneeId, dueAt } = event.terms;
+  return (
+    event.type === "raised" && !!event.source && !!title && !!assigneeId && dueAt !== undefined
+  );
+}
+
+/** What counts among the events between one reopen and the next. */
+function judgeRound(events: ActionEvent[], byAssignee: (event: ActionEvent) => boolean) {
+  const ofType = (type: ActionEvent["type"]) => events.filter((event) => event.type === type);
+  const done = ofType("done").filter((event) => byAssignee(event) && event.note?.trim());
+  const reviews = (event: ActionEvent) => done.length > 0 && hasRole(event, "manager");
+  return {
+    acknowledged: ofType("acknowledged").filter(byAssignee),
+    done,
+    verified: ofType("verified").filter(reviews),
+    reopened: ofType("reopened").filter(reviews),
+  };
+}
+
+/**
+ * Folds one action's events into the shared document, whatever their order and repeats. Where two
+ * copies share an id the first stands, so pass the server's before the phone's. Null until raised.
+ */
+export function foldAction(received: readonly ActionEvent[]): Action | null {
+  const ordered = sortBy(
+    uniqBy(received, (event) => event.id),
+    ["at", "id"],
+  );
+  const raise = ordered.find(isRaise);
+  if (!raise) return null;
+  const { actionId, orgId, storeId } = raise;
+  const events = ordered.filter(
+    (event) => event.actionId === actionId && event.orgId === orgId && event.storeId === storeId,
+  );
+
+  const edits = events.filter((event) => event.type === "edited" && hasRole(event, "manager"));
+  const termsAt = (at: number) =>
+    edits.reduce<ActionTerms>(
+      (terms, edit) => (edit.at <= at ? { ...terms, ...edit.terms } : terms),
+      raise.terms,
+    );
+  const roundAfter = (reopenIds: (string | null)[]) =>
+    judgeRound(
+      events.filter((event) => reopenIds.includes(event.reopenId)),
+      (event) => event.userId === termsAt(event.at).assigneeId,
+    );
+
+  let round = roundAfter([null]);
+  let reopenId: string | null = null;
+  const rounds = [round];
+  while (round.reopened.length > 0) {
+    // Two managers may reopen the same "done"; work that follows either one counts.
+    const reopenIds = round.reopened.map((event) => event.id);
+    reopenId = reopenIds.at(-1) ?? null;
+    round = roundAfter(reopenIds);
+    rounds.push(round);
+  }
+
+  const applied = new Set([
+    raise,
+    ...edits,
+    ...rounds.flatMap((each) => Object.values(each).flat()),
+  ]);
+  const takenUp = events.find(
+    (event) => applied.has(event) && (event.type === "acknowledged" || event.type === "done"),
+  );
+  const reached = (["verified", "done", "acknowledged"] as const).find(
+    (status) => round[status].length > 0,
+  );
+  return {
+    id: actionId,
+    orgId,
+    storeId,
+    ...raise.source,
+    ...termsAt(Infinity),
+    status: reached ?? "open",
+    doneNote: round.done.at(-1)?.note ?? null,
+    createdBy: raise.userId,
+    createdAt: raise.at,
+    date: raise.date,
+    acknowledgedAt: takenUp?.at ?? null,
+    doneAt: round.done[0]?.at ?? null,
+    verifiedAt: round.verified[0]?.at ?? null,
+    updatedAt: events.at(-1)?.at ?? raise.at,
+    reopenId,
+    history: events.map((event) => ({ ...event, applied: applied.has(event) })),
+  };
+}

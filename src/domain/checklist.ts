@@ -1,0 +1,75 @@
+import * as z from "zod/mini";
+import { dated } from "./dated";
+import {
+  authoredRecord,
+  dateField,
+  idField,
+  instantField,
+  orgRecord,
+  requiredText,
+  storeRecord,
+} from "./fields";
+import { LIMITS } from "./limits";
+
+export const CHECKLIST_KINDS = ["opening", "closing"] as const;
+export type ChecklistKind = (typeof CHECKLIST_KINDS)[number];
+
+export const CHECKLIST_NAMES: Record<ChecklistKind, string> = {
+  opening: "Opening",
+  closing: "Closing",
+};
+/** In store-local time. */
+export const CHECKLIST_DEADLINES: Record<ChecklistKind, string> = {
+  opening: "11:00",
+  closing: "23:59",
+};
+
+export const checklistLineSchema = z.object({
+  id: idField,
+  text: requiredText("Say what to do.", LIMITS.titleLength),
+});
+export type ChecklistLine = z.infer<typeof checklistLineSchema>;
+
+export const checklistTemplateSchema = z.object({
+  ...orgRecord,
+  kind: z.enum(CHECKLIST_KINDS),
+  ...dated({ lines: z.array(checklistLineSchema) }),
+});
+export type ChecklistTemplate = z.infer<typeof checklistTemplateSchema>;
+
+export const checklistTickSchema = z.object({
+  // Its date is the checklist's day, which is yesterday for a closing finished after midnight.
+  ...authoredRecord,
+  userId: idField,
+  kind: z.enum(CHECKLIST_KINDS),
+  lineId: idField,
+  done: z.boolean(),
+  at: instantField,
+});
+export type ChecklistTick = z.infer<typeof checklistTickSchema>;
+
+export const checklistLogSchema = z.object({
+  ...storeRecord,
+  kind: z.enum(CHECKLIST_KINDS),
+  date: dateField,
+  items: z.array(
+    z.extend(checklistLineSchema, {
+      done: z.boolean(),
+      /** The latest tick on this line. */
+      tick: z.nullable(z.pick(checklistTickSchema, { id: true, userId: true, at: true })),
+    }),
+  ),
+  completedBy: z.nullable(idField),
+  completedAt: z.nullable(instantField),
+});
+export type ChecklistLog = z.infer<typeof checklistLogSchema>;
+
+export function checklistTemplateId(orgId: string, kind: ChecklistKind): string {
+  return `${orgId}_${kind}`;
+}
+
+export function checklistLogId(
+  log: Pick<ChecklistLog, "orgId" | "storeId" | "date" | "kind">,
+): string {
+  return `${log.orgId}_${log.storeId}_${log.date}_${log.kind}`;
+}

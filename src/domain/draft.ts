@@ -1,0 +1,109 @@
+import { mapValues, omitBy, pickBy } from "es-toolkit/object";
+import { noteProblem } from "./fields";
+import { answerId, type DraftAnswer, type Inspection, type InspectionAnswer } from "./inspection";
+import type { Question } from "./template";
+
+export type DraftAnswers = Record<string, DraftAnswer>;
+
+/** An inspection under way, as the device keeps it. */
+export interface Draft extends Pick<
+  Inspection,
+  "id" | "orgId" | "storeId" | "inspectorId" | "templateVersionId" | "startedAt" | "date"
+> {
+  answers: DraftAnswers;
+  /** The fields changed here that the server has not confirmed. */
+  unsent: DraftAnswers;
+  editedAt: number;
+  /** The deviceAt of the server's copy when it was last merged in. Null until one has been seen. */
+  mergedAt: number | null;
+}
+
+function mergeAnswers(base: DraftAnswers, changes: DraftAnswers): DraftAnswers {
+  return { ...base, ...mapValues(changes, (change, itemId) => ({ ...base[itemId], ...change })) };
+}
+
+export function withAnswer(draft: Draft, itemId: string, change: DraftAnswer, at: number): Draft {
+  return {
+    ...draft,
+    answers: mergeAnswers(draft.answers, { [itemId]: change }),
+    unsent: mergeAnswers(draft.unsent, { [itemId]: change }),
+    editedAt: Math.max(at, draft.editedAt + 1),
+  };
+}
+
+/** Clears what the server confirmed, unless it was changed again meanwhile. */
+export function withConfirmed(draft: Draft, confirmed: DraftAnswers): Draft {
+  const left = mapValues(draft.unsent, (fields, itemId) =>
+    omitBy(fields, (value, field) => confirmed[itemId]?.[field] === value),
+  );
+  return {
+    ...draft,
+    unsent: pickBy(left, (fields) => Object.keys(fields).length > 0) as DraftAnswers,
+  };
+}
+
+/** Takes in the server's copy, which another of the author's devices may have changed. */
+export function withServerCopy(local: Draft | undefined, copy: Inspection): Draft {
+  if (local?.mergedAt === copy.deviceAt) return local;
+  const { id, orgId, storeId, inspectorId, templateVersionId, startedAt, date, deviceAt } = copy;
+  const unsent = local?.unsent ?? {};
+  return {
+    ...{ id, orgId, storeId, inspectorId, templateVersionId, startedAt, date },
+    answers: mergeAnswers(mergeAnswers(local?.answers ?? {}, copy.draft ?? {}), unsent),
+    unsent,
+    editedAt: Math.max(local?.editedAt ?? 0, deviceAt),
+    mergedAt: deviceAt,
+  };
+}
+
+/** The one write that a draft syncs as. It holds only what changed, so it merges per field. */
+export function draftWrite({
+  answers: _answers,
+  mergedAt: _mergedAt,
+  unsent,
+  editedAt,
+  ...header
+}: Draft): Inspection {
+  return {
+    ...header,
+    deviceAt: editedAt,
+    status: "draft",
+    submittedAt: null,
+    draft: unsent,
+    itemIds: [],
+  };
+}
+
+export function submission(draft: Draft, items: readonly Question[], at: number, date: string) {
+  const deviceAt = Math.max(at, draft.editedAt + 1);
+  const { orgId, storeId, inspectorId: userId } = draft;
+  const answers = items.flatMap(({ id }): InspectionAnswer[] => {
+    const { result, note } = draft.answers[id] ?? {};
+    if (!result) return [];
+    const stamp = { id: answerId(draft.id, id), orgId, storeId, userId, date, deviceAt };
+    return [
+      { ...stamp, inspectionId: draft.id, templateItemId: id, result, note: note?.trim() || null },
+    ];
+  });
+  const inspection: Inspection = {
+    ...draftWrite(draft),
+    ...{ date, deviceAt, status: "submitted", submittedAt: deviceAt, draft: null },
+    itemIds: answers.map((answer) => answer.templateItemId),
+  };
+  return { inspection, answers };
+}
+
+export type Gap = "unanswered" | "needs-evidence" | "note-too-long";
+
+/** What keeps this item from being submitted, if anything. */
+export function gapIn(
+  item: Question,
+  answer: DraftAnswer | undefined,
+  hasPhoto: boolean,
+): Gap | null {
+  const note = answer?.note?.trim();
+  // An optional item with a note or a photo needs an answer too, or they would be dropped.
+  if (!answer?.result) return item.required || note || hasPhoto ? "unanswered" : null;
+  if (note) return noteProblem(note) ? "note-too-long" : null;
+  return answer.result === "fail" && !hasPhoto ? "needs-evidence" : null;
+}

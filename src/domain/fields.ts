@@ -1,0 +1,58 @@
+import * as z from "zod/mini";
+import { AppError } from "./errors";
+import { LIMITS } from "./limits";
+import { grouped } from "./wording";
+
+export const idField = z
+  .string()
+  .check(z.regex(/^[A-Za-z0-9][\w-]{0,399}$/, "That is not a valid id."));
+/** Epoch milliseconds. */
+export const instantField = z.int().check(z.gte(0));
+/** A store-local day, YYYY-MM-DD. */
+export const dateField = z.iso.date("Enter a date.");
+export const clockField = z
+  .string()
+  .check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/, "Enter a time such as 14:00."));
+
+function textUpTo(max: number) {
+  return z
+    .string()
+    .check(z.trim(), z.maxLength(max, `Keep this to ${grouped(max)} characters or fewer.`));
+}
+
+export function requiredText(whenEmpty: string, max: number = LIMITS.nameLength) {
+  return textUpTo(max).check(z.minLength(1, whenEmpty));
+}
+
+export const noteField = textUpTo(LIMITS.noteLength);
+
+export const emailField = z.pipe(
+  textUpTo(254).check(z.toLowerCase()),
+  z.email("Enter an email address such as name@example.com."),
+);
+
+/** Every document names its organisation. */
+export const orgRecord = { id: idField, orgId: idField };
+export const storeRecord = { ...orgRecord, storeId: idField };
+
+/**
+ * What every record written on a phone carries. The server pulls a record's own time and date back
+ * if they lie in the future, but never changes `deviceAt`.
+ */
+export const authoredRecord = { ...storeRecord, date: dateField, deviceAt: instantField };
+
+/** The parsed value, or an error that names the first field at fault. */
+export function parseInput<Schema extends z.ZodMiniType>(
+  schema: Schema,
+  value: unknown,
+): z.output<Schema> {
+  const parsed = schema.safeParse(value);
+  if (parsed.success) return parsed.data;
+  const [issue] = parsed.error.issues;
+  throw new AppError("invalid-input", { message: issue?.message, field: issue?.path.join(".") });
+}
+
+/** Why a note cannot be saved, or null if it can. */
+export function noteProblem(note: string): string | null {
+  return noteField.safeParse(note).error?.issues[0]?.message ?? null;
+}

@@ -1,0 +1,23 @@
+import * as z from "zod/mini";
+import { idField, instantField, orgRecord, requiredText } from "./fields";
+
+export const PLANS = ["trial", "starter", "pro", "lapsed"] as const;
+export type Plan = (typeof PLANS)[number];
+
+export const organisationNameField = requiredText("Enter your organisation's name.");
+
+export const organisationSchema = z.object({
+  ...orgRecord,
+  name: organisationNameField,
+  timezone: z.string(),
+  plan: z.enum(PLANS),
+  trialEndsAt: instantField,
+  /** The end of the trial or of the paid period. The rules compare it with the request's time. */
+  entitledUntil: instantField,
+  /** Earlier spells without a plan, during which nothing was due. */
+  lapses: z.array(z.object({ from: instantField, to: instantField })),
+  /** The template version that new inspections begin with. */
+  templateVersionId: idField,
+  createdAt: instantField,
+});
+export type Organisation = z.infer<typeof organisationSchema>;

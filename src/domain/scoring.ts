@@ -1,0 +1,51 @@
+export const RESULTS = ["pass", "fail", "na"] as const;
+export type Result = (typeof RESULTS)[number];
+
+export const GRADES = ["A", "B", "C", "D", "F"] as const;
+export type Grade = (typeof GRADES)[number];
+
+export interface ScorableAnswer {
+  weight: number;
+  critical: boolean;
+  result?: Result | null;
+}
+
+export interface Score {
+  scorePct: number;
+  grade: Grade;
+  criticalFail: boolean;
+}
+
+/** To one decimal, half up. */
+export function percentOf(part: number, whole: number): number {
+  return Math.round((part * 1000) / whole) / 10;
+}
+
+export function gradeFor(scorePct: number): Grade {
+  if (scorePct >= 90) return "A";
+  if (scorePct >= 80) return "B";
+  if (scorePct >= 70) return "C";
+  return scorePct >= 60 ? "D" : "F";
+}
+
+export function isPassing(grade: Grade): boolean {
+  return grade !== "D" && grade !== "F";
+}
+
+/** Null when nothing is scorable: no answer yet, or only N/A. */
+export function scoreAnswers(answers: readonly ScorableAnswer[]): Score | null {
+  let passed = 0;
+  let failed = 0;
+  let criticalFail = false;
+  for (const { weight, critical, result } of answers) {
+    if (result === "pass") passed += weight;
+    if (result === "fail") {
+      failed += weight;
+      criticalFail ||= critical;
+    }
+  }
+  if (passed + failed === 0) return null;
+  const scorePct = percentOf(passed, passed + failed);
+  const earned = gradeFor(scorePct);
+  return { scorePct, grade: criticalFail && isPassing(earned) ? "D" : earned, criticalFail };
+}

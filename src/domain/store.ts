@@ -1,0 +1,44 @@
+import * as z from "zod/mini";
+import { dated } from "./dated";
+import { PRESET_IDS } from "./equipment";
+import { dateField, idField, instantField, orgRecord, requiredText } from "./fields";
+import { LIMITS } from "./limits";
+import { serverCall } from "./serverCall";
+import { timezoneField } from "./timezones";
+
+export const storeSchema = z.object({
+  ...orgRecord,
+  name: requiredText("Enter the store's name."),
+  code: requiredText("Enter a store code, such as 0142.", LIMITS.codeLength),
+  /** The code as it is compared: see storeCodeKey. */
+  codeKey: z.string(),
+  managerId: z.nullable(idField),
+  /** Nothing is due before this instant. */
+  startsAt: instantField,
+  createdAt: instantField,
+  ...dated({
+    timezone: z.string(),
+    archived: z.boolean(),
+    /** Sunday is 0. */
+    closedWeekdays: z.array(z.int().check(z.gte(0), z.lte(6))),
+    closedDates: z.array(dateField),
+  }),
+});
+export type Store = z.infer<typeof storeSchema>;
+
+/** Codes are unique in an organisation whatever their case. Leading zeros count. */
+export function storeCodeKey(code: string): string {
+  return code.trim().normalize("NFKC").toLowerCase();
+}
+
+export const newStoreSchema = z.object({
+  /** Chosen by the caller, so that a repeated request adds one store. */
+  requestId: z.uuid(),
+  name: storeSchema.shape.name,
+  code: storeSchema.shape.code,
+  timezone: timezoneField,
+  presets: z.array(z.enum(PRESET_IDS)).check(z.maxLength(PRESET_IDS.length)),
+});
+export type NewStore = z.output<typeof newStoreSchema>;
+
+export const addStore = serverCall<{ storeId: string }>()("addStore", "admin", newStoreSchema);
