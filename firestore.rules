@@ -1,0 +1,259 @@
+rules_version = '2';
+
+// A person writes only documents that they authored. Everything shared is written by a function.
+// Whatever is not allowed here is denied.
+service cloud.firestore {
+  match /databases/{database}/documents {
+
+    // ---- Who is asking ----
+
+    function stored(collection, id) {
+      return get(/databases/$(database)/documents/$(collection)/$(id)).data;
+    }
+
+    // Claims stay stale for up to an hour, so the role and stores come from the user document.
+    function me() {
+      return stored('users', request.auth.uid);
+    }
+
+    function inOrg(orgId) {
+      return request.auth != null && request.auth.token.get('orgId', null) == orgId
+        && me().orgId == orgId && me().disabled == false;
+    }
+
+    function adminOf(orgId) {
+      return inOrg(orgId) && me().role == 'admin';
+    }
+
+    function inStore(orgId, storeId) {
+      return inOrg(orgId) && (me().role == 'admin' || storeId in me().storeIds);
+    }
+
+    function readsOrg() {
+      return inOrg(resource.data.orgId);
+    }
+
+    function readsStore() {
+      return inStore(resource.data.orgId, resource.data.storeId);
+    }
+
+    // ---- What a person may write ----
+
+    function ownsId(id) {
+      return request.auth != null && id.split('_')[0] == request.auth.uid;
+    }
+
+    // Work begun before a lapse still syncs for 14 days, as in canStillSync.
+    function entitled(orgId, beganAt) {
+      let until = stored('organisations', orgId).entitledUntil;
+      let now = request.time.toMillis();
+      return now < until || (beganAt < until && now < until + 14 * 24 * 3600 * 1000);
+    }
+
+    function isId(value) {
+      return value is string && value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,399}');
+    }
+
+    function isInstant(value) {
+      return value is int && value >= 0 && value < 100000000000000;
+    }
+
+    function isText(value, most) {
+      return value is string && value.trim().size() > 0 && value.size() <= most;
+    }
+
+    function isNote(value) {
+      return value == null || isText(value, 5000);
+    }
+
+    // A record of the caller's, in one of their stores, with exactly these fields beside the common ones.
+    function authored(id, record, author, beganAt, fields) {
+      return ownsId(id) && isId(id) && record.id == id && author == request.auth.uid
+        && inStore(record.orgId, record.storeId)
+        && stored('stores', record.storeId).orgId == record.orgId
+        && record.keys().toSet() == fields.concat(['id', 'orgId', 'storeId', 'date', 'deviceAt']).toSet()
+        && record.date.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+        && isInstant(record.deviceAt) && isInstant(beganAt)
+        && entitled(record.orgId, beganAt);
+    }
+
+    // After a lost reply the SDK sends the same write again.
+    function repeats(id) {
+      return ownsId(id) && inOrg(resource.data.orgId) && request.resource.data == resource.data;
+    }
+
+    function changesOnly(fields) {
+      return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
+    }
+
+    // ---- Written only by functions ----
+
+    match /organisations/{id} { allow read: if readsOrg(); }
+    match /templateItems/{id} { allow read: if readsOrg(); }
+    match /templateVersions/{id} { allow read: if readsOrg(); }
+    match /timerTargets/{id} { allow read: if readsOrg(); }
+    match /checklistTemplates/{id} { allow read: if readsOrg(); }
+    match /invitations/{id} { allow read: if adminOf(resource.data.orgId); }
+    match /stores/{id} { allow read: if inStore(resource.data.orgId, resource.data.id); }
+    match /equipment/{id} { allow read: if readsStore(); }
+    match /actions/{id} { allow read: if readsStore(); }
+    match /checklistLogs/{id} { allow read: if readsStore(); }
+
+    // ---- Written by their author ----
+
+    match /users/{id} {
+      // One's own document says whether one has an organisation, or has lost access.
+      allow get: if request.auth != null && request.auth.uid == id;
+      allow read: if readsOrg();
+      allow update: if readsOrg() && request.auth.uid == id
+        && changesOnly(['displayName']) && isText(request.resource.data.displayName, 80);
+    }
+
+    match /tempLogs/{id} {
+      function valid(log) {
+        return authored(id, log, log.userId, log.loggedAt, ['userId', 'equipmentId', 'equipmentName',
+            'minC', 'maxC', 'enteredValue', 'enteredUnit', 'readingC', 'outOfRange', 'correctiveNote',
+            'correctsId', 'reason', 'loggedAt'])
+          && isId(log.equipmentId) && isText(log.equipmentName, 80)
+          && log.minC is number && log.maxC is number && log.enteredUnit in ['C', 'F']
+          && log.outOfRange is bool && isNote(log.correctiveNote) && isNote(log.reason)
+          && (log.enteredValue == null
+            ? log.readingC == null && !log.outOfRange && log.reason != null
+            : math.abs(log.enteredValue) < 10000 && log.readingC is number)
+          && (!log.outOfRange || log.correctiveNote != null)
+          && (log.correctsId == null || (isId(log.correctsId) && log.reason != null));
+      }
+      allow read: if readsStore();
+      allow create: if valid(request.resource.data);
+      allow update: if repeats(id);
+    }
+
+    match /inspections/{id} {
+      // No score is among the fields, so only the server can store one.
+      function valid(inspection) {
+        return authored(id, inspection, inspection.inspectorId, inspection.startedAt, ['inspectorId',
+            'templateVersionId', 'status', 'startedAt', 'submittedAt', 'draft', 'itemIds'])
+          && isId(inspection.templateVersionId) && inspection.itemIds is list
+          && (inspection.status == 'draft'
+            ? inspection.submittedAt == null && inspection.itemIds.size() == 0
+              && inspection.draft is map && inspection.draft.size() <= 1000
+            : inspection.status == 'submitted' && isInstant(inspection.submittedAt) && inspection.draft == null
+              && inspection.itemIds.size() > 0 && inspection.itemIds.size() <= 1000);
+      }
+      allow read: if readsStore();
+      allow create: if valid(request.resource.data);
+      allow update: if repeats(id) || (resource.data.status == 'draft' && valid(request.resource.data)
+        && changesOnly(['status', 'submittedAt', 'draft', 'itemIds', 'date', 'deviceAt']));
+      // A draft may be discarded before it ever arrived. The id is the caller's own, so this reveals nothing.
+      allow delete: if ownsId(id) && inOrg(me().orgId) && (resource == null || resource.data.status == 'draft');
+    }
+
+    match /inspectionAnswers/{id} {
+      // Only in the batch that submits its inspection.
+      function withItsSubmit(answer) {
+        let path = /databases/$(database)/documents/inspections/$(answer.inspectionId);
+        let inspection = getAfter(path).data;
+        return inspection.status == 'submitted' && inspection.inspectorId == answer.userId
+          && inspection.orgId == answer.orgId && inspection.storeId == answer.storeId
+          && answer.templateItemId in inspection.itemIds
+          && (!exists(path) || get(path).data.status == 'draft');
+      }
+      function valid(answer) {
+        return ownsId(id) && answer.id == id && id == answer.inspectionId + '_' + answer.templateItemId
+          && answer.userId == request.auth.uid && withItsSubmit(answer)
+          && answer.keys().toSet() == ['id', 'orgId', 'storeId', 'date', 'deviceAt', 'userId', 'inspectionId',
+            'templateItemId', 'result', 'note'].toSet()
+          && isText(answer.date, 10) && isInstant(answer.deviceAt)
+          && answer.result in ['pass', 'fail', 'na'] && isNote(answer.note);
+      }
+      allow read: if readsStore();
+      // The inspection's own rule, in the same batch, checks the caller's store and plan.
+      allow create: if valid(request.resource.data);
+      allow update: if repeats(id);
+    }
+
+    match /actionEvents/{id} {
+      function validTerms(terms) {
+        return terms.keys().hasOnly(['title', 'assigneeId', 'dueAt'])
+          && isText(terms.get('title', 'kept'), 240) && isId(terms.get('assigneeId', 'kept'))
+          && isInstant(terms.get('dueAt', 0));
+      }
+      // A flagged reading is raised by the server alone.
+      function validRaise(event) {
+        let source = event.source;
+        return event.terms.size() == 3 && event.reopenId == null
+          && source.keys().toSet() == ['sourceType', 'sourceId', 'inspectionId', 'subjectId', 'critical'].toSet()
+          && source.critical is bool
+          && (source.sourceType == 'manual'
+            ? source.sourceId == null && source.inspectionId == null && source.subjectId == null
+            : source.sourceType == 'answer' && source.sourceId == source.inspectionId + '_' + source.subjectId)
+          && event.actionId == [event.orgId, event.storeId, source.sourceType,
+            source.sourceType == 'manual' ? id : source.sourceId].join('_');
+      }
+      // An event never claims more authority than its author has.
+      function valid(event) {
+        return authored(id, event, event.userId, event.at, ['userId', 'role', 'actionId', 'type', 'reopenId',
+            'terms', 'source', 'note', 'at'])
+          && (event.role in ['inspector', me().role] || (event.role == 'manager' && me().role == 'admin'))
+          && isId(event.actionId) && event.actionId.split('_')[0:2] == [event.orgId, event.storeId]
+          && (event.reopenId == null || isId(event.reopenId))
+          && isNote(event.note) && validTerms(event.terms)
+          && (event.type == 'raised' ? validRaise(event) : event.source == null)
+          && (event.type in ['raised', 'edited'] || event.terms.size() == 0)
+          && (event.type in ['raised', 'acknowledged']
+            || (event.type == 'done' && event.note != null)
+            || (event.type in ['edited', 'verified', 'reopened'] && event.role != 'inspector'));
+      }
+      allow read: if readsStore();
+      allow create: if valid(request.resource.data);
+      allow update: if repeats(id);
+    }
+
+    match /checklistTicks/{id} {
+      function valid(tick) {
+        return authored(id, tick, tick.userId, tick.at, ['userId', 'kind', 'lineId', 'done', 'at'])
+          && tick.kind in ['opening', 'closing'] && isId(tick.lineId) && tick.done is bool;
+      }
+      allow read: if readsStore();
+      allow create: if valid(request.resource.data);
+      allow update: if repeats(id);
+    }
+
+    match /timerSessions/{id} {
+      function isSeconds(value) {
+        return value is int && value >= 1 && value <= 3600;
+      }
+      function valid(timing) {
+        return authored(id, timing, timing.userId, timing.startedAt, ['userId', 'inspectionId', 'lane',
+            'startedAt', 'endedAt', 'seconds', 'targetSeconds', 'overTarget', 'estimated', 'note'])
+          && timing.lane in ['drive_thru', 'window', 'kitchen']
+          && (timing.inspectionId == null || (isId(timing.inspectionId) && ownsId(timing.inspectionId)))
+          && isInstant(timing.endedAt) && isSeconds(timing.seconds) && isSeconds(timing.targetSeconds)
+          && timing.overTarget == (timing.seconds > timing.targetSeconds)
+          && timing.estimated is bool && isNote(timing.note);
+      }
+      allow read: if readsStore();
+      allow create: if valid(request.resource.data);
+      allow update: if repeats(id);
+    }
+
+    match /photos/{id} {
+      function valid(photo) {
+        return authored(id, photo, photo.userId, photo.takenAt, ['userId', 'ownerType', 'ownerId',
+            'inspectionId', 'storageKey', 'uploadState', 'preview', 'takenAt'])
+          && photo.ownerType in ['answer', 'action', 'log'] && isId(photo.ownerId)
+          && (photo.ownerType == 'answer'
+            ? ownsId(photo.ownerId) && isId(photo.inspectionId) && ownsId(photo.inspectionId)
+            : photo.inspectionId == null)
+          && isText(photo.preview, 20000)
+          && (photo.uploadState == 'uploaded'
+            ? isText(photo.storageKey, 1000)
+            : photo.uploadState in ['pending', 'failed'] && photo.storageKey == null);
+      }
+      allow read: if readsStore();
+      allow create: if valid(request.resource.data);
+      allow update: if repeats(id) || (resource.data.uploadState != 'uploaded' && valid(request.resource.data)
+        && changesOnly(['storageKey', 'uploadState', 'deviceAt']));
+    }
+  }
+}

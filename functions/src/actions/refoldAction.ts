@@ -1,0 +1,28 @@
+import { isEqual } from "es-toolkit/predicate";
+import { foldAction } from "@/domain/actionFold";
+import { findInOrg, records, recordsOfStore, transact } from "../platform/database";
+import { settleTime } from "../platform/deviceTime";
+import { reaction } from "../platform/trigger";
+
+/** Rebuilds an action from all of its events, so that neither order nor repeats matter. */
+export const refoldAction = reaction("actionEvents", async ({ record: event }) => {
+  const store = await findInOrg("stores", event.orgId, event.storeId);
+  if (!store) return;
+  const reference = records("actions").doc(event.actionId);
+  await transact(async (transaction) => {
+    const stored = await transaction.get(reference);
+    const { docs } = await transaction.get(
+      recordsOfStore("actionEvents", event).where("actionId", "==", event.actionId),
+    );
+    const action = foldAction(
+      docs.map((document) => {
+        const sent = document.data();
+        return {
+          ...sent,
+          ...settleTime(sent.at, sent.date, document.createTime.toMillis(), store),
+        };
+      }),
+    );
+    if (action && !isEqual(action, stored.data())) transaction.set(reference, action);
+  });
+});

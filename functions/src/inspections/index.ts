@@ -1,0 +1,4 @@
+import type { Subject } from "../platform/subject";
+import { scoreInspection } from "./scoreInspection";
+
+export const inspections: Subject = { reactions: [scoreInspection] };

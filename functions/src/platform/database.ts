@@ -1,0 +1,64 @@
+import { createHash } from "node:crypto";
+import {
+  getFirestore,
+  type CollectionReference,
+  type Query,
+  type Transaction,
+} from "firebase-admin/firestore";
+import type { CollectionName, Records } from "@/domain/collections";
+import { AppError } from "@/domain/errors";
+
+export function records<Name extends CollectionName>(name: Name) {
+  return getFirestore().collection(name) as CollectionReference<Records[Name], Records[Name]>;
+}
+
+export function recordsOfOrg<Name extends CollectionName>(name: Name, orgId: string) {
+  return records(name).where("orgId", "==", orgId);
+}
+
+/** Ids give no access, so children are always matched by organisation and store as well as parent. */
+export function recordsOfStore<Name extends CollectionName>(
+  name: Name,
+  place: { orgId: string; storeId: string },
+) {
+  return recordsOfOrg(name, place.orgId).where("storeId", "==", place.storeId);
+}
+
+export async function list<Record>(
+  query: Query<Record>,
+  transaction?: Transaction,
+): Promise<Record[]> {
+  const snapshot = await (transaction ? transaction.get(query) : query.get());
+  return snapshot.docs.map((document) => document.data());
+}
+
+/** Null if the record is missing or belongs to another organisation. */
+export async function findInOrg<Name extends CollectionName>(
+  name: Name,
+  orgId: string,
+  id: string,
+  transaction?: Transaction,
+): Promise<Records[Name] | null> {
+  const reference = records(name).doc(id);
+  const record = (await (transaction ? transaction.get(reference) : reference.get())).data();
+  return record?.orgId === orgId ? record : null;
+}
+
+export async function getInOrg<Name extends CollectionName>(
+  ...lookup: Parameters<typeof findInOrg<Name>>
+): Promise<Records[Name]> {
+  const record = await findInOrg(...lookup);
+  if (!record) throw new AppError("not-found");
+  return record;
+}
+
+export function transact<Value>(
+  work: (transaction: Transaction) => Promise<Value>,
+): Promise<Value> {
+  return getFirestore().runTransaction(work);
+}
+
+/** The same parts always give the same id, which makes a repeated request safe. */
+export function derivedId(...parts: string[]): string {
+  return createHash("sha256").update(JSON.stringify(parts)).digest("hex").slice(0, 20);
+}

@@ -1,0 +1,5 @@
+/** What the entry hands in: the real services, or the stand-ins in dev/. */
+export interface ServerServices {
+  /** Where the web build is served, for links. */
+  appUrl(): string;
+}

@@ -1,0 +1,12 @@
+import { addStore } from "@/domain/store";
+import { operation } from "../platform/operation";
+import type { Subject } from "../platform/subject";
+import { createStore } from "./createStore";
+
+export const stores: Subject = {
+  operations: [
+    operation(addStore, async (details, { me, now }) => ({
+      storeId: (await createStore(me.orgId, details, now)).id,
+    })),
+  ],
+};

@@ -1,0 +1,7 @@
+/** Other running copies of the app that share this one's storage: browser tabs. */
+export interface SiblingWindows {
+  /** Runs the task while no other copy runs one of the same name. */
+  exclusively(name: string, task: () => Promise<void>): Promise<void>;
+  /** Calls back when another copy changes the storage. Returns how to stop. */
+  watchStorage(onChange: (key: string) => void): () => void;
+}

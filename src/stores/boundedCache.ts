@@ -1,0 +1,17 @@
+import { takeWhile } from "es-toolkit/array";
+import { CACHE, openShelf } from "@/lib/deviceStorage";
+
+/** The leading items that fit in about this many kilobytes. */
+export function withinBudget<Item>(items: readonly Item[], budgetKB: number): Item[] {
+  let room = budgetKB * 1000;
+  return takeWhile(items, (item) => (room -= JSON.stringify(item).length) >= 0);
+}
+
+/** A copy of what the server holds, so a failure to read or keep it loses nothing. */
+export function cacheEntry<Value>(userId: string, name: string) {
+  const shelf = openShelf<Value>(userId, CACHE);
+  return {
+    read: () => shelf.read(name).catch(() => null),
+    write: (value: Value) => shelf.write(name, value).catch(() => {}),
+  };
+}

@@ -1,0 +1,54 @@
+import { CHECKLIST_KINDS } from "@/domain/checklist";
+import { LIMITS } from "@/domain/limits";
+import { canSeeStore } from "@/domain/people";
+import { LANES } from "@/domain/timing";
+import { visibleTo } from "@/services/recordQuery";
+import { createMirror } from "./createMirror";
+
+const MOST_PEOPLE = 5000;
+/** Archived stores do not count towards the limit, so the list can run past it. */
+const MOST_STORES = 2 * LIMITS.stores;
+const MOST_EQUIPMENT = 4000;
+
+export const useOrganisationStore = createMirror<"organisations">({
+  name: "organisation",
+  budgetKB: 10,
+  queries: ({ me }) => [{ collection: "organisations", orgId: me.orgId, limit: 1 }],
+});
+
+export const useStoreListStore = createMirror<"stores">({
+  name: "stores",
+  budgetKB: 200,
+  keepFirst: (store, { nearStoreIds }) => nearStoreIds.includes(store.id),
+  queries: ({ me }) => [{ collection: "stores", ...visibleTo(me), limit: MOST_STORES }],
+});
+
+export const usePeopleStore = createMirror<"users">({
+  name: "people",
+  budgetKB: 120,
+  keepFirst: (person, { nearStoreIds }) => nearStoreIds.some((id) => canSeeStore(person, id)),
+  queries: ({ me }) => [{ collection: "users", orgId: me.orgId, limit: MOST_PEOPLE }],
+});
+
+export const useEquipmentStore = createMirror<"equipment">({
+  name: "equipment",
+  budgetKB: 150,
+  keepFirst: (equipment, { storeIds }) => equipment.storeId === storeIds[0],
+  queries: ({ me, nearStoreIds }) => [
+    { collection: "equipment", orgId: me.orgId, storeIds: nearStoreIds, limit: MOST_EQUIPMENT },
+  ],
+});
+
+export const useTimerTargetsStore = createMirror<"timerTargets">({
+  name: "timerTargets",
+  budgetKB: 20,
+  queries: ({ me }) => [{ collection: "timerTargets", orgId: me.orgId, limit: LANES.length }],
+});
+
+export const useChecklistTemplatesStore = createMirror<"checklistTemplates">({
+  name: "checklistTemplates",
+  budgetKB: 100,
+  queries: ({ me }) => [
+    { collection: "checklistTemplates", orgId: me.orgId, limit: CHECKLIST_KINDS.length },
+  ],
+});

@@ -1,0 +1,136 @@
+import { partition, uniqBy } from "es-toolkit/array";
+import { throttle } from "es-toolkit/function";
+import { create } from "zustand";
+import type { CollectionName, Records } from "@/domain/collections";
+import type { AppError } from "@/domain/errors";
+import type { RecordQuery } from "@/services/recordQuery";
+import { watchRecords } from "@/services/recordReads";
+import { cacheEntry, withinBudget } from "./boundedCache";
+import type { Scope, ShiftPart } from "./shiftPart";
+import { refreshNow } from "./useDeviceStore";
+
+const KEEP_EVERY = 500;
+
+interface Kept<Record> {
+  records: Record[];
+  /** When the server last vouched for them. Null if it never has. */
+  syncedAt: number | null;
+  /** The store that was current then. Records of the current store alone say nothing of another. */
+  storeId: string | null;
+}
+
+export interface MirrorState<Record> extends Kept<Record> {
+  byId: ReadonlyMap<string, Record>;
+  /** False when a limit or the device's budget cut the oldest records off. */
+  whole: boolean;
+  /** Connected, and up to date. */
+  live: boolean;
+  error: AppError | null;
+}
+
+interface MirrorPlan<Name extends CollectionName> {
+  name: string;
+  /** Its share of the device's 2 MB. The first records are the ones kept. */
+  budgetKB: number;
+  /** Which records a shift cannot do without, in a chain too large to keep whole. */
+  keepFirst?(record: Records[Name], scope: Scope): boolean;
+  /** Null while the scope does not yet say what to ask for. */
+  queries(scope: Scope): RecordQuery<Name>[] | null;
+}
+
+/** A cache-first store of server records: it starts from the device, then follows the server. */
+export function createMirror<Name extends CollectionName>(plan: MirrorPlan<Name>) {
+  const { name, budgetKB, keepFirst, queries } = plan;
+  type Record = Records[Name];
+  type Cached = Kept<Record> & { whole: boolean };
+  const useMirror = create<MirrorState<Record>>(() => ({
+    records: [],
+    byId: new Map(),
+    syncedAt: null,
+    storeId: null,
+    whole: true,
+    live: false,
+    error: null,
+  }));
+  let cache: ReturnType<typeof cacheEntry<Cached>> | null = null;
+  let latestScope: Scope | null = null;
+  let followed = "";
+  let stops: (() => void)[] = [];
+
+  const show = (kept: Cached, live: boolean) =>
+    useMirror.setState({
+      ...kept,
+      byId: new Map(kept.records.map((record) => [record.id, record])),
+      live,
+      error: null,
+    });
+
+  const keep = throttle(() => {
+    const { records, syncedAt, storeId, whole } = useMirror.getState();
+    const [needed, rest] = partition(
+      records,
+      (record) => !!latestScope && !!keepFirst?.(record, latestScope),
+    );
+    const fitting = withinBudget([...needed, ...rest], budgetKB);
+    void cache?.write({
+      records: fitting,
+      syncedAt,
+      storeId,
+      whole: whole && fitting.length === records.length,
+    });
+  }, KEEP_EVERY);
+
+  function stopListening() {
+    stops.forEach((stop) => stop());
+    stops = [];
+  }
+
+  const part: ShiftPart = {
+    async open(me) {
+      cache = cacheEntry(me.id, name);
+      const kept = await cache.read();
+      if (kept) show(kept, false);
+    },
+
+    follow(scope) {
+      latestScope = scope;
+      const wanted = queries(scope);
+      const key = JSON.stringify(wanted);
+      if (!wanted || key === followed) return;
+      followed = key;
+      stopListening();
+      useMirror.setState({ live: false });
+      const results: (Record[] | null)[] = wanted.map(() => null);
+      stops = wanted.map((query, index) =>
+        watchRecords(query, {
+          onRecords(arrived) {
+            results[index] = arrived;
+            if (results.includes(null)) return;
+            const records = uniqBy(
+              results.flatMap((result) => result ?? []),
+              (record) => record.id,
+            );
+            const whole = wanted.every(({ limit }, each) => (results[each]?.length ?? 0) < limit);
+            refreshNow();
+            show(
+              { records, syncedAt: Date.now(), storeId: scope.storeIds[0] ?? null, whole },
+              true,
+            );
+            keep();
+          },
+          onStale: () => useMirror.setState({ live: false }),
+          onError: (error) => useMirror.setState({ live: false, error }),
+        }),
+      );
+    },
+
+    close() {
+      stopListening();
+      keep.cancel();
+      followed = "";
+      cache = null;
+      useMirror.setState(useMirror.getInitialState());
+    },
+  };
+  return Object.assign(useMirror, { part });
+}

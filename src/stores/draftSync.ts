@@ -1,0 +1,116 @@
+import { debounce } from "es-toolkit/function";
+import { draftWrite, withConfirmed, withServerCopy, type Draft } from "@/domain/draft";
+import type { Inspection } from "@/domain/inspection";
+import type { OutboxUnit } from "@/services/outbox/outboxUnit";
+import { visibleTo, type RecordQuery } from "@/services/recordQuery";
+import { watchRecords } from "@/services/recordReads";
+import { withOwn } from "./ownRecords";
+import type { ShiftPart } from "./shiftPart";
+import { draftById, dropDraft, showDraft, storeDraft, useDraftsStore } from "./useDraftsStore";
+import { useEchoStore } from "./useEchoStore";
+import { onDeparture, saveWork, useOutboxStore } from "./useOutboxStore";
+import { keepOnlyTemplates, needTemplate } from "./useTemplatesStore";
+
+const QUIET_BEFORE_SYNC = 3000;
+const MOST_DRAFTS = 100;
+
+const localDrafts = () => Object.values(useDraftsStore.getState().drafts);
+const hasUnsent = (draft: Draft) => Object.keys(draft.unsent).length > 0;
+
+/** Whether this device has submitted or discarded it. */
+function isFinished(id: string): boolean {
+  const writes = [
+    ...useOutboxStore.getState().units.map((unit) => unit.writes[0]),
+    ...useEchoStore.getState().echoes,
+  ];
+  return writes.some(
+    ({ collection, record, remove }) =>
+      collection === "inspections" && record.id === id && (remove || record.status === "submitted"),
+  );
+}
+
+async function replaceDraft(draft: Draft) {
+  if (draft === draftById(draft.id)) return;
+  showDraft(draft);
+  await storeDraft(draft.id);
+}
+
+/** Hands each draft's changes to the outbox. One that fails stays marked unsent, for the next time. */
+export async function queueDrafts(): Promise<void> {
+  await Promise.allSettled(
+    localDrafts().map(async (draft) => {
+      if (isFinished(draft.id)) return dropDraft(draft.id);
+      if (!hasUnsent(draft)) return;
+      await saveWork({
+        id: draft.id,
+        label: "Inspection draft",
+        writes: [{ collection: "inspections", record: draftWrite(draft) }],
+        replaceable: true,
+      });
+    }),
+  );
+}
+
+export const queueDraftsSoon = debounce(queueDrafts, QUIET_BEFORE_SYNC);
+
+async function afterDeparture({ writes: [write] }: OutboxUnit, how: "delivered" | "discarded") {
+  const draft = draftById(write.record.id);
+  if (!draft || write.collection !== "inspections") return;
+  const confirmed = how === "delivered" && !write.remove && write.record.draft;
+  await (confirmed ? replaceDraft(withConfirmed(draft, confirmed)) : dropDraft(draft.id));
+}
+
+function takeServerCopies(copies: Inspection[]) {
+  const merges = copies
+    .filter((copy) => !isFinished(copy.id))
+    .map((copy) => {
+      needTemplate(copy.orgId, copy.templateVersionId);
+      return replaceDraft(withServerCopy(draftById(copy.id), copy));
+    });
+  // A draft that was on the server and is gone was finished on another device.
+  const drops = localDrafts()
+    .filter(
+      (draft) =>
+        draft.mergedAt !== null && !hasUnsent(draft) && !copies.some(({ id }) => id === draft.id),
+    )
+    .map((draft) => dropDraft(draft.id));
+  void Promise.allSettled([...merges, ...drops]);
+}
+
+let followed = "";
+let stopWatching = () => {};
+let stopListening = () => {};
+
+export const draftSyncPart: ShiftPart = {
+  async open() {
+    stopListening = onDeparture((units, how) =>
+      Promise.allSettled(units.map((unit) => afterDeparture(unit, how))),
+    );
+  },
+  follow({ me, org }) {
+    const query: RecordQuery<"inspections"> = {
+      collection: "inspections",
+      ...visibleTo(me),
+      where: [
+        ["inspectorId", "==", me.id],
+        ["status", "==", "draft"],
+      ],
+      limit: MOST_DRAFTS,
+    };
+    if (followed === JSON.stringify(query)) return;
+    followed = JSON.stringify(query);
+    void queueDrafts();
+    if (org) {
+      const inUse = [org, ...localDrafts(), ...withOwn("inspections", [])];
+      keepOnlyTemplates(inUse.map((user) => user.templateVersionId)).catch(() => {});
+    }
+    stopWatching();
+    stopWatching = watchRecords(query, { onRecords: takeServerCopies });
+  },
+  close() {
+    queueDraftsSoon.cancel();
+    stopWatching();
+    stopListening();
+    followed = "";
+  },
+};

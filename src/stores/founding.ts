@@ -1,0 +1,20 @@
+import { createOrganisation, type Founding } from "@/domain/account";
+import { DEVICE, openShelf } from "@/lib/deviceStorage";
+import { callServer } from "@/services/callServer";
+
+// Kept from before the account is made, so that a sign-up cut off halfway finishes at the next launch.
+const shelf = openShelf<{ email: string; founding: Founding }>(DEVICE, "founding");
+
+export const planFounding = (email: string, founding: Founding) =>
+  shelf.write("pending", { email, founding });
+
+export const abandonFounding = () => shelf.remove(["pending"]);
+
+/** Creates the organisation that this address set out to found. False if there is none. */
+export async function finishFounding(email: string): Promise<boolean> {
+  const pending = await shelf.read("pending");
+  if (pending?.email !== email) return false;
+  await callServer(createOrganisation, pending.founding);
+  await abandonFounding();
+  return true;
+}

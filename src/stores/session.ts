@@ -1,0 +1,108 @@
+import { isEqual } from "es-toolkit/predicate";
+import { AppError, toAppError } from "@/domain/errors";
+import type { User } from "@/domain/people";
+import { clearCaches, DEVICE, openShelf } from "@/lib/deviceStorage";
+import { inTurn } from "@/lib/inTurn";
+import { closeAccount, watchAccount, type Account } from "@/services/accounts";
+import { ensureClaims, readProfile, watchProfile } from "@/services/membership";
+import type { OperatorServices } from "@/services/operatorServices";
+import { queueDrafts } from "./draftSync";
+import { finishFounding } from "./founding";
+import { closeShift, openShift } from "./shift";
+import { watchDevice } from "./useDeviceStore";
+import { useSessionStore } from "./useSessionStore";
+
+const { getState, setState } = useSessionStore;
+const savedProfile = openShelf<User>(DEVICE, "session");
+// Signing in, signing out and Auth's own news must never interleave.
+const turn = inTurn();
+
+let services: OperatorServices = {};
+let stopProfile = () => {};
+
+async function begin(me: User) {
+  setState({ me, account: { uid: me.id, email: me.email }, problem: null });
+  try {
+    await openShift(me, services);
+  } catch (cause) {
+    closeShift();
+    return setState({ phase: "unreadable", problem: toAppError(cause) });
+  }
+  setState({ phase: "member" });
+  stopProfile = watchProfile(me.id, (latest) => {
+    if (latest?.orgId === me.orgId && !latest.disabled) return keepProfile(latest);
+    void signOut(new AppError(latest?.disabled ? "account-disabled" : "signed-out"));
+  });
+}
+
+function keepProfile(me: User) {
+  if (!isEqual(me, getState().me)) setState({ me });
+  // Without the saved copy the app still works, but its next start waits for the server.
+  savedProfile.write("me", me).catch(() => {});
+}
+
+/** Stops the shift and clears what came from the server. Unsent work stays, under its author. */
+async function end() {
+  stopProfile();
+  await queueDrafts();
+  closeShift();
+  await Promise.allSettled([savedProfile.remove(["me"]), clearCaches()]);
+}
+
+async function leave(problem: AppError | null) {
+  if (getState().phase !== "signedOut") setState({ phase: "signedOut", account: null, problem });
+  await end();
+}
+
+/** Takes a signed-in account to its organisation, or to the screen that sets one up. */
+export function admit(account: Account): Promise<void> {
+  return turn(async () => {
+    const { phase, me } = getState();
+    if (phase === "member" && me?.id === account.uid) return;
+    if (phase === "member") await leave(null);
+    let profile = await readProfile(account.uid);
+    if (!profile && (await finishFounding(account.email))) profile = await readProfile(account.uid);
+    if (!profile) return setState({ phase: "unaffiliated", account, problem: null });
+    if (profile.disabled) {
+      await closeAccount();
+      throw new AppError("account-disabled");
+    }
+    await ensureClaims(profile);
+    keepProfile(profile);
+    await begin(profile);
+  });
+}
+
+export function signOut(problem: AppError | null = null): Promise<void> {
+  return turn(async () => {
+    await leave(problem);
+    await closeAccount();
+  });
+}
+
+/** Opens the saved session, if there is one, without waiting for Auth or the network. */
+export function resumeSession(): Promise<void> {
+  return turn(() =>
+    savedProfile.read("me").then(
+      (me) => (me ? begin(me) : setState({ phase: "signedOut" })),
+      (cause: unknown) => setState({ phase: "unreadable", problem: toAppError(cause) }),
+    ),
+  );
+}
+
+export function startSession(chosen: OperatorServices): () => void {
+  services = chosen;
+  void resumeSession();
+  const stopDevice = watchDevice();
+  const stopAccount = watchAccount((account) => {
+    if (account) admit(account).catch((cause: unknown) => setState({ problem: toAppError(cause) }));
+    else void turn(async () => getState().account && leave(new AppError("signed-out")));
+  });
+  return () => {
+    stopAccount();
+    stopDevice();
+    stopProfile();
+    closeShift();
+    setState({ phase: "starting" });
+  };
+}

@@ -1,0 +1,37 @@
+import {
+  useChecklistTemplatesStore,
+  useEquipmentStore,
+  useOrganisationStore,
+  usePeopleStore,
+  useStoreListStore,
+  useTimerTargetsStore,
+} from "./chainMirrors";
+import { draftSyncPart } from "./draftSync";
+import type { ShiftPart } from "./shiftPart";
+import { useActionsStore } from "./useActionsStore";
+import { draftsPart } from "./useDraftsStore";
+import { echoPart } from "./useEchoStore";
+import { useInspectionsStore } from "./useInspectionsStore";
+import { outboxPart } from "./useOutboxStore";
+import { preferencesPart } from "./usePreferencesStore";
+import { useTempLogsStore } from "./useTempLogsStore";
+import { templatesPart } from "./useTemplatesStore";
+
+/** Everything that opens at sign-in and closes at sign-out. */
+export const SHIFT_PARTS: ShiftPart[] = [
+  preferencesPart,
+  outboxPart,
+  echoPart,
+  useOrganisationStore.part,
+  useStoreListStore.part,
+  usePeopleStore.part,
+  useEquipmentStore.part,
+  useTimerTargetsStore.part,
+  useChecklistTemplatesStore.part,
+  templatesPart,
+  draftsPart,
+  draftSyncPart,
+  useInspectionsStore.part,
+  useTempLogsStore.part,
+  useActionsStore.part,
+];

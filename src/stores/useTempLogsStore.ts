@@ -1,0 +1,88 @@
+import { orderBy } from "es-toolkit/array";
+import { addDays } from "@/domain/calendar";
+import type { Equipment } from "@/domain/equipment";
+import { AppError } from "@/domain/errors";
+import { noteField, parseInput } from "@/domain/fields";
+import type { Store } from "@/domain/store";
+import { checkReading, degreesText, type Unit } from "@/domain/temperature";
+import type { TempLog } from "@/domain/tempLog";
+import { createMirror } from "./createMirror";
+import { stampFor, useWithOwn } from "./ownRecords";
+import { saveWork } from "./useOutboxStore";
+import { currentUser } from "./useSessionStore";
+
+const KEPT_DAYS = 30;
+
+export const useTempLogsStore = createMirror<"tempLogs">({
+  name: "tempLogs",
+  budgetKB: 450,
+  queries: ({ me, storeIds, today }) => [
+    {
+      collection: "tempLogs",
+      orgId: me.orgId,
+      storeIds,
+      where: [["date", ">=", addDays(today, -KEPT_DAYS)]],
+      orderBy: ["date", "desc"],
+      limit: 3000,
+    },
+  ],
+});
+
+/** The current store's recent readings, sent or not, newest first. */
+export function useTempLogs(storeId: string): TempLog[] {
+  const logs = useWithOwn(
+    "tempLogs",
+    useTempLogsStore((mirror) => mirror.records),
+  );
+  return orderBy(
+    logs.filter((log) => log.storeId === storeId),
+    ["loggedAt"],
+    ["desc"],
+  );
+}
+
+interface Reading {
+  /** Chosen when the form opens, so that a double tap saves one record. */
+  id: string;
+  store: Store;
+  equipment: Equipment;
+  value: number;
+  unit: Unit;
+  note: string;
+}
+
+export async function saveReading({
+  id,
+  store,
+  equipment,
+  value,
+  unit,
+  note,
+}: Reading): Promise<void> {
+  const verdict = checkReading(value, unit, equipment);
+  const correctiveNote = verdict.outOfRange ? parseInput(noteField, note) : null;
+  if (correctiveNote === "") {
+    throw new AppError("invalid-input", { message: "Say what you did about it.", field: "note" });
+  }
+  const stamp = stampFor(store, id);
+  const record: TempLog = {
+    ...stamp,
+    ...verdict,
+    userId: currentUser().id,
+    equipmentId: equipment.id,
+    equipmentName: equipment.name,
+    minC: equipment.minC,
+    maxC: equipment.maxC,
+    enteredValue: value,
+    enteredUnit: unit,
+    correctiveNote,
+    correctsId: null,
+    reason: null,
+    loggedAt: stamp.deviceAt,
+  };
+  await saveWork({
+    id,
+    label: `${equipment.name} at ${degreesText(value, unit)}`,
+    writes: [{ collection: "tempLogs", record }],
+  });
+}

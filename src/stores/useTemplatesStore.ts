@@ -1,0 +1,89 @@
+import { keyBy, maxBy, sortBy } from "es-toolkit/array";
+import { create } from "zustand";
+import type { TemplateVersion } from "@/domain/template";
+import { AppError } from "@/domain/errors";
+import { within } from "@/lib/deadline";
+import { openShelf, type Shelf } from "@/lib/deviceStorage";
+import { watchRecords } from "@/services/recordReads";
+import { useOrganisationStore } from "./chainMirrors";
+import type { ShiftPart } from "./shiftPart";
+import { useDeviceStore } from "./useDeviceStore";
+
+const ARRIVAL_WAIT = 8000;
+
+/** The current template version, and those that drafts began with. Each is read from the server once. */
+export const useTemplatesStore = create<{ versions: Record<string, TemplateVersion> }>(() => ({
+  versions: {},
+}));
+
+let shelf: Shelf<TemplateVersion> | null = null;
+const fetching = new Map<string, () => void>();
+
+/** Brings a version to the device as soon as there is a connection. */
+export function needTemplate(orgId: string, id: string): void {
+  if (!shelf || useTemplatesStore.getState().versions[id] || fetching.has(id)) return;
+  const stop = watchRecords(
+    { collection: "templateVersions", orgId, where: [["id", "==", id]], limit: 1 },
+    {
+      onRecords([version]) {
+        if (!version) return;
+        stop();
+        useTemplatesStore.setState(({ versions }) => ({
+          versions: { ...versions, [id]: version },
+        }));
+        // Starting an inspection stores it again, and reports a full device.
+        keepTemplate(version).catch(() => {});
+      },
+    },
+  );
+  fetching.set(id, stop);
+}
+
+/** The version to begin with. Online it waits a moment for one still on its way; else the newest here will do. */
+export async function currentTemplate(): Promise<TemplateVersion> {
+  const kept = () => useTemplatesStore.getState().versions;
+  const current = () => kept()[useOrganisationStore.getState().records[0]?.templateVersionId ?? ""];
+  if (!current() && useDeviceStore.getState().online) {
+    let stop = () => {};
+    const arrival = new Promise(
+      (resolve) => (stop = useTemplatesStore.subscribe(() => current() && resolve(null))),
+    );
+    await within(ARRIVAL_WAIT, arrival).then(stop, stop);
+  }
+  const version = current() ?? maxBy(Object.values(kept()), ({ createdAt }) => createdAt);
+  if (version) return version;
+  throw new AppError("offline", {
+    message: "The checklist has not reached this device yet. Connect and try again.",
+  });
+}
+
+export async function keepTemplate(version: TemplateVersion): Promise<void> {
+  await shelf?.write(version.id, version);
+}
+
+/** Frees the device of every version but these and the newest. */
+export async function keepOnlyTemplates(ids: readonly string[]): Promise<void> {
+  const older = sortBy(Object.values(useTemplatesStore.getState().versions), ["createdAt"]).slice(
+    0,
+    -1,
+  );
+  await shelf?.remove(older.map(({ id }) => id).filter((id) => !ids.includes(id)));
+}
+
+export const templatesPart: ShiftPart = {
+  async open(me) {
+    shelf = openShelf(me.id, "templates");
+    useTemplatesStore.setState({
+      versions: keyBy((await shelf.readAll()).values, (version) => version.id),
+    });
+  },
+  follow({ org }) {
+    if (org) needTemplate(org.id, org.templateVersionId);
+  },
+  close() {
+    fetching.forEach((stop) => stop());
+    fetching.clear();
+    shelf = null;
+    useTemplatesStore.setState({ versions: {} });
+  },
+};
