@@ -1,0 +1,1 @@
+export { AddStoreScreen as default } from "@/features/stores/AddStoreScreen";

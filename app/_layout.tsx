@@ -1,0 +1,2 @@
+export { AppShell as default } from "@/features/shell/AppShell";
+export { CrashScreen as ErrorBoundary } from "@/features/shell/CrashScreen";

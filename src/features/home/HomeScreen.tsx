@@ -1,0 +1,48 @@
+import { router } from "expo-router";
+import CircleUser from "lucide-react-native/icons/circle-user-round";
+import { localText } from "@/domain/calendar";
+import { MyActions } from "@/features/actions/components/MyActions";
+import { DraftsToResume } from "@/features/inspection/components/DraftsToResume";
+import { StartInspectionButton } from "@/features/inspection/components/StartInspectionButton";
+import { SyncPill } from "@/features/sync/components/SyncPill";
+import { deviceZone } from "@/lib/deviceLocale";
+import { useCurrentStore, useOrganisation } from "@/stores/chain";
+import { useNow } from "@/stores/useDeviceStore";
+import { IconButton } from "@/ui/IconButton";
+import { TabScreen } from "@/ui/TabScreen";
+import { LatestGradeCard } from "./components/LatestGradeCard";
+import { NoStore } from "./components/NoStore";
+import { StoreSwitcher } from "./components/StoreSwitcher";
+
+export function HomeScreen() {
+  const store = useCurrentStore();
+  const org = useOrganisation();
+  const now = useNow();
+  return (
+    <TabScreen
+      context={localText(now, (store ?? org)?.timezone ?? deviceZone(), "dddd, MMM D · HH:mm")}
+      title={store ? <StoreSwitcher current={store} /> : (org?.name ?? "Linewalk")}
+      tools={
+        <>
+          <SyncPill />
+          <IconButton
+            icon={CircleUser}
+            label="Settings"
+            onPress={() => router.navigate("/settings")}
+          />
+        </>
+      }
+      footer={store && <StartInspectionButton store={store} />}
+    >
+      {store ? (
+        <>
+          <LatestGradeCard store={store} onPress={() => router.navigate(`/stores/${store.id}`)} />
+          <DraftsToResume />
+          <MyActions />
+        </>
+      ) : (
+        <NoStore />
+      )}
+    </TabScreen>
+  );
+}

@@ -1,0 +1,46 @@
+import type { Store } from "@/domain/store";
+import { ActionCard } from "@/features/actions/components/ActionCard";
+import { InspectionCard } from "@/features/inspection/components/InspectionCard";
+import { ReadingCard } from "@/features/logs/components/ReadingCard";
+import { Hint } from "@/ui/Hint";
+import { Section } from "@/ui/Section";
+import { Unavailable } from "@/ui/Unavailable";
+import { useStoreActivity } from "../hooks/useStoreActivity";
+
+type StoreActivityProps = { store: Store };
+
+export function StoreActivity({ store }: StoreActivityProps) {
+  const { known, error, inspections, actions, readings } = useStoreActivity(store);
+  if (!known) return <Unavailable error={error} />;
+  const [latest, ...earlier] = inspections;
+  return (
+    <>
+      <Section title="Latest grade">
+        {latest ? (
+          <InspectionCard inspection={latest} />
+        ) : (
+          <Hint>This store has not been inspected yet.</Hint>
+        )}
+      </Section>
+      <Section title="Open actions">
+        {actions.map((action) => (
+          <ActionCard key={action.id} action={action} />
+        ))}
+        {actions.length === 0 && <Hint>Nothing is waiting to be fixed.</Hint>}
+      </Section>
+      <Section title="Recent logs">
+        {readings.map((log) => (
+          <ReadingCard key={log.id} log={log} />
+        ))}
+        {readings.length === 0 && <Hint>No temperatures have been logged yet.</Hint>}
+      </Section>
+      {earlier.length > 0 && (
+        <Section title="Past inspections">
+          {earlier.map((inspection) => (
+            <InspectionCard key={inspection.id} inspection={inspection} />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}

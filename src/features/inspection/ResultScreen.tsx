@@ -1,0 +1,63 @@
+import { partition } from "es-toolkit/array";
+import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { View } from "react-native";
+import { counted } from "@/domain/wording";
+import { SyncNotice } from "@/features/sync/components/SyncNotice";
+import { useStoreById } from "@/stores/chain";
+import { Button } from "@/ui/Button";
+import { CardList } from "@/ui/CardList";
+import { Hint } from "@/ui/Hint";
+import { goBack, PushedScreen } from "@/ui/PushedScreen";
+import { Section } from "@/ui/Section";
+import { Unavailable } from "@/ui/Unavailable";
+import { AnswerCard } from "./components/AnswerCard";
+import { ScoreSummary } from "./components/ScoreSummary";
+import { useInspectionResult } from "./hooks/useInspectionResult";
+
+export function ResultScreen() {
+  const { inspectionId } = useLocalSearchParams<{ inspectionId: string }>();
+  const { inspection, error, rows, rowsError } = useInspectionResult(inspectionId);
+  const store = useStoreById(inspection?.storeId);
+  const [showsAll, setShowsAll] = useState(false);
+  const [failed, others] = partition(rows ?? [], ({ answer }) => answer.result === "fail");
+  return (
+    <PushedScreen
+      title={store?.name ?? "Inspection"}
+      scrolls={false}
+      footer={inspection && <Button label="Done" onPress={goBack} />}
+    >
+      {inspection ? (
+        <CardList
+          data={showsAll ? others : []}
+          renderItem={({ item }) => <AnswerCard row={item} />}
+          ListHeaderComponent={
+            <View className="gap-4">
+              <SyncNotice workId={inspection.id} />
+              <ScoreSummary inspection={inspection} />
+              <Section title="Failed items">
+                {inspection.failedItemIds.length === 0 ? (
+                  <Hint>Nothing failed.</Hint>
+                ) : (
+                  !rows && <Unavailable error={rowsError} />
+                )}
+                {failed.map((row) => (
+                  <AnswerCard key={row.id} row={row} />
+                ))}
+              </Section>
+              {others.length > 0 && (
+                <Button
+                  variant="link"
+                  label={`${showsAll ? "Hide" : "Show"} ${counted(others.length, "other answer")}`}
+                  onPress={() => setShowsAll(!showsAll)}
+                />
+              )}
+            </View>
+          }
+        />
+      ) : (
+        <Unavailable error={error} />
+      )}
+    </PushedScreen>
+  );
+}

@@ -1,0 +1,25 @@
+import { Redirect, useLocalSearchParams } from "expo-router";
+import { useWaitingError } from "@/hooks/useWaitingError";
+import { useDraftsStore } from "@/stores/useDraftsStore";
+import { PushedScreen } from "@/ui/PushedScreen";
+import { Unavailable } from "@/ui/Unavailable";
+import { InspectionForm } from "./components/InspectionForm";
+import { useTemplateVersion } from "./hooks/useTemplateVersion";
+
+export function RunScreen() {
+  const { inspectionId } = useLocalSearchParams<{ inspectionId: string }>();
+  const storeId = useDraftsStore(({ drafts }) => drafts[inspectionId]?.storeId);
+  const template = useTemplateVersion(
+    useDraftsStore(({ drafts }) => drafts[inspectionId]?.templateVersionId),
+  );
+  const error = useWaitingError(!template);
+  // Once submitted, here or on another device, it is no longer a draft.
+  if (!storeId) return <Redirect href={`/inspections/${inspectionId}`} />;
+  if (template)
+    return <InspectionForm draftId={inspectionId} storeId={storeId} template={template} />;
+  return (
+    <PushedScreen title="Inspection">
+      <Unavailable error={error} />
+    </PushedScreen>
+  );
+}

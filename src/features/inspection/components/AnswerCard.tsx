@@ -1,0 +1,28 @@
+import type { Result } from "@/domain/scoring";
+import { CATEGORY_NAMES } from "@/domain/template";
+import { Hint } from "@/ui/Hint";
+import { ListCard } from "@/ui/ListCard";
+import { Pill } from "@/ui/Pill";
+import type { Tone } from "@/ui/theme";
+import type { AnswerRow } from "../hooks/useInspectionResult";
+
+const PILLS: Record<Result, { label: string; tone: Tone }> = {
+  pass: { label: "Pass", tone: "good" },
+  fail: { label: "Fail", tone: "bad" },
+  na: { label: "N/A", tone: "neutral" },
+};
+
+type AnswerCardProps = { row: AnswerRow };
+
+export function AnswerCard({ row: { item, answer } }: AnswerCardProps) {
+  return (
+    <ListCard
+      title={item.text}
+      detail={`${CATEGORY_NAMES[item.category].full}${item.critical ? " · Critical" : ""}`}
+      tone={answer.result === "fail" ? "bad" : "neutral"}
+      trailing={<Pill {...PILLS[answer.result]} />}
+    >
+      {answer.note !== null && <Hint>{`“${answer.note}”`}</Hint>}
+    </ListCard>
+  );
+}

@@ -1,0 +1,66 @@
+import { useEffect, useRef } from "react";
+import type { ScrollView } from "react-native";
+import { CATEGORY_NAMES, type Category, type Question } from "@/domain/template";
+import { useDraftsStore } from "@/stores/useDraftsStore";
+import { Chip, ChipRow } from "@/ui/Chip";
+
+/** How much of the tab before stays in view. */
+const LEAD_IN = 64;
+
+export interface CategoryGroup {
+  category: Category;
+  items: Question[];
+}
+
+type CategoryTabProps = CategoryGroup & {
+  draftId: string;
+  selected: boolean;
+  onPress: () => void;
+  onPlaced: (x: number) => void;
+};
+
+function CategoryTab({ draftId, category, items, selected, onPress, onPlaced }: CategoryTabProps) {
+  const answered = useDraftsStore(({ drafts }) => {
+    const answers = drafts[draftId]?.answers;
+    return items.filter((item) => answers?.[item.id]?.result).length;
+  });
+  const progress = answered === items.length ? "✓" : `${answered}/${items.length}`;
+  return (
+    <Chip
+      role="tab"
+      label={`${CATEGORY_NAMES[category].short} ${progress}`}
+      selected={selected}
+      onPress={onPress}
+      onLayout={(event) => onPlaced(event.nativeEvent.layout.x)}
+    />
+  );
+}
+
+type CategoryTabsProps = {
+  draftId: string;
+  groups: CategoryGroup[];
+  selected: Category;
+  onSelect: (category: Category) => void;
+};
+
+export function CategoryTabs({ draftId, groups, selected, onSelect }: CategoryTabsProps) {
+  const scroller = useRef<ScrollView>(null);
+  const places = useRef(new Map<Category, number>());
+  useEffect(() => {
+    scroller.current?.scrollTo({ x: Math.max(0, (places.current.get(selected) ?? 0) - LEAD_IN) });
+  }, [selected]);
+  return (
+    <ChipRow label="Categories" role="tablist" scrolls scrollRef={scroller}>
+      {groups.map((group) => (
+        <CategoryTab
+          key={group.category}
+          {...group}
+          draftId={draftId}
+          selected={group.category === selected}
+          onPress={() => onSelect(group.category)}
+          onPlaced={(x) => places.current.set(group.category, x)}
+        />
+      ))}
+    </ChipRow>
+  );
+}

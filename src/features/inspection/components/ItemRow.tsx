@@ -1,0 +1,67 @@
+import { useRecyclingState } from "@shopify/flash-list";
+import MessageSquarePlus from "lucide-react-native/icons/message-square-plus";
+import { Text, View } from "react-native";
+import { RESULTS } from "@/domain/scoring";
+import type { Question } from "@/domain/template";
+import { useDraftsStore } from "@/stores/useDraftsStore";
+import { FieldError } from "@/ui/FieldError";
+import { IconButton } from "@/ui/IconButton";
+import { Pill } from "@/ui/Pill";
+import { AnswerButton } from "./AnswerButton";
+import { ItemEvidence } from "./ItemEvidence";
+
+type ItemRowProps = {
+  draftId: string;
+  item: Question;
+  /** Submit sent the person here, so the row says what it lacks. */
+  pointedAt: boolean;
+};
+
+export function ItemRow({ draftId, item, pointedAt }: ItemRowProps) {
+  // None of these changes on a plain Pass, so that tap renders only its button and the score.
+  const failed = useDraftsStore(
+    ({ drafts }) => drafts[draftId]?.answers[item.id]?.result === "fail",
+  );
+  const noted = useDraftsStore(
+    ({ drafts }) => drafts[draftId]?.answers[item.id]?.note !== undefined,
+  );
+  const unanswered = useDraftsStore(
+    ({ drafts }) => pointedAt && !drafts[draftId]?.answers[item.id]?.result,
+  );
+  const [opened, setOpened] = useRecyclingState(false, [item.id]);
+  const showsEvidence = failed || noted || opened;
+  return (
+    <View
+      role="group"
+      aria-label={item.text}
+      className={`gap-2 rounded-xl p-3 ${failed ? "bg-red-50" : "bg-gray-100"}`}
+    >
+      <View className="flex-row items-center gap-2">
+        <Text className="flex-1 text-base font-semibold text-gray-900">{item.text}</Text>
+        {item.critical ? (
+          <Pill label="Critical" tone="bad" />
+        ) : (
+          !item.required && <Pill label="Optional" />
+        )}
+        {!showsEvidence && (
+          <View className="-m-2">
+            <IconButton
+              icon={MessageSquarePlus}
+              label="Add a note"
+              onPress={() => setOpened(true)}
+            />
+          </View>
+        )}
+      </View>
+      <View role="radiogroup" aria-label="Answer" className="flex-row gap-2">
+        {RESULTS.map((result) => (
+          <AnswerButton key={result} draftId={draftId} itemId={item.id} result={result} />
+        ))}
+      </View>
+      <FieldError message={unanswered ? "This item needs an answer." : null} />
+      {showsEvidence && (
+        <ItemEvidence key={item.id} draftId={draftId} item={item} pointedAt={pointedAt} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,94 @@
+import { countBy } from "es-toolkit/array";
+import { useState } from "react";
+import { View } from "react-native";
+import { gapIn, type Draft, type Gap } from "@/domain/draft";
+import { errorMessage } from "@/domain/errors";
+import { inspectionOutcome } from "@/domain/inspection";
+import type { Question, TemplateVersion } from "@/domain/template";
+import { counted } from "@/domain/wording";
+import { useTask } from "@/hooks/useTask";
+import { submitInspection } from "@/stores/inspecting";
+import { draftById, storeDraft, useDraftsStore } from "@/stores/useDraftsStore";
+import { Button } from "@/ui/Button";
+import { Notice } from "@/ui/Notice";
+
+const GAP_WORDS: Record<Gap, [one: string, many: string]> = {
+  unanswered: ["item needs an answer.", "items need an answer."],
+  "needs-evidence": ["failed item needs a note.", "failed items need a note."],
+  "note-too-long": ["note is too long.", "notes are too long."],
+};
+
+function gapsOf(draft: Draft | undefined, items: Question[]) {
+  return items.flatMap((item) => {
+    const gap = gapIn(item, draft?.answers[item.id], false);
+    return gap ? { item, gap } : [];
+  });
+}
+
+/** What stands in the way of submitting, in words. */
+function hindrance(draft: Draft | undefined, items: Question[]): string | null {
+  const counts = Object.entries(countBy(gapsOf(draft, items), ({ gap }) => gap)) as [Gap, number][];
+  if (counts.length > 0)
+    return counts.map(([gap, count]) => counted(count, ...GAP_WORDS[gap])).join(" ");
+  const scorable = inspectionOutcome(items, (itemId) => draft?.answers[itemId]?.result);
+  return scorable ? null : "There is nothing to score. Pass or fail at least one item.";
+}
+
+type RunFooterProps = {
+  draftId: string;
+  template: TemplateVersion;
+  zone: string;
+  /** Goes to the nearest of these items and, if asked, has it say what it lacks. */
+  onJump: (items: Question[], point: boolean) => void;
+};
+
+export function RunFooter({ draftId, template, zone, onJump }: RunFooterProps) {
+  const { items } = template;
+  const [tried, setTried] = useState(false);
+  const unansweredIn = (draft: Draft | undefined) =>
+    items.filter((item) => item.required && !draft?.answers[item.id]?.result);
+  const left = useDraftsStore(({ drafts }) => unansweredIn(drafts[draftId]).length);
+  const missing = useDraftsStore(({ drafts }) =>
+    tried ? hindrance(drafts[draftId], items) : null,
+  );
+  const unstorable = useDraftsStore(({ unstored }) => unstored[draftId] === "failed");
+  const storeAgain = useTask(() => storeDraft(draftId));
+
+  const submit = useTask(async () => {
+    const draft = draftById(draftId);
+    if (draft && !hindrance(draft, items)) return submitInspection(draft, template, zone);
+    setTried(true);
+    onJump(
+      gapsOf(draft, items).map(({ item }) => item),
+      true,
+    );
+  });
+
+  return (
+    <>
+      {unstorable && (
+        <Notice
+          message={errorMessage("device-full")}
+          action={{ label: "Try again", onPress: storeAgain.run }}
+        />
+      )}
+      <Notice message={missing} />
+      <View className="flex-row gap-2">
+        <Button
+          label="Submit"
+          variant={left > 0 ? "secondary" : "primary"}
+          className={left > 0 ? "" : "flex-1"}
+          busy={submit.busy}
+          onPress={submit.run}
+        />
+        {left > 0 && (
+          <Button
+            label={`Next unanswered · ${left} left`}
+            className="flex-1"
+            onPress={() => onJump(unansweredIn(draftById(draftId)), false)}
+          />
+        )}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { useLiveRecord } from "@/hooks/useLiveRecord";
+import { NOT_FOUND, useLiveRecords } from "@/hooks/useLiveRecords";
+import { useWithOwn } from "@/stores/ownRecords";
+import { useInspectionsStore, useScored } from "@/stores/useInspectionsStore";
+import { useTemplateVersion } from "./useTemplateVersion";
+
+/** A submitted inspection, from this device or the server. Its items and answers may follow later. */
+export function useInspectionResult(id: string) {
+  const kept = useInspectionsStore((mirror) => mirror.byId.get(id));
+  const live = useLiveRecord("inspections", kept?.grade ? null : id);
+  const fromServer = live.record ?? kept;
+  const inspection =
+    useScored(fromServer ? [fromServer] : []).find((each) => each.id === id) ?? null;
+  const template = useTemplateVersion(inspection?.templateVersionId);
+  const liveAnswers = useLiveRecords(
+    inspection && {
+      collection: "inspectionAnswers",
+      orgId: inspection.orgId,
+      storeIds: [inspection.storeId],
+      where: [["inspectionId", "==", id]],
+      limit: inspection.itemIds.length,
+    },
+  );
+  const answers = useWithOwn("inspectionAnswers", liveAnswers.records ?? []).filter(
+    (answer) => answer.inspectionId === id,
+  );
+  const byItem = new Map(answers.map((answer) => [answer.templateItemId, answer]));
+  const rows = template?.items.flatMap((item) => {
+    const answer = byItem.get(item.id);
+    return answer ? { id: item.id, item, answer } : [];
+  });
+  return {
+    inspection,
+    error: fromServer?.status === "draft" ? NOT_FOUND : live.error,
+    /** Null until every answer is at hand. */
+    rows: rows && answers.length === inspection?.itemIds.length ? rows : null,
+    rowsError: liveAnswers.error,
+  };
+}
+
+export type AnswerRow = NonNullable<ReturnType<typeof useInspectionResult>["rows"]>[number];

@@ -1,0 +1,58 @@
+import Flag from "lucide-react-native/icons/flag";
+import { Text, View } from "react-native";
+import {
+  breachText,
+  limitsText,
+  UNITS,
+  type checkReading,
+  type TemperatureLimits,
+  type Unit,
+} from "@/domain/temperature";
+import { prefer } from "@/stores/usePreferencesStore";
+import { Chip, ChipRow } from "@/ui/Chip";
+import { FieldError } from "@/ui/FieldError";
+import { TONES } from "@/ui/theme";
+
+type ReadingDisplayProps = {
+  typed: string;
+  unit: Unit;
+  limits: TemperatureLimits;
+  verdict: ReturnType<typeof checkReading> | null;
+  error: string | null;
+};
+
+export function ReadingDisplay({ typed, unit, limits, verdict, error }: ReadingDisplayProps) {
+  const flagged = verdict?.outOfRange === true;
+  const tone = verdict ? TONES[flagged ? "bad" : "good"] : TONES.neutral;
+  const judgement = verdict && (flagged ? breachText(verdict.readingC, limits) : "In range");
+  return (
+    <View className={`gap-1 rounded-xl border p-4 ${tone.card} ${tone.border}`}>
+      <View className="flex-row items-center gap-2">
+        <Text
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          className={`flex-1 font-bold leading-[56px] ${typed.length > 4 ? "text-3xl" : "text-5xl"} ${tone.text}`}
+        >
+          {`${typed.replace("-", "−") || "– –"}°`}
+        </Text>
+        <ChipRow label="Unit">
+          {UNITS.map((each) => (
+            <Chip
+              key={each}
+              label={`°${each}`}
+              selected={each === unit}
+              onPress={() => prefer({ unit: each })}
+            />
+          ))}
+        </ChipRow>
+      </View>
+      <View aria-live="polite" className="flex-row items-center gap-1.5">
+        {flagged && <Flag size={16} color={tone.icon} fill={tone.icon} />}
+        <Text className={`flex-1 text-base font-semibold ${tone.text}`}>
+          {`${judgement ? `${judgement}: the` : "The"} limit is ${limitsText(limits, unit)}`}
+        </Text>
+      </View>
+      <FieldError message={error} />
+    </View>
+  );
+}

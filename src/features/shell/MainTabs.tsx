@@ -1,0 +1,39 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { Tabs } from "expo-router/js-tabs";
+import type { ComponentProps } from "react";
+import type { ColorValue } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { COLOURS } from "@/ui/theme";
+
+function tab(title: string, icon: ComponentProps<typeof Ionicons>["name"]) {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ color }: { color: ColorValue }) => (
+      <Ionicons aria-hidden name={icon} size={24} color={color} />
+    ),
+  };
+}
+
+export function MainTabs() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: COLOURS.accent,
+        tabBarInactiveTintColor: COLOURS.muted,
+        tabBarStyle: {
+          backgroundColor: COLOURS.surface,
+          borderColor: COLOURS.line,
+          height: 64 + insets.bottom,
+          paddingTop: 4,
+        },
+        tabBarLabelStyle: { fontSize: 12, fontWeight: "500" },
+      }}
+    >
+      <Tabs.Screen name="index" options={tab("Home", "home-outline")} />
+      <Tabs.Screen name="logs" options={tab("Logs", "thermometer-outline")} />
+    </Tabs>
+  );
+}

@@ -1,0 +1,60 @@
+import { useState } from "react";
+import { Controller } from "react-hook-form";
+import { PRESET_IDS } from "@/domain/equipment";
+import { addStore } from "@/domain/store";
+import { useLeaveGuard } from "@/hooks/useLeaveGuard";
+import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { deviceZone } from "@/lib/deviceLocale";
+import { randomId } from "@/lib/ids";
+import { callServer } from "@/services/callServer";
+import { useOrganisation } from "@/stores/chain";
+import { switchStore } from "@/stores/usePreferencesStore";
+import { Button } from "@/ui/Button";
+import { FormField } from "@/ui/FormField";
+import { Notice } from "@/ui/Notice";
+import { goBack, PushedScreen } from "@/ui/PushedScreen";
+import { TimezoneField } from "@/ui/TimezoneField";
+import { toast } from "@/ui/toast";
+import { PresetChecks } from "./components/PresetChecks";
+
+export function AddStoreScreen() {
+  const timezone = useOrganisation()?.timezone ?? deviceZone();
+  const [requestId] = useState(randomId);
+  const { control, submit, busy, error, isDirty } = useSchemaForm(
+    addStore.input,
+    { requestId, name: "", code: "", timezone, presets: [...PRESET_IDS] },
+    async (store) => {
+      switchStore((await callServer(addStore, store)).storeId);
+      toast(`${store.name} added`);
+      goBack();
+    },
+  );
+  useLeaveGuard(isDirty && !busy);
+  return (
+    <PushedScreen
+      title="Add store"
+      footer={
+        <>
+          <Notice message={error?.message} />
+          <Button label="Save store" busy={busy} onPress={submit} />
+        </>
+      }
+    >
+      <FormField control={control} name="name" label="Store name" />
+      <FormField
+        control={control}
+        name="code"
+        label="Store code"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        hint="The number or short code that your chain knows it by."
+      />
+      <TimezoneField control={control} name="timezone" label="Timezone" />
+      <Controller
+        control={control}
+        name="presets"
+        render={({ field }) => <PresetChecks value={field.value} onChange={field.onChange} />}
+      />
+    </PushedScreen>
+  );
+}

@@ -1,0 +1,37 @@
+import { useEffect, useState } from "react";
+import type { CollectionName, Records } from "@/domain/collections";
+import { AppError } from "@/domain/errors";
+import type { RecordQuery } from "@/services/recordQuery";
+import { watchRecords } from "@/services/recordReads";
+import { useWaitingError } from "./useWaitingError";
+
+interface Arrived<Record> {
+  subject: string;
+  records: Record[] | null;
+  error: AppError | null;
+}
+
+/**
+ * Follows records that the device does not keep. While `records` is null, show <Unavailable> with
+ * `error`. Raising the limit pages on, and keeps what is shown meanwhile.
+ */
+export function useLiveRecords<Name extends CollectionName>(query: RecordQuery<Name> | null) {
+  const key = JSON.stringify(query);
+  const subject = JSON.stringify({ ...query, limit: 0 });
+  const [arrived, setArrived] = useState<Arrived<Records[Name]> | null>(null);
+
+  useEffect(() => {
+    const wanted = JSON.parse(key) as RecordQuery<Name> | null;
+    if (!wanted) return;
+    return watchRecords(wanted, {
+      onRecords: (records) => setArrived({ subject, records, error: null }),
+      onError: (error) => setArrived({ subject, records: null, error }),
+    });
+  }, [key, subject]);
+
+  const current = arrived?.subject === subject ? arrived : null;
+  const waitingError = useWaitingError(query !== null && current === null);
+  return { records: current?.records ?? null, error: current?.error ?? waitingError };
+}
+
+export const NOT_FOUND = new AppError("not-found");

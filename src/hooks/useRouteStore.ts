@@ -1,0 +1,14 @@
+import { useLocalSearchParams } from "expo-router";
+import { useStoreById } from "@/stores/chain";
+import { useStoreListStore } from "@/stores/chainMirrors";
+import { NOT_FOUND } from "./useLiveRecords";
+import { useWaitingError } from "./useWaitingError";
+
+/** The store that the route's storeId names. While it is null, show <Unavailable> with `error`. */
+export function useRouteStore() {
+  const { storeId } = useLocalSearchParams<{ storeId: string }>();
+  const store = useStoreById(storeId);
+  const certain = useStoreListStore((mirror) => mirror.live);
+  const waitingError = useWaitingError(!store && !certain);
+  return { store, error: certain ? NOT_FOUND : waitingError };
+}

@@ -1,0 +1,44 @@
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
+import {
+  useForm,
+  useFormState,
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+} from "react-hook-form";
+import type * as z from "zod/mini";
+import { toAppError } from "@/domain/errors";
+import { useTask } from "./useTask";
+
+/** A form checked by the schema that the server uses. A server error about a field lands beside it. */
+export function useSchemaForm<Values extends FieldValues, Parsed>(
+  schema: z.ZodMiniType<Parsed, Values>,
+  defaultValues: DefaultValues<Values>,
+  onValid: (values: Parsed) => Promise<unknown>,
+) {
+  const form = useForm<Values, unknown, Parsed>({
+    defaultValues,
+    resolver: standardSchemaResolver(schema),
+  });
+  const { isDirty } = useFormState({ control: form.control });
+  const { run, busy, error } = useTask(
+    () =>
+      form
+        .handleSubmit(onValid)()
+        .catch((cause: unknown) => {
+          const { field, message } = toAppError(cause);
+          if (!field || !(field in form.getValues())) throw cause;
+          form.setError(field as FieldPath<Values>, { message }, { shouldFocus: true });
+        }),
+    "inline",
+  );
+  return {
+    control: form.control,
+    setValue: form.setValue,
+    reset: form.reset,
+    isDirty,
+    submit: run,
+    busy,
+    error,
+  };
+}

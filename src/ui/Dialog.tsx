@@ -1,0 +1,81 @@
+import type { LucideIcon } from "lucide-react-native";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import { Modal, ScrollView, Text, View } from "react-native";
+import { create } from "zustand";
+import { Button } from "./Button";
+import { TONES } from "./theme";
+
+interface Prompt {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  /** Null for a dialog that only informs. */
+  cancelLabel?: string | null;
+  destructive?: boolean;
+  icon?: LucideIcon;
+}
+
+const usePrompt = create<{ prompt: Prompt | null; answer: ((yes: boolean) => void) | null }>(
+  () => ({
+    prompt: null,
+    answer: null,
+  }),
+);
+
+function reply(yes: boolean) {
+  const { answer } = usePrompt.getState();
+  usePrompt.setState({ answer: null });
+  answer?.(yes);
+}
+
+/** Resolves true if the person confirms. */
+export function ask(prompt: Prompt): Promise<boolean> {
+  reply(false);
+  return new Promise((answer) => usePrompt.setState({ prompt, answer }));
+}
+
+/** Mounted once, because iOS can drop a modal that opens while another closes. */
+export function DialogHost() {
+  const { prompt, answer } = usePrompt();
+  const Icon = prompt?.icon ?? CircleAlert;
+  const tone = TONES[prompt?.destructive ? "bad" : "info"];
+  return (
+    <Modal
+      transparent
+      visible={answer !== null}
+      aria-label={prompt?.title}
+      onRequestClose={() => reply(false)}
+    >
+      {prompt && (
+        <ScrollView
+          className="bg-black/50"
+          contentContainerClassName="grow items-center justify-center p-5"
+        >
+          <View className="w-full max-w-sm gap-2 rounded-2xl bg-white p-6">
+            <View
+              className={`h-14 w-14 items-center justify-center self-center rounded-full ${tone.pill}`}
+            >
+              <Icon size={28} color={tone.icon} />
+            </View>
+            <Text role="heading" className="text-center text-lg font-bold text-gray-900">
+              {prompt.title}
+            </Text>
+            <Text className="mb-3 text-center text-base text-gray-600">{prompt.message}</Text>
+            <Button
+              label={prompt.confirmLabel}
+              variant={prompt.destructive ? "danger" : "primary"}
+              onPress={() => reply(true)}
+            />
+            {prompt.cancelLabel !== null && (
+              <Button
+                label={prompt.cancelLabel ?? "Cancel"}
+                variant="secondary"
+                onPress={() => reply(false)}
+              />
+            )}
+          </View>
+        </ScrollView>
+      )}
+    </Modal>
+  );
+}

@@ -1,0 +1,40 @@
+import X from "lucide-react-native/icons/x";
+import { deburr } from "es-toolkit/string";
+import { View } from "react-native";
+import { IconButton } from "./IconButton";
+import { TextField } from "./TextField";
+
+const plain = (text: string) => deburr(text).toLowerCase();
+
+/** Whether every word searched for is somewhere in the text, whatever its case or accents. */
+export function matchesSearch(text: string, search: string): boolean {
+  if (search === "") return true;
+  const haystack = plain(text);
+  return plain(search)
+    .split(/\s+/)
+    .every((word) => haystack.includes(word));
+}
+
+type SearchFieldProps = { label: string; value: string; onChange: (value: string) => void };
+
+export function SearchField({ label, value, onChange }: SearchFieldProps) {
+  return (
+    <View className="justify-center">
+      <TextField
+        label={label}
+        hideLabel
+        placeholder={label}
+        value={value}
+        onChangeText={onChange}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+      />
+      {value !== "" && (
+        <View className="absolute right-0">
+          <IconButton icon={X} label="Clear" onPress={() => onChange("")} />
+        </View>
+      )}
+    </View>
+  );
+}

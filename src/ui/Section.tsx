@@ -1,0 +1,23 @@
+import type { ReactNode } from "react";
+import { Text, View } from "react-native";
+import { Button } from "./Button";
+
+type SectionProps = {
+  title: string;
+  link?: { label: string; onPress: () => void };
+  children: ReactNode;
+};
+
+export function Section({ title, link, children }: SectionProps) {
+  return (
+    <View role="group" aria-label={title} className="gap-2">
+      <View className="flex-row items-center justify-between gap-3">
+        <Text role="heading" aria-level={2} className="shrink text-lg font-semibold text-gray-900">
+          {title}
+        </Text>
+        {link && <Button variant="link" className="-my-2" {...link} />}
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,30 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import { Pressable, Text, View } from "react-native";
+import { FieldError } from "./FieldError";
+import { COLOURS } from "./theme";
+
+type SelectFieldProps = {
+  label: string;
+  value: string;
+  error?: string | null;
+  onPress: () => void;
+};
+
+/** Looks like a field, and opens a picker. */
+export function SelectField({ label, value, error, onPress }: SelectFieldProps) {
+  return (
+    <View className="gap-1">
+      <Text className="text-sm font-medium text-gray-600">{label}</Text>
+      <Pressable
+        role="button"
+        aria-label={`${label}: ${value}`}
+        onPress={() => onPress()}
+        className={`min-h-12 flex-row items-center gap-2 rounded-lg border bg-white p-3 active:opacity-70 ${error ? "border-red-600" : "border-gray-300"}`}
+      >
+        <Text className="flex-1 text-base text-gray-900">{value}</Text>
+        <ChevronDown size={20} color={COLOURS.muted} />
+      </Pressable>
+      <FieldError message={error} />
+    </View>
+  );
+}

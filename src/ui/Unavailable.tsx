@@ -1,0 +1,52 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import SearchX from "lucide-react-native/icons/search-x";
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import { ActivityIndicator, View } from "react-native";
+import type { AppError } from "@/domain/errors";
+import { EmptyState } from "./EmptyState";
+import { COLOURS } from "./theme";
+
+type UnavailableProps = {
+  /** Null while it is still loading. */
+  error: AppError | null;
+  onRetry?: () => void;
+};
+
+/** Stands where content would be: loading, offline, not found or failed. */
+export function Unavailable({ error, onRetry }: UnavailableProps) {
+  const action = onRetry && { label: "Try again", onPress: onRetry };
+  if (!error) {
+    return (
+      <View className="grow items-center justify-center py-10">
+        <ActivityIndicator aria-label="Loading" size="large" color={COLOURS.muted} />
+      </View>
+    );
+  }
+  if (error.code === "offline") {
+    return (
+      <EmptyState
+        icon={WifiOff}
+        title="Needs connection"
+        message="This will load once you are back online."
+        action={action}
+      />
+    );
+  }
+  if (error.code === "not-found") {
+    return (
+      <EmptyState
+        icon={SearchX}
+        title="Not found"
+        message="It may have been removed, or you may not have access to it."
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon={CircleAlert}
+      title="Could not load this"
+      message={error.message}
+      action={action}
+    />
+  );
+}
