@@ -1,0 +1,14 @@
+import Constants from "expo-constants";
+import { Platform } from "react-native";
+import { createFirebaseClient } from "@/lib/firebaseClient";
+import { startLinewalk } from "@/startLinewalk";
+import { EMULATOR_OPTIONS, pointAtEmulators } from "./emulatorClient";
+import { portsFrom } from "./ports";
+
+const { hostname, port } =
+  Platform.OS === "web" ? window.location : new URL(`http://${Constants.expoConfig?.hostUri}`);
+
+startLinewalk(
+  () => pointAtEmulators(createFirebaseClient(EMULATOR_OPTIONS), hostname, portsFrom(Number(port))),
+  {},
+);

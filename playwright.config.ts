@@ -1,0 +1,21 @@
+import { defineConfig } from "@playwright/test";
+import { HOST } from "./dev/ports";
+import { TEST_PORTS } from "./dev/runner/settings";
+import { launchOptions, PHONE } from "./test/support/chromium";
+
+export default defineConfig({
+  testDir: "test/e2e",
+  globalSetup: "./test/e2e/support/globalSetup.ts",
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  workers: 2,
+  forbidOnly: true,
+  reporter: "list",
+  use: {
+    ...PHONE,
+    baseURL: `http://${HOST}:${TEST_PORTS.web}`,
+    actionTimeout: 30_000,
+    launchOptions: launchOptions(),
+    screenshot: "only-on-failure",
+  },
+});

@@ -1,0 +1,49 @@
+import { expect } from "@playwright/test";
+import { InspectionPage } from "./InspectionPage";
+import { LogsPage } from "./LogsPage";
+import { Screen } from "./Screen";
+
+export class HomePage extends Screen {
+  get syncPill() {
+    return this.page.getByRole("button", { name: /^[\d,]+ (waiting|failed)/ });
+  }
+
+  async shown() {
+    await expect(this.button("Settings")).toBeVisible();
+    return this;
+  }
+
+  async allSent() {
+    await this.shown();
+    await expect(this.syncPill).toBeHidden({ timeout: 60_000 });
+  }
+
+  async addStore(name, code) {
+    await this.tap("Add store");
+    await this.fill({ "Store name": name, "Store code": code });
+    await this.tap("Save store");
+    await expect(this.button(`${name}: switch store`)).toBeVisible();
+    return this;
+  }
+
+  async switchTo(storeName) {
+    await this.tap(/switch store$/);
+    await this.choose(storeName);
+    return this;
+  }
+
+  async startInspection() {
+    await this.tap(/^(Start|Resume) inspection$/);
+    return new InspectionPage(this.page);
+  }
+
+  async openLogs() {
+    await this.openTab("Logs");
+    return new LogsPage(this.page);
+  }
+
+  async signOut() {
+    await this.tap("Settings");
+    await this.tap("Sign out");
+  }
+}

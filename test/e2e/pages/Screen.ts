@@ -1,0 +1,49 @@
+/** What every page object shares. Screens underneath stay mounted, so text is matched only where visible. */
+export class Screen {
+  constructor(public page) {}
+
+  button(name) {
+    return this.page.getByRole("button", { name, exact: true });
+  }
+
+  heading(name) {
+    return this.page.getByRole("heading", { name, exact: true });
+  }
+
+  section(name) {
+    return this.page.getByRole("group", { name, exact: true });
+  }
+
+  text(words) {
+    return this.page.getByText(words).filter({ visible: true });
+  }
+
+  field(label) {
+    return this.page.getByLabel(label, { exact: true }).filter({ visible: true });
+  }
+
+  tap(name) {
+    return this.button(name).click();
+  }
+
+  /** Answers the open dialog or sheet. */
+  confirm(name) {
+    return this.page.getByRole("dialog").getByRole("button", { name, exact: true }).click();
+  }
+
+  choose(name) {
+    return this.page.getByRole("radio", { name }).click();
+  }
+
+  check(name) {
+    return this.page.getByRole("checkbox", { name }).click();
+  }
+
+  openTab(name) {
+    return this.page.getByRole("tab", { name }).click();
+  }
+
+  async fill(values) {
+    for (const [label, value] of Object.entries(values)) await this.field(label).fill(value);
+  }
+}

@@ -1,0 +1,44 @@
+import { randomUUID } from "node:crypto";
+import { deleteApp, getApps, initializeApp } from "firebase/app";
+import { getAuth, signInWithEmailAndPassword } from "firebase/auth";
+import { doc, getFirestore, setLogLevel, writeBatch } from "firebase/firestore";
+import { getFunctions, httpsCallable } from "firebase/functions";
+import { afterAll } from "vitest";
+import { EMULATOR_OPTIONS, pointAtEmulators } from "../../dev/emulatorClient";
+import { HOST } from "../../dev/ports";
+import { TEST_PORTS } from "../../dev/runner/settings";
+import { PASSWORD } from "./chain";
+
+setLogLevel("silent");
+afterAll(() => Promise.all(getApps().map(deleteApp)));
+
+/** The real client SDK, signed in as this person, or signed out without one. */
+export async function clientFor(person?) {
+  const app = initializeApp(EMULATOR_OPTIONS, randomUUID());
+  const client = pointAtEmulators(
+    { auth: getAuth(app), db: getFirestore(app), functions: getFunctions(app) },
+    HOST,
+    TEST_PORTS,
+  );
+  if (person) await signInWithEmailAndPassword(client.auth, person.email, PASSWORD);
+
+  const call = async ({ name }, input) =>
+    (await httpsCallable(client.functions, "api")({ name, input })).data;
+  return {
+    ...client,
+    call,
+    /** The coded error of a call, or null if it was not refused. */
+    refusal: (contract, input) =>
+      call(contract, input).then(
+        () => null,
+        (error) => error.details ?? Promise.reject(error),
+      ),
+    /** Writes [collection, record] pairs in one batch, as the outbox does. */
+    write(...writes) {
+      const batch = writeBatch(client.db);
+      for (const [collection, record] of writes)
+        batch.set(doc(client.db, collection, record.id), record, { merge: true });
+      return batch.commit();
+    },
+  };
+}

@@ -1,0 +1,1 @@
+export { ensureTestEmulators as default } from "../../dev/runner/emulators";
