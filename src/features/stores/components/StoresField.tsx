@@ -1,0 +1,66 @@
+import { xor } from "es-toolkit/array";
+import { useState } from "react";
+import { View } from "react-native";
+import { counted } from "@/domain/wording";
+import { useWorkableStores } from "@/stores/chain";
+import { Button } from "@/ui/Button";
+import { PickerSheet } from "@/ui/PickerSheet";
+import { SelectField } from "@/ui/SelectField";
+
+const MOST_NAMED = 2;
+
+type StoresFieldProps = {
+  label: string;
+  value: string[];
+  onChange: (storeIds: string[]) => void;
+  /** What an empty choice reads as. */
+  whenEmpty?: string;
+  error?: string | null;
+};
+
+/** Picks any number of the stores that this person can work in. */
+export function StoresField({
+  label,
+  value,
+  onChange,
+  whenEmpty = "No stores",
+  error,
+}: StoresFieldProps) {
+  const stores = useWorkableStores();
+  const [picking, setPicking] = useState(false);
+  const picked = new Set(value);
+  const names = stores.filter(({ id }) => picked.has(id)).map(({ name }) => name);
+  const all = names.length === stores.length;
+  return (
+    <>
+      <SelectField
+        label={label}
+        value={
+          names.length > MOST_NAMED ? counted(names.length, "store") : names.join(", ") || whenEmpty
+        }
+        error={error}
+        onPress={() => setPicking(true)}
+      />
+      {picking && (
+        <PickerSheet
+          multiple
+          title={label}
+          choices={stores.map(({ id, name, code }) => ({ id, label: name, detail: code }))}
+          selectedIds={value}
+          onPick={(id) => onChange(xor(value, [id]))}
+          onClose={() => setPicking(false)}
+          footer={
+            <View className="flex-row gap-2">
+              <Button
+                variant="secondary"
+                label={all ? "Clear all" : "Select all"}
+                onPress={() => onChange(all ? [] : stores.map(({ id }) => id))}
+              />
+              <Button label="Done" className="flex-1" onPress={() => setPicking(false)} />
+            </View>
+          }
+        />
+      )}
+    </>
+  );
+}
