@@ -1,4 +1,5 @@
 import { mapValues, omitBy, pickBy } from "es-toolkit/object";
+import { isEqual } from "es-toolkit/predicate";
 import { noteProblem } from "./fields";
 import { answerId, type DraftAnswer, type Inspection, type InspectionAnswer } from "./inspection";
 import type { Question } from "./template";
@@ -44,16 +45,17 @@ export function withConfirmed(draft: Draft, confirmed: DraftAnswers): Draft {
 
 /** Takes in the server's copy, which another of the author's devices may have changed. */
 export function withServerCopy(local: Draft | undefined, copy: Inspection): Draft {
-  if (local?.mergedAt === copy.deviceAt) return local;
   const { id, orgId, storeId, inspectorId, templateVersionId, startedAt, date, deviceAt } = copy;
   const unsent = local?.unsent ?? {};
-  return {
+  const merged = {
     ...{ id, orgId, storeId, inspectorId, templateVersionId, startedAt, date },
     answers: mergeAnswers(mergeAnswers(local?.answers ?? {}, copy.draft ?? {}), unsent),
     unsent,
     editedAt: Math.max(local?.editedAt ?? 0, deviceAt),
     mergedAt: deviceAt,
   };
+  // Content decides, because a repeated write brings an old deviceAt back over newer answers.
+  return local && isEqual(local, merged) ? local : merged;
 }
 
 /** The one write that a draft syncs as. It holds only what changed, so it merges per field. */

@@ -38,6 +38,8 @@ const MESSAGES = {
   "store-unassigned":
     "You no longer have access to this store. Ask an admin to assign you, then retry.",
   "already-submitted": "This inspection was already submitted from another device.",
+  "needs-discarded-work":
+    "This belongs with work that you discarded. Retry to send it anyway, or discard it too.",
   "write-refused": "The server refused this. Your role may have changed; ask an admin, then retry.",
 } as const;
 

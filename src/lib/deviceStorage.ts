@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { AppError } from "@/domain/errors";
+import { inTurn } from "./inTurn";
 
 /** The version of everything stored on the device. A change needs a migration and a fixture. */
 const FORMAT = 1;
@@ -15,16 +16,18 @@ export interface Shelf<Value> {
   /** `unreadable` counts rows that are damaged or from a newer release. They are left in place. */
   readAll(): Promise<{ values: Value[]; unreadable: number }>;
   read(id: string): Promise<Value | null>;
+  /** Never loses a row found unreadable: a newer one refuses the write, a damaged one moves aside. */
   write(id: string, value: Value): Promise<void>;
   remove(ids: readonly string[]): Promise<void>;
 }
 
-function unwrap<Value>(row: string): Value[] {
+function unwrap<Value>(row: string): { value: Value } | "newer" | "damaged" {
   try {
-    const { format, value } = JSON.parse(row) as { format: number; value: Value };
-    return format === FORMAT ? [value] : [];
+    const { format, value } = JSON.parse(row) as { format: number; value?: Value };
+    if (format > FORMAT) return "newer";
+    return format === FORMAT && value !== undefined ? { value } : "damaged";
   } catch {
-    return [];
+    return "damaged";
   }
 }
 
@@ -60,29 +63,59 @@ export async function countForOthers(
 
 export function openShelf<Value>(owner: string, name: string): Shelf<Value> {
   const prefix = `${ROOT}/${owner}/${name}/`;
+  // A write that stops to make room must not land on top of a later one.
+  const turn = inTurn();
+  const unreadableRows = new Map<string, string>();
+
+  function valuesIn(key: string, row: string | null): Value[] {
+    unreadableRows.delete(key);
+    if (row === null) return [];
+    const content = unwrap<Value>(row);
+    if (typeof content === "object") return [content.value];
+    if (name !== CACHE) unreadableRows.set(key, row);
+    return [];
+  }
+
+  async function setRow(key: string, row: string) {
+    const store = () => AsyncStorage.setItem(key, row);
+    try {
+      await (name === CACHE ? store() : store().catch(() => clearCaches().then(store)));
+    } catch (cause) {
+      throw new AppError("device-full", { cause });
+    }
+  }
+
+  async function vacate(key: string, row: string) {
+    if (unwrap(row) === "newer") throw new AppError("newer-format");
+    await setRow(`${key}/damaged-${Date.now()}`, row);
+    unreadableRows.delete(key);
+  }
+
   return {
     async readAll() {
       const keys = (await storedKeys())
         .map(({ key }) => key)
         .filter((key) => key.startsWith(prefix));
       const pairs = await AsyncStorage.multiGet(keys).catch(failedRead);
-      const rows = pairs.flatMap(([, row]) => row ?? []);
-      const values = rows.flatMap((row) => unwrap<Value>(row));
-      return { values, unreadable: rows.length - values.length };
+      const values = pairs.flatMap(([key, row]) => valuesIn(key, row));
+      return { values, unreadable: pairs.filter(([, row]) => row !== null).length - values.length };
     },
     async read(id) {
-      const row = await AsyncStorage.getItem(prefix + id).catch(failedRead);
-      return row === null ? null : (unwrap<Value>(row)[0] ?? null);
+      const key = prefix + id;
+      return valuesIn(key, await AsyncStorage.getItem(key).catch(failedRead))[0] ?? null;
     },
-    async write(id, value) {
-      const store = () =>
-        AsyncStorage.setItem(prefix + id, JSON.stringify({ format: FORMAT, value }));
-      try {
-        await (name === CACHE ? store() : store().catch(() => clearCaches().then(store)));
-      } catch (cause) {
-        throw new AppError("device-full", { cause });
-      }
-    },
-    remove: (ids) => AsyncStorage.multiRemove(ids.map((id) => prefix + id)),
+    write: (id, value) =>
+      turn(async () => {
+        const key = prefix + id;
+        const unreadable = unreadableRows.get(key);
+        if (unreadable !== undefined) await vacate(key, unreadable);
+        await setRow(key, JSON.stringify({ format: FORMAT, value }));
+      }),
+    remove: (ids) =>
+      turn(() =>
+        AsyncStorage.multiRemove(
+          ids.map((id) => prefix + id).filter((key) => !unreadableRows.has(key)),
+        ),
+      ),
   };
 }

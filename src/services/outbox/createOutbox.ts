@@ -1,4 +1,7 @@
+import { once } from "es-toolkit/function";
+import { allFinished } from "@/lib/allFinished";
 import { within } from "@/lib/deadline";
+import { inTurn } from "@/lib/inTurn";
 import { createQueue, type QueuePorts } from "./createQueue";
 import type { OutboxTransport, OutboxUnit, Work } from "./outboxUnit";
 import { planBatches } from "./planBatches";
@@ -21,55 +24,66 @@ export type Outbox = ReturnType<typeof createOutbox>;
 export function createOutbox({ transport, exclusively, onDelivered, ...queuePorts }: OutboxPorts) {
   const queue = createQueue(queuePorts);
   let closed = false;
-  let sending: Promise<void> | null = null;
-  let askedAgain = false;
+  const turn = inTurn();
+  let nextRun: Promise<void> | null = null;
   let backoff = FIRST_BACKOFF;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  async function deliver(units: OutboxUnit[]) {
+  async function deliver(sent: OutboxUnit[]) {
+    // The shelf may be in other hands by now. These go again as repeats.
+    if (closed) return;
+    // Confirming a replaced unit would hide that its replacement is about to overwrite it.
+    const units = await queue.unreplaced(sent);
+    if (units.length === 0) return;
     await onDelivered(units);
     await queue.remove(units);
   }
 
   async function sendAlone(unit: OutboxUnit) {
     // Sending a replaced unit again would undo its replacement.
-    if (!queue.list().some(({ revision }) => revision === unit.revision)) return;
+    if (closed || (await queue.unreplaced([unit])).length === 0) return;
     const failure = (await transport.commit(unit.writes)) ? null : await transport.diagnose(unit);
-    await (failure ? queue.mark(unit, failure) : deliver([unit]));
+    if (!closed) await (failure ? queue.mark(unit, failure) : deliver([unit]));
   }
 
-  async function sendBatch(units: OutboxUnit[]) {
-    if (await transport.commit(units.flatMap((unit) => unit.writes))) return deliver(units);
-    await transport.refreshToken();
-    await Promise.all(units.map(sendAlone));
+  function sendRound() {
+    const refreshToken = once(() => transport.refreshToken());
+    return allFinished(
+      planBatches(queue.list()).map(async (units) => {
+        if (await transport.commit(units.flatMap((unit) => unit.writes))) return deliver(units);
+        if (!closed) await refreshToken();
+        await allFinished(units.map(sendAlone));
+      }),
+    );
   }
 
   async function drain() {
     while (!closed && planBatches(queue.list()).length > 0) {
       await within(SEND_WAIT, transport.ready());
-      await within(SEND_WAIT, Promise.all(planBatches(queue.list()).map(sendBatch)));
+      // Takes in what another tab replaced while this one waited.
+      await queue.unreplaced(queue.list());
+      if (!closed) await within(SEND_WAIT, sendRound());
     }
   }
 
-  /** Sends what it can, and never rejects: what is left is tried again after a back-off. */
-  function flush(): Promise<void> {
-    askedAgain = sending !== null;
+  async function run() {
+    nextRun = null;
     clearTimeout(timer);
-    sending ??= exclusively(drain)
-      .then(
-        () => {
-          backoff = FIRST_BACKOFF;
-        },
-        () => {
-          if (!closed) timer = setTimeout(flush, backoff);
-          backoff = Math.min(backoff * 2, LONGEST_BACKOFF);
-        },
-      )
-      .finally(() => {
-        sending = null;
-        if (askedAgain && !closed) void flush();
-      });
-    return sending;
+    try {
+      await exclusively(drain);
+      backoff = FIRST_BACKOFF;
+    } catch {
+      if (!closed) timer = setTimeout(flush, backoff);
+      backoff = Math.min(backoff * 2, LONGEST_BACKOFF);
+    }
+  }
+
+  /**
+   * Resolves after an attempt that began after the call, and never rejects: what is left is tried
+   * again after a back-off.
+   */
+  function flush(): Promise<void> {
+    return (nextRun ??= turn(run));
   }
 
   const failed = (ids: readonly string[]) =>
@@ -87,8 +101,11 @@ export function createOutbox({ transport, exclusively, onDelivered, ...queuePort
       await Promise.all(failed(ids).map((unit) => queue.mark(unit, null)));
       void flush();
     },
-    /** Only refused work can be discarded: anything else may already be on its way. */
-    discard: (ids: readonly string[]) => queue.remove(failed(ids)),
+    /**
+     * Only refused work can be discarded: anything else may already be on its way. What waited on
+     * it is set aside, for its author to send or discard.
+     */
+    discard: queue.discard,
     close() {
       closed = true;
       clearTimeout(timer);

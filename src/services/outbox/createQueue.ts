@@ -1,4 +1,4 @@
-import { sortBy } from "es-toolkit/array";
+import { filterAsync, sortBy } from "es-toolkit/array";
 import type { ErrorCode } from "@/domain/errors";
 import type { Shelf } from "@/lib/deviceStorage";
 import { inTurn } from "@/lib/inTurn";
@@ -23,12 +23,9 @@ export function createQueue({ shelf, newRevision, onChange }: QueuePorts) {
   let unreadable = 0;
 
   const list = () => [...units.values()];
+  const report = () => onChange({ units: list(), unreadable });
 
-  const change = (task: () => Promise<void>) =>
-    turn(async () => {
-      await task();
-      onChange({ units: list(), unreadable });
-    });
+  const change = <Value>(task: () => Promise<Value>) => turn(() => task().finally(report));
 
   async function store(unit: OutboxUnit) {
     await shelf.write(unit.id, unit);
@@ -44,13 +41,25 @@ export function createQueue({ shelf, newRevision, onChange }: QueuePorts) {
     return false;
   }
 
+  async function removeCurrent(done: readonly OutboxUnit[]) {
+    const ids = (await filterAsync(done, isCurrent)).map((unit) => unit.id);
+    await shelf.remove(ids);
+    ids.forEach((id) => units.delete(id));
+  }
+
   return {
     list,
+    /** Those that nothing has taken the place of, here or in another tab. */
+    unreplaced: async (some: OutboxUnit[]) =>
+      some.some((unit) => unit.replaceable)
+        ? change(() => filterAsync(some, async (unit) => !unit.replaceable || isCurrent(unit)))
+        : some,
     load: () =>
-      change(async () => {
+      turn(async () => {
         const stored = await shelf.readAll();
         units = new Map(sortBy(stored.values, ["queuedAt"]).map((unit) => [unit.id, unit]));
         unreadable = stored.unreadable;
+        report();
       }),
     put: (work: Work) =>
       change(async () => {
@@ -68,12 +77,17 @@ export function createQueue({ shelf, newRevision, onChange }: QueuePorts) {
       change(async () => {
         if (await isCurrent(unit)) await store({ ...unit, failure });
       }),
-    remove: (done: readonly OutboxUnit[]) =>
+    remove: (done: readonly OutboxUnit[]) => change(() => removeCurrent(done)),
+    discard: (ids: readonly string[]) =>
       change(async () => {
-        const current = await Promise.all(done.map(isCurrent));
-        const ids = done.filter((_, index) => current[index]).map((unit) => unit.id);
-        await shelf.remove(ids);
-        ids.forEach((id) => units.delete(id));
+        const refused = list().filter((unit) => unit.failure && ids.includes(unit.id));
+        const waiting = list().filter(
+          (unit) => !unit.failure && refused.some(({ id }) => unit.after?.includes(id)),
+        );
+        // Set aside first, so that a crash between the two steps sends no orphan.
+        for (const unit of await filterAsync(waiting, isCurrent))
+          await store({ ...unit, failure: "needs-discarded-work" });
+        await removeCurrent(refused);
       }),
   };
 }

@@ -1,11 +1,10 @@
 import { doc, getDocFromServer, waitForPendingWrites, writeBatch } from "firebase/firestore";
 import type { CollectionName, Records } from "@/domain/collections";
-import { canStillSync } from "@/domain/entitlement";
 import { AppError } from "@/domain/errors";
-import { canSeeStore } from "@/domain/people";
 import type { FirebaseClient } from "@/lib/firebaseClient";
 import { refreshToken } from "../accounts";
 import { explain } from "../firebaseErrors";
+import { diagnoseRefusal } from "./diagnoseRefusal";
 import type { OutboxTransport } from "./outboxUnit";
 
 export function firestoreTransport(
@@ -59,19 +58,6 @@ export function firestoreTransport(
 
     refreshToken: () => refreshToken(auth),
 
-    async diagnose({ writes: [{ collection, record, remove }] }) {
-      const [stored, me, org] = await Promise.all([
-        peek(collection, record.id),
-        peek("users", userId),
-        peek("organisations", record.orgId),
-      ]);
-      // The server may have corrected the record since the lost reply, but never its deviceAt.
-      if (!remove && stored?.deviceAt === record.deviceAt) return null;
-      if (stored && "status" in stored && stored.status === "submitted") return "already-submitted";
-      if (!me || me.disabled) return "account-disabled";
-      if (!org || !canSeeStore(me, record.storeId)) return "store-unassigned";
-      const beganAt = "startedAt" in record ? record.startedAt : record.deviceAt;
-      return canStillSync(org, beganAt, Date.now()) ? "write-refused" : "plan-lapsed";
-    },
+    diagnose: (unit) => diagnoseRefusal(unit, userId, peek),
   };
 }
