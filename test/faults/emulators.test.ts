@@ -1,0 +1,39 @@
+import { expect, test, vi } from "vitest";
+import { HOUR } from "@/domain/calendar";
+import { firestoreTransport } from "@/services/outbox/firestoreTransport";
+import { records, seedChain } from "../support/chain";
+import { clientFor } from "../support/client";
+import { runSchedule } from "./schedule";
+import { AUTHORED, FOLDED } from "./work";
+
+async function emulatedServer() {
+  const chain = await seedChain({ since: Date.now() - 48 * HOUR });
+  const people = [chain.manager, chain.inspector];
+  const clients = await Promise.all(people.map((person) => clientFor(person)));
+  const collections = [...AUTHORED, ...Object.keys(FOLDED)];
+  return {
+    ...chain,
+    people,
+    templateVersionId: await chain.setTemplate([{}, {}, {}, {}]),
+    transportFor: (person) => firestoreTransport(clients[people.indexOf(person)], person.id),
+    setAccess: (person, granted) =>
+      records("users")
+        .doc(person.id)
+        .update({ storeIds: granted ? [chain.store.id] : [] }),
+    // The SDK needs real timers, so here time passes by itself.
+    passTime: () => {},
+    eventually: (check) => vi.waitFor(check, { timeout: 60_000, interval: 200 }),
+    snapshot: async () =>
+      Object.fromEntries(
+        await Promise.all(collections.map(async (name) => [name, await chain.all(name)])),
+      ),
+  };
+}
+
+test.each([1, 2, 3])(
+  "schedule %i loses nothing under the real rules and triggers",
+  async (seed) => {
+    const ledger = await runSchedule(seed, await emulatedServer());
+    expect(ledger.some((entry) => entry.saved)).toBe(true);
+  },
+);
