@@ -1,8 +1,4 @@
-import { Stack } from "expo-router";
+export { MemberStack as default } from "@/features/shell/MemberStack";
 
 // A screen opened by a link has the tabs behind it.
 export const unstable_settings = { anchor: "(tabs)" };
-
-export default function MemberStack() {
-  return <Stack screenOptions={{ headerShown: false }} />;
-}

@@ -1,6 +1,7 @@
 import { debounce } from "es-toolkit/function";
 import { draftWrite, withConfirmed, withServerCopy, type Draft } from "@/domain/draft";
 import type { Inspection } from "@/domain/inspection";
+import { canSeeStore, type User } from "@/domain/people";
 import type { OutboxUnit } from "@/services/outbox/outboxUnit";
 import { visibleTo, type RecordQuery } from "@/services/recordQuery";
 import { watchRecords } from "@/services/recordReads";
@@ -60,15 +61,17 @@ async function afterDeparture({ writes: [write] }: OutboxUnit, how: "delivered" 
   await (confirmed ? replaceDraft(withConfirmed(draft, confirmed)) : dropDraft(draft.id));
 }
 
-function takeServerCopies(copies: Inspection[]) {
+function takeServerCopies(copies: Inspection[], me: User) {
   const merges = copies
     .filter((copy) => !isFinished(copy.id))
     .map((copy) => {
       needTemplate(copy.orgId, copy.templateVersionId);
       return replaceDraft(withServerCopy(draftById(copy.id), copy));
     });
-  // A draft that was on the server and is gone was finished on another device.
+  // A draft that was on the server and is gone was finished on another device, unless its store
+  // has only gone out of sight.
   const drops = localDrafts()
+    .filter((draft) => canSeeStore(me, draft.storeId))
     .filter(
       (draft) =>
         draft.mergedAt !== null && !hasUnsent(draft) && !copies.some(({ id }) => id === draft.id),
@@ -105,7 +108,7 @@ export const draftSyncPart: ShiftPart = {
       keepOnlyTemplates(inUse.map((user) => user.templateVersionId)).catch(() => {});
     }
     stopWatching();
-    stopWatching = watchRecords(query, { onRecords: takeServerCopies });
+    stopWatching = watchRecords(query, { onRecords: (copies) => takeServerCopies(copies, me) });
   },
   close() {
     queueDraftsSoon.cancel();

@@ -8,13 +8,18 @@ const shelf = openShelf<{ email: string; founding: Founding }>(DEVICE, "founding
 export const planFounding = (email: string, founding: Founding) =>
   shelf.write("pending", { email, founding });
 
-export const abandonFounding = () => shelf.remove(["pending"]);
+export async function plannedFounding(email: string): Promise<Founding | null> {
+  const pending = await shelf.read("pending");
+  return pending?.email === email ? pending.founding : null;
+}
+
+export async function forgetFounding(email: string): Promise<void> {
+  if (await plannedFounding(email)) await shelf.remove(["pending"]);
+}
 
 /** Creates the organisation that this address set out to found. False if there is none. */
 export async function finishFounding(email: string): Promise<boolean> {
-  const pending = await shelf.read("pending");
-  if (pending?.email !== email) return false;
-  await callServer(createOrganisation, pending.founding);
-  await abandonFounding();
-  return true;
+  const founding = await plannedFounding(email);
+  if (founding) await callServer(createOrganisation, founding);
+  return founding !== null;
 }

@@ -7,7 +7,7 @@ import { closeAccount, watchAccount, type Account } from "@/services/accounts";
 import { ensureClaims, readProfile, watchProfile } from "@/services/membership";
 import type { OperatorServices } from "@/services/operatorServices";
 import { queueDrafts } from "./draftSync";
-import { finishFounding } from "./founding";
+import { finishFounding, forgetFounding } from "./founding";
 import { closeShift, openShift } from "./shift";
 import { watchDevice } from "./useDeviceStore";
 import { useSessionStore } from "./useSessionStore";
@@ -16,6 +16,7 @@ const { getState, setState } = useSessionStore;
 const savedProfile = openShelf<User>(DEVICE, "session");
 // Signing in, signing out and Auth's own news must never interleave.
 const turn = inTurn();
+const admissions = new Map<string, Promise<void>>();
 
 let services: OperatorServices = {};
 let stopProfile = () => {};
@@ -54,23 +55,31 @@ async function leave(problem: AppError | null) {
   await end();
 }
 
+async function enter(account: Account) {
+  const { phase, me } = getState();
+  if (phase === "member" && me?.id === account.uid) return;
+  if (phase === "member") await leave(null);
+  let profile = await readProfile(account.uid);
+  if (!profile && (await finishFounding(account.email))) profile = await readProfile(account.uid);
+  if (!profile) return setState({ phase: "unaffiliated", account, problem: null });
+  if (profile.disabled) {
+    await closeAccount();
+    throw new AppError("account-disabled");
+  }
+  await ensureClaims(profile);
+  await forgetFounding(account.email);
+  keepProfile(profile);
+  await begin(profile);
+}
+
 /** Takes a signed-in account to its organisation, or to the screen that sets one up. */
 export function admit(account: Account): Promise<void> {
-  return turn(async () => {
-    const { phase, me } = getState();
-    if (phase === "member" && me?.id === account.uid) return;
-    if (phase === "member") await leave(null);
-    let profile = await readProfile(account.uid);
-    if (!profile && (await finishFounding(account.email))) profile = await readProfile(account.uid);
-    if (!profile) return setState({ phase: "unaffiliated", account, problem: null });
-    if (profile.disabled) {
-      await closeAccount();
-      throw new AppError("account-disabled");
-    }
-    await ensureClaims(profile);
-    keepProfile(profile);
-    await begin(profile);
-  });
+  // The form and Auth's listener both report a sign-in, and must get the same answer.
+  const admission =
+    admissions.get(account.uid) ??
+    turn(() => enter(account)).finally(() => admissions.delete(account.uid));
+  admissions.set(account.uid, admission);
+  return admission;
 }
 
 export function signOut(problem: AppError | null = null): Promise<void> {

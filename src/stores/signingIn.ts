@@ -2,7 +2,7 @@ import type { Credentials, Founding } from "@/domain/account";
 import { toAppError } from "@/domain/errors";
 import { countForOthers } from "@/lib/deviceStorage";
 import { createAccount, openAccount, type Account } from "@/services/accounts";
-import { abandonFounding, planFounding } from "./founding";
+import { forgetFounding, planFounding, plannedFounding } from "./founding";
 import { admit } from "./session";
 import { OUTBOX_SHELF } from "./useOutboxStore";
 
@@ -15,10 +15,18 @@ export async function signUp({
   password,
   ...founding
 }: Credentials & Founding): Promise<void> {
+  const triedBefore = (await plannedFounding(email)) !== null;
   await planFounding(email, founding);
   const account = await createAccount({ email, password }).catch(async (error: unknown) => {
+    const { code } = toAppError(error);
+    // The address may be taken by this very sign-up, cut off a moment ago.
+    if (triedBefore && code === "email-taken") {
+      return openAccount({ email, password }).catch((cause: unknown) => {
+        throw toAppError(cause).code === "wrong-credentials" ? error : cause;
+      });
+    }
     // Without a reply, the account may have been made after all.
-    if (toAppError(error).code !== "offline") await abandonFounding();
+    if (!triedBefore && code !== "offline") await forgetFounding(email);
     throw error;
   });
   await admit(account);

@@ -34,7 +34,7 @@ test("work done offline survives a restart and reaches the server once", async (
   await phone.openTab("Home");
   await expect(home.section("My actions")).toContainText("Walk-in cooler at 45 °F");
   const begun = await (await home.startInspection()).answer("Item 1", "Fail", "Half-written note");
-  await expect(begun.text(/^Saved$/)).toBeVisible();
+  await begun.stored();
 
   await phone.restart();
   const resumed = await home.startInspection();

@@ -1,10 +1,11 @@
 import { partition } from "es-toolkit/array";
-import { useLocalSearchParams } from "expo-router";
+import { Redirect, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
 import { counted } from "@/domain/wording";
 import { SyncNotice } from "@/features/sync/components/SyncNotice";
 import { useStoreById } from "@/stores/chain";
+import { useDraftsStore } from "@/stores/useDraftsStore";
 import { Button } from "@/ui/Button";
 import { CardList } from "@/ui/CardList";
 import { Hint } from "@/ui/Hint";
@@ -21,6 +22,9 @@ export function ResultScreen() {
   const store = useStoreById(inspection?.storeId);
   const [showsAll, setShowsAll] = useState(false);
   const [failed, others] = partition(rows ?? [], ({ answer }) => answer.result === "fail");
+  // A link to a draft can arrive before the draft does.
+  const underWay = useDraftsStore(({ drafts }) => inspectionId in drafts);
+  if (underWay) return <Redirect href={`/inspections/${inspectionId}/run`} />;
   return (
     <PushedScreen
       title={store?.name ?? "Inspection"}

@@ -1,5 +1,7 @@
 import { Redirect, useLocalSearchParams } from "expo-router";
+import { useEffect } from "react";
 import { useWaitingError } from "@/hooks/useWaitingError";
+import { queueDraftsSoon } from "@/stores/draftSync";
 import { useDraftsStore } from "@/stores/useDraftsStore";
 import { PushedScreen } from "@/ui/PushedScreen";
 import { Unavailable } from "@/ui/Unavailable";
@@ -13,6 +15,8 @@ export function RunScreen() {
     useDraftsStore(({ drafts }) => drafts[inspectionId]?.templateVersionId),
   );
   const error = useWaitingError(!template);
+  // The next screen must count the last answers among what is unsent.
+  useEffect(() => () => queueDraftsSoon.flush(), []);
   // Once submitted, here or on another device, it is no longer a draft.
   if (!storeId) return <Redirect href={`/inspections/${inspectionId}`} />;
   if (template)

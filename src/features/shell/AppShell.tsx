@@ -9,12 +9,14 @@ import { useSessionStore } from "@/stores/useSessionStore";
 import { DialogHost } from "@/ui/Dialog";
 import { EmptyState } from "@/ui/EmptyState";
 import { ToastHost } from "@/ui/toast";
+import { useHeldLink } from "./hooks/useHeldLink";
 
 export function AppShell() {
   const phase = useSessionStore((session) => session.phase);
   useEffect(() => {
     if (phase !== "starting") hideSplash();
   }, [phase]);
+  useHeldLink();
 
   if (phase === "starting") return null;
   if (phase === "unreadable") {

@@ -18,10 +18,14 @@ export class HomePage extends Screen {
     await expect(this.syncPill).toBeHidden({ timeout: 60_000 });
   }
 
-  async addStore(name, code) {
+  async tryAddStore(name, code) {
     await this.tap("Add store");
     await this.fill({ "Store name": name, "Store code": code });
     await this.tap("Save store");
+  }
+
+  async addStore(name, code) {
+    await this.tryAddStore(name, code);
     await expect(this.button(`${name}: switch store`)).toBeVisible();
     return this;
   }
@@ -40,6 +44,16 @@ export class HomePage extends Screen {
   async openLogs() {
     await this.openTab("Logs");
     return new LogsPage(this.page);
+  }
+
+  /** Logs one reading, and comes back to Home. */
+  async logReading(equipmentName, value, step?) {
+    await (await this.openLogs()).log(equipmentName, value, step);
+    await this.openTab("Home");
+  }
+
+  openStoreDetail() {
+    return this.tap(/Last inspected|See the store's details/);
   }
 
   async signOut() {

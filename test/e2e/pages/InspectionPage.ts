@@ -17,6 +17,15 @@ export class InspectionPage extends Screen {
     return this.section(text);
   }
 
+  chosen(text) {
+    return this.item(text).getByRole("radio", { checked: true });
+  }
+
+  async stored() {
+    await expect(this.text(/^Saved$/)).toBeVisible();
+    return this;
+  }
+
   async answer(text, result, note?) {
     await this.item(text).getByRole("radio", { name: result }).click();
     if (note) await this.item(text).getByRole("textbox", { name: "Note" }).fill(note);

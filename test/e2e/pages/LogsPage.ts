@@ -1,5 +1,6 @@
 import { Screen } from "./Screen";
 
+const SAVE = /^Save/;
 const KEY_NAMES = { "-": "Minus", ".": "Decimal point" };
 
 export class ReadingPage extends Screen {
@@ -8,13 +9,28 @@ export class ReadingPage extends Screen {
     return this;
   }
 
-  async save() {
-    await this.tap(/^Save/);
+  async writeNote(note) {
+    await this.check("Write a note");
+    await this.fill({ "Corrective note": note });
+  }
+
+  trySave() {
+    return this.tap(SAVE);
+  }
+
+  /** Saves, and ends on the Logs tab. */
+  async save({ twice = false } = {}) {
+    await (twice ? this.doubleTap(SAVE) : this.trySave());
+    await this.section("Keypad").waitFor({ state: "hidden" });
     return new LogsPage(this.page);
   }
 }
 
 export class LogsPage extends Screen {
+  get logged() {
+    return this.section("Logged today");
+  }
+
   tile(equipmentName) {
     return this.page.getByRole("button", { name: equipmentName }).first();
   }

@@ -22,6 +22,18 @@ export class Screen {
     return this.page.getByLabel(label, { exact: true }).filter({ visible: true });
   }
 
+  alert(words) {
+    return this.page.getByRole("alert").filter({ hasText: words });
+  }
+
+  /** Two presses before the screen can answer the first. */
+  doubleTap(name) {
+    return this.button(name).evaluate((button) => {
+      button.click();
+      button.click();
+    });
+  }
+
   tap(name) {
     return this.button(name).click();
   }

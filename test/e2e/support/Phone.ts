@@ -11,17 +11,25 @@ const SHIFT_KEYS = [
   "/templates/",
 ];
 
+export const SERVICES = {
+  auth: /identitytoolkit|securetoken/,
+  functions: /\/api$/,
+  database: /Firestore\/(Listen|Write)\//,
+  writes: /Firestore\/Write\//,
+};
+
 /** One device with Linewalk on it. */
 export class Phone extends Screen {
-  crashes = [];
-
-  constructor(page) {
+  constructor(
+    page,
+    public crashes = [],
+  ) {
     super(page);
     page.on("pageerror", (error) => this.crashes.push(error.stack ?? error.message));
   }
 
-  async open() {
-    await this.page.goto("/");
+  async open(path = "/") {
+    await this.page.goto(path);
     return new SignInPage(this.page);
   }
 
@@ -29,8 +37,16 @@ export class Phone extends Screen {
     return (await this.open()).signIn(person.email);
   }
 
-  /** Loses the signal, once the device holds the app and what a shift needs. */
-  async goOffline() {
+  /** The [key, row] pairs in storage whose key holds this part. */
+  storedRows(part) {
+    return this.page.evaluate(
+      (wanted) => Object.entries(localStorage).filter(([key]) => key.includes(wanted)),
+      part,
+    );
+  }
+
+  /** Waits until the device holds the app and what a shift needs. */
+  async holdsShift() {
     await this.page.evaluate(() => navigator.serviceWorker.ready);
     const lacking = () =>
       this.page.evaluate(
@@ -46,11 +62,52 @@ export class Phone extends Screen {
         SHIFT_KEYS,
       );
     await expect.poll(lacking).toEqual([]);
+  }
+
+  async goOffline() {
+    await this.holdsShift();
     await this.page.context().setOffline(true);
   }
 
   goOnline() {
     return this.page.context().setOffline(false);
+  }
+
+  /** Answers for these services while the device believes it is online. Resolves with the undo. */
+  async intercept(services, answer) {
+    const context = this.page.context();
+    for (const service of services) await context.route(service, answer);
+    return () => Promise.all(services.map((service) => context.unroute(service, answer)));
+  }
+
+  cutOff(...services) {
+    return this.intercept(services, (route) => route.abort());
+  }
+
+  /** Makes every write to storage fail, as on a full device. Resolves with the undo. */
+  async fillStorage() {
+    const free = await this.page.evaluateHandle(() => {
+      const { setItem } = Storage.prototype;
+      Storage.prototype.setItem = () => {
+        throw new DOMException("The quota has been exceeded.", "QuotaExceededError");
+      };
+      return () => void (Storage.prototype.setItem = setItem);
+    });
+    return () => free.evaluate((undo) => undo());
+  }
+
+  /** Another tab of the same browser, with the same storage. */
+  async newTab() {
+    return new Phone(await this.page.context().newPage(), this.crashes);
+  }
+
+  /** Ends the app with no chance to tidy up, and resolves with the device, ready to restart. */
+  async crash() {
+    const devTools = await this.page.context().newCDPSession(this.page);
+    await devTools.send("Emulation.setScriptExecutionDisabled", { value: true });
+    const next = await this.newTab();
+    await this.page.close();
+    return next;
   }
 
   /** Closes the app and launches it again. */

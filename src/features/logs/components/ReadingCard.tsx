@@ -2,21 +2,25 @@ import { breachText, degreesText } from "@/domain/temperature";
 import type { TempLog } from "@/domain/tempLog";
 import { useStoreClock } from "@/hooks/useStoreClock";
 import { useNames } from "@/stores/chain";
+import { useSyncState } from "@/stores/ownRecords";
 import { Hint } from "@/ui/Hint";
 import { ListCard } from "@/ui/ListCard";
 import { Pill } from "@/ui/Pill";
+
+const SYNC_WORDS = { sent: "", waiting: " · Not sent yet", failed: " · Could not be sent" };
 
 type ReadingCardProps = { log: TempLog };
 
 export function ReadingCard({ log }: ReadingCardProps) {
   const nameOf = useNames();
   const { momentText } = useStoreClock(log.storeId);
+  const syncState = useSyncState(log.id);
   const value =
     log.enteredValue === null ? "not in use" : degreesText(log.enteredValue, log.enteredUnit);
   return (
     <ListCard
       title={`${log.equipmentName} · ${value}`}
-      detail={`${momentText(log.loggedAt)} · ${nameOf(log.userId)}`}
+      detail={`${momentText(log.loggedAt)} · ${nameOf(log.userId)}${SYNC_WORDS[syncState]}`}
       tone={log.outOfRange ? "bad" : "neutral"}
       trailing={
         log.readingC !== null &&

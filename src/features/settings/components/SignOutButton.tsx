@@ -1,19 +1,25 @@
 import LogOut from "lucide-react-native/icons/log-out";
 import { counted } from "@/domain/wording";
-import { useUnsentCounts } from "@/features/sync/hooks/useUnsentCounts";
 import { useTask } from "@/hooks/useTask";
+import { queueDrafts } from "@/stores/draftSync";
 import { signOut } from "@/stores/session";
 import { useOnline } from "@/stores/useDeviceStore";
+import { useDraftsStore } from "@/stores/useDraftsStore";
+import { useOutboxStore } from "@/stores/useOutboxStore";
 import { Button } from "@/ui/Button";
 import { ask } from "@/ui/Dialog";
 
 export function SignOutButton() {
-  const { waiting, failed } = useUnsentCounts();
   const online = useOnline();
   const leave = useTask(async () => {
+    await queueDrafts();
+    const { units, unreadable } = useOutboxStore.getState();
+    const unsent = units.length + unreadable;
+    const losing = Object.values(useDraftsStore.getState().unstored).includes("failed");
     const warnings = [
-      waiting + failed > 0 &&
-        `Your unsent work (${counted(waiting + failed, "item")}) stays on this device, and is sent when you sign in here again.`,
+      losing && "This device could not store your latest answers, and signing out may lose them.",
+      unsent > 0 &&
+        `Your unsent work (${counted(unsent, "item")}) stays on this device, and is sent when you sign in here again.`,
       !online && "You are offline, and signing in needs a connection.",
     ].filter(Boolean);
     const sure =
@@ -22,6 +28,7 @@ export function SignOutButton() {
         title: "Sign out?",
         message: warnings.join(" "),
         confirmLabel: "Sign out",
+        destructive: losing,
         icon: LogOut,
       }));
     if (sure) await signOut();
