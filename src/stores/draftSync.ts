@@ -15,6 +15,8 @@ import { keepOnlyTemplates, needTemplate } from "./useTemplatesStore";
 const QUIET_BEFORE_SYNC = 3000;
 const MOST_DRAFTS = 100;
 
+let serverCopies: Inspection[] = [];
+
 const localDrafts = () => Object.values(useDraftsStore.getState().drafts);
 const hasUnsent = (draft: Draft) => Object.keys(draft.unsent).length > 0;
 
@@ -58,10 +60,17 @@ async function afterDeparture({ writes: [write] }: OutboxUnit, how: "delivered" 
   const draft = draftById(write.record.id);
   if (!draft || write.collection !== "inspections") return;
   const confirmed = how === "delivered" && !write.remove && write.record.draft;
-  await (confirmed ? replaceDraft(withConfirmed(draft, confirmed)) : dropDraft(draft.id));
+  if (!confirmed) return dropDraft(draft.id);
+  const settled = withConfirmed(draft, confirmed);
+  // Another device's later change may have arrived while these fields, still unsent, hid it.
+  const later = serverCopies.find(
+    ({ id, deviceAt }) => id === draft.id && deviceAt > write.record.deviceAt,
+  );
+  await replaceDraft(later ? withServerCopy({ ...settled, mergedAt: null }, later) : settled);
 }
 
 function takeServerCopies(copies: Inspection[], me: User) {
+  serverCopies = copies;
   const merges = copies
     .filter((copy) => !isFinished(copy.id))
     .map((copy) => {
@@ -115,5 +124,6 @@ export const draftSyncPart: ShiftPart = {
     stopWatching();
     stopListening();
     followed = "";
+    serverCopies = [];
   },
 };
