@@ -1,5 +1,5 @@
 import * as z from "zod/mini";
-import { AppError } from "./errors";
+import { AppError, errorMessage } from "./errors";
 import { LIMITS } from "./limits";
 import { grouped } from "./wording";
 
@@ -15,9 +15,11 @@ export const clockField = z
   .check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/, "Enter a time such as 14:00."));
 
 function textUpTo(max: number) {
+  // The security rules count an emoji as two characters, where z.maxLength would count one.
+  const fits = (text: string) => text.length <= max;
   return z
     .string()
-    .check(z.trim(), z.maxLength(max, `Keep this to ${grouped(max)} characters or fewer.`));
+    .check(z.trim(), z.refine(fits, `Keep this to ${grouped(max)} characters or fewer.`));
 }
 
 export function requiredText(whenEmpty: string, max: number = LIMITS.nameLength) {
@@ -46,7 +48,7 @@ export function parseInput<Schema extends z.ZodMiniType>(
   schema: Schema,
   value: unknown,
 ): z.output<Schema> {
-  const parsed = schema.safeParse(value);
+  const parsed = schema.safeParse(value, { error: () => errorMessage("invalid-input") });
   if (parsed.success) return parsed.data;
   const [issue] = parsed.error.issues;
   throw new AppError("invalid-input", { message: issue?.message, field: issue?.path.join(".") });

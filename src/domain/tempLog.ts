@@ -36,7 +36,9 @@ export function rejudgeReading(log: TempLog, equipment: Equipment | null): Verdi
   const { enteredValue, enteredUnit, minC, maxC } = log;
   if (enteredValue === null) return { readingC: null, outOfRange: false, minC, maxC };
   const asNamed = { ...checkReading(enteredValue, enteredUnit, log), minC, maxC };
-  const inForce = equipment && settingsAt(equipment.history, log.loggedAt);
+  // A slow clock can date a reading before its equipment existed.
+  const inForce =
+    equipment && (settingsAt(equipment.history, log.loggedAt) ?? equipment.history[0]);
   if (asNamed.outOfRange || !inForce) return asNamed;
   const verdict = checkReading(enteredValue, enteredUnit, inForce);
   return verdict.outOfRange ? { ...verdict, minC: inForce.minC, maxC: inForce.maxC } : asNamed;

@@ -53,9 +53,16 @@ export function degreesText(value: number, unit: Unit): string {
 }
 
 /** "32–41 °F", or "−25 to −18 °C" where a dash would read as a minus. */
-export function limitsText({ minC, maxC }: TemperatureLimits, unit: Unit): string {
-  const low = fromCelsius(minC, unit);
-  return `${signed(low)}${low < 0 ? " to " : "–"}${degreesText(fromCelsius(maxC, unit), unit)}`;
+export function limitsText(limits: TemperatureLimits, unit: Unit): string {
+  // Rounded inwards, so that typing a limit as shown is never flagged.
+  const shown = (celsius: number, inwards: number) => {
+    const nearest = fromCelsius(celsius, unit);
+    return checkReading(nearest, unit, limits).outOfRange
+      ? toHundredths(nearest + inwards)
+      : nearest;
+  };
+  const low = shown(limits.minC, 0.1);
+  return `${signed(low)}${low < 0 ? " to " : "–"}${degreesText(shown(limits.maxC, -0.1), unit)}`;
 }
 
 /** Which way a flagged reading is out. */
