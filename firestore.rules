@@ -58,6 +58,10 @@ service cloud.firestore {
       return value is int && value >= 0 && value < 100000000000000;
     }
 
+    function isDate(value) {
+      return value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
+    }
+
     function isText(value, most) {
       return value is string && value.trim().size() > 0 && value.size() <= most;
     }
@@ -66,14 +70,17 @@ service cloud.firestore {
       return value == null || isText(value, 5000);
     }
 
+    function isActionOf(record, actionId) {
+      return actionId.split('_')[0:2] == [record.orgId, record.storeId];
+    }
+
     // A record of the caller's, in one of their stores, with exactly these fields beside the common ones.
     function authored(id, record, author, beganAt, fields) {
       return ownsId(id) && isId(id) && record.id == id && author == request.auth.uid
         && inStore(record.orgId, record.storeId)
         && stored('stores', record.storeId).orgId == record.orgId
         && record.keys().toSet() == fields.concat(['id', 'orgId', 'storeId', 'date', 'deviceAt']).toSet()
-        && record.date.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
-        && isInstant(record.deviceAt) && isInstant(beganAt)
+        && isDate(record.date) && isInstant(record.deviceAt) && isInstant(beganAt)
         && entitled(record.orgId, beganAt);
     }
 
@@ -110,16 +117,20 @@ service cloud.firestore {
     }
 
     match /tempLogs/{id} {
+      // Unlike "is number", this refuses NaN and infinity.
+      function isDegrees(value) {
+        return value > -10000 && value < 10000;
+      }
       function valid(log) {
         return authored(id, log, log.userId, log.loggedAt, ['userId', 'equipmentId', 'equipmentName',
             'minC', 'maxC', 'enteredValue', 'enteredUnit', 'readingC', 'outOfRange', 'correctiveNote',
             'correctsId', 'reason', 'loggedAt'])
           && isId(log.equipmentId) && isText(log.equipmentName, 80)
-          && log.minC is number && log.maxC is number && log.enteredUnit in ['C', 'F']
+          && isDegrees(log.minC) && isDegrees(log.maxC) && log.enteredUnit in ['C', 'F']
           && log.outOfRange is bool && isNote(log.correctiveNote) && isNote(log.reason)
           && (log.enteredValue == null
             ? log.readingC == null && !log.outOfRange && log.reason != null
-            : math.abs(log.enteredValue) < 10000 && log.readingC is number)
+            : isDegrees(log.enteredValue) && isDegrees(log.readingC))
           && (!log.outOfRange || log.correctiveNote != null)
           && (log.correctsId == null || (isId(log.correctsId) && log.reason != null));
       }
@@ -163,7 +174,7 @@ service cloud.firestore {
           && answer.userId == request.auth.uid && withItsSubmit(answer)
           && answer.keys().toSet() == ['id', 'orgId', 'storeId', 'date', 'deviceAt', 'userId', 'inspectionId',
             'templateItemId', 'result', 'note'].toSet()
-          && isText(answer.date, 10) && isInstant(answer.deviceAt)
+          && isDate(answer.date) && isInstant(answer.deviceAt)
           && answer.result in ['pass', 'fail', 'na'] && isNote(answer.note);
       }
       allow read: if readsStore();
@@ -195,7 +206,7 @@ service cloud.firestore {
         return authored(id, event, event.userId, event.at, ['userId', 'role', 'actionId', 'type', 'reopenId',
             'terms', 'source', 'note', 'at'])
           && (event.role in ['inspector', me().role] || (event.role == 'manager' && me().role == 'admin'))
-          && isId(event.actionId) && event.actionId.split('_')[0:2] == [event.orgId, event.storeId]
+          && isId(event.actionId) && isActionOf(event, event.actionId)
           && (event.reopenId == null || isId(event.reopenId))
           && isNote(event.note) && validTerms(event.terms)
           && (event.type == 'raised' ? validRaise(event) : event.source == null)
@@ -242,8 +253,9 @@ service cloud.firestore {
         return authored(id, photo, photo.userId, photo.takenAt, ['userId', 'ownerType', 'ownerId',
             'inspectionId', 'storageKey', 'uploadState', 'preview', 'takenAt'])
           && photo.ownerType in ['answer', 'action', 'log'] && isId(photo.ownerId)
+          && (photo.ownerType == 'action' ? isActionOf(photo, photo.ownerId) : ownsId(photo.ownerId))
           && (photo.ownerType == 'answer'
-            ? ownsId(photo.ownerId) && isId(photo.inspectionId) && ownsId(photo.inspectionId)
+            ? isId(photo.inspectionId) && ownsId(photo.inspectionId)
             : photo.inspectionId == null)
           && isText(photo.preview, 20000)
           && (photo.uploadState == 'uploaded'

@@ -1,0 +1,31 @@
+import { expect, test } from "vitest";
+import { HOUR } from "@/domain/calendar";
+import { canStillSync, SYNC_GRACE } from "@/domain/entitlement";
+import { AUTHORED, creation } from "./support/collections";
+import { allowed, author, canWrite, databaseOf, org, seed } from "./support/world";
+
+test.each([
+  ["from a fast clock, before the lapse", -HOUR, HOUR, true],
+  ["begun just before the lapse", HOUR, -1, true],
+  ["begun after the lapse", 2 * HOUR, HOUR, false],
+  ["sent as the grace ends", SYNC_GRACE - HOUR, -1, true],
+  ["sent after the grace", SYNC_GRACE + HOUR, -1, false],
+])("the rules and canStillSync agree on work %s", async (_name, lapsedFor, begunAfter, syncs) => {
+  const lapsed = { ...org, entitledUntil: Date.now() - lapsedFor };
+  const at = lapsed.entitledUntil + begunAfter;
+  await seed(["organisations", lapsed]);
+  expect(canStillSync(lapsed, at, Date.now())).toBe(syncs);
+  for (const name of AUTHORED)
+    expect(await canWrite(author, ...creation(name, { at })), name).toBe(syncs);
+});
+
+test.each(AUTHORED)("long after a lapse, %s can still be read and repeated", async (name) => {
+  const writes = creation(name);
+  await seed(["organisations", { ...org, plan: "lapsed", entitledUntil: 0 }], ...writes);
+  expect(
+    await allowed(
+      databaseOf(author).collection(name).doc(writes.at(-1)[1].id).get({ source: "server" }),
+    ),
+  ).toBe(true);
+  expect(await canWrite(author, ...writes)).toBe(true);
+});
