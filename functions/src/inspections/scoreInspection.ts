@@ -1,3 +1,4 @@
+import { clamp } from "es-toolkit/math";
 import { inspectionOutcome } from "@/domain/inspection";
 import { findInOrg, list, records, recordsOfStore } from "../platform/database";
 import { settleTime } from "../platform/deviceTime";
@@ -23,7 +24,7 @@ export const scoreInspection = reaction(
     );
     const { at, date } = settleTime(submittedAt, inspection.date, receivedAt, store);
     // The start moves with the end, so a fast clock does not change how long the inspection took.
-    const startedAt = inspection.startedAt - (submittedAt - at);
+    const startedAt = clamp(inspection.startedAt - (submittedAt - at), 0, at);
     await records("inspections")
       .doc(id)
       .update({ ...outcome, startedAt, submittedAt: at, date });

@@ -2,11 +2,12 @@ import { localDate } from "@/domain/calendar";
 import { settingsAt } from "@/domain/dated";
 import type { Store } from "@/domain/store";
 
-/** A time in the future counts as the time that the server received it, on that store-local day. */
-export function settleTime(at: number, date: string, receivedAt: number, store: Store) {
-  if (at <= receivedAt) return { at, date };
-  return {
-    at: receivedAt,
-    date: localDate(receivedAt, (settingsAt(store.history, receivedAt) ?? store).timezone),
-  };
+/**
+ * A time in the future counts as the time that the server received it. A record may belong to an
+ * earlier store-local day than its time, as a late closing does, but never to a later one.
+ */
+export function settleTime(sentAt: number, sentDate: string, receivedAt: number, store: Store) {
+  const at = Math.min(sentAt, receivedAt);
+  const latest = localDate(at, (settingsAt(store.history, at) ?? store).timezone);
+  return { at, date: sentDate < latest ? sentDate : latest };
 }
