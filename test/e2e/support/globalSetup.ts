@@ -1,10 +1,10 @@
-import { ensureTestEmulators } from "../../../dev/runner/emulators";
 import { buildDevWeb, DEV_WEB_BUILD, serveWeb } from "../../../dev/runner/expo";
 import { TEST_PORTS } from "../../../dev/runner/settings";
+import emulatorSetup from "../../support/emulatorSetup";
 
 export default async function globalSetup() {
   const [stopEmulators] = await Promise.all([
-    ensureTestEmulators(),
+    emulatorSetup(),
     process.env.REUSE_WEB_BUILD || buildDevWeb(),
   ]);
   const stopServing = await serveWeb(DEV_WEB_BUILD, TEST_PORTS.web);
