@@ -79,6 +79,7 @@ export async function startEmulators({
     await Promise.all([exited, stopBundling()]);
   }
 
+  // Ctrl-C does not end this wait: a half-started CLI could export half the data over the whole.
   const deadline = Date.now() + START_WAIT;
   while (!(await functionsAnswer(ports))) {
     if (cli.exitCode !== null || Date.now() > deadline) {

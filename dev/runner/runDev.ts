@@ -1,4 +1,5 @@
 import { once } from "node:events";
+import { networkInterfaces } from "node:os";
 import { setTimeout as sleep } from "node:timers/promises";
 import { parseArgs } from "node:util";
 import { HOST } from "../ports";
@@ -7,16 +8,24 @@ import { seedSampleChain } from "../sample/seedSampleChain";
 import { attachAdmin } from "./adminAccess";
 import { runJobs } from "./devFunctions";
 import { startEmulators } from "./emulators";
-import { spawnExpo } from "./expo";
-import { interruption } from "./interruption";
-import { requireFreePorts, runCommand } from "./prerequisites";
+import { startDevServer } from "./expo";
+import { requireFreePorts, SetupError } from "./prerequisites";
+import { runInterruptibly } from "./interruption";
 import { DEV_PORTS, scratch } from "./settings";
 
 const JOBS_EVERY = 4000;
 
-function printWelcome() {
+function phoneAddresses(): string[] {
+  return Object.values(networkInterfaces())
+    .flatMap((addresses) => addresses ?? [])
+    .filter(({ family, internal }) => family === "IPv4" && !internal)
+    .map(({ address }) => `exp://${address}:${DEV_PORTS.web}`);
+}
+
+function printWelcome(phone: boolean) {
   const logins = SAMPLE_PEOPLE.map(({ role, email }) => `    ${role.padEnd(10)} ${email}`);
   console.log(`\nLinewalk is at http://${HOST}:${DEV_PORTS.web}\n`);
+  if (phone) for (const address of phoneAddresses()) console.log(`  In Expo Go: ${address}\n`);
   console.log(
     `  Sign up, or use a test login with the password ${SAMPLE_PASSWORD}\n${logins.join("\n")}\n`,
   );
@@ -32,10 +41,29 @@ async function keepRunningJobs(signal: AbortSignal) {
   }
 }
 
-runCommand(async () => {
-  const { phone } = parseArgs({ options: { phone: { type: "boolean" } } }).values;
+function appAnswers(): Promise<boolean> {
+  return fetch(`http://${HOST}:${DEV_PORTS.web}/status`).then(
+    ({ ok }) => ok,
+    () => false,
+  );
+}
+
+/** Serves the app and runs the jobs, until Ctrl-C or until Expo gives up. */
+async function serveApp(phone: boolean, interrupted: AbortSignal) {
+  const expo = startDevServer(DEV_PORTS.web, phone ? "lan" : "localhost");
+  const ended = new AbortController();
+  const exited = once(expo, "exit").finally(() => ended.abort());
+  interrupted.addEventListener("abort", () => expo.kill());
+  void keepRunningJobs(ended.signal);
+  while (!ended.signal.aborted && !(await appAnswers())) await sleep(500);
+  if (!ended.signal.aborted) printWelcome(phone);
+  await exited;
+  if (expo.exitCode) throw new SetupError("Expo stopped: its own message is above.");
+}
+
+runInterruptibly(async (interrupted) => {
+  const { phone = false } = parseArgs({ options: { phone: { type: "boolean" } } }).values;
   await requireFreePorts([DEV_PORTS.web]);
-  const interrupted = interruption();
   console.log("Starting the emulators…");
   const stopEmulators = await startEmulators({
     ports: DEV_PORTS,
@@ -43,31 +71,11 @@ runCommand(async () => {
     listenOn: phone ? "0.0.0.0" : HOST,
     watch: true,
   });
-  attachAdmin(DEV_PORTS);
-  await seedSampleChain(DEV_PORTS);
-
-  const jobs = new AbortController();
-  void keepRunningJobs(jobs.signal);
-  const expo = spawnExpo([
-    "start",
-    "dev",
-    phone ? "--lan" : "--localhost",
-    "--port",
-    String(DEV_PORTS.web),
-  ]);
-  const expoExited = once(expo, "exit");
-  const answers = () =>
-    fetch(`http://${HOST}:${DEV_PORTS.web}/status`).then(
-      ({ ok }) => ok,
-      () => false,
-    );
-  while (expo.exitCode === null && expo.signalCode === null && !(await answers())) await sleep(500);
-  if (expo.exitCode === null) printWelcome();
-
-  await Promise.race([interrupted, expoExited]);
-  console.log("Stopping…");
-  jobs.abort();
-  expo.kill();
-  await Promise.all([expoExited, stopEmulators()]);
-  process.exit(expo.exitCode ?? 0);
+  try {
+    attachAdmin(DEV_PORTS);
+    if (!interrupted.aborted) await seedSampleChain(DEV_PORTS);
+    if (!interrupted.aborted) await serveApp(phone, interrupted);
+  } finally {
+    await stopEmulators();
+  }
 });
