@@ -1,5 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
+import { useEffect, useId } from "react";
 import { Modal, ScrollView, Text, View } from "react-native";
 import { create } from "zustand";
 import { Button } from "./Button";
@@ -34,15 +35,33 @@ export function ask(prompt: Prompt): Promise<boolean> {
   return new Promise((answer) => usePrompt.setState({ prompt, answer }));
 }
 
-/** Mounted once, because iOS can drop a modal that opens while another closes. */
+const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+function useIsTopHost(): boolean {
+  const id = useId();
+  useEffect(() => addHost(id), [id]);
+  return useHosts(({ ids }) => ids.at(-1) === id);
+}
+
+function addHost(id: string): () => void {
+  useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
+  return () => useHosts.setState(({ ids }) => ({ ids: ids.filter((each) => each !== id) }));
+}
+
+/**
+ * The shell holds one, and so does each open sheet, because iOS shows a second modal only from
+ * inside the first. The newest host shows the dialog.
+ */
 export function DialogHost() {
+  const onTop = useIsTopHost();
   const { prompt, answer } = usePrompt();
   const Icon = prompt?.icon ?? CircleAlert;
   const tone = TONES[prompt?.destructive ? "bad" : "info"];
   return (
     <Modal
       transparent
-      visible={answer !== null}
+      visible={onTop && answer !== null}
+      supportedOrientations={["portrait", "landscape"]}
       aria-label={prompt?.title}
       onRequestClose={() => reply(false)}
     >

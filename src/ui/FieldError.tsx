@@ -1,8 +1,10 @@
 import { Text } from "react-native";
+import { useAnnouncement } from "./announce";
 
 type FieldErrorProps = { message: string | null | undefined };
 
 export function FieldError({ message }: FieldErrorProps) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Text role="alert" className="text-sm font-medium text-red-700">

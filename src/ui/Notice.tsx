@@ -1,4 +1,5 @@
 import { Text, View } from "react-native";
+import { useAnnouncement } from "./announce";
 import { Button } from "./Button";
 import { TONES, type Tone } from "./theme";
 
@@ -10,6 +11,7 @@ type NoticeProps = {
 };
 
 export function Notice({ message, tone = "bad", action }: NoticeProps) {
+  useAnnouncement(tone === "bad" ? message : null);
   if (!message) return null;
   return (
     <View

@@ -2,6 +2,7 @@ import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, Pressable, Text, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { DialogHost } from "./Dialog";
 import { IconButton } from "./IconButton";
 import { columnClass } from "./theme";
 
@@ -17,7 +18,13 @@ type SheetProps = {
 export function Sheet({ title, onClose, tall, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   return (
-    <Modal transparent animationType="fade" aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      supportedOrientations={["portrait", "landscape"]}
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView
         behavior="padding"
         className="flex-1 justify-end"
@@ -42,6 +49,7 @@ export function Sheet({ title, onClose, tall, children }: SheetProps) {
           {children}
         </View>
       </KeyboardAvoidingView>
+      <DialogHost />
     </Modal>
   );
 }

@@ -33,7 +33,8 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={COLOURS.hint}
           secureTextEntry={secureTextEntry && !revealed}
-          className={`min-h-12 rounded-lg border bg-white p-3 text-base text-gray-900 ${error ? "border-red-600" : "border-gray-300"} ${secureTextEntry ? "pr-12" : ""}`}
+          // text-base would add a line height, with which iOS draws typed text off centre.
+          className={`min-h-12 rounded-lg border bg-white p-3 text-[1rem] text-gray-900 web:leading-6 ${error ? "border-red-600" : "border-gray-300"} ${secureTextEntry ? "pr-12" : ""}`}
           {...input}
         />
         {secureTextEntry && (

@@ -1,6 +1,7 @@
 import { Text, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
+import { announce } from "./announce";
 
 function renderToast({ type, text1 }: ToastConfigParams<unknown>) {
   if (!text1) return null;
@@ -19,10 +20,12 @@ const CONFIG: ToastConfig = { success: renderToast, error: renderToast };
 
 export function toast(message: string): void {
   Toast.show({ type: "success", text1: message, visibilityTime: 2500 });
+  announce(message);
 }
 
 export function toastError(error: Error): void {
   Toast.show({ type: "error", text1: error.message, visibilityTime: 6000 });
+  announce(error.message);
 }
 
 export function ToastHost() {
