@@ -7,7 +7,7 @@ import { Hint } from "@/ui/Hint";
 import { ListCard } from "@/ui/ListCard";
 import { Pill } from "@/ui/Pill";
 
-const SYNC_WORDS = { sent: "", waiting: " · Not sent yet", failed: " · Could not be sent" };
+const UNSENT_WORDS = { waiting: "Not sent yet", failed: "Could not be sent" };
 
 type ReadingCardProps = { log: TempLog };
 
@@ -20,7 +20,7 @@ export function ReadingCard({ log }: ReadingCardProps) {
   return (
     <ListCard
       title={`${log.equipmentName} · ${value}`}
-      detail={`${momentText(log.loggedAt)} · ${nameOf(log.userId)}${SYNC_WORDS[syncState]}`}
+      detail={`${momentText(log.loggedAt)} · ${nameOf(log.userId)}`}
       tone={log.outOfRange ? "bad" : "neutral"}
       trailing={
         log.readingC !== null &&
@@ -32,6 +32,7 @@ export function ReadingCard({ log }: ReadingCardProps) {
       }
     >
       {log.correctiveNote !== null && <Hint>{log.correctiveNote}</Hint>}
+      {syncState !== "sent" && <Hint>{UNSENT_WORDS[syncState]}</Hint>}
     </ListCard>
   );
 }
