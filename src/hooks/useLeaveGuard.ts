@@ -1,20 +1,29 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
+import { useRef } from "react";
 import { useSessionStore } from "@/stores/useSessionStore";
 import { ask } from "@/ui/Dialog";
+import { goBack } from "@/ui/PushedScreen";
 
-/** Asks before Back throws away what was typed. Pass false while saving, so the save can leave. */
-export function useLeaveGuard(unsaved: boolean): void {
+/** Asks before Back throws away what was typed. Returns how to leave once it is saved. */
+export function useLeaveGuard(unsaved: boolean): () => void {
+  const saved = useRef(false);
   const navigation = useNavigation();
   const signedIn = useSessionStore((session) => session.phase === "member");
   usePreventRemove(unsaved && signedIn, async ({ data }) => {
-    const leave = await ask({
-      title: "Leave without saving?",
-      message: "What you entered here will be lost.",
-      confirmLabel: "Leave",
-      cancelLabel: "Keep editing",
-      destructive: true,
-    });
+    const leave =
+      saved.current ||
+      (await ask({
+        title: "Leave without saving?",
+        message: "What you entered here will be lost.",
+        confirmLabel: "Leave",
+        cancelLabel: "Keep editing",
+        destructive: true,
+      }));
     if (leave) navigation.dispatch(data.action);
   });
+  return () => {
+    saved.current = true;
+    goBack();
+  };
 }

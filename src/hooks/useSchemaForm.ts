@@ -8,23 +8,29 @@ import {
 } from "react-hook-form";
 import type * as z from "zod/mini";
 import { toAppError } from "@/domain/errors";
+import { useLeaveGuard } from "./useLeaveGuard";
 import { useTask } from "./useTask";
 
-/** A form checked by the schema that the server uses. A server error about a field lands beside it. */
+/**
+ * A form checked by the schema that the server uses. A server error about a field lands beside it.
+ * A guarded one asks before Back throws it away, and `leave` goes back without asking.
+ */
 export function useSchemaForm<Values extends FieldValues, Parsed>(
   schema: z.ZodMiniType<Parsed, Values>,
   defaultValues: DefaultValues<Values>,
-  onValid: (values: Parsed) => Promise<unknown>,
+  onValid: (values: Parsed, leave: () => void) => Promise<unknown>,
+  leaving?: "guarded",
 ) {
   const form = useForm<Values, unknown, Parsed>({
     defaultValues,
     resolver: standardSchemaResolver(schema),
   });
   const { isDirty } = useFormState({ control: form.control });
+  const leave = useLeaveGuard(leaving === "guarded" && isDirty);
   const { run, busy, error } = useTask(
     () =>
       form
-        .handleSubmit(onValid)()
+        .handleSubmit((values) => onValid(values, leave))()
         .catch((cause: unknown) => {
           const { field, message } = toAppError(cause);
           if (!field || !(field in form.getValues())) throw cause;

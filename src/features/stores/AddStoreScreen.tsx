@@ -2,7 +2,6 @@ import { useState } from "react";
 import { Controller } from "react-hook-form";
 import { PRESET_IDS } from "@/domain/equipment";
 import { addStore } from "@/domain/store";
-import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { deviceZone } from "@/lib/deviceLocale";
 import { randomId } from "@/lib/ids";
@@ -12,7 +11,7 @@ import { switchStore } from "@/stores/usePreferencesStore";
 import { Button } from "@/ui/Button";
 import { FormField } from "@/ui/FormField";
 import { Notice } from "@/ui/Notice";
-import { goBack, PushedScreen } from "@/ui/PushedScreen";
+import { PushedScreen } from "@/ui/PushedScreen";
 import { TimezoneField } from "@/ui/TimezoneField";
 import { toast } from "@/ui/toast";
 import { PresetChecks } from "./components/PresetChecks";
@@ -20,16 +19,16 @@ import { PresetChecks } from "./components/PresetChecks";
 export function AddStoreScreen() {
   const timezone = useOrganisation()?.timezone ?? deviceZone();
   const [requestId] = useState(randomId);
-  const { control, submit, busy, error, isDirty } = useSchemaForm(
+  const { control, submit, busy, error } = useSchemaForm(
     addStore.input,
     { requestId, name: "", code: "", timezone, presets: [...PRESET_IDS] },
-    async (store) => {
+    async (store, leave) => {
       switchStore((await callServer(addStore, store)).storeId);
       toast(`${store.name} added`);
-      goBack();
+      leave();
     },
+    "guarded",
   );
-  useLeaveGuard(isDirty && !busy);
   return (
     <PushedScreen
       title="Add store"

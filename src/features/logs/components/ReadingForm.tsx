@@ -20,7 +20,7 @@ import { saveReading } from "@/stores/useTempLogsStore";
 import { Button } from "@/ui/Button";
 import { ask } from "@/ui/Dialog";
 import { Notice } from "@/ui/Notice";
-import { goBack, PushedScreen } from "@/ui/PushedScreen";
+import { PushedScreen } from "@/ui/PushedScreen";
 import { toast } from "@/ui/toast";
 import { CorrectiveNote, NO_REMEDY, remedyText } from "./CorrectiveNote";
 import { Keypad } from "./Keypad";
@@ -42,6 +42,7 @@ export function ReadingForm({ store, equipment }: ReadingFormProps) {
   const note = remedyText(remedy);
   const noteError = note === "" ? "Say what you did about it." : noteProblem(note);
 
+  const leave = useLeaveGuard(typed !== "");
   const save = useTask(async () => {
     setTried(true);
     if (value === null || !verdict || (verdict.outOfRange && noteError)) return warningBuzz();
@@ -56,9 +57,8 @@ export function ReadingForm({ store, equipment }: ReadingFormProps) {
     if (!believed) return;
     await saveReading({ id, store, equipment, value, unit, note });
     toast(verdict.outOfRange ? "Saved, and an action was raised" : "Saved");
-    goBack();
+    leave();
   }, "inline");
-  useLeaveGuard(typed !== "" && !save.busy);
 
   return (
     <PushedScreen
