@@ -1,5 +1,6 @@
 import * as z from "zod/mini";
-import { dated } from "./dated";
+import { localInstant } from "./calendar";
+import { changeSettings, dated } from "./dated";
 import { PRESET_IDS } from "./equipment";
 import { dateField, idField, instantField, orgRecord, requiredText } from "./fields";
 import { LIMITS } from "./limits";
@@ -31,6 +32,24 @@ export function storeCodeKey(code: string): string {
   return code.trim().normalize("NFKC").toLowerCase();
 }
 
+/** When a store that starts on this day begins. Never in the past, where nothing can fall due. */
+export function startOn(date: string, timezone: string, now: number): number {
+  return Math.max(now, localInstant(date, "00:00", timezone));
+}
+
+type StoreChange = Partial<Omit<Store, "id" | "orgId" | "codeKey" | "createdAt" | "history">>;
+
+/** The store after a change. Its dated settings keep the values that they had. */
+export function changedStore(store: Store, change: StoreChange, now: number): Store {
+  const next = { ...store, ...change };
+  const { timezone, archived, closedWeekdays, closedDates } = next;
+  return {
+    ...next,
+    codeKey: storeCodeKey(next.code),
+    ...changeSettings(store.history, { timezone, archived, closedWeekdays, closedDates }, now),
+  };
+}
+
 export const newStoreSchema = z.object({
   /** Chosen by the caller, so that a repeated request adds one store. */
   requestId: z.uuid(),
@@ -38,6 +57,8 @@ export const newStoreSchema = z.object({
   code: storeSchema.shape.code,
   timezone: timezoneField,
   presets: z.array(z.enum(PRESET_IDS)).check(z.maxLength(PRESET_IDS.length)),
+  /** Left out, the store starts at once. */
+  startDate: z.optional(dateField),
 });
 export type NewStore = z.output<typeof newStoreSchema>;
 

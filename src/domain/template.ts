@@ -1,6 +1,8 @@
 import * as z from "zod/mini";
+import { AppError } from "./errors";
 import { idField, instantField, orgRecord, requiredText } from "./fields";
 import { LIMITS } from "./limits";
+import { grouped } from "./wording";
 
 export const CATEGORIES = [
   "guest",
@@ -41,6 +43,20 @@ export const templateItemSchema = z.extend(questionSchema, {
   position: z.int(),
 });
 export type TemplateItem = z.infer<typeof templateItemSchema>;
+
+/** Inactive items do not count towards the limit, so the list can run past it, as far as this. */
+export const MOST_TEMPLATE_ITEMS = 2 * LIMITS.templateItems;
+
+/** An item, less where it is kept. */
+export type TemplateEntry = Omit<TemplateItem, "orgId" | "position">;
+
+/** Why a template cannot have this many active items, or null if it can. */
+export function templateSizeProblem(activeItems: number): AppError | null {
+  if (activeItems === 0)
+    return new AppError("invalid-input", { message: "Keep at least one item active." });
+  const message = `A template can have up to ${grouped(LIMITS.templateItems)} active items.`;
+  return activeItems > LIMITS.templateItems ? new AppError("over-limit", { message }) : null;
+}
 
 /** The document id of a template item. */
 export function templateItemKey({ orgId, id }: Pick<TemplateItem, "orgId" | "id">): string {

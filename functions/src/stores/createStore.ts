@@ -1,3 +1,4 @@
+import type { Transaction } from "firebase-admin/firestore";
 import { firstSettings } from "@/domain/dated";
 import {
   DEFAULT_CHECK_TIMES,
@@ -6,10 +7,9 @@ import {
   type Equipment,
   type PresetId,
 } from "@/domain/equipment";
-import { AppError } from "@/domain/errors";
-import { storeCodeKey, type NewStore, type Store } from "@/domain/store";
-import { requirePlan } from "../plans/requirePlan";
-import { derivedId, findInOrg, records, recordsOfOrg, transact } from "../platform/database";
+import { startOn, storeCodeKey, type NewStore, type Store } from "@/domain/store";
+import { derivedId, findInOrg, records, transact } from "../platform/database";
+import { requireFreeCode, requireRoom } from "./storeGuards";
 
 function presetEquipment(store: Store, presets: readonly PresetId[]): Equipment[] {
   return PRESET_IDS.filter((preset) => presets.includes(preset)).map((preset, position) => {
@@ -29,30 +29,31 @@ function presetEquipment(store: Store, presets: readonly PresetId[]): Equipment[
   });
 }
 
-export function createStore(
-  orgId: string,
-  { requestId, name, code, timezone, presets }: NewStore,
+/** Writes a store and its equipment. The caller has checked the plan and the code. */
+export function writeNewStore(
+  transaction: Transaction,
+  { id, orgId }: Pick<Store, "id" | "orgId">,
+  { name, code, timezone, presets, startDate }: Omit<NewStore, "requestId">,
   now: number,
-) {
-  const id = derivedId(orgId, requestId);
-  const codeKey = storeCodeKey(code);
+): Store {
+  const store: Store = {
+    ...{ id, orgId, name, code, codeKey: storeCodeKey(code), managerId: null, createdAt: now },
+    startsAt: startDate ? startOn(startDate, timezone, now) : now,
+    ...firstSettings({ timezone, archived: false, closedWeekdays: [], closedDates: [] }, now),
+  };
+  transaction.create(records("stores").doc(id), store);
+  for (const piece of presetEquipment(store, presets))
+    transaction.create(records("equipment").doc(piece.id), piece);
+  return store;
+}
+
+export function createStore(orgId: string, details: NewStore, now: number) {
+  const id = derivedId(orgId, details.requestId);
   return transact(async (transaction): Promise<Store> => {
     const existing = await findInOrg("stores", orgId, id, transaction);
     if (existing) return existing;
-
-    const ofOrg = recordsOfOrg("stores", orgId);
-    const active = await transaction.get(ofOrg.where("archived", "==", false).count());
-    await requirePlan(orgId, { activeStores: active.data().count + 1 }, now, transaction);
-    const sameCode = await transaction.get(ofOrg.where("codeKey", "==", codeKey).limit(1));
-    if (!sameCode.empty) throw new AppError("store-code-taken", { field: "code" });
-
-    const store: Store = {
-      ...{ id, orgId, name, code, codeKey, managerId: null, startsAt: now, createdAt: now },
-      ...firstSettings({ timezone, archived: false, closedWeekdays: [], closedDates: [] }, now),
-    };
-    transaction.create(records("stores").doc(id), store);
-    for (const piece of presetEquipment(store, presets))
-      transaction.create(records("equipment").doc(piece.id), piece);
-    return store;
+    await requireRoom(transaction, orgId, 1, now);
+    await requireFreeCode(transaction, orgId, details.code);
+    return writeNewStore(transaction, { id, orgId }, details, now);
   });
 }

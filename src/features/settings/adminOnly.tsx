@@ -1,0 +1,21 @@
+import Lock from "lucide-react-native/icons/lock";
+import type { ComponentType } from "react";
+import { useMe } from "@/stores/useSessionStore";
+import { EmptyState } from "@/ui/EmptyState";
+import { PushedScreen } from "@/ui/PushedScreen";
+
+/** The screen for admins, and a plain refusal for anyone else, who never runs its queries. */
+export function adminOnly(Screen: ComponentType) {
+  return function AdminScreen() {
+    if (useMe().role === "admin") return <Screen />;
+    return (
+      <PushedScreen title="Settings">
+        <EmptyState
+          icon={Lock}
+          title="Admins only"
+          message="Only an admin can open this. Ask yours if something here needs changing."
+        />
+      </PushedScreen>
+    );
+  };
+}
