@@ -17,6 +17,8 @@ export const storeSchema = z.object({
   /** Nothing is due before this instant. */
   startsAt: instantField,
   createdAt: instantField,
+  /** Archived by a move to Starter, until an admin chooses which stores to keep. */
+  awaitingChoice: z.optional(z.boolean()),
   ...dated({
     timezone: z.string(),
     archived: z.boolean(),

@@ -1,0 +1,41 @@
+import { sortBy } from "es-toolkit/array";
+import type { Transaction } from "firebase-admin/firestore";
+import { LIMITS } from "@/domain/limits";
+import type { Plan } from "@/domain/organisation";
+import { changedStore, type Store } from "@/domain/store";
+import { list, records, recordsOfOrg } from "../platform/database";
+import { activeStores } from "./storeGuards";
+
+export function storesAwaitingChoice(orgId: string) {
+  return recordsOfOrg("stores", orgId).where("awaitingChoice", "==", true);
+}
+
+export function writeStanding(
+  transaction: Transaction,
+  stores: readonly Store[],
+  standing: "active" | "archived" | "awaitingChoice",
+  now: number,
+): void {
+  const change = { archived: standing !== "active", awaitingChoice: standing === "awaitingChoice" };
+  for (const store of stores)
+    transaction.set(records("stores").doc(store.id), changedStore(store, change, now));
+}
+
+/**
+ * Holds the limit from the moment a plan is written. Starter keeps the oldest stores and sets the
+ * rest aside until an admin chooses; a larger plan brings back those still waiting.
+ * It reads and then writes, so it belongs between the caller's reads and writes.
+ */
+export async function fitStoresToPlan(
+  transaction: Transaction,
+  orgId: string,
+  plan: Plan,
+  now: number,
+): Promise<void> {
+  if (plan === "lapsed") return;
+  const active = sortBy(await list(activeStores(orgId), transaction), ["createdAt", "codeKey"]);
+  if (plan === "starter")
+    return writeStanding(transaction, active.slice(LIMITS.starterStores), "awaitingChoice", now);
+  const waiting = await list(storesAwaitingChoice(orgId), transaction);
+  writeStanding(transaction, waiting.slice(0, LIMITS.stores - active.length), "active", now);
+}
