@@ -17,7 +17,13 @@ import type { TempLog } from "./tempLog";
 export const ACTION_STATUSES = ["open", "acknowledged", "done", "verified"] as const;
 export type ActionStatus = (typeof ACTION_STATUSES)[number];
 
+/** Still waiting on the assignee. */
+export const OUTSTANDING: readonly ActionStatus[] = ["open", "acknowledged"];
+
 export const FLAG_DUE_AFTER = 2 * HOUR;
+
+/** The author of a hand-over, which no person made. */
+export const SERVER_AUTHOR = "linewalk";
 
 export const actionTermsSchema = z.object({
   title: requiredText("Say what needs doing.", LIMITS.titleLength),
@@ -69,9 +75,13 @@ export const actionSchema = z.object({
   verifiedAt: z.nullable(instantField),
   updatedAt: instantField,
   reopenId: z.nullable(idField),
+  /** Every event so far. It only grows, so it also tells the fresher of two copies. */
+  eventCount: z.int(),
+  /** Oldest first. Shorter than `eventCount` once it has been cut to fit: see fitHistory. */
   history: z.array(z.extend(actionEventSchema, { applied: z.boolean() })),
 });
 export type Action = z.infer<typeof actionSchema>;
+export type HistoryEntry = Action["history"][number];
 
 /** One source gives one action. An action raised by hand takes its raise event's id as the key. */
 export function actionIdFor(
@@ -82,9 +92,8 @@ export function actionIdFor(
   return `${orgId}_${storeId}_${sourceType}_${sourceKey}`;
 }
 
-/** Still waiting on its assignee. */
 export function isOutstanding({ status }: Pick<Action, "status">): boolean {
-  return status === "open" || status === "acknowledged";
+  return OUTSTANDING.includes(status);
 }
 
 export function isOverdue(action: Pick<Action, "status" | "dueAt">, now: number): boolean {

@@ -1,6 +1,9 @@
-import { sortBy, uniqBy } from "es-toolkit/array";
+import { sortBy, takeRightWhile, uniqBy } from "es-toolkit/array";
 import type { Action, ActionEvent, ActionSource, ActionTerms } from "./action";
 import { hasRole } from "./people";
+
+/** In characters of JSON. At three bytes each, that is an eighth of what a document may hold. */
+const HISTORY_ROOM = 40_000;
 
 type Raise = ActionEvent & { terms: ActionTerms; source: ActionSource };
 
@@ -90,6 +93,49 @@ export function foldAction(received: readonly ActionEvent[]): Action | null {
     verifiedAt: round.verified[0]?.at ?? null,
     updatedAt: events.at(-1)?.at ?? raise.at,
     reopenId,
+    eventCount: events.length,
     history: events.map((event) => ({ ...event, applied: applied.has(event) })),
   };
+}
+
+/** The action as it is stored: its raise, and as many of its newest entries as there is room for. */
+export function fitHistory(action: Action): Action {
+  let room = HISTORY_ROOM;
+  const newest = new Set(
+    takeRightWhile(action.history, (entry) => (room -= JSON.stringify(entry).length) >= 0),
+  );
+  const history = action.history.filter(
+    (entry) => newest.has(entry) || (entry.type === "raised" && entry.applied),
+  );
+  return { ...action, history };
+}
+
+/** One more event, later than all the others, from someone who was offered that step. */
+function withLatest(action: Action, event: ActionEvent): Action {
+  const { type } = event;
+  const applied = type === "edited" || (type !== "raised" && event.reopenId === action.reopenId);
+  const next = {
+    ...action,
+    updatedAt: event.at,
+    eventCount: action.eventCount + 1,
+    history: [...action.history, { ...event, applied }],
+  };
+  if (!applied) return next;
+  if (type === "edited") return { ...next, ...event.terms };
+  if (type === "reopened") return { ...next, status: "open", reopenId: event.id };
+  return { ...next, status: type };
+}
+
+/** The server's copy, if there is one, as it will stand once the server has these events too. */
+export function withUnconfirmed(
+  stored: Action | undefined,
+  events: readonly ActionEvent[],
+): Action | null {
+  if (!stored || stored.history.length === stored.eventCount)
+    return foldAction([...(stored?.history ?? []), ...events]);
+  // A history that was cut cannot be folded again, so only what follows it is laid on top.
+  const later = events.filter(
+    ({ id, at }) => at > stored.updatedAt && !stored.history.some((entry) => entry.id === id),
+  );
+  return sortBy(later, ["at"]).reduce(withLatest, stored);
 }

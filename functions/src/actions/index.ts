@@ -1,4 +1,5 @@
 import type { Subject } from "../platform/subject";
+import { handOverOnLostAccess } from "./handOver";
 import { refoldAction } from "./refoldAction";
 
-export const actions: Subject = { reactions: [refoldAction] };
+export const actions: Subject = { reactions: [refoldAction, handOverOnLostAccess] };

@@ -1,20 +1,21 @@
 import { isEqual } from "es-toolkit/predicate";
-import { foldAction } from "@/domain/actionFold";
+import { fitHistory, foldAction } from "@/domain/actionFold";
 import { findInOrg, records, recordsOfStore, transact } from "../platform/database";
 import { settleTime } from "../platform/deviceTime";
 import { reaction } from "../platform/trigger";
+import { handOverActions } from "./handOver";
 
 /** Rebuilds an action from all of its events, so that neither order nor repeats matter. */
 export const refoldAction = reaction("actionEvents", async ({ record: event }) => {
   const store = await findInOrg("stores", event.orgId, event.storeId);
   if (!store) return;
   const reference = records("actions").doc(event.actionId);
-  await transact(async (transaction) => {
+  const action = await transact(async (transaction) => {
     const stored = await transaction.get(reference);
     const { docs } = await transaction.get(
       recordsOfStore("actionEvents", event).where("actionId", "==", event.actionId),
     );
-    const action = foldAction(
+    const folded = foldAction(
       docs.map((document) => {
         const sent = document.data();
         return {
@@ -23,6 +24,10 @@ export const refoldAction = reaction("actionEvents", async ({ record: event }) =
         };
       }),
     );
-    if (action && !isEqual(action, stored.data())) transaction.set(reference, action);
+    const fitted = folded && fitHistory(folded);
+    if (fitted && !isEqual(fitted, stored.data())) transaction.set(reference, fitted);
+    return fitted;
   });
+  // It may have been assigned offline, or reopened, after its assignee lost access.
+  if (action) await handOverActions(action.orgId, action.assigneeId, [action]);
 });
