@@ -59,17 +59,20 @@ export const checklistLogSchema = z.object({
       tick: z.nullable(z.pick(checklistTickSchema, { id: true, userId: true, at: true })),
     }),
   ),
+  /** The day's first tick, which fixes its lines. */
+  startedAt: z.nullable(instantField),
   completedBy: z.nullable(idField),
   completedAt: z.nullable(instantField),
 });
 export type ChecklistLog = z.infer<typeof checklistLogSchema>;
+export type ChecklistItem = ChecklistLog["items"][number];
+/** Which checklist: a store has one of each kind a day. */
+export type ChecklistKey = Pick<ChecklistLog, "orgId" | "storeId" | "date" | "kind">;
 
 export function checklistTemplateId(orgId: string, kind: ChecklistKind): string {
   return `${orgId}_${kind}`;
 }
 
-export function checklistLogId(
-  log: Pick<ChecklistLog, "orgId" | "storeId" | "date" | "kind">,
-): string {
-  return `${log.orgId}_${log.storeId}_${log.date}_${log.kind}`;
+export function checklistLogId({ orgId, storeId, date, kind }: ChecklistKey): string {
+  return `${orgId}_${storeId}_${date}_${kind}`;
 }

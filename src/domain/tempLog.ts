@@ -1,8 +1,9 @@
+import { groupBy, sortBy } from "es-toolkit/array";
 import * as z from "zod/mini";
 import { settingsAt } from "./dated";
 import type { Equipment } from "./equipment";
 import { authoredRecord, idField, instantField, noteField } from "./fields";
-import { checkReading, UNITS } from "./temperature";
+import { checkReading, degreesText, UNITS } from "./temperature";
 
 export const tempLogSchema = z.object({
   ...authoredRecord,
@@ -18,7 +19,7 @@ export const tempLogSchema = z.object({
   readingC: z.nullable(z.number()),
   outOfRange: z.boolean(),
   correctiveNote: z.nullable(noteField),
-  /** The mistyped reading that this one replaces. */
+  /** The original reading that this one replaces, never another correction. They share a date. */
   correctsId: z.nullable(idField),
   /** Why the equipment was not in use, or why a reading was corrected. */
   reason: z.nullable(noteField),
@@ -42,4 +43,36 @@ export function rejudgeReading(log: TempLog, equipment: Equipment | null): Verdi
   if (asNamed.outOfRange || !inForce) return asNamed;
   const verdict = checkReading(enteredValue, enteredUnit, inForce);
   return verdict.outOfRange ? { ...verdict, minC: inForce.minC, maxC: inForce.maxC } : asNamed;
+}
+
+/** "38 °F", or "not in use". */
+export function readingText({ enteredValue, enteredUnit }: TempLog): string {
+  return enteredValue === null ? "not in use" : degreesText(enteredValue, enteredUnit);
+}
+
+/** A reading as it stands: the record itself or, once it is corrected, its latest correction. */
+export interface StandingReading extends TempLog {
+  /** When the original was logged. */
+  takenAt: number;
+  /** The original, then any earlier corrections. */
+  replaced: TempLog[];
+}
+
+/** Puts each correction in its original's place and time. Oldest first. */
+export function standingReadings(logs: readonly TempLog[]): StandingReading[] {
+  const versionsOfEach = groupBy(
+    logs,
+    (log) => `${log.orgId} ${log.storeId} ${log.equipmentId} ${log.correctsId ?? log.id}`,
+  );
+  return Object.values(versionsOfEach)
+    .flatMap((versions) => {
+      const replaced = sortBy(versions, [
+        (log) => Number(log.correctsId !== null),
+        "loggedAt",
+        "id",
+      ]);
+      const latest = replaced.pop();
+      return latest ? { ...latest, takenAt: (replaced[0] ?? latest).loggedAt, replaced } : [];
+    })
+    .sort((a, b) => a.takenAt - b.takenAt || (a.id < b.id ? -1 : 1));
 }

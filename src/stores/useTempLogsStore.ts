@@ -6,26 +6,32 @@ import { noteField, parseInput } from "@/domain/fields";
 import type { Store } from "@/domain/store";
 import { checkReading, degreesText, type Unit } from "@/domain/temperature";
 import type { TempLog } from "@/domain/tempLog";
+import type { RecordQuery } from "@/services/recordQuery";
 import { createMirror } from "./createMirror";
 import { stampFor, useWithOwn } from "./ownRecords";
+import type { Scope } from "./shiftPart";
 import { saveWork } from "./useOutboxStore";
 import { currentUser } from "./useSessionStore";
 
-const KEPT_DAYS = 30;
+export const KEPT_DAYS = 30;
+
+/** The current store's logs, the latest days first, so that a limit cuts off the oldest. */
+export function recentLogsQuery<Name extends "tempLogs" | "checklistLogs">(
+  collection: Name,
+  { me, storeIds, today }: Scope,
+  limit: number,
+): RecordQuery<Name> {
+  return {
+    ...{ collection, orgId: me.orgId, storeIds, limit },
+    where: [["date", ">=", addDays(today, -KEPT_DAYS)]],
+    orderBy: ["date", "desc"],
+  };
+}
 
 export const useTempLogsStore = createMirror<"tempLogs">({
   name: "tempLogs",
   budgetKB: 450,
-  queries: ({ me, storeIds, today }) => [
-    {
-      collection: "tempLogs",
-      orgId: me.orgId,
-      storeIds,
-      where: [["date", ">=", addDays(today, -KEPT_DAYS)]],
-      orderBy: ["date", "desc"],
-      limit: 3000,
-    },
-  ],
+  queries: (scope) => [recentLogsQuery("tempLogs", scope, 3000)],
 });
 
 /** The current store's recent readings, sent or not, newest first. */

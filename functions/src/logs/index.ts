@@ -1,4 +1,5 @@
 import type { Subject } from "../platform/subject";
 import { judgeReading } from "./judgeReading";
+import { refoldChecklist } from "./refoldChecklist";
 
-export const logs: Subject = { reactions: [judgeReading] };
+export const logs: Subject = { reactions: [judgeReading, refoldChecklist] };
