@@ -249,11 +249,16 @@ service cloud.firestore {
     }
 
     match /photos/{id} {
+      // A checklist is shared by its store, where a reading has one author.
+      function isOnChecklist(photo) {
+        return photo.ownerType == 'log' && photo.ownerId.split('_')[0:2] == [photo.orgId, photo.storeId];
+      }
       function valid(photo) {
         return authored(id, photo, photo.userId, photo.takenAt, ['userId', 'ownerType', 'ownerId',
             'inspectionId', 'storageKey', 'uploadState', 'preview', 'takenAt'])
           && photo.ownerType in ['answer', 'action', 'log'] && isId(photo.ownerId)
-          && (photo.ownerType == 'action' ? isActionOf(photo, photo.ownerId) : ownsId(photo.ownerId))
+          && (photo.ownerType == 'action' ? isActionOf(photo, photo.ownerId)
+            : ownsId(photo.ownerId) || isOnChecklist(photo))
           && (photo.ownerType == 'answer'
             ? isId(photo.inspectionId) && ownsId(photo.inspectionId)
             : photo.inspectionId == null)

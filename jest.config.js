@@ -1,5 +1,5 @@
 /** Packages that ship ES modules, beyond those that the preset already transforms. */
-const ES_MODULES = "firebase|@firebase|lucide-react-native|@shopify/flash-list";
+const ES_MODULES = "firebase|@firebase|lucide-react-native|@shopify/flash-list|d3-|internmap";
 
 function project(platform) {
   const { watchPlugins: _rootOnly, ...preset } = require(`jest-expo/${platform}/jest-preset`);

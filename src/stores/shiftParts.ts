@@ -9,6 +9,7 @@ import {
 import { draftSyncPart } from "./draftSync";
 import type { ShiftPart } from "./shiftPart";
 import { useActionsStore } from "./useActionsStore";
+import { useChecklistLogsStore } from "./useChecklistLogsStore";
 import { draftsPart } from "./useDraftsStore";
 import { echoPart } from "./useEchoStore";
 import { useInspectionsStore } from "./useInspectionsStore";
@@ -33,5 +34,6 @@ export const SHIFT_PARTS: ShiftPart[] = [
   draftSyncPart,
   useInspectionsStore.part,
   useTempLogsStore.part,
+  useChecklistLogsStore.part,
   useActionsStore.part,
 ];

@@ -8,6 +8,8 @@ const SHIFT_KEYS = [
   "/cache/people",
   "/cache/equipment",
   "/cache/tempLogs",
+  "/cache/checklistLogs",
+  "/cache/checklistTemplates",
   "/templates/",
 ];
 
@@ -56,7 +58,7 @@ export class Phone extends Screen {
               !Object.entries(localStorage).some(
                 ([key, row]) =>
                   key.includes(part) &&
-                  (/organisation|people/.test(key) || !row.includes('"storeId":null')),
+                  (/organisation|people|Templates/.test(key) || !row.includes('"storeId":null')),
               ),
           ),
         SHIFT_KEYS,

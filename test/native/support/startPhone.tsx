@@ -24,7 +24,7 @@ async function saveSession(me, cached, items) {
   await openShelf(me.id, "templates").write(organisation.templateVersionId, template(items));
   const mirrors = {
     ...{ organisation: [organisation], stores: [store], people: [me], equipment: [cooler] },
-    ...{ actions: [], tempLogs: [], inspections: [], ...cached },
+    ...{ actions: [], tempLogs: [], checklistLogs: [], inspections: [], ...cached },
   };
   for (const [name, records] of Object.entries(mirrors)) {
     const kept = { records, syncedAt: Date.now(), storeId: store.id, whole: true };
