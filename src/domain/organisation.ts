@@ -4,6 +4,9 @@ import { idField, instantField, orgRecord, requiredText } from "./fields";
 export const PLANS = ["trial", "starter", "pro", "lapsed"] as const;
 export type Plan = (typeof PLANS)[number];
 
+export const PAID_PLANS = ["starter", "pro"] as const;
+export type PaidPlan = (typeof PAID_PLANS)[number];
+
 export const organisationNameField = requiredText("Enter your organisation's name.");
 
 export const organisationSchema = z.object({
@@ -16,6 +19,10 @@ export const organisationSchema = z.object({
   entitledUntil: instantField,
   /** Earlier spells without a plan, during which nothing was due. */
   lapses: z.array(z.object({ from: instantField, to: instantField })),
+  /** When the latest payment or operator's order was made. No older receipt counts. */
+  planSetAt: z.optional(instantField),
+  /** When its last member asked for deletion. */
+  closedAt: z.optional(instantField),
   /** The template version that new inspections begin with. */
   templateVersionId: idField,
   createdAt: instantField,

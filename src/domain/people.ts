@@ -23,6 +23,8 @@ export const userSchema = z.object({
   storeIds: z.array(idField),
   disabled: z.boolean(),
   deletionRequestedAt: z.nullable(instantField),
+  /** True from a deletion request until the personal fields are erased. */
+  awaitsErasure: z.optional(z.boolean()),
   createdAt: instantField,
 });
 export type User = z.infer<typeof userSchema>;
