@@ -12,6 +12,9 @@ const MESSAGES = {
 
   "signed-out": "Your session has ended. Sign in again.",
   "account-disabled": "This account no longer has access. Ask your admin.",
+  "account-deleted":
+    "Your account is closed. Your name and email address will be erased within a day.",
+  "wrong-password": "That is not your current password.",
   "wrong-credentials": "That email and password do not match.",
   "email-taken": "That email already has an account. Sign in instead.",
   "weak-password": "Choose a password of at least 8 characters.",
@@ -22,6 +25,7 @@ const MESSAGES = {
   "invitation-closed": "This invitation has expired or was withdrawn. Ask for a new one.",
   "already-member": "That person already belongs to an organisation.",
   "last-admin": "An organisation needs an admin. Make someone else an admin first.",
+  "sole-member": "You are the only member now, so deleting your data closes the organisation.",
 
   "store-code-taken": "Another store already has this code.",
   "store-limit": `An organisation can have up to ${grouped(LIMITS.stores)} stores.`,
@@ -29,6 +33,10 @@ const MESSAGES = {
   "needs-pro": "This is part of the Pro plan.",
   "plan-lapsed": "The plan has lapsed, so Linewalk is read-only until an admin renews it.",
   "purchase-refused": "The purchase did not go through. Your plan is unchanged.",
+  "purchase-elsewhere": "That purchase belongs to another organisation. Your plan is unchanged.",
+  "purchase-unconfirmed":
+    "Your payment went through. The plan will start as soon as Linewalk can confirm it.",
+  "no-purchase": "No current purchase was found. Your plan is unchanged.",
 
   "device-full":
     "This device could not store that, so it is not saved. Free some space and try again.",

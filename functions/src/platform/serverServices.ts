@@ -1,5 +1,9 @@
+import type { ReceiptCheck } from "../plans/receiptCheck";
+
 /** What the entry hands in: the real services, or the stand-ins in dev/. */
 export interface ServerServices {
   /** Where the web build is served, for links. */
   appUrl(): string;
+  /** Without one, purchases are refused. */
+  receiptCheck?: ReceiptCheck;
 }
