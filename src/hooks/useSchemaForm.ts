@@ -20,13 +20,15 @@ export function useSchemaForm<Values extends FieldValues, Parsed>(
   defaultValues: DefaultValues<Values>,
   onValid: (values: Parsed, leave: () => void) => Promise<unknown>,
   leaving?: "guarded",
+  /** Something beside the fields, such as a photo, would be lost too. */
+  holdsMore = false,
 ) {
   const form = useForm<Values, unknown, Parsed>({
     defaultValues,
     resolver: standardSchemaResolver(schema),
   });
   const { isDirty } = useFormState({ control: form.control });
-  const leave = useLeaveGuard(leaving === "guarded" && isDirty);
+  const leave = useLeaveGuard(leaving === "guarded" && (isDirty || holdsMore));
   const { run, busy, error } = useTask(
     () =>
       form

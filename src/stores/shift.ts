@@ -8,6 +8,7 @@ import { useOrganisationStore, useStoreListStore } from "./chainMirrors";
 import type { Scope } from "./shiftPart";
 import { SHIFT_PARTS } from "./shiftParts";
 import { useDeviceStore } from "./useDeviceStore";
+import { useEchoStore } from "./useEchoStore";
 import { sendNow } from "./useOutboxStore";
 import { NEAR_STORES, usePreferencesStore } from "./usePreferencesStore";
 import { currentUser, useSessionStore } from "./useSessionStore";
@@ -66,6 +67,7 @@ export async function openShift(me: User, services: OperatorServices): Promise<v
       useStoreListStore,
       usePreferencesStore,
       useDeviceStore,
+      useEchoStore,
     ].map((store) => store.subscribe(followSoon)),
     useDeviceStore.subscribe((device, before) => device.online && !before.online && reconnect()),
     watchForeground((awayMs) => (awayMs > LONG_SLEEP ? reconnect() : void sendNow())),

@@ -5,8 +5,8 @@ type ChipProps = {
   label: string;
   selected: boolean;
   onPress: () => void;
-  /** One of several, one of several views, or any number. */
-  role?: "radio" | "tab" | "checkbox";
+  /** One of several, one of several views, any number, or a way to a picker. */
+  role?: "radio" | "tab" | "checkbox" | "button";
   onLayout?: (event: LayoutChangeEvent) => void;
 };
 
@@ -14,7 +14,7 @@ export function Chip({ label, selected, onPress, role = "radio", onLayout }: Chi
   return (
     <Pressable
       role={role}
-      {...(role === "tab" ? { "aria-selected": selected } : { "aria-checked": selected })}
+      {...(role !== "button" && { [role === "tab" ? "aria-selected" : "aria-checked"]: selected })}
       onPress={() => onPress()}
       onLayout={onLayout}
       className={`min-h-12 min-w-12 max-w-full items-center justify-center rounded-full border px-4 active:opacity-70 ${selected ? "border-gray-800 bg-gray-800" : "border-gray-300 bg-white"}`}
