@@ -1,0 +1,66 @@
+import { router } from "expo-router";
+import { nameChangeSchema } from "@/domain/profile";
+import { UNITS, type Unit } from "@/domain/temperature";
+import { PersonHeading } from "@/features/people/components/PersonHeading";
+import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { saveDisplayName } from "@/services/profile";
+import { requireConnection } from "@/stores/requireConnection";
+import { prefer, usePreferencesStore } from "@/stores/usePreferencesStore";
+import { useMe } from "@/stores/useSessionStore";
+import { Button } from "@/ui/Button";
+import { Chip, ChipRow } from "@/ui/Chip";
+import { FormField } from "@/ui/FormField";
+import { ListCard } from "@/ui/ListCard";
+import { Notice } from "@/ui/Notice";
+import { PushedScreen } from "@/ui/PushedScreen";
+import { Section } from "@/ui/Section";
+import { toast } from "@/ui/toast";
+
+const UNIT_NAMES: Record<Unit, string> = { F: "Fahrenheit (°F)", C: "Celsius (°C)" };
+
+export function ProfileScreen() {
+  const me = useMe();
+  const preferred = usePreferencesStore((preferences) => preferences.unit);
+  const { control, submit, busy, error } = useSchemaForm(
+    nameChangeSchema,
+    { displayName: me.displayName },
+    async ({ displayName }, leave) => {
+      if (displayName !== me.displayName) {
+        requireConnection();
+        await saveDisplayName(me.id, displayName);
+      }
+      toast("Profile saved");
+      leave();
+    },
+    "guarded",
+  );
+  return (
+    <PushedScreen
+      title="Profile"
+      footer={
+        <>
+          <Notice message={error?.message} />
+          <Button label="Save profile" busy={busy} onPress={submit} />
+        </>
+      }
+    >
+      <PersonHeading person={me} />
+      <FormField control={control} name="displayName" label="Your name" autoComplete="name" />
+      <Section title="Temperatures">
+        <ChipRow label="Preferred unit">
+          {UNITS.map((unit) => (
+            <Chip
+              key={unit}
+              label={UNIT_NAMES[unit]}
+              selected={unit === preferred}
+              onPress={() => prefer({ unit })}
+            />
+          ))}
+        </ChipRow>
+      </Section>
+      <Section title="Signing in">
+        <ListCard title="Change password" onPress={() => router.navigate("/settings/password")} />
+      </Section>
+    </PushedScreen>
+  );
+}
