@@ -1,8 +1,10 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import Constants from "expo-constants";
 import { Platform } from "react-native";
 import { createFirebaseClient } from "@/lib/firebaseClient";
 import { startLinewalk } from "@/startLinewalk";
 import { EMULATOR_OPTIONS, pointAtEmulators } from "./emulatorClient";
+import { localBilling } from "./localBilling";
 import { portsFrom } from "./ports";
 
 const { hostname, port } =
@@ -10,5 +12,5 @@ const { hostname, port } =
 
 startLinewalk(
   () => pointAtEmulators(createFirebaseClient(EMULATOR_OPTIONS), hostname, portsFrom(Number(port))),
-  {},
+  { billing: localBilling(AsyncStorage) },
 );

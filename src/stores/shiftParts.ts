@@ -7,6 +7,7 @@ import {
   useTimerTargetsStore,
 } from "./chainMirrors";
 import { draftSyncPart } from "./draftSync";
+import { billingPart } from "./purchasing";
 import type { ShiftPart } from "./shiftPart";
 import { useActionsStore } from "./useActionsStore";
 import { useChecklistLogsStore } from "./useChecklistLogsStore";
@@ -24,6 +25,7 @@ export const SHIFT_PARTS: ShiftPart[] = [
   outboxPart,
   echoPart,
   useOrganisationStore.part,
+  billingPart,
   useStoreListStore.part,
   usePeopleStore.part,
   useEquipmentStore.part,
