@@ -1,31 +1,32 @@
-import { partition } from "es-toolkit/array";
 import CloudCheck from "lucide-react-native/icons/cloud-check";
 import { View } from "react-native";
 import { counted } from "@/domain/wording";
 import { useTask } from "@/hooks/useTask";
+import { retryUnsent } from "@/stores/unsentWork";
 import { useOnline } from "@/stores/useDeviceStore";
-import { retryWork, useOutboxStore } from "@/stores/useOutboxStore";
 import { useMe } from "@/stores/useSessionStore";
 import { Button } from "@/ui/Button";
 import { CardList } from "@/ui/CardList";
 import { EmptyState } from "@/ui/EmptyState";
 import { Notice } from "@/ui/Notice";
 import { PushedScreen } from "@/ui/PushedScreen";
+import { DeviceOnlyNotice } from "./components/DeviceOnlyNotice";
 import { OthersUnsentNotice } from "./components/OthersUnsentNotice";
 import { UnsentCard } from "./components/UnsentCard";
+import { useUnsentWork } from "./hooks/useUnsentCounts";
 
 export function SyncScreen() {
   const me = useMe();
   const online = useOnline();
-  const { units, unreadable } = useOutboxStore();
-  const [failed, waiting] = partition(units, (unit) => unit.failure !== null);
-  const retryAll = useTask(() => retryWork(failed.map((unit) => unit.id)));
+  const { failed, waiting, unreadable } = useUnsentWork();
+  const items = [...failed, ...waiting];
+  const retryAll = useTask(() => retryUnsent(failed.map(({ id }) => id)));
   return (
     <PushedScreen
       title="Unsent work"
       scrolls={false}
       footer={
-        units.length > 0 && (
+        items.length > 0 && (
           <Button
             label={failed.length > 0 ? "Retry all" : "Send now"}
             busy={retryAll.busy}
@@ -35,8 +36,8 @@ export function SyncScreen() {
       }
     >
       <CardList
-        data={[...failed, ...waiting]}
-        renderItem={({ item }) => <UnsentCard unit={item} />}
+        data={items}
+        renderItem={({ item }) => <UnsentCard item={item} />}
         ListHeaderComponent={
           <View className="gap-2 pb-2">
             {!online && (
@@ -50,6 +51,7 @@ export function SyncScreen() {
                 message={`${counted(unreadable, "item")} on this device cannot be read. Nothing was erased; updating Linewalk may help.`}
               />
             )}
+            <DeviceOnlyNotice />
             <OthersUnsentNotice userId={me.id} />
           </View>
         }

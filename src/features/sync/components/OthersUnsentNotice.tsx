@@ -1,5 +1,7 @@
 import { useEffect, useState } from "react";
+import { useServices } from "@/providers/ServicesProvider";
 import { countOthersUnsent } from "@/stores/signingIn";
+import { countOthersPhotos } from "@/stores/unsentWork";
 import { Notice } from "@/ui/Notice";
 
 type OthersUnsentNoticeProps = { userId: string | null };
@@ -7,9 +9,14 @@ type OthersUnsentNoticeProps = { userId: string | null };
 /** Says that other people have unsent work here, and nothing about whose or what. */
 export function OthersUnsentNotice({ userId }: OthersUnsentNoticeProps) {
   const [count, setCount] = useState(0);
+  const { mediaStore } = useServices();
   useEffect(() => {
-    countOthersUnsent(userId).then(setCount, () => {});
-  }, [userId]);
+    // Without a MediaStore, the photos kept here are not waiting for anything.
+    Promise.all([countOthersUnsent(userId), mediaStore ? countOthersPhotos(userId) : 0]).then(
+      ([records, photos]) => setCount(records + photos),
+      () => {},
+    );
+  }, [userId, mediaStore]);
   if (count === 0) return null;
   return (
     <Notice

@@ -1,41 +1,42 @@
 import { Text, View } from "react-native";
 import { localText } from "@/domain/calendar";
-import { errorMessage } from "@/domain/errors";
+import { counted } from "@/domain/wording";
 import { useTask } from "@/hooks/useTask";
 import { deviceZone } from "@/lib/deviceLocale";
-import type { OutboxUnit } from "@/services/outbox/outboxUnit";
 import { useStoreById } from "@/stores/chain";
-import { discardWork, retryWork } from "@/stores/useOutboxStore";
+import { countPhotosLostWith } from "@/stores/heldPhotos";
+import { discardUnsent, retryUnsent, type UnsentItem } from "@/stores/unsentWork";
 import { Button } from "@/ui/Button";
 import { ask } from "@/ui/Dialog";
 import { ListCard } from "@/ui/ListCard";
 import { Pill } from "@/ui/Pill";
 
-type UnsentCardProps = { unit: OutboxUnit };
+type UnsentCardProps = { item: UnsentItem };
 
-export function UnsentCard({ unit }: UnsentCardProps) {
-  const store = useStoreById(unit.writes[0].record.storeId);
-  const retry = useTask(() => retryWork([unit.id]));
+export function UnsentCard({ item }: UnsentCardProps) {
+  const store = useStoreById(item.storeId);
+  const retry = useTask(() => retryUnsent([item.id]));
   const discard = useTask(async () => {
-    const message = `“${unit.label}” is only on this device. Discarding it cannot be undone.`;
+    const photos = countPhotosLostWith(item.id);
+    const message = `“${item.label}” is only on this device${photos > 0 ? `, with its ${counted(photos, "photo")}` : ""}. Discarding it cannot be undone.`;
     if (await ask({ title: "Discard this?", message, confirmLabel: "Discard", destructive: true }))
-      await discardWork(unit);
+      await discardUnsent(item.id);
   });
-  const saved = localText(unit.queuedAt, store?.timezone ?? deviceZone(), "MMM D, HH:mm");
+  const saved = localText(item.savedAt, store?.timezone ?? deviceZone(), "MMM D, HH:mm");
   return (
     <ListCard
-      title={unit.label}
+      title={item.label}
       detail={store ? `${store.name} · ${saved}` : saved}
-      tone={unit.failure ? "bad" : "neutral"}
+      tone={item.problem ? "bad" : "neutral"}
       trailing={
-        unit.failure ? <Pill label="Failed" tone="bad" /> : <Pill label="Waiting" tone="warn" />
+        item.problem ? <Pill label="Failed" tone="bad" /> : <Pill label="Waiting" tone="warn" />
       }
     >
-      {unit.failure && (
+      {item.problem !== null && (
         <>
-          <Text className="mt-1 text-sm text-red-700">{errorMessage(unit.failure)}</Text>
+          <Text className="mt-1 text-sm text-red-700">{item.problem}</Text>
           <View className="-mb-2 -ml-1 flex-row gap-4">
-            <Button label="Retry" variant="link" onPress={retry.run} />
+            <Button label="Retry" variant="link" busy={retry.busy} onPress={retry.run} />
             <Button label="Discard" variant="dangerLink" onPress={discard.run} />
           </View>
         </>

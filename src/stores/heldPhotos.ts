@@ -1,0 +1,112 @@
+import { uniqBy } from "es-toolkit/array";
+import { DAY } from "@/domain/calendar";
+import type { LocalPhoto } from "@/domain/localPhoto";
+import type { OutboxUnit, RecordWrite } from "@/services/outbox/outboxUnit";
+import type { Album } from "@/services/photos/openAlbum";
+import { readRecords } from "@/services/recordReads";
+import { draftById } from "./useDraftsStore";
+import { useEchoStore } from "./useEchoStore";
+import { useOutboxStore } from "./useOutboxStore";
+import { myPhotos } from "./usePhotosStore";
+
+// Saving a draft or a form is one write, to the outbox. Its photos follow from what the outbox
+// holds, so there is no second step for a crash to come before.
+
+type Fate = "saved" | "discarded" | "open";
+
+function fateAfter({ collection, record, remove }: RecordWrite): Fate {
+  if (remove) return "discarded";
+  return collection === "inspections" && record.status === "draft" ? "open" : "saved";
+}
+
+const unitOf = (workId: string) => useOutboxStore.getState().units.find(({ id }) => id === workId);
+const photosOf = (album: Album, workId: string) =>
+  album.list().filter((photo) => photo.workId === workId);
+
+/** As far as this device knows. */
+function fateOf(workId: string): Fate {
+  const write =
+    unitOf(workId)?.writes[0] ??
+    useEchoStore.getState().echoes.find(({ record }) => record.id === workId);
+  return write ? fateAfter(write) : "open";
+}
+
+async function settle(album: Album, workId: string, fate: Fate) {
+  for (const { id, held } of photosOf(album, workId)) {
+    if (fate === "discarded") await album.remove(id);
+    if (fate === "saved" && held) await album.update(id, (photo) => ({ ...photo, held: false }));
+  }
+}
+
+const heldIn = (album: Album) => album.list().filter(({ held }) => held);
+const newestOfEachWork = (album: Album) => uniqBy(heldIn(album).reverse(), ({ workId }) => workId);
+
+/** The work ids of the forms on screen. */
+const openForms = new Set<string>();
+
+/** On a form that died with the app, and that nobody came back to. */
+const isForgotten = ({ form, workId, record }: LocalPhoto) =>
+  form !== null && !openForms.has(workId) && Date.now() - record.takenAt > DAY;
+
+export async function settleHeldPhotos(album: Album): Promise<void> {
+  for (const photo of newestOfEachWork(album)) {
+    const fate = fateOf(photo.workId);
+    await settle(album, photo.workId, fate === "open" && isForgotten(photo) ? "discarded" : fate);
+  }
+}
+
+/** Its inspection was submitted from another device, where these photos still belong. */
+const leavesPhotos = (unit?: OutboxUnit) => unit?.failure === "already-submitted";
+
+/** How many photos go if this draft or refused work is discarded. */
+export function countPhotosLostWith(workId: string): number {
+  return leavesPhotos(unitOf(workId)) ? 0 : photosOf(myPhotos().album, workId).length;
+}
+
+/** Runs before the unit leaves the outbox, and so before the device forgets that it was saved. */
+export function settlePhotosOf(album: Album, unit: OutboxUnit, how: "delivered" | "discarded") {
+  if (how === "delivered") return settle(album, unit.id, fateAfter(unit.writes[0]));
+  return settle(album, unit.id, leavesPhotos(unit) ? "saved" : "discarded");
+}
+
+/** Asks the server about drafts that left this device, since another may have submitted them. */
+export async function settleFinishedElsewhere(album: Album): Promise<void> {
+  for (const { form, workId, record } of newestOfEachWork(album)) {
+    if (!album.isOpen() || form !== null || draftById(workId) || fateOf(workId) !== "open")
+      continue;
+    const [inspection] = await readRecords({
+      collection: "inspections",
+      orgId: record.orgId,
+      storeIds: [record.storeId],
+      where: [["id", "==", workId]],
+      limit: 1,
+    });
+    if (inspection?.status !== "draft")
+      await settle(album, workId, inspection ? "saved" : "discarded");
+  }
+}
+
+/**
+ * Gives a form the photos that it had when the app was killed. Returns how to close it, which
+ * erases its photos unless it was saved.
+ */
+export function openPhotoForm(form: string, workId: string, ownerId: string): () => void {
+  const { album } = myPhotos();
+  openForms.add(workId);
+  const adopted = Promise.allSettled(
+    heldIn(album)
+      .filter((photo) => photo.form === form && !openForms.has(photo.workId))
+      .filter((photo) => fateOf(photo.workId) === "open")
+      .map(({ id }) =>
+        album.update(id, (photo) => ({ ...photo, workId, record: { ...photo.record, ownerId } })),
+      ),
+  );
+  return () => {
+    openForms.delete(workId);
+    void adopted.then(() => {
+      if (openForms.has(workId) || fateOf(workId) !== "open") return;
+      const abandoned = heldIn(album).filter((photo) => photo.workId === workId);
+      return Promise.allSettled(abandoned.map(({ id }) => album.remove(id)));
+    });
+  };
+}

@@ -1,0 +1,71 @@
+import { partition, sortBy } from "es-toolkit/array";
+import { errorMessage } from "@/domain/errors";
+import { localStanding, type LocalPhoto } from "@/domain/localPhoto";
+import { countForOthers } from "@/lib/deviceStorage";
+import type { QueueState } from "@/services/outbox/createQueue";
+import type { OutboxUnit } from "@/services/outbox/outboxUnit";
+import { PHOTOS_SHELF } from "@/services/photos/openAlbum";
+import { discardWork, retryWork, useOutboxStore } from "./useOutboxStore";
+import { myPhotos, usePhotosStore, type PhotosState } from "./usePhotosStore";
+
+const UPLOAD_FAILED = "The full-size photo could not be uploaded. Linewalk keeps trying.";
+
+/** A record or a photo that is saved here and not yet wholly on the server. */
+export interface UnsentItem {
+  id: string;
+  label: string;
+  storeId: string;
+  savedAt: number;
+  /** Why it failed, or null while it is only waiting. */
+  problem: string | null;
+}
+
+export const isPhotoUnit = (unit: OutboxUnit) => unit.writes[0].collection === "photos";
+
+/** Where a photo on this device stands and, if it failed, why. */
+export function photoProgress(photo: LocalPhoto, refused: OutboxUnit[], canUpload: boolean) {
+  const refusal = refused.find(({ id }) => id === photo.id)?.failure;
+  const standing = localStanding(photo, { refused: Boolean(refusal), canUpload });
+  const reason = refusal ? errorMessage(refusal) : UPLOAD_FAILED;
+  return { standing, problem: standing === "failed" ? reason : null };
+}
+
+/** Both queues as one list. A photo counts once, whichever of them it is in. */
+export function unsentWork(
+  outbox: QueueState = useOutboxStore.getState(),
+  album: PhotosState = usePhotosStore.getState(),
+) {
+  const [photoUnits, records] = partition(outbox.units, isPhotoUnit);
+  const items = records.map(({ id, label, writes, queuedAt, failure }): UnsentItem => {
+    const { storeId } = writes[0].record;
+    return { id, label, storeId, savedAt: queuedAt, problem: failure && errorMessage(failure) };
+  });
+  const deviceOnly: string[] = [];
+  for (const photo of album.photos) {
+    const { standing, problem } = photoProgress(photo, photoUnits, album.canUpload);
+    const { id, storeId, takenAt } = photo.record;
+    if (standing === "local") deviceOnly.push(id);
+    else if (standing !== "held")
+      items.push({ id, label: `Photo: ${photo.label}`, storeId, savedAt: takenAt, problem });
+  }
+  const [failed, waiting] = partition(sortBy(items, ["savedAt"]), (item) => item.problem !== null);
+  return { failed, waiting, deviceOnly, unreadable: outbox.unreadable + album.unreadable };
+}
+
+/** Also tries at once whatever is only waiting. */
+export async function retryUnsent(ids: readonly string[]): Promise<void> {
+  await Promise.all([retryWork(ids), myPhotos().uploader?.retry()]);
+}
+
+export async function discardUnsent(id: string): Promise<void> {
+  const { album, mediaStore } = myPhotos();
+  const storageKey = (await album.read(id))?.record.storageKey;
+  const refused = useOutboxStore.getState().units.find((unit) => unit.id === id && unit.failure);
+  // Without a refusal, a key means that the upload came through after all.
+  if (!refused) return storageKey ? undefined : album.remove(id);
+  await discardWork(refused);
+  // No record will ever name this image. If it cannot be removed, it only takes up room.
+  if (storageKey) mediaStore?.remove(storageKey).catch(() => {});
+}
+
+export const countOthersPhotos = (userId: string | null) => countForOthers([PHOTOS_SHELF], userId);
