@@ -1,35 +1,74 @@
-import { groupBy, sortBy } from "es-toolkit/array";
-import { raiseForReading, type Action, type ActionEvent } from "@/domain/action";
-import { foldAction } from "@/domain/actionFold";
-import { storeManager } from "@/domain/people";
-import { visibleTo, type Place, type RecordQuery } from "@/services/recordQuery";
+import { chunk, groupBy, sortBy, uniq } from "es-toolkit/array";
+import { actionIdFor, raiseForReading, type Action, type ActionEvent } from "@/domain/action";
+import { orderOf, statusesIn, type ActionFilter } from "@/domain/actionFilter";
+import { withUnconfirmed } from "@/domain/actionFold";
+import { hasRole, storeManager, type User } from "@/domain/people";
+import type { OutboxUnit, RecordWrite } from "@/services/outbox/outboxUnit";
+import { visibleTo, type RecordQuery } from "@/services/recordQuery";
 import { usePeopleStore, useStoreListStore } from "./chainMirrors";
 import { createMirror } from "./createMirror";
 import { useWithOwn } from "./ownRecords";
+import { useEchoStore } from "./useEchoStore";
+import { useOutboxStore } from "./useOutboxStore";
 
 const NONE: never[] = [];
+const KEPT_ACTIVE = 200;
+const KEPT_DONE = 100;
+const IDS_A_QUERY = 30;
 
-export function unresolvedActionsIn(
-  place: Place,
-  where: RecordQuery<"actions">["where"] = [],
+export function actionsQuery(
+  me: User,
+  { status, store, assignee }: ActionFilter,
+  limit: number,
 ): RecordQuery<"actions"> {
-  return {
-    collection: "actions",
-    ...place,
-    where: [...where, ["verifiedAt", "==", null]],
-    orderBy: ["dueAt", "desc"],
-    limit: 300,
-  };
+  const where: RecordQuery<"actions">["where"] = [["status", "in", statusesIn(status)]];
+  if (assignee) where.push(["assigneeId", "==", assignee]);
+  const place = store ? { orgId: me.orgId, storeIds: [store] } : visibleTo(me);
+  return { collection: "actions", ...place, where, orderBy: orderOf(status), limit };
 }
 
-/** Unresolved actions: this person's in any store, and everyone's in the current one. */
+/** Unresolved actions: those that wait on this person in any store, and all in the current one. */
 export const useActionsStore = createMirror<"actions">({
   name: "actions",
-  budgetKB: 300,
+  budgetKB: 260,
   queries: ({ me, storeIds }) => [
-    unresolvedActionsIn(visibleTo(me), [["assigneeId", "==", me.id]]),
-    unresolvedActionsIn({ orgId: me.orgId, storeIds }),
+    actionsQuery(me, { status: "active", assignee: me.id }, KEPT_ACTIVE),
+    ...storeIds.flatMap((store) => [
+      actionsQuery(me, { status: "active", store }, KEPT_ACTIVE),
+      actionsQuery(me, { status: "done", store }, KEPT_DONE),
+    ]),
+    ...(hasRole(me, "manager") ? [actionsQuery(me, { status: "done" }, KEPT_DONE)] : []),
   ],
+});
+
+/** The action that a write raises or changes. */
+function actionIdOf({ collection, record }: RecordWrite): string | null {
+  if (collection === "actionEvents") return record.actionId;
+  const flagged = collection === "tempLogs" && record.outOfRange;
+  return flagged ? actionIdFor(record, "templog", record.id) : null;
+}
+
+/**
+ * The actions that this person's echoes speak of, whatever became of them. Without these, the echo
+ * of a raise would show as open an action that has since been verified or handed on.
+ */
+export const useEchoedActionsStore = createMirror<"actions">({
+  name: "echoedActions",
+  budgetKB: 40,
+  keepFirst: (action) => !useActionsStore.getState().byId.has(action.id),
+  queries: ({ me }) =>
+    Object.entries(groupBy(useEchoStore.getState().echoes, (echo) => echo.record.storeId)).flatMap(
+      ([storeId, echoes]) =>
+        chunk(uniq(echoes.flatMap((echo) => actionIdOf(echo) ?? [])).sort(), IDS_A_QUERY).map(
+          (ids): RecordQuery<"actions"> => ({
+            collection: "actions",
+            orgId: me.orgId,
+            storeIds: [storeId],
+            where: [["id", "in", ids]],
+            limit: ids.length,
+          }),
+        ),
+    ),
 });
 
 /** This person's events that the server may not have folded yet, with the raises of their flags. */
@@ -45,12 +84,20 @@ function useOwnEvents(): ActionEvent[] {
   return [...events, ...raises];
 }
 
-/** The server's actions as they will stand once it has this person's work, soonest due first. */
+/**
+ * The server's actions as they will stand once it has this person's work, soonest due first. Of two
+ * copies the fresher stands. The actions that this person just worked on are always among them.
+ */
 export function useFoldedActions(fromServer: readonly Action[]): Action[] {
-  const ownEvents = useOwnEvents();
-  const actions = new Map(fromServer.map((action) => [action.id, action]));
-  for (const [id, events] of Object.entries(groupBy(ownEvents, (event) => event.actionId))) {
-    const folded = foldAction([...(actions.get(id)?.history ?? []), ...events]);
+  const own = Object.entries(groupBy(useOwnEvents(), (event) => event.actionId));
+  const kept = useActionsStore((mirror) => mirror.byId);
+  const echoed = useEchoedActionsStore((mirror) => mirror.byId);
+  const workedOn = own.flatMap(([id]) => [kept, echoed].flatMap((copies) => copies.get(id) ?? []));
+  const actions = new Map(
+    sortBy([...workedOn, ...fromServer], ["eventCount"]).map((action) => [action.id, action]),
+  );
+  for (const [id, events] of own) {
+    const folded = withUnconfirmed(actions.get(id), events);
     if (folded) actions.set(id, folded);
   }
   return sortBy([...actions.values()], ["dueAt", "id"]);
@@ -58,4 +105,13 @@ export function useFoldedActions(fromServer: readonly Action[]): Action[] {
 
 export function useKeptActions(): Action[] {
   return useFoldedActions(useActionsStore((mirror) => mirror.records));
+}
+
+/** The unsent work that raises or changes this action, oldest first. */
+export function unsentOn(actionId: string, units: readonly OutboxUnit[]): OutboxUnit[] {
+  return units.filter((unit) => actionIdOf(unit.writes[0]) === actionId);
+}
+
+export function useFirstUnsentOn(actionId: string): OutboxUnit | undefined {
+  return useOutboxStore(({ units }) => unsentOn(actionId, units)[0]);
 }

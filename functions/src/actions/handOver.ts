@@ -1,5 +1,6 @@
 import { chunk, groupBy } from "es-toolkit/array";
 import { isOutstanding, OUTSTANDING, SERVER_AUTHOR, type Action } from "@/domain/action";
+import { nextEventTime } from "@/domain/actionSteps";
 import { localDate } from "@/domain/calendar";
 import { canSeeStore, type User } from "@/domain/people";
 import { derivedId, findInOrg, list, recordsOfOrg } from "../platform/database";
@@ -14,7 +15,7 @@ async function giveToManager(orgId: string, storeId: string, actions: Action[]) 
   const manager = store && (await findStoreManager(store));
   if (!manager) return;
   const reassign = (action: Action) => {
-    const at = Math.max(Date.now(), action.updatedAt + 1);
+    const at = nextEventTime(action, Date.now());
     return appendEvent({
       id: `handover_${derivedId(action.id, action.assigneeId, String(action.updatedAt))}`,
       orgId,

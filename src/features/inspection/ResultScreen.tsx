@@ -13,6 +13,7 @@ import { goBack, PushedScreen } from "@/ui/PushedScreen";
 import { Section } from "@/ui/Section";
 import { Unavailable } from "@/ui/Unavailable";
 import { AnswerCard } from "./components/AnswerCard";
+import { FailedItems } from "./components/FailedItems";
 import { ScoreSummary } from "./components/ScoreSummary";
 import { useInspectionResult } from "./hooks/useInspectionResult";
 
@@ -45,9 +46,7 @@ export function ResultScreen() {
                 ) : (
                   !rows && <Unavailable error={rowsError} />
                 )}
-                {failed.map((row) => (
-                  <AnswerCard key={row.id} row={row} />
-                ))}
+{failed.length > 0 && <FailedItems inspection={inspection} rows={failed} />}
               </Section>
               {others.length > 0 && (
                 <Button

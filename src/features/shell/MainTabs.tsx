@@ -34,6 +34,7 @@ export function MainTabs() {
     >
       <Tabs.Screen name="index" options={tab("Home", "home-outline")} />
       <Tabs.Screen name="logs" options={tab("Logs", "thermometer-outline")} />
+      <Tabs.Screen name="actions" options={tab("Actions", "checkmark-done-outline")} />
     </Tabs>
   );
 }

@@ -1,42 +1,54 @@
-import { isOutstanding, isOverdue, type Action, type ActionStatus } from "@/domain/action";
+import { router } from "expo-router";
+import { isOverdue, type Action } from "@/domain/action";
 import { DAY } from "@/domain/calendar";
 import { durationText } from "@/domain/wording";
 import { useStoreClock } from "@/hooks/useStoreClock";
 import { useNames } from "@/stores/chain";
+import { useStoreListStore } from "@/stores/chainMirrors";
+import { useFirstUnsentOn } from "@/stores/useActionsStore";
 import { useNow } from "@/stores/useDeviceStore";
 import { useMe } from "@/stores/useSessionStore";
+import { Hint } from "@/ui/Hint";
 import { ListCard } from "@/ui/ListCard";
-import { Pill } from "@/ui/Pill";
-import type { Tone } from "@/ui/theme";
+import { StatusPill } from "./StatusPill";
 
-const STATUS_PILLS: Record<ActionStatus, { label: string; tone: Tone }> = {
-  open: { label: "Open", tone: "warn" },
-  acknowledged: { label: "Acknowledged", tone: "info" },
-  done: { label: "Done", tone: "good" },
-  verified: { label: "Verified", tone: "good" },
+function timingText(action: Action, now: number, dayText: (at: number) => string): string {
+  const { status, dueAt, doneAt, verifiedAt, updatedAt } = action;
+  if (status === "verified") return `Verified ${dayText(verifiedAt ?? updatedAt)}`;
+  if (status === "done") return `Done ${dayText(doneAt ?? updatedAt)}`;
+  if (dueAt < now) return `${durationText(now - dueAt)} overdue`;
+  return dueAt - now < DAY ? `Due in ${durationText(dueAt - now)}` : `Due ${dayText(dueAt)}`;
+}
+
+type ActionCardProps = {
+  action: Action;
+  /** The screen is about one store, so the card need not name it. */
+  inStore?: boolean;
 };
 
-type ActionCardProps = { action: Action };
-
-export function ActionCard({ action }: ActionCardProps) {
+export function ActionCard({ action, inStore }: ActionCardProps) {
   const me = useMe();
   const now = useNow();
   const nameOf = useNames();
   const { dayText } = useStoreClock(action.storeId);
-  const overdue = isOverdue(action, now);
-  const left = action.dueAt - now;
-  const upcoming = left < DAY ? `Due in ${durationText(left)}` : `Due ${dayText(action.dueAt)}`;
-  const due = overdue ? `${durationText(left)} overdue` : upcoming;
+  const unsent = useFirstUnsentOn(action.id);
+  const storeName = useStoreListStore(
+    ({ byId }) => !inStore && byId.size > 1 && byId.get(action.storeId)?.name,
+  );
   const details = [
-    isOutstanding(action) && due,
+    timingText(action, now, dayText),
     action.assigneeId !== me.id && nameOf(action.assigneeId),
+    storeName,
   ];
   return (
     <ListCard
       title={action.title}
       detail={details.filter(Boolean).join(" · ")}
-      tone={overdue ? "bad" : "neutral"}
-      trailing={<Pill {...STATUS_PILLS[action.status]} />}
-    />
+      tone={isOverdue(action, now) ? "bad" : "neutral"}
+      trailing={<StatusPill status={action.status} />}
+      onPress={() => router.navigate(`/actions/${action.id}`)}
+    >
+      {unsent && <Hint>{unsent.failure ? "Could not be sent" : "Not sent yet"}</Hint>}
+    </ListCard>
   );
 }

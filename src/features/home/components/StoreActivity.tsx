@@ -1,7 +1,8 @@
 import type { Store } from "@/domain/store";
-import { ActionCard } from "@/features/actions/components/ActionCard";
+import { StoreActions } from "@/features/actions/components/StoreActions";
 import { InspectionCard } from "@/features/inspection/components/InspectionCard";
 import { ReadingCard } from "@/features/logs/components/ReadingCard";
+import { Button } from "@/ui/Button";
 import { Hint } from "@/ui/Hint";
 import { Section } from "@/ui/Section";
 import { Unavailable } from "@/ui/Unavailable";
@@ -10,7 +11,7 @@ import { useStoreActivity } from "../hooks/useStoreActivity";
 type StoreActivityProps = { store: Store };
 
 export function StoreActivity({ store }: StoreActivityProps) {
-  const { known, error, inspections, actions, readings } = useStoreActivity(store);
+  const { known, error, inspections, showEarlier, readings } = useStoreActivity(store);
   if (!known) return <Unavailable error={error} />;
   const [latest, ...earlier] = inspections;
   return (
@@ -22,12 +23,7 @@ export function StoreActivity({ store }: StoreActivityProps) {
           <Hint>This store has not been inspected yet.</Hint>
         )}
       </Section>
-      <Section title="Open actions">
-        {actions.map((action) => (
-          <ActionCard key={action.id} action={action} />
-        ))}
-        {actions.length === 0 && <Hint>Nothing is waiting to be fixed.</Hint>}
-      </Section>
+<StoreActions storeId={store.id} />
       <Section title="Recent logs">
         {readings.map((log) => (
           <ReadingCard key={log.id} log={log} />
@@ -39,6 +35,7 @@ export function StoreActivity({ store }: StoreActivityProps) {
           {earlier.map((inspection) => (
             <InspectionCard key={inspection.id} inspection={inspection} />
           ))}
+{showEarlier && <Button variant="link" label="Show earlier inspections" onPress={showEarlier} />}
         </Section>
       )}
     </>

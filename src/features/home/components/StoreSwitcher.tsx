@@ -8,8 +8,10 @@ import { useWorkableStores } from "@/stores/chain";
 import { switchStore } from "@/stores/usePreferencesStore";
 import { useMe } from "@/stores/useSessionStore";
 import { Button } from "@/ui/Button";
-import { PickerSheet } from "@/ui/PickerSheet";
+import { PickerSheet, type Choice } from "@/ui/PickerSheet";
 import { COLOURS } from "@/ui/theme";
+
+export const storeChoice = ({ id, name, code }: Store): Choice => ({ id, label: name, detail: code });
 
 type StoreSwitcherProps = { current: Store };
 
@@ -37,7 +39,7 @@ export function StoreSwitcher({ current }: StoreSwitcherProps) {
       {picking && (
         <PickerSheet
           title="Switch store"
-          choices={stores.map(({ id, name, code }) => ({ id, label: name, detail: code }))}
+          choices={stores.map(storeChoice)}
           selectedIds={[current.id]}
           searchable={stores.length > 1}
           onPick={switchStore}

@@ -1,8 +1,8 @@
 import { orderBy } from "es-toolkit/array";
+import { useState } from "react";
 import type { Store } from "@/domain/store";
 import { useLiveRecords } from "@/hooks/useLiveRecords";
 import { useWithOwn } from "@/stores/ownRecords";
-import { unresolvedActionsIn, useActionsStore, useFoldedActions } from "@/stores/useActionsStore";
 import {
   submittedInspectionsIn,
   useInspectionsStore,
@@ -15,9 +15,9 @@ const SHOWN = 10;
 /** A store's recent records: from the server when it answers, else what the device keeps. */
 export function useStoreActivity({ id, orgId }: Store) {
   const place = { orgId, storeIds: [id] };
+  const [depth, setDepth] = useState(SHOWN);
   const live = {
-    inspections: useLiveRecords(submittedInspectionsIn(place, SHOWN)),
-    actions: useLiveRecords(unresolvedActionsIn(place)),
+    inspections: useLiveRecords(submittedInspectionsIn(place, depth + 1)),
     readings: useLiveRecords({
       collection: "tempLogs",
       ...place,
@@ -27,20 +27,19 @@ export function useStoreActivity({ id, orgId }: Store) {
   };
   const kept = {
     inspections: useInspectionsStore(),
-    actions: useActionsStore(),
     readings: useTempLogsStore(),
   };
   const here = (record: { storeId: string }) => record.storeId === id;
   const readings = useWithOwn("tempLogs", live.readings.records ?? kept.readings.records).filter(
     here,
   );
+  const inspections = useScored(live.inspections.records ?? kept.inspections.records).filter(here);
   return {
     known: live.inspections.records !== null || kept.inspections.storeId === id,
     error: live.inspections.error,
-    inspections: useScored(live.inspections.records ?? kept.inspections.records).filter(here),
-    actions: useFoldedActions(live.actions.records ?? kept.actions.records).filter(
-      (action) => here(action) && action.status !== "verified",
-    ),
+    inspections: inspections.slice(0, depth),
+    /** Null when there are no earlier ones. */
+    showEarlier: inspections.length > depth ? () => setDepth(depth + SHOWN) : null,
     readings: orderBy(readings, ["loggedAt"], ["desc"]).slice(0, SHOWN),
   };
 }

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import type { Result } from "@/domain/scoring";
 import { CATEGORY_NAMES } from "@/domain/template";
 import { Hint } from "@/ui/Hint";
@@ -12,9 +13,9 @@ const PILLS: Record<Result, { label: string; tone: Tone }> = {
   na: { label: "N/A", tone: "neutral" },
 };
 
-type AnswerCardProps = { row: AnswerRow };
+type AnswerCardProps = { row: AnswerRow; children?: ReactNode };
 
-export function AnswerCard({ row: { item, answer } }: AnswerCardProps) {
+export function AnswerCard({ row: { item, answer }, children }: AnswerCardProps) {
   return (
     <ListCard
       title={item.text}
@@ -23,6 +24,7 @@ export function AnswerCard({ row: { item, answer } }: AnswerCardProps) {
       trailing={<Pill {...PILLS[answer.result]} />}
     >
       {answer.note !== null && <Hint>{`“${answer.note}”`}</Hint>}
+      {children}
     </ListCard>
   );
 }

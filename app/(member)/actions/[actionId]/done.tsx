@@ -1,0 +1,1 @@
+export { MarkDoneScreen as default } from "@/features/actions/StepScreens";

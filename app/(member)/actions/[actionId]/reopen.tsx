@@ -1,0 +1,1 @@
+export { ReopenScreen as default } from "@/features/actions/StepScreens";

@@ -1,0 +1,48 @@
+import { orderBy } from "es-toolkit/array";
+import * as z from "zod/mini";
+import { isOverdue, OUTSTANDING, type Action, type ActionStatus } from "./action";
+
+export const ACTION_VIEWS = [
+  "active",
+  "overdue",
+  "open",
+  "acknowledged",
+  "done",
+  "verified",
+] as const;
+export type ActionView = (typeof ACTION_VIEWS)[number];
+
+const anyOrOne = z.catch(z.optional(z.string().check(z.minLength(1))), undefined);
+
+/** As the list's address carries it. Whatever is missing or unreadable filters nothing out. */
+export const actionFilterSchema = z.object({
+  status: z.catch(z.enum(ACTION_VIEWS), "active"),
+  store: z.optional(anyOrOne),
+  assignee: z.optional(anyOrOne),
+});
+export type ActionFilter = z.infer<typeof actionFilterSchema>;
+
+export function statusesIn(view: ActionView): readonly ActionStatus[] {
+  return view === "active" || view === "overdue" ? OUTSTANDING : [view];
+}
+
+/** Soonest due first, so the overdue lead. Verified ones show the latest first. */
+export function orderOf(view: ActionView): ["verifiedAt", "desc"] | ["dueAt", "asc"] {
+  return view === "verified" ? ["verifiedAt", "desc"] : ["dueAt", "asc"];
+}
+
+export function filterActions(
+  actions: readonly Action[],
+  { status, store, assignee }: ActionFilter,
+  now: number,
+): Action[] {
+  const [field, direction] = orderOf(status);
+  const matching = actions.filter(
+    (action) =>
+      statusesIn(status).includes(action.status) &&
+      (status !== "overdue" || isOverdue(action, now)) &&
+      (!store || action.storeId === store) &&
+      (!assignee || action.assigneeId === assignee),
+  );
+  return orderBy(matching, [field, "id"], [direction]);
+}

@@ -1,0 +1,56 @@
+import { useState } from "react";
+import { actionFormSchema, chosenDueAt, formFor, raisingByHand } from "@/domain/actionSteps";
+import { DAY, HOUR } from "@/domain/calendar";
+import type { Store } from "@/domain/store";
+import { useRouteStore } from "@/hooks/useRouteStore";
+import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { raiseAction, usualAssigneeId } from "@/stores/acting";
+import { newRecordId } from "@/stores/ownRecords";
+import { Hint } from "@/ui/Hint";
+import { PushedScreen } from "@/ui/PushedScreen";
+import { toast } from "@/ui/toast";
+import { Unavailable } from "@/ui/Unavailable";
+import { FormScreen } from "./components/FormScreen";
+import { TermsFields } from "./components/TermsFields";
+
+const TITLE = "New action";
+
+function blankForm(store: Store) {
+  const dueAt = Math.ceil((Date.now() + DAY) / HOUR) * HOUR;
+  return formFor({ title: "", assigneeId: usualAssigneeId(store), dueAt }, store.timezone);
+}
+
+type NewActionFormProps = { store: Store };
+
+function NewActionForm({ store }: NewActionFormProps) {
+  const [eventId] = useState(newRecordId);
+  const [blank] = useState(() => blankForm(store));
+  const form = useSchemaForm(
+    actionFormSchema,
+    blank,
+    async (values, leave) => {
+      const { title, assigneeId, note } = values;
+      const dueAt = chosenDueAt(values, store.timezone, Date.now());
+      await raiseAction(store, raisingByHand({ title, assigneeId, dueAt }, note), eventId);
+      toast("Action raised");
+      leave();
+    },
+    "guarded",
+  );
+  return (
+    <FormScreen title={TITLE} saveLabel="Raise action" form={form}>
+      <Hint>{`At ${store.name}`}</Hint>
+      <TermsFields control={form.control} storeId={store.id} noteLabel="Details (optional)" />
+    </FormScreen>
+  );
+}
+
+export function NewActionScreen() {
+  const { store, error } = useRouteStore();
+  if (store) return <NewActionForm store={store} />;
+  return (
+    <PushedScreen title={TITLE}>
+      <Unavailable error={error} />
+    </PushedScreen>
+  );
+}

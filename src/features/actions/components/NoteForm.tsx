@@ -1,0 +1,44 @@
+import { useState } from "react";
+import { Text } from "react-native";
+import { STEP_NOTES, type NotedStep } from "@/domain/actionSteps";
+import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { takeStep } from "@/stores/acting";
+import { newRecordId } from "@/stores/ownRecords";
+import { FormField } from "@/ui/FormField";
+import type { ActionInStore } from "../hooks/useRouteAction";
+import { FormScreen } from "./FormScreen";
+import { NOTE_INPUT } from "./TermsFields";
+
+const WORDS = {
+  done: {
+    title: "Mark done",
+    question: "What did you do?",
+    hint: "Required. A manager reads this to verify the fix.",
+    saveLabel: "Save as done",
+  },
+  reopened: {
+    title: "Reopen",
+    question: "What still needs doing?",
+    hint: "Optional. The action goes back to its assignee as open.",
+    saveLabel: "Reopen action",
+  },
+};
+
+type NoteFormProps = ActionInStore & { step: NotedStep };
+
+export function NoteForm({ step, action, store }: NoteFormProps) {
+  const { title, question, hint, saveLabel } = WORDS[step];
+  const [id] = useState(newRecordId);
+  const form = useSchemaForm(
+    STEP_NOTES[step],
+    { note: "" },
+    ({ note }, leave) => takeStep(store, action, step, { id, note }).then(leave),
+    "guarded",
+  );
+  return (
+    <FormScreen title={title} saveLabel={saveLabel} form={form}>
+      <Text className="text-lg font-semibold text-gray-900">{action.title}</Text>
+      <FormField control={form.control} name="note" label={question} hint={hint} {...NOTE_INPUT} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,25 @@
+import { Hint } from "@/ui/Hint";
+import { Section } from "@/ui/Section";
+import { useActionList } from "../hooks/useActionList";
+import { openActions } from "../openActions";
+import { ActionCard } from "./ActionCard";
+
+const SHOWN = 5;
+
+type StoreActionsProps = { storeId: string };
+
+/** The actions that a store should get to first. */
+export function StoreActions({ storeId }: StoreActionsProps) {
+  const filter = { status: "active", store: storeId } as const;
+  const { actions, confirmed } = useActionList(filter, SHOWN);
+  return (
+    <Section title="Open actions" link={{ label: "See all", onPress: () => openActions(filter) }}>
+      {actions.map((action) => (
+        <ActionCard key={action.id} action={action} inStore />
+      ))}
+      {actions.length === 0 && (
+        <Hint>{confirmed ? "Nothing is waiting to be fixed." : "None on this device."}</Hint>
+      )}
+    </Section>
+  );
+}
