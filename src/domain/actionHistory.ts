@@ -19,7 +19,10 @@ const REFUSALS: Record<ActionEvent["type"], string> = {
 };
 
 /** Why an entry changed nothing, or null if it counted. */
-export function whyNotApplied(entry: HistoryEntry, history: readonly HistoryEntry[]): string | null {
+export function whyNotApplied(
+  entry: HistoryEntry,
+  history: readonly HistoryEntry[],
+): string | null {
   if (!entry.applied) return REFUSALS[entry.type];
   if (entry.type === "raised" || entry.type === "edited") return null;
   const reopenedUnseen = history.some(

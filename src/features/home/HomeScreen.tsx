@@ -4,6 +4,7 @@ import { localText } from "@/domain/calendar";
 import { MyActions } from "@/features/actions/components/MyActions";
 import { DraftsToResume } from "@/features/inspection/components/DraftsToResume";
 import { StartInspectionButton } from "@/features/inspection/components/StartInspectionButton";
+import { PlanNotice } from "@/features/plans/components/PlanNotice";
 import { SyncPill } from "@/features/sync/components/SyncPill";
 import { deviceZone } from "@/lib/deviceLocale";
 import { useCurrentStore, useOrganisation } from "@/stores/chain";
@@ -34,6 +35,7 @@ export function HomeScreen() {
       }
       footer={store && <StartInspectionButton store={store} />}
     >
+      <PlanNotice />
       {store ? (
         <>
           <LatestGradeCard store={store} onPress={() => router.navigate(`/stores/${store.id}`)} />

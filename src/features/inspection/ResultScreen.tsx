@@ -46,7 +46,7 @@ export function ResultScreen() {
                 ) : (
                   !rows && <Unavailable error={rowsError} />
                 )}
-{failed.length > 0 && <FailedItems inspection={inspection} rows={failed} />}
+                {failed.length > 0 && <FailedItems inspection={inspection} rows={failed} />}
               </Section>
               {others.length > 0 && (
                 <Button

@@ -1,4 +1,5 @@
 import { expect } from "@playwright/test";
+import { ActionsPage } from "./ActionsPage";
 import { InspectionPage } from "./InspectionPage";
 import { LogsPage } from "./LogsPage";
 import { Screen } from "./Screen";
@@ -44,6 +45,15 @@ export class HomePage extends Screen {
   async openLogs() {
     await this.openTab("Logs");
     return new LogsPage(this.page);
+  }
+
+  async openActions() {
+    await this.openTab("Actions");
+    return new ActionsPage(this.page);
+  }
+
+  openAction(title) {
+    return new ActionsPage(this.page).open(title);
   }
 
   /** Logs one reading, and comes back to Home. */

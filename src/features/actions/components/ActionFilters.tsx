@@ -56,7 +56,10 @@ type ActionFiltersProps = {
   onChange: (change: Partial<ActionFilter>) => void;
 };
 
-export function ActionFilters({ filter: { status, store, assignee }, onChange }: ActionFiltersProps) {
+export function ActionFilters({
+  filter: { status, store, assignee },
+  onChange,
+}: ActionFiltersProps) {
   const me = useMe();
   const nameOf = useNames();
   const stores = useWorkableStores();
@@ -68,8 +71,8 @@ export function ActionFilters({ filter: { status, store, assignee }, onChange }:
   const [offsets, setOffsets] = useState<Partial<Record<ActionView, number>>>({});
   const offset = offsets[status] ?? 0;
   useEffect(() => {
-statusRow.current?.scrollTo({ x: Math.max(0, offset - LEAD_IN) });
-}, [offset]);
+    statusRow.current?.scrollTo({ x: Math.max(0, offset - LEAD_IN) });
+  }, [offset]);
 
   return (
     <View className="gap-2 px-4 pb-1 pt-3">

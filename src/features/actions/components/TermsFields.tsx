@@ -25,7 +25,10 @@ export function TermsFields({ control, storeId, noteLabel }: TermsFieldsProps) {
   const nameOf = useNames();
   const people = useAssignees([storeId]);
   const [picking, setPicking] = useState(false);
-  const { value: assigneeId, onChange: assign } = useController({ control, name: "assigneeId" }).field;
+  const { value: assigneeId, onChange: assign } = useController({
+    control,
+    name: "assigneeId",
+  }).field;
   return (
     <>
       <FormField control={control} name="title" label="What needs doing?" />

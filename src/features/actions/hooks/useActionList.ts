@@ -16,7 +16,8 @@ export function useActionList(filter: ActionFilter, pageSize: number) {
   const confirmed = records !== null && online;
   const known = useFoldedActions(confirmed ? records : kept.concat(records ?? []));
   const matching = filterActions(known, filter, now);
-  const hasMore = matching.length > limit || filterActions(records ?? [], filter, now).length > limit;
+  const hasMore =
+    matching.length > limit || filterActions(records ?? [], filter, now).length > limit;
   return {
     actions: matching.slice(0, limit),
     /** False while these are only what the device keeps. */

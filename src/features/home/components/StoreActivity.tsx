@@ -23,7 +23,7 @@ export function StoreActivity({ store }: StoreActivityProps) {
           <Hint>This store has not been inspected yet.</Hint>
         )}
       </Section>
-<StoreActions storeId={store.id} />
+      <StoreActions storeId={store.id} />
       <Section title="Recent logs">
         {readings.map((log) => (
           <ReadingCard key={log.id} log={log} />
@@ -35,7 +35,9 @@ export function StoreActivity({ store }: StoreActivityProps) {
           {earlier.map((inspection) => (
             <InspectionCard key={inspection.id} inspection={inspection} />
           ))}
-{showEarlier && <Button variant="link" label="Show earlier inspections" onPress={showEarlier} />}
+          {showEarlier && (
+            <Button variant="link" label="Show earlier inspections" onPress={showEarlier} />
+          )}
         </Section>
       )}
     </>

@@ -11,7 +11,11 @@ import { Button } from "@/ui/Button";
 import { PickerSheet, type Choice } from "@/ui/PickerSheet";
 import { COLOURS } from "@/ui/theme";
 
-export const storeChoice = ({ id, name, code }: Store): Choice => ({ id, label: name, detail: code });
+export const storeChoice = ({ id, name, code }: Store): Choice => ({
+  id,
+  label: name,
+  detail: code,
+});
 
 type StoreSwitcherProps = { current: Store };
 
