@@ -5,6 +5,7 @@ import { createFirebaseClient } from "@/lib/firebaseClient";
 import { startLinewalk } from "@/startLinewalk";
 import { EMULATOR_OPTIONS, pointAtEmulators } from "./emulatorClient";
 import { localBilling } from "./localBilling";
+import { localMediaStore } from "./localMediaStore";
 import { portsFrom } from "./ports";
 
 const { hostname, port } =
@@ -12,5 +13,5 @@ const { hostname, port } =
 
 startLinewalk(
   () => pointAtEmulators(createFirebaseClient(EMULATOR_OPTIONS), hostname, portsFrom(Number(port))),
-  { billing: localBilling(AsyncStorage) },
+  { billing: localBilling(AsyncStorage), mediaStore: localMediaStore() },
 );

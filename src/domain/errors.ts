@@ -38,6 +38,11 @@ const MESSAGES = {
     "Your payment went through. The plan will start as soon as Linewalk can confirm it.",
   "no-purchase": "No current purchase was found. Your plan is unchanged.",
 
+  "not-a-photo": "That file could not be read as a photo. Choose a JPEG or PNG picture.",
+  "photo-too-large": `That file is over ${LIMITS.photoMegabytes} MB. Choose a smaller photo.`,
+  "photo-limit": `Up to ${LIMITS.photosPerOwner} photos fit here, so no more were added.`,
+  "photo-unreadable": "This photo can no longer be read on this device. Retry, or discard it.",
+
   "device-full":
     "This device could not store that, so it is not saved. Free some space and try again.",
   "device-unreadable":

@@ -6,6 +6,7 @@ export const LIMITS = {
   equipmentPerStore: 100,
   checklistLines: 60,
   photosPerOwner: 20,
+  photoMegabytes: 25,
   previewBytes: 20_000,
   noteLength: 5000,
   titleLength: 240,

@@ -8,6 +8,7 @@ import {
 } from "./chainMirrors";
 import { draftSyncPart } from "./draftSync";
 import { billingPart } from "./purchasing";
+import { photoSyncPart } from "./photoSync";
 import type { ShiftPart } from "./shiftPart";
 import { useActionsStore } from "./useActionsStore";
 import { useChecklistLogsStore } from "./useChecklistLogsStore";
@@ -15,6 +16,7 @@ import { draftsPart } from "./useDraftsStore";
 import { echoPart } from "./useEchoStore";
 import { useInspectionsStore } from "./useInspectionsStore";
 import { outboxPart } from "./useOutboxStore";
+import { photosPart } from "./usePhotosStore";
 import { preferencesPart } from "./usePreferencesStore";
 import { useTempLogsStore } from "./useTempLogsStore";
 import { templatesPart } from "./useTemplatesStore";
@@ -34,6 +36,8 @@ export const SHIFT_PARTS: ShiftPart[] = [
   templatesPart,
   draftsPart,
   draftSyncPart,
+  photosPart,
+  photoSyncPart,
   useInspectionsStore.part,
   useTempLogsStore.part,
   useChecklistLogsStore.part,

@@ -8,6 +8,7 @@ import { createOutbox, type Outbox } from "@/services/outbox/createOutbox";
 import type { QueueState } from "@/services/outbox/createQueue";
 import { firestoreTransport } from "@/services/outbox/firestoreTransport";
 import type { OutboxUnit, Work } from "@/services/outbox/outboxUnit";
+import { withPreviews } from "@/services/photos/withPreviews";
 import type { ShiftPart } from "./shiftPart";
 import { refreshNow } from "./useDeviceStore";
 
@@ -62,7 +63,7 @@ export const outboxPart: ShiftPart = {
     const isCurrent = () => current?.outbox === outbox;
     const outbox: Outbox = createOutbox({
       shelf: openShelf(me.id, OUTBOX_SHELF),
-      transport: firestoreTransport(backend(), me.id),
+      transport: withPreviews(firestoreTransport(backend(), me.id)),
       newRevision: randomId,
       exclusively: (task) => siblingWindows.exclusively(`linewalk-outbox-${me.id}`, task),
       onChange: (state) => isCurrent() && useOutboxStore.setState(state),
