@@ -10,7 +10,7 @@ import { draftSyncPart } from "./draftSync";
 import { billingPart } from "./purchasing";
 import { photoSyncPart } from "./photoSync";
 import type { ShiftPart } from "./shiftPart";
-import { useActionsStore } from "./useActionsStore";
+import { useActionsStore, useEchoedActionsStore } from "./useActionsStore";
 import { useChecklistLogsStore } from "./useChecklistLogsStore";
 import { draftsPart } from "./useDraftsStore";
 import { echoPart } from "./useEchoStore";
@@ -42,4 +42,5 @@ export const SHIFT_PARTS: ShiftPart[] = [
   useTempLogsStore.part,
   useChecklistLogsStore.part,
   useActionsStore.part,
+  useEchoedActionsStore.part,
 ];
