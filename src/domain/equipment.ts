@@ -1,5 +1,5 @@
 import * as z from "zod/mini";
-import { dated } from "./dated";
+import { dated, firstSettings } from "./dated";
 import { clockField, requiredText, storeRecord } from "./fields";
 import type { TemperatureLimits } from "./temperature";
 
@@ -18,6 +18,23 @@ export const equipmentSchema = z.object({
   }),
 });
 export type Equipment = z.infer<typeof equipmentSchema>;
+
+export function newEquipment(
+  {
+    id,
+    orgId,
+    storeId,
+    name,
+    position,
+    minC,
+    maxC,
+    checkTimes,
+  }: Omit<Equipment, "archived" | "history">,
+  now: number,
+): Equipment {
+  const settings = firstSettings({ minC, maxC, checkTimes, archived: false }, now);
+  return { id, orgId, storeId, name, position, ...settings };
+}
 
 export const PRESET_IDS = ["cooler", "freezer", "prep", "hot"] as const;
 export type PresetId = (typeof PRESET_IDS)[number];

@@ -1,5 +1,5 @@
 import * as z from "zod/mini";
-import { localInstant } from "./calendar";
+import { localDate, localInstant } from "./calendar";
 import { changeSettings, dated } from "./dated";
 import { PRESET_IDS } from "./equipment";
 import { dateField, idField, instantField, orgRecord, requiredText } from "./fields";
@@ -43,7 +43,12 @@ type StoreChange = Partial<Omit<Store, "id" | "orgId" | "codeKey" | "createdAt" 
 
 /** The store after a change. Its dated settings keep the values that they had. */
 export function changedStore(store: Store, change: StoreChange, now: number): Store {
-  const next = { ...store, ...change };
+  // A store that has yet to start keeps its start date in a new timezone.
+  const startsAt =
+    change.timezone && change.timezone !== store.timezone && store.startsAt > now
+      ? startOn(localDate(store.startsAt, store.timezone), change.timezone, now)
+      : store.startsAt;
+  const next = { ...store, startsAt, ...change };
   const { timezone, archived, closedWeekdays, closedDates } = next;
   return {
     ...next,

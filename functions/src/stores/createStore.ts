@@ -3,29 +3,19 @@ import { firstSettings } from "@/domain/dated";
 import {
   DEFAULT_CHECK_TIMES,
   EQUIPMENT_PRESETS,
+  newEquipment,
   PRESET_IDS,
-  type Equipment,
   type PresetId,
 } from "@/domain/equipment";
 import { startOn, storeCodeKey, type NewStore, type Store } from "@/domain/store";
 import { derivedId, findInOrg, records, transact } from "../platform/database";
 import { requireFreeCode, requireRoom } from "./storeGuards";
 
-function presetEquipment(store: Store, presets: readonly PresetId[]): Equipment[] {
+function presetEquipment({ id: storeId, orgId, createdAt }: Store, presets: readonly PresetId[]) {
   return PRESET_IDS.filter((preset) => presets.includes(preset)).map((preset, position) => {
-    const { name, minC, maxC } = EQUIPMENT_PRESETS[preset];
-    const settings = firstSettings(
-      { minC, maxC, checkTimes: DEFAULT_CHECK_TIMES, archived: false },
-      store.createdAt,
-    );
-    return {
-      id: derivedId(store.orgId, store.id, preset),
-      orgId: store.orgId,
-      storeId: store.id,
-      name,
-      position,
-      ...settings,
-    };
+    const place = { id: derivedId(orgId, storeId, preset), orgId, storeId, position };
+    const details = { ...EQUIPMENT_PRESETS[preset], checkTimes: DEFAULT_CHECK_TIMES };
+    return newEquipment({ ...place, ...details }, createdAt);
   });
 }
 

@@ -1,6 +1,7 @@
 import { addStore } from "@/domain/store";
 import { operation } from "../platform/operation";
 import type { Subject } from "../platform/subject";
+import { storeChanges } from "./changeStores";
 import { createStore } from "./createStore";
 
 export const stores: Subject = {
@@ -8,5 +9,6 @@ export const stores: Subject = {
     operation(addStore, async (details, { me, now }) => ({
       storeId: (await createStore(me.orgId, details, now)).id,
     })),
+    ...storeChanges,
   ],
 };

@@ -1,25 +1,37 @@
+import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import { ROLE_NAMES } from "@/domain/people";
+import { grouped } from "@/domain/wording";
+import { useUnsentCounts } from "@/features/sync/hooks/useUnsentCounts";
 import { useOrganisation } from "@/stores/chain";
 import { useMe } from "@/stores/useSessionStore";
+import { Hint } from "@/ui/Hint";
 import { ListCard } from "@/ui/ListCard";
-import { Pill } from "@/ui/Pill";
 import { PushedScreen } from "@/ui/PushedScreen";
 import { Section } from "@/ui/Section";
+import { AdminSettings } from "./components/AdminSettings";
+import { SettingRow } from "./components/SettingRow";
 import { SignOutButton } from "./components/SignOutButton";
 
 export function SettingsScreen() {
   const me = useMe();
   const org = useOrganisation();
+  const { waiting, failed } = useUnsentCounts();
+  const unsent = [failed && `${grouped(failed)} failed`, waiting && `${grouped(waiting)} waiting`];
   return (
     <PushedScreen title="Settings">
-      <Section title={org?.name ?? "Account"}>
-        <ListCard
-          title={me.displayName}
-          detail={me.email}
-          trailing={<Pill label={ROLE_NAMES[me.role]} tone="info" />}
+      <ListCard title={me.displayName} detail={me.email}>
+        <Hint>{org ? `${ROLE_NAMES[me.role]} at ${org.name}` : ROLE_NAMES[me.role]}</Hint>
+      </ListCard>
+      {me.role === "admin" && <AdminSettings />}
+      <Section title="Your account">
+        <SettingRow
+          icon={CloudUpload}
+          title="Unsent work"
+          detail={unsent.filter(Boolean).join(" · ") || "Nothing is waiting"}
+          href="/sync"
         />
+        <SignOutButton />
       </Section>
-      <SignOutButton />
     </PushedScreen>
   );
 }

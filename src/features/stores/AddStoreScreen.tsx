@@ -2,6 +2,7 @@ import { useState } from "react";
 import { Controller } from "react-hook-form";
 import { PRESET_IDS } from "@/domain/equipment";
 import { addStore } from "@/domain/store";
+import { adminOnly } from "@/features/settings/adminOnly";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { deviceZone } from "@/lib/deviceLocale";
 import { randomId } from "@/lib/ids";
@@ -9,14 +10,13 @@ import { callServer } from "@/services/callServer";
 import { useOrganisation } from "@/stores/chain";
 import { switchStore } from "@/stores/usePreferencesStore";
 import { Button } from "@/ui/Button";
-import { FormField } from "@/ui/FormField";
 import { Notice } from "@/ui/Notice";
 import { PushedScreen } from "@/ui/PushedScreen";
-import { TimezoneField } from "@/ui/TimezoneField";
 import { toast } from "@/ui/toast";
 import { PresetChecks } from "./components/PresetChecks";
+import { StoreNameFields } from "./components/StoreNameFields";
 
-export function AddStoreScreen() {
+function AddStore() {
   const timezone = useOrganisation()?.timezone ?? deviceZone();
   const [requestId] = useState(randomId);
   const { control, submit, busy, error } = useSchemaForm(
@@ -39,16 +39,7 @@ export function AddStoreScreen() {
         </>
       }
     >
-      <FormField control={control} name="name" label="Store name" />
-      <FormField
-        control={control}
-        name="code"
-        label="Store code"
-        autoCapitalize="characters"
-        autoCorrect={false}
-        hint="The number or short code that your chain knows it by."
-      />
-      <TimezoneField control={control} name="timezone" label="Timezone" />
+      <StoreNameFields control={control} />
       <Controller
         control={control}
         name="presets"
@@ -57,3 +48,5 @@ export function AddStoreScreen() {
     </PushedScreen>
   );
 }
+
+export const AddStoreScreen = adminOnly(AddStore);

@@ -15,6 +15,8 @@ type StoresFieldProps = {
   onChange: (storeIds: string[]) => void;
   /** What an empty choice reads as. */
   whenEmpty?: string;
+  /** A store that is not on offer. */
+  exceptId?: string;
   error?: string | null;
 };
 
@@ -24,9 +26,10 @@ export function StoresField({
   value,
   onChange,
   whenEmpty = "No stores",
+  exceptId,
   error,
 }: StoresFieldProps) {
-  const stores = useWorkableStores();
+  const stores = useWorkableStores().filter(({ id }) => id !== exceptId);
   const [picking, setPicking] = useState(false);
   const picked = new Set(value);
   const names = stores.filter(({ id }) => picked.has(id)).map(({ name }) => name);

@@ -1,0 +1,1 @@
+export { OrganisationScreen as default } from "@/features/settings/OrganisationScreen";

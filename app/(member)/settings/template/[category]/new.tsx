@@ -1,0 +1,1 @@
+export { AddItemScreen as default } from "@/features/settings/ItemScreens";

@@ -1,0 +1,1 @@
+export { ItemOrderScreen as default } from "@/features/settings/ItemOrderScreen";

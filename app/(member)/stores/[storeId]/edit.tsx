@@ -1,0 +1,1 @@
+export { EditStoreScreen as default } from "@/features/stores/EditStoreScreen";

@@ -1,0 +1,1 @@
+export { CopyEquipmentScreen as default } from "@/features/stores/CopyEquipmentScreen";

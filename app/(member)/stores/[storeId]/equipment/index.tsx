@@ -1,0 +1,1 @@
+export { EquipmentScreen as default } from "@/features/stores/EquipmentScreen";

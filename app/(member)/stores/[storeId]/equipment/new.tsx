@@ -1,0 +1,1 @@
+export { AddPieceScreen as default } from "@/features/stores/PieceScreens";

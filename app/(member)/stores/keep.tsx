@@ -1,0 +1,1 @@
+export { KeepStoresScreen as default } from "@/features/stores/KeepStoresScreen";

@@ -1,0 +1,69 @@
+import { useState } from "react";
+import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form";
+import { Text, View } from "react-native";
+import { afterKey } from "@/domain/keypad";
+import Diff from "lucide-react-native/icons/diff";
+import { IconButton } from "@/ui/IconButton";
+import { TextField } from "@/ui/TextField";
+
+type NumberFieldProps<Values extends FieldValues> = {
+  control: Control<Values, unknown, Values>;
+  name: FieldPath<Values>;
+  label: string;
+  /** NaN for text that is not a number. */
+  parse: (text: string) => number;
+  show: (value: number) => string;
+  hint?: (value: number) => string;
+  /** Offers a decimal point, and the minus that phones' number pads lack. */
+  signed?: boolean;
+};
+
+/** The form holds the number and changes it only on typing, so showing it never rounds it. */
+export function NumberField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  parse,
+  show,
+  hint,
+  signed,
+}: NumberFieldProps<Values>) {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const [typed, setTyped] = useState("");
+  const text = Object.is(parse(typed), value) ? typed : Number.isNaN(value) ? "" : show(value);
+  function type(next: string) {
+    setTyped(next);
+    onChange(parse(next));
+  }
+  return (
+    <View className="gap-1">
+      <Text className="text-sm font-medium text-gray-600">{label}</Text>
+      <View className="flex-row items-start gap-2">
+        <View className="flex-1">
+          <TextField
+            ref={ref}
+            label={label}
+            hideLabel
+            value={text}
+            onChangeText={type}
+            inputMode={signed ? "decimal" : "numeric"}
+            hint={Number.isNaN(value) ? undefined : hint?.(value)}
+            error={fieldState.error?.message}
+          />
+        </View>
+        {signed && (
+          <View className="rounded-lg border border-gray-300 bg-gray-100">
+            <IconButton
+              icon={Diff}
+              label={`${label}: plus or minus`}
+              onPress={() => type(afterKey(text, "sign"))}
+            />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import { View } from "react-native";
+import { errorMessage } from "@/domain/errors";
+import { usePlanRefusal } from "@/stores/plan";
+import { Button } from "@/ui/Button";
+import { Notice } from "@/ui/Notice";
+import type { Saving } from "../hooks/useEditForm";
+
+type SaveFooterProps = { label: string; saving: Saving };
+
+export function SaveFooter({ label, saving }: SaveFooterProps) {
+  const readOnly = usePlanRefusal("write");
+  if (saving.error?.code === "conflict") {
+    return (
+      <>
+        <Notice message="Another admin changed this while you were editing. Show their version in place of yours, or save yours over it." />
+        <View className="flex-row gap-2">
+          <Button
+            label="Show theirs"
+            variant="secondary"
+            className="flex-1"
+            onPress={saving.showTheirs}
+          />
+          <Button label="Save mine" className="flex-1" onPress={saving.saveOverTheirs} />
+        </View>
+      </>
+    );
+  }
+  return (
+    <>
+      <Notice message={saving.error?.message ?? (readOnly && errorMessage(readOnly))} />
+      <Button label={label} busy={saving.busy} onPress={saving.save} />
+    </>
+  );
+}
