@@ -36,3 +36,11 @@ export function changeSettings<Settings extends object>(
   const from = Math.max(at, latest?.from ?? 0);
   return { ...settings, history: [...history, { ...settings, from }] };
 }
+
+/** The part of a history that says what was in force from an instant on. */
+export function historySince<Entry extends { from: number }>(
+  history: readonly Entry[],
+  since: number,
+): Entry[] {
+  return history.filter((_, index) => (history[index + 1]?.from ?? Infinity) > since);
+}

@@ -49,8 +49,8 @@ function LinesForm({ checklist: { kind, lines } }: { checklist: ChecklistTemplat
   return (
     <PushedScreen title={title} footer={<SaveFooter label="Save checklist" saving={saving} />}>
       <Hint>
-        Due by {CHECKLIST_DEADLINES[kind]} in every store. Past checklists keep the lines that they
-        had.
+        Due by {CHECKLIST_DEADLINES[kind]} in every store. A checklist that has been begun keeps its
+        lines.
       </Hint>
       <View className="gap-2">
         {fields.map(({ key }, index) => {

@@ -1,13 +1,17 @@
+import { router } from "expo-router";
+import CircleUser from "lucide-react-native/icons/circle-user";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import { ROLE_NAMES } from "@/domain/people";
 import { grouped } from "@/domain/wording";
 import { useUnsentCounts } from "@/features/sync/hooks/useUnsentCounts";
 import { useOrganisation } from "@/stores/chain";
 import { useMe } from "@/stores/useSessionStore";
+import { Button } from "@/ui/Button";
 import { Hint } from "@/ui/Hint";
 import { ListCard } from "@/ui/ListCard";
 import { PushedScreen } from "@/ui/PushedScreen";
 import { Section } from "@/ui/Section";
+import { COLOURS } from "@/ui/theme";
 import { AdminSettings } from "./components/AdminSettings";
 import { SettingRow } from "./components/SettingRow";
 import { SignOutButton } from "./components/SignOutButton";
@@ -19,7 +23,12 @@ export function SettingsScreen() {
   const unsent = [failed && `${grouped(failed)} failed`, waiting && `${grouped(waiting)} waiting`];
   return (
     <PushedScreen title="Settings">
-      <ListCard title={me.displayName} detail={me.email}>
+      <ListCard
+        title={me.displayName}
+        detail={me.email}
+        leading={<CircleUser size={40} strokeWidth={1.5} color={COLOURS.ink} />}
+        onPress={() => router.navigate("/settings/profile")}
+      >
         <Hint>{org ? `${ROLE_NAMES[me.role]} at ${org.name}` : ROLE_NAMES[me.role]}</Hint>
       </ListCard>
       {me.role === "admin" && <AdminSettings />}
@@ -31,6 +40,11 @@ export function SettingsScreen() {
           href="/sync"
         />
         <SignOutButton />
+        <Button
+          variant="dangerLink"
+          label="Request data deletion"
+          onPress={() => router.navigate("/settings/deletion")}
+        />
       </Section>
     </PushedScreen>
   );

@@ -1,14 +1,19 @@
 import Building from "lucide-react-native/icons/building";
 import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
+import CreditCard from "lucide-react-native/icons/credit-card";
 import Moon from "lucide-react-native/icons/moon";
 import StoreIcon from "lucide-react-native/icons/store";
 import Sunrise from "lucide-react-native/icons/sunrise";
 import Thermometer from "lucide-react-native/icons/thermometer";
 import Timer from "lucide-react-native/icons/timer";
+import UserPlus from "lucide-react-native/icons/user-plus";
+import Users from "lucide-react-native/icons/users";
 import { CHECKLIST_KINDS, CHECKLIST_NAMES } from "@/domain/checklist";
+import { planSummary } from "@/domain/subscription";
 import { counted } from "@/domain/wording";
 import { useCurrentStore, useOrganisation, useWorkableStores } from "@/stores/chain";
 import { useChecklistTemplatesStore } from "@/stores/chainMirrors";
+import { useDeviceStore } from "@/stores/useDeviceStore";
 import { useTemplatesStore } from "@/stores/useTemplatesStore";
 import { Section } from "@/ui/Section";
 import { zoneLabel } from "@/ui/TimezoneField";
@@ -18,6 +23,7 @@ const CHECKLIST_ICONS = { opening: Sunrise, closing: Moon };
 
 export function AdminSettings() {
   const org = useOrganisation();
+  const plan = useDeviceStore(({ now }) => org && planSummary(org, now));
   const stores = useWorkableStores();
   const store = useCurrentStore();
   const template = useTemplatesStore(({ versions }) => versions[org?.templateVersionId ?? ""]);
@@ -32,10 +38,28 @@ export function AdminSettings() {
           href="/stores"
         />
         <SettingRow
+          icon={Users}
+          title="People"
+          detail="Roles, stores and access"
+          href="/settings/people"
+        />
+        <SettingRow
+          icon={UserPlus}
+          title="Invite people"
+          detail="By email, several at once"
+          href="/settings/invite"
+        />
+        <SettingRow
           icon={Building}
           title="Organisation"
           detail={org && `${org.name} · ${zoneLabel(org.timezone)}`}
           href="/settings/organisation"
+        />
+        <SettingRow
+          icon={CreditCard}
+          title="Subscription"
+          detail={plan}
+          href="/settings/subscription"
         />
       </Section>
       <Section title="Standards">
