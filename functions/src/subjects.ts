@@ -5,9 +5,21 @@ import { logs } from "./logs";
 import { people } from "./people";
 import { plans } from "./plans";
 import type { Subject } from "./platform/subject";
+import { settings } from "./settings";
 import { stores } from "./stores";
+import { templates } from "./templates";
 
-const SUBJECTS: Subject[] = [accounts, people, plans, stores, inspections, logs, actions];
+const SUBJECTS: Subject[] = [
+  accounts,
+  people,
+  plans,
+  stores,
+  settings,
+  templates,
+  inspections,
+  logs,
+  actions,
+];
 
 export const OPERATIONS = SUBJECTS.flatMap((subject) => subject.operations ?? []);
 export const REACTIONS = SUBJECTS.flatMap((subject) => subject.reactions ?? []);

@@ -1,4 +1,6 @@
+import { DAY } from "@/domain/calendar";
 import { CHECKLIST_KINDS } from "@/domain/checklist";
+import { historySince } from "@/domain/dated";
 import { LIMITS } from "@/domain/limits";
 import { canSeeStore } from "@/domain/people";
 import { LANES } from "@/domain/timing";
@@ -48,6 +50,8 @@ export const useTimerTargetsStore = createMirror<"timerTargets">({
 export const useChecklistTemplatesStore = createMirror<"checklistTemplates">({
   name: "checklistTemplates",
   budgetKB: 100,
+  // Every edit adds all the lines to the history, and a shift needs only the last few days'.
+  abridge: (lines) => ({ ...lines, history: historySince(lines.history, Date.now() - 3 * DAY) }),
   queries: ({ me }) => [
     { collection: "checklistTemplates", orgId: me.orgId, limit: CHECKLIST_KINDS.length },
   ],

@@ -34,13 +34,15 @@ interface MirrorPlan<Name extends CollectionName> {
   budgetKB: number;
   /** Which records a shift cannot do without, in a chain too large to keep whole. */
   keepFirst?(record: Records[Name], scope: Scope): boolean;
+  /** The part of a record that the device keeps, where the whole can outgrow the budget. */
+  abridge?(record: Records[Name]): Records[Name];
   /** Null while the scope does not yet say what to ask for. */
   queries(scope: Scope): RecordQuery<Name>[] | null;
 }
 
 /** A cache-first store of server records: it starts from the device, then follows the server. */
 export function createMirror<Name extends CollectionName>(plan: MirrorPlan<Name>) {
-  const { name, budgetKB, keepFirst, queries } = plan;
+  const { name, budgetKB, keepFirst, abridge = (record) => record, queries } = plan;
   type Record = Records[Name];
   type Cached = Kept<Record> & { whole: boolean };
   const useMirror = create<MirrorState<Record>>(() => ({
@@ -71,7 +73,7 @@ export function createMirror<Name extends CollectionName>(plan: MirrorPlan<Name>
       records,
       (record) => !!latestScope && !!keepFirst?.(record, latestScope),
     );
-    const fitting = withinBudget([...needed, ...rest], budgetKB);
+    const fitting = withinBudget([...needed, ...rest].map(abridge), budgetKB);
     void cache?.write({
       records: fitting,
       syncedAt,

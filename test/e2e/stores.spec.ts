@@ -51,5 +51,5 @@ test("someone without a store is told so, until they are assigned one", async ({
     .update({ storeIds: [chain.store.id] });
   await expect(home.button("Start inspection")).toBeVisible();
   await phone.open("/stores/new");
-  await home.shown();
+  await expect(home.heading("Admins only")).toBeVisible();
 });
