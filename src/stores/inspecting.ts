@@ -4,6 +4,7 @@ import type { DraftAnswer } from "@/domain/inspection";
 import type { Store } from "@/domain/store";
 import type { TemplateVersion } from "@/domain/template";
 import { counted } from "@/domain/wording";
+import { afterPaint } from "@/lib/afterPaint";
 import { queueDraftsSoon } from "./draftSync";
 import { stampFor } from "./ownRecords";
 import { requirePlan } from "./plan";
@@ -40,7 +41,7 @@ export function answerItem(draftId: string, itemId: string, change: DraftAnswer)
   if (!draft) return;
   showDraft(withAnswer(draft, itemId, change, Date.now()));
   // The write follows the paint. If it fails, the run screen says so from the store's state.
-  setTimeout(() => storeDraft(draftId).catch(() => {}));
+  afterPaint(() => storeDraft(draftId).catch(() => {}));
   queueDraftsSoon();
 }
 

@@ -1,8 +1,9 @@
-import { Pressable, Text } from "react-native";
+import { Text } from "react-native";
 import type { Result } from "@/domain/scoring";
 import { tick } from "@/lib/haptics";
 import { answerItem } from "@/stores/inspecting";
 import { useDraftsStore } from "@/stores/useDraftsStore";
+import { QuickRadio } from "./QuickRadio";
 
 const LOOKS: Record<Result, { label: string; mark: string; chosen: string }> = {
   pass: { label: "Pass", mark: "✓", chosen: "border-green-700 bg-green-700" },
@@ -19,10 +20,9 @@ export function AnswerButton({ draftId, itemId, result }: AnswerButtonProps) {
   );
   const look = LOOKS[result];
   return (
-    <Pressable
-      role="radio"
-      aria-label={look.label}
-      aria-checked={chosen}
+    <QuickRadio
+      label={look.label}
+      chosen={chosen}
       onPress={() => {
         tick();
         answerItem(draftId, itemId, { result });
@@ -34,6 +34,6 @@ export function AnswerButton({ draftId, itemId, result }: AnswerButtonProps) {
       >
         {`${look.mark} ${look.label}`}
       </Text>
-    </Pressable>
+    </QuickRadio>
   );
 }

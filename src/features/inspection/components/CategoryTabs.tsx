@@ -1,8 +1,8 @@
 import { useEffect, useRef } from "react";
 import type { ScrollView } from "react-native";
 import { CATEGORY_NAMES, type Category, type Question } from "@/domain/template";
-import { useDraftsStore } from "@/stores/useDraftsStore";
 import { Chip, ChipRow } from "@/ui/Chip";
+import { useRunCount, type Run } from "../hooks/useRunProgress";
 
 /** How much of the tab before stays in view. */
 const LEAD_IN = 64;
@@ -13,17 +13,14 @@ export interface CategoryGroup {
 }
 
 type CategoryTabProps = CategoryGroup & {
-  draftId: string;
+  run: Run;
   selected: boolean;
   onPress: () => void;
   onPlaced: (x: number) => void;
 };
 
-function CategoryTab({ draftId, category, items, selected, onPress, onPlaced }: CategoryTabProps) {
-  const answered = useDraftsStore(({ drafts }) => {
-    const answers = drafts[draftId]?.answers;
-    return items.filter((item) => answers?.[item.id]?.result).length;
-  });
+function CategoryTab({ run, category, items, selected, onPress, onPlaced }: CategoryTabProps) {
+  const answered = useRunCount(run, ({ answeredIn }) => answeredIn[category] ?? 0);
   const progress = answered === items.length ? "✓" : `${answered}/${items.length}`;
   return (
     <Chip
@@ -37,13 +34,13 @@ function CategoryTab({ draftId, category, items, selected, onPress, onPlaced }: 
 }
 
 type CategoryTabsProps = {
-  draftId: string;
+  run: Run;
   groups: CategoryGroup[];
   selected: Category;
   onSelect: (category: Category) => void;
 };
 
-export function CategoryTabs({ draftId, groups, selected, onSelect }: CategoryTabsProps) {
+export function CategoryTabs({ run, groups, selected, onSelect }: CategoryTabsProps) {
   const scroller = useRef<ScrollView>(null);
   const places = useRef(new Map<Category, number>());
   useEffect(() => {
@@ -55,7 +52,7 @@ export function CategoryTabs({ draftId, groups, selected, onSelect }: CategoryTa
         <CategoryTab
           key={group.category}
           {...group}
-          draftId={draftId}
+          run={run}
           selected={group.category === selected}
           onPress={() => onSelect(group.category)}
           onPlaced={(x) => places.current.set(group.category, x)}

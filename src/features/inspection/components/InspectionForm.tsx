@@ -25,6 +25,7 @@ export function InspectionForm({ draftId, storeId, template }: InspectionFormPro
   const store = useStoreById(storeId);
   const { zone } = useStoreClock(storeId);
   const list = useRef<FlashListRef<Question>>(null);
+  const run = { draftId, items: template.items };
   const itemsIn = (category: Category) =>
     template.items.filter((item) => item.category === category);
   const groups = CATEGORIES.map((category) => ({ category, items: itemsIn(category) })).filter(
@@ -59,9 +60,9 @@ export function InspectionForm({ draftId, storeId, template }: InspectionFormPro
       footer={<RunFooter draftId={draftId} template={template} zone={zone} onJump={jump} />}
     >
       <View className="gap-3 border-b border-gray-200 px-4 py-3">
-        <RunningScore draftId={draftId} items={template.items} />
+        <RunningScore {...run} />
         <CategoryTabs
-          draftId={draftId}
+          run={run}
           groups={groups}
           selected={place.category}
           onSelect={(category) => setPlace({ category })}

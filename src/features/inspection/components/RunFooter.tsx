@@ -11,6 +11,7 @@ import { submitInspection } from "@/stores/inspecting";
 import { draftById, storeDraft, useDraftsStore } from "@/stores/useDraftsStore";
 import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
+import { sharedProgress, useRunCount } from "../hooks/useRunProgress";
 
 const GAP_WORDS: Record<Gap, [one: string, many: string]> = {
   unanswered: ["item needs an answer.", "items need an answer."],
@@ -45,9 +46,7 @@ type RunFooterProps = {
 export function RunFooter({ draftId, template, zone, onJump }: RunFooterProps) {
   const { items } = template;
   const [tried, setTried] = useState(false);
-  const unansweredIn = (draft: Draft | undefined) =>
-    items.filter((item) => item.required && !draft?.answers[item.id]?.result);
-  const left = useDraftsStore(({ drafts }) => unansweredIn(drafts[draftId]).length);
+  const left = useRunCount({ draftId, items }, ({ unanswered }) => unanswered.length);
   const missing = useDraftsStore(({ drafts }) =>
     tried ? hindrance(drafts[draftId], items) : null,
   );
@@ -85,7 +84,9 @@ export function RunFooter({ draftId, template, zone, onJump }: RunFooterProps) {
           <Button
             label={`Next unanswered · ${left} left`}
             className="flex-1"
-            onPress={() => onJump(unansweredIn(draftById(draftId)), false)}
+            onPress={() =>
+              onJump(sharedProgress(items, draftById(draftId)?.answers).unanswered, false)
+            }
           />
         )}
       </View>

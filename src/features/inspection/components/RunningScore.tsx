@@ -1,11 +1,9 @@
 import { Text, View } from "react-native";
-import { useShallow } from "zustand/react/shallow";
-import { scoreAnswers } from "@/domain/scoring";
-import type { Question } from "@/domain/template";
 import { percentText } from "@/domain/wording";
 import { useDraftsStore } from "@/stores/useDraftsStore";
 import { GradeBadge } from "@/ui/GradeBadge";
 import { ProgressBar } from "@/ui/ProgressBar";
+import { useRunCount, useRunProgress, type Run } from "../hooks/useRunProgress";
 
 const STORAGE_WORDS = { saving: "Saving", failed: "Not saved", stored: "Saved" };
 
@@ -20,32 +18,42 @@ function StorageState({ draftId }: { draftId: string }) {
   );
 }
 
-type RunningScoreProps = { draftId: string; items: Question[] };
+// Each figure is a component of its own, so that a tap renders only those that it changes.
 
-export function RunningScore({ draftId, items }: RunningScoreProps) {
-  const { scorePct, grade, answered } = useDraftsStore(
-    useShallow(({ drafts }) => {
-      const answers = drafts[draftId]?.answers ?? {};
-      const results = items.map(({ id, weight, critical }) => ({
-        weight,
-        critical,
-        result: answers[id]?.result,
-      }));
-      return { ...scoreAnswers(results), answered: results.filter(({ result }) => result).length };
-    }),
+function Grade(run: Run) {
+  return <GradeBadge grade={useRunProgress(run, ({ score }) => score?.grade ?? null)} />;
+}
+
+function Percentage(run: Run) {
+  const scorePct = useRunProgress(run, ({ score }) => score?.scorePct ?? null);
+  return (
+    <Text testID="running-score" className="grow text-2xl font-bold text-gray-900">
+      {scorePct === null ? "–" : percentText(scorePct)}
+    </Text>
   );
+}
+
+function AnsweredCount(run: Run) {
+  const count = useRunCount(run, ({ answered }) => answered);
+  return <Text className="text-sm text-gray-600">{`${count} of ${run.items.length} ·`}</Text>;
+}
+
+function AnsweredBar(run: Run) {
+  const count = useRunCount(run, ({ answered }) => answered);
+  return <ProgressBar label="Items answered" percent={(count / run.items.length) * 100} />;
+}
+
+export function RunningScore(run: Run) {
   return (
     <View className="flex-row items-center gap-3">
-      <GradeBadge grade={grade ?? null} />
+      <Grade {...run} />
       <View className="flex-1 gap-1">
         <View className="flex-row flex-wrap items-baseline gap-x-1">
-          <Text testID="running-score" className="grow text-2xl font-bold text-gray-900">
-            {scorePct === undefined ? "–" : percentText(scorePct)}
-          </Text>
-          <Text className="text-sm text-gray-600">{`${answered} of ${items.length} ·`}</Text>
-          <StorageState draftId={draftId} />
+          <Percentage {...run} />
+          <AnsweredCount {...run} />
+          <StorageState draftId={run.draftId} />
         </View>
-        <ProgressBar label="Items answered" percent={(answered / items.length) * 100} />
+        <AnsweredBar {...run} />
       </View>
     </View>
   );
