@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import Pencil from "lucide-react-native/icons/pencil";
 import { canTake } from "@/domain/actionSteps";
+import { PhotoStrip } from "@/features/photos/components/PhotoStrip";
 import { SyncNotice } from "@/features/sync/components/SyncNotice";
 import { usePlanRefusal } from "@/stores/plan";
 import { useFirstUnsentOn } from "@/stores/useActionsStore";
@@ -33,6 +34,13 @@ function ActionDetail({ action, store }: ActionInStore) {
       {unsent && <SyncNotice workId={unsent.id} />}
       <ActionSummary action={action} store={store} />
       <ActionSource action={action} />
+      <PhotoStrip
+        storeId={store.id}
+        ownerType="action"
+        ownerId={action.id}
+        label={action.title}
+        canAdd={writable && action.status !== "verified"}
+      />
       <ActionHistory action={action} />
     </PushedScreen>
   );

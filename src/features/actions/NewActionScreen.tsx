@@ -1,7 +1,10 @@
 import { useState } from "react";
+import { actionIdFor } from "@/domain/action";
 import { actionFormSchema, chosenDueAt, formFor, raisingByHand } from "@/domain/actionSteps";
 import { DAY, HOUR } from "@/domain/calendar";
 import type { Store } from "@/domain/store";
+import { PhotoStrip } from "@/features/photos/components/PhotoStrip";
+import { useFormPhotos } from "@/features/photos/hooks/useFormPhotos";
 import { useRouteStore } from "@/hooks/useRouteStore";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { raiseAction, usualAssigneeId } from "@/stores/acting";
@@ -25,6 +28,14 @@ type NewActionFormProps = { store: Store };
 function NewActionForm({ store }: NewActionFormProps) {
   const [eventId] = useState(newRecordId);
   const [blank] = useState(() => blankForm(store));
+  const photos = useFormPhotos({
+    form: "newAction",
+    workId: eventId,
+    storeId: store.id,
+    ownerType: "action",
+    ownerId: actionIdFor({ orgId: store.orgId, storeId: store.id }, "manual", eventId),
+    label: TITLE,
+  });
   const form = useSchemaForm(
     actionFormSchema,
     blank,
@@ -36,11 +47,13 @@ function NewActionForm({ store }: NewActionFormProps) {
       leave();
     },
     "guarded",
+    photos.count > 0,
   );
   return (
     <FormScreen title={TITLE} saveLabel="Raise action" form={form}>
       <Hint>{`At ${store.name}`}</Hint>
       <TermsFields control={form.control} storeId={store.id} noteLabel="Details (optional)" />
+      <PhotoStrip {...photos.strip} />
     </FormScreen>
   );
 }

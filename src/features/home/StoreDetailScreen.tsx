@@ -1,16 +1,32 @@
+import { router } from "expo-router";
+import Pencil from "lucide-react-native/icons/pencil";
 import { StartInspectionButton } from "@/features/inspection/components/StartInspectionButton";
 import { useRouteStore } from "@/hooks/useRouteStore";
+import { useMe } from "@/stores/useSessionStore";
 import { Hint } from "@/ui/Hint";
+import { IconButton } from "@/ui/IconButton";
 import { PushedScreen } from "@/ui/PushedScreen";
 import { zoneLabel } from "@/ui/TimezoneField";
 import { Unavailable } from "@/ui/Unavailable";
 import { StoreActivity } from "./components/StoreActivity";
 
 export function StoreDetailScreen() {
+  const me = useMe();
   const { store, error } = useRouteStore();
   return (
     <PushedScreen
       title={store?.name ?? "Store"}
+      tools={
+        store &&
+        me.role === "admin" && (
+          <IconButton
+            onDark
+            icon={Pencil}
+            label="Edit store"
+            onPress={() => router.navigate(`/stores/${store.id}/edit`)}
+          />
+        )
+      }
       footer={store && !store.archived && <StartInspectionButton store={store} />}
     >
       {store ? (

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import type { Action } from "@/domain/action";
+import { PhotoStrip } from "@/features/photos/components/PhotoStrip";
 import { Hint } from "@/ui/Hint";
 import { ListCard } from "@/ui/ListCard";
 import { Section } from "@/ui/Section";
@@ -23,6 +24,13 @@ export function ActionSource({ action }: ActionSourceProps) {
       >
         {raise?.note ? <Hint>{`“${raise.note}”`}</Hint> : null}
       </ListCard>
+      <PhotoStrip
+        storeId={action.storeId}
+        ownerId={sourceId}
+        label={title}
+        {...(inspectionId ? { ownerType: "answer", inspectionId } : { ownerType: "log" })}
+        expected={false}
+      />
     </Section>
   );
 }

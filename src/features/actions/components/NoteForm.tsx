@@ -1,6 +1,8 @@
 import { useState } from "react";
 import { Text } from "react-native";
 import { STEP_NOTES, type NotedStep } from "@/domain/actionSteps";
+import { PhotoStrip } from "@/features/photos/components/PhotoStrip";
+import { useFormPhotos } from "@/features/photos/hooks/useFormPhotos";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { takeStep } from "@/stores/acting";
 import { newRecordId } from "@/stores/ownRecords";
@@ -29,16 +31,26 @@ type NoteFormProps = ActionInStore & { step: NotedStep };
 export function NoteForm({ step, action, store }: NoteFormProps) {
   const { title, question, hint, saveLabel } = WORDS[step];
   const [id] = useState(newRecordId);
+  const photos = useFormPhotos({
+    form: `${step}/${action.id}`,
+    workId: id,
+    storeId: store.id,
+    ownerType: "action",
+    ownerId: action.id,
+    label: action.title,
+  });
   const form = useSchemaForm(
     STEP_NOTES[step],
     { note: "" },
     ({ note }, leave) => takeStep(store, action, step, { id, note }).then(leave),
     "guarded",
+    photos.count > 0,
   );
   return (
     <FormScreen title={title} saveLabel={saveLabel} form={form}>
       <Text className="text-lg font-semibold text-gray-900">{action.title}</Text>
       <FormField control={form.control} name="note" label={question} hint={hint} {...NOTE_INPUT} />
+      <PhotoStrip {...photos.strip} />
     </FormScreen>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import type { Result } from "@/domain/scoring";
 import { CATEGORY_NAMES } from "@/domain/template";
+import { PhotoStrip } from "@/features/photos/components/PhotoStrip";
 import { Hint } from "@/ui/Hint";
 import { ListCard } from "@/ui/ListCard";
 import { Pill } from "@/ui/Pill";
@@ -24,6 +25,14 @@ export function AnswerCard({ row: { item, answer }, children }: AnswerCardProps)
       trailing={<Pill {...PILLS[answer.result]} />}
     >
       {answer.note !== null && <Hint>{`“${answer.note}”`}</Hint>}
+      <PhotoStrip
+        storeId={answer.storeId}
+        ownerType="answer"
+        ownerId={answer.id}
+        inspectionId={answer.inspectionId}
+        label={item.text}
+        expected={answer.result === "fail" && answer.note === null}
+      />
       {children}
     </ListCard>
   );
