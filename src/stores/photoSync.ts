@@ -5,7 +5,6 @@ import type { Album } from "@/services/photos/openAlbum";
 import { recoverPickedPhotos, useAttachingStore } from "./attachingPhotos";
 import { settleFinishedElsewhere, settleHeldPhotos, settlePhotosOf } from "./heldPhotos";
 import type { ShiftPart } from "./shiftPart";
-import { isPhotoUnit } from "./unsentWork";
 import { useDeviceStore } from "./useDeviceStore";
 import { onDeparture, saveWork, useOutboxStore } from "./useOutboxStore";
 import { myPhotos, usePhotosStore } from "./usePhotosStore";
@@ -18,9 +17,11 @@ async function queueRecords(album: Album) {
   if (news.length === 0) return;
   const { units } = useOutboxStore.getState();
   const queued = new Set(units.map(({ id }) => id));
-  const room = MOST_IN_OUTBOX - units.filter((unit) => isPhotoUnit(unit) && !unit.failure).length;
+  const going = units.filter(
+    ({ writes, failure }) => writes[0].collection === "photos" && !failure,
+  );
   const ready = news.filter(({ id, workId }) => !queued.has(id) && !queued.has(workId));
-  for (const { id } of ready.slice(0, Math.max(0, room))) {
+  for (const { id } of ready.slice(0, Math.max(0, MOST_IN_OUTBOX - going.length))) {
     const photo = await album.read(id);
     if (!photo || !hasNews(photo) || !album.isOpen()) continue;
     const { label, record } = photo;

@@ -20,8 +20,6 @@ export interface UnsentItem {
   problem: string | null;
 }
 
-export const isPhotoUnit = (unit: OutboxUnit) => unit.writes[0].collection === "photos";
-
 /** Where a photo on this device stands and, if it failed, why. */
 export function photoProgress(photo: LocalPhoto, refused: OutboxUnit[], canUpload: boolean) {
   const refusal = refused.find(({ id }) => id === photo.id)?.failure;
@@ -35,7 +33,8 @@ export function unsentWork(
   outbox: QueueState = useOutboxStore.getState(),
   album: PhotosState = usePhotosStore.getState(),
 ) {
-  const [photoUnits, records] = partition(outbox.units, isPhotoUnit);
+  const photoIds = new Set(album.photos.map(({ id }) => id));
+  const [photoUnits, records] = partition(outbox.units, ({ id }) => photoIds.has(id));
   const items = records.map(({ id, label, writes, queuedAt, failure }): UnsentItem => {
     const { storeId } = writes[0].record;
     return { id, label, storeId, savedAt: queuedAt, problem: failure && errorMessage(failure) };
