@@ -24,18 +24,21 @@ export const foundingSchema = z.object({
   organisationName: organisationNameField,
   timezone: timezoneField,
 });
-export type Founding = z.output<typeof foundingSchema>;
 
 export const signUpSchema = z.extend(foundingSchema, {
   email: emailField,
   password: newPasswordField,
 });
 
-export const createOrganisation = serverCall<{ orgId: string }>()(
+export const newPasswordSchema = z.object({ password: newPasswordField });
+
+/** Founds nothing, and gives no id, for an invited address whose owner has not yet chosen. */
+export const createOrganisation = serverCall<{ orgId: string | null }>()(
   "createOrganisation",
   "account",
-  foundingSchema,
+  z.extend(foundingSchema, { despiteInvitation: z.optional(z.boolean()) }),
 );
+export type Founding = z.output<typeof createOrganisation.input>;
 
 /** Copies the caller's organisation and role into their claims, if an earlier call stopped short. */
 export const restoreClaims = serverCall()("restoreClaims", "account", z.object({}));

@@ -1,8 +1,10 @@
 import {
   createUserWithEmailAndPassword,
   onAuthStateChanged,
+  signInWithCustomToken,
   signInWithEmailAndPassword,
   signOut,
+  updatePassword,
   type User as AuthUser,
 } from "firebase/auth";
 import type { Credentials } from "@/domain/account";
@@ -30,6 +32,18 @@ export const openAccount = ({ email, password }: Credentials) =>
 
 export const createAccount = ({ email, password }: Credentials) =>
   awaitSignIn(createUserWithEmailAndPassword(backend().auth, email, password));
+
+export const openAccountWithToken = (token: string) =>
+  awaitSignIn(signInWithCustomToken(backend().auth, token));
+
+/** For the first minutes after a link, while Auth asks for no earlier password. */
+export async function choosePassword(password: string): Promise<void> {
+  const user = backend().auth.currentUser;
+  if (!user) throw new AppError("signed-out");
+  await within(AUTH_WAIT, updatePassword(user, password)).catch((cause: { code?: string }) => {
+    throw cause.code === "auth/requires-recent-login" ? new AppError("link-spent") : explain(cause);
+  });
+}
 
 export const closeAccount = () => signOut(backend().auth);
 

@@ -11,6 +11,7 @@ import { finishFounding, forgetFounding } from "./founding";
 import { closeShift, openShift } from "./shift";
 import { watchDevice } from "./useDeviceStore";
 import { useSessionStore } from "./useSessionStore";
+import { wipePerson } from "./wipePerson";
 
 const { getState, setState } = useSessionStore;
 const savedProfile = openShelf<User>(DEVICE, "session");
@@ -32,6 +33,7 @@ async function begin(me: User) {
   setState({ phase: "member" });
   stopProfile = watchProfile(me.id, (latest) => {
     if (latest?.orgId === me.orgId && !latest.disabled) return keepProfile(latest);
+    if (latest?.deletionRequestedAt) return void signOutForGood(me.id);
     void signOut(new AppError(latest?.disabled ? "account-disabled" : "signed-out"));
   });
 }
@@ -87,6 +89,12 @@ export function signOut(problem: AppError | null = null): Promise<void> {
     await leave(problem);
     await closeAccount();
   });
+}
+
+/** Ends the session of someone who asked for deletion, and leaves nothing of theirs on the device. */
+export async function signOutForGood(userId: string): Promise<void> {
+  await signOut(new AppError("account-deleted"));
+  await wipePerson(userId);
 }
 
 /** Opens the saved session, if there is one, without waiting for Auth or the network. */

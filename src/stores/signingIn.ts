@@ -1,9 +1,17 @@
 import type { Credentials, Founding } from "@/domain/account";
 import { toAppError } from "@/domain/errors";
+import { acceptInvitation } from "@/domain/invitation";
+import { redeemLink, type LinkGrant, type Redemption } from "@/domain/signInLink";
 import { countForOthers } from "@/lib/deviceStorage";
-import { createAccount, openAccount, type Account } from "@/services/accounts";
+import {
+  createAccount,
+  openAccount,
+  openAccountWithToken,
+  type Account,
+} from "@/services/accounts";
+import { callServer } from "@/services/callServer";
 import { forgetFounding, planFounding, plannedFounding } from "./founding";
-import { admit } from "./session";
+import { admit, signOut } from "./session";
 import { OUTBOX_SHELF } from "./useOutboxStore";
 
 export async function signIn(credentials: Credentials): Promise<void> {
@@ -36,6 +44,27 @@ export async function signUp({
 export async function foundOrganisation(account: Account, founding: Founding): Promise<void> {
   await planFounding(account.email, founding);
   await admit(account);
+}
+
+export async function joinByInvitation(
+  account: Account,
+  acceptance: { invitationId: string; displayName: string },
+): Promise<void> {
+  await callServer(acceptInvitation, acceptance);
+  await admit(account);
+}
+
+/** A link is spent once the server answers, so a retry after a later failure needs that answer. */
+const unusedGrants = new Map<string, LinkGrant>();
+
+/** Whoever was signed in stays so until the link has proved good. */
+export async function signInWithLink(redemption: Redemption): Promise<LinkGrant["password"]> {
+  const grant = unusedGrants.get(redemption.secret) ?? (await callServer(redeemLink, redemption));
+  unusedGrants.set(redemption.secret, grant);
+  await signOut();
+  await admit(await openAccountWithToken(grant.token));
+  unusedGrants.delete(redemption.secret);
+  return grant.password;
 }
 
 export const countOthersUnsent = (userId: string | null) => countForOthers([OUTBOX_SHELF], userId);

@@ -1,31 +1,59 @@
-import { foundingSchema } from "@/domain/account";
-import { useSchemaForm } from "@/hooks/useSchemaForm";
-import { deviceZone } from "@/lib/deviceLocale";
+import { useState } from "react";
+import { findMyInvitations } from "@/domain/invitation";
+import type { Account } from "@/services/accounts";
+import { callServer } from "@/services/callServer";
+import { plannedFounding } from "@/stores/founding";
 import { signOut } from "@/stores/session";
-import { foundOrganisation } from "@/stores/signingIn";
 import { useSessionStore } from "@/stores/useSessionStore";
 import { Button } from "@/ui/Button";
-import { FormField } from "@/ui/FormField";
-import { Notice } from "@/ui/Notice";
-import { TimezoneField } from "@/ui/TimezoneField";
 import { EntryCard } from "./components/EntryCard";
+import { FoundingForm } from "./components/FoundingForm";
+import { JoinForm } from "./components/JoinForm";
+import { WaitingCard } from "./components/WaitingCard";
+import { useLoaded } from "./hooks/useLoaded";
+
+const SIGN_OUT = { label: "Sign out", onPress: signOut };
+
+async function loadChoices(email: string) {
+  return { typed: await plannedFounding(email), ...(await callServer(findMyInvitations, {})) };
+}
+
+type SetUpProps = { account: Account };
+
+function SetUp({ account }: SetUpProps) {
+  const { value: choices, error, reload } = useLoaded(loadChoices, account.email);
+  const [wantsOwn, setWantsOwn] = useState(false);
+  if (!choices)
+    return (
+      <WaitingCard title="Looking for invitations" error={error} onRetry={reload} exit={SIGN_OUT} />
+    );
+
+  const { invited, offers, typed } = choices;
+  const joining = invited && !wantsOwn;
+  return (
+    <EntryCard
+      title={joining ? "You have been invited" : "Set up your organisation"}
+      subtitle={`Signed in as ${account.email}.`}
+    >
+      {joining ? (
+        <JoinForm account={account} offers={offers} displayName={typed?.displayName ?? ""} />
+      ) : (
+        <FoundingForm account={account} typed={typed} invited={invited} onInvited={reload} />
+      )}
+      {invited && (
+        <Button
+          label={joining ? "Set up my own organisation" : "Back to the invitation"}
+          variant="secondary"
+          onPress={() => setWantsOwn(joining)}
+        />
+      )}
+      <Button variant="link" {...SIGN_OUT} />
+    </EntryCard>
+  );
+}
 
 /** For someone who is signed in and belongs to no organisation. */
 export function SetUpScreen() {
   const account = useSessionStore((session) => session.account);
-  const { control, submit, busy, error } = useSchemaForm(
-    foundingSchema,
-    { displayName: "", organisationName: "", timezone: deviceZone() },
-    async (founding) => account && foundOrganisation(account, founding),
-  );
-  return (
-    <EntryCard title="Set up your organisation" subtitle={`Signed in as ${account?.email ?? ""}.`}>
-      <FormField control={control} name="displayName" label="Your name" autoComplete="name" />
-      <FormField control={control} name="organisationName" label="Organisation name" />
-      <TimezoneField control={control} name="timezone" label="Main timezone" />
-      <Notice message={error?.message} />
-      <Button label="Create organisation" busy={busy} onPress={submit} />
-      <Button label="Sign out" variant="link" onPress={signOut} />
-    </EntryCard>
-  );
+  return account && <SetUp key={account.uid} account={account} />;
 }

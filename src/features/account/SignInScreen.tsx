@@ -1,6 +1,9 @@
 import { router } from "expo-router";
+import Mail from "lucide-react-native/icons/mail";
+import { useWatch } from "react-hook-form";
 import { signInSchema } from "@/domain/account";
 import { errorMessage } from "@/domain/errors";
+import type { RequestedPurpose } from "@/domain/signInLink";
 import { OthersUnsentNotice } from "@/features/sync/components/OthersUnsentNotice";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { signIn } from "@/stores/signingIn";
@@ -10,7 +13,7 @@ import { Button } from "@/ui/Button";
 import { FormField } from "@/ui/FormField";
 import { Notice } from "@/ui/Notice";
 import { EntryCard } from "./components/EntryCard";
-import { EMAIL_INPUT } from "./emailInput";
+import { EMAIL_INPUT } from "./inputs";
 
 export function SignInScreen() {
   const { control, submit, busy, error } = useSchemaForm(
@@ -20,6 +23,9 @@ export function SignInScreen() {
   );
   const problem = useSessionStore((session) => session.problem);
   const online = useOnline();
+  const email = useWatch({ control, name: "email" });
+  const askForLink = (purpose: RequestedPurpose) =>
+    router.push({ pathname: "/email-link", params: { purpose, email } });
   return (
     <EntryCard title="Sign in to Linewalk" subtitle="Inspections and food safety, store by store.">
       <Notice message={online ? (error ?? problem)?.message : errorMessage("offline")} />
@@ -34,7 +40,19 @@ export function SignInScreen() {
         autoComplete="current-password"
         onSubmitEditing={() => submit()}
       />
+      <Button
+        label="Forgot password?"
+        variant="link"
+        className="-my-3 self-end"
+        onPress={() => askForLink("password")}
+      />
       <Button label="Sign in" busy={busy} onPress={submit} />
+      <Button
+        label="Email me a sign-in link"
+        variant="secondary"
+        icon={Mail}
+        onPress={() => askForLink("signIn")}
+      />
       <Button
         label="New here? Create an account"
         variant="link"

@@ -8,7 +8,7 @@ import { FormField } from "@/ui/FormField";
 import { Notice } from "@/ui/Notice";
 import { TimezoneField } from "@/ui/TimezoneField";
 import { EntryCard } from "./components/EntryCard";
-import { EMAIL_INPUT } from "./emailInput";
+import { EMAIL_INPUT, NAME_INPUT, NEW_PASSWORD_INPUT } from "./inputs";
 
 export function SignUpScreen() {
   const { control, submit, busy, error } = useSchemaForm(
@@ -18,7 +18,7 @@ export function SignUpScreen() {
   );
   return (
     <EntryCard title="Create your account" subtitle="Try every feature free for 14 days.">
-      <FormField control={control} name="displayName" label="Your name" autoComplete="name" />
+      <FormField control={control} name="displayName" {...NAME_INPUT} />
       <FormField control={control} name="organisationName" label="Organisation name" />
       <TimezoneField control={control} name="timezone" label="Main timezone" />
       <FormField control={control} name="email" {...EMAIL_INPUT} />
@@ -26,10 +26,7 @@ export function SignUpScreen() {
         control={control}
         name="password"
         label="Password"
-        hint="At least 8 characters."
-        secureTextEntry
-        autoCapitalize="none"
-        autoComplete="new-password"
+        {...NEW_PASSWORD_INPUT}
         onSubmitEditing={() => submit()}
       />
       <Notice message={error?.message} />

@@ -38,6 +38,7 @@ export function AppShell() {
         <Stack.Protected guard={phase === "signedOut"}>
           <Stack.Screen name="(auth)/sign-in" />
           <Stack.Screen name="(auth)/sign-up" />
+          <Stack.Screen name="(auth)/email-link" />
         </Stack.Protected>
         <Stack.Protected guard={phase === "unaffiliated"}>
           <Stack.Screen name="(auth)/set-up" />

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, ScrollView, Text, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BrandMark } from "@/ui/BrandMark";
 
-type EntryCardProps = { title: string; subtitle: string; children: ReactNode };
+type EntryCardProps = { title: string; subtitle?: string; children: ReactNode };
 
 /** The frame of every screen that comes before Home. */
 export function EntryCard({ title, subtitle, children }: EntryCardProps) {
@@ -26,7 +26,7 @@ export function EntryCard({ title, subtitle, children }: EntryCardProps) {
             <Text role="heading" className="text-2xl font-bold text-gray-900">
               {title}
             </Text>
-            <Text className="text-base text-gray-600">{subtitle}</Text>
+            {subtitle ? <Text className="text-base text-gray-600">{subtitle}</Text> : null}
           </View>
           {children}
         </View>
