@@ -1,7 +1,12 @@
 import type { ServerServices } from "../../functions/src/platform/serverServices";
+import { folderMessenger } from "./folderMessenger";
 import { localReceiptCheck } from "./localReceiptCheck";
 
 /** The server's stand-ins, for an app served at this address. */
-export function devServices(appUrl: string): ServerServices {
-  return { appUrl: () => appUrl, receiptCheck: localReceiptCheck };
+export function devServices(appUrl: string, mailFolder: string): ServerServices {
+  return {
+    appUrl: () => appUrl,
+    messenger: folderMessenger(mailFolder),
+    receiptCheck: localReceiptCheck,
+  };
 }

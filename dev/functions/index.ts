@@ -6,7 +6,10 @@ import { devServices } from "./devServices";
 
 initializeApp();
 
-const services = devServices(process.env.LINEWALK_APP_URL ?? "");
+const services = devServices(
+  process.env.LINEWALK_APP_URL ?? "",
+  process.env.LINEWALK_MAIL_FOLDER ?? "",
+);
 
 /** The emulator never fires a schedule, so the dev runner and the tests run the jobs through this. */
 const runJobs = onRequest({ timeoutSeconds: 540 }, async (request, response) => {

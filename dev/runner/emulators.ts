@@ -7,6 +7,7 @@ import devConfig from "../../firebase.dev.json";
 import { HOST, PROJECT_ID, type Ports } from "../ports";
 import { bundleDevFunctions, functionsAnswer } from "./devFunctions";
 import { requireEmulatorTools, requireFreePorts, SetupError } from "./prerequisites";
+import { mailFolder } from "./sentMail";
 import { ROOT, scratch, STAY_LOCAL, TEST_PORTS } from "./settings";
 
 const START_WAIT = 240_000;
@@ -67,6 +68,7 @@ export async function startEmulators({
         FUNCTIONS_DISCOVERY_TIMEOUT: "120",
         LINEWALK_CHECKOUT: ROOT,
         LINEWALK_APP_URL: `http://${HOST}:${ports.web}`,
+        LINEWALK_MAIL_FOLDER: mailFolder(ports),
       },
     },
   );

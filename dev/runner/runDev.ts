@@ -11,6 +11,7 @@ import { startEmulators } from "./emulators";
 import { startDevServer } from "./expo";
 import { requireFreePorts, SetupError } from "./prerequisites";
 import { runInterruptibly } from "./interruption";
+import { showSentMail } from "./sentMail";
 import { DEV_PORTS, scratch } from "./settings";
 
 const JOBS_EVERY = 4000;
@@ -29,6 +30,7 @@ function printWelcome(phone: boolean) {
   console.log(
     `  Sign up, or use a test login with the password ${SAMPLE_PASSWORD}\n${logins.join("\n")}\n`,
   );
+  console.log("  Sign-in links and invitations are printed here, and never sent.");
   console.log("  Ctrl-C stops everything and keeps the data.\n");
 }
 
@@ -55,6 +57,7 @@ async function serveApp(phone: boolean, interrupted: AbortSignal) {
   const exited = once(expo, "exit").finally(() => ended.abort());
   interrupted.addEventListener("abort", () => expo.kill());
   void keepRunningJobs(ended.signal);
+  showSentMail(DEV_PORTS, ended.signal);
   while (!ended.signal.aborted && !(await appAnswers())) await sleep(500);
   if (!ended.signal.aborted) printWelcome(phone);
   await exited;

@@ -1,10 +1,18 @@
 import { initializeApp } from "firebase-admin/app";
-import { defineString } from "firebase-functions/params";
+import { setGlobalOptions } from "firebase-functions/options";
+import { defineSecret, defineString } from "firebase-functions/params";
 import { createFunctions } from "./createFunctions";
+import { smtpMessenger } from "./mail/smtpMessenger";
 
 const appUrl = defineString("APP_URL", { description: "Where the web build is served" });
+const mailFrom = defineString("MAIL_FROM", { description: "The address that mail is sent from" });
+const smtpUrl = defineSecret("SMTP_URL");
 
 initializeApp();
+setGlobalOptions({ secrets: [smtpUrl] });
 
 // Firebase names each function after its top-level export.
-module.exports = createFunctions({ appUrl: () => appUrl.value() });
+module.exports = createFunctions({
+  appUrl: () => appUrl.value(),
+  messenger: smtpMessenger(() => ({ smtpUrl: smtpUrl.value(), from: mailFrom.value() })),
+});

@@ -5,6 +5,7 @@ export const LIMITS = {
   templateItems: 1000,
   equipmentPerStore: 100,
   checklistLines: 60,
+  invitationsAtOnce: 50,
   photosPerOwner: 20,
   photoMegabytes: 25,
   previewBytes: 20_000,

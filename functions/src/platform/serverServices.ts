@@ -1,9 +1,11 @@
+import type { Messenger } from "../mail/messenger";
 import type { ReceiptCheck } from "../plans/receiptCheck";
 
 /** What the entry hands in: the real services, or the stand-ins in dev/. */
 export interface ServerServices {
   /** Where the web build is served, for links. */
   appUrl(): string;
+  messenger: Messenger;
   /** Without one, purchases are refused. */
   receiptCheck?: ReceiptCheck;
 }

@@ -25,6 +25,8 @@ export const COLLECTIONS = {
   organisations: { readers: "org", existing: org },
   users: { readers: "org", existing: author, edit: { displayName: "Ivy" } },
   invitations: { readers: "admin" },
+  signInLinks: { readers: "nobody" },
+  rateLimits: { readers: "nobody" },
   stores: { readers: "store", existing: store, listBy: ["id", "in", [store.id]] },
   equipment: { readers: "store" },
   templateItems: { readers: "org" },

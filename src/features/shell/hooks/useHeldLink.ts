@@ -5,7 +5,7 @@ import { useSessionStore } from "@/stores/useSessionStore";
 
 /** What comes before the path: a web origin, a development server's address, or the app's scheme. */
 const ORIGIN = /^((https?|exps?):\/\/[^/]+(\/--)?|[\w+.-]+:)\/*/;
-const ENTRANCE = /^\/(sign-in|sign-up|set-up|expo-development-client)?([/?#]|$)/;
+const ENTRANCE = /^\/(sign-in|sign-up|set-up|email-link|link|expo-development-client)?([/?#]|$)/;
 
 /** Holds a link that was opened while signed out, and follows it after sign-in. */
 export function useHeldLink(): void {
