@@ -71,3 +71,11 @@ export function nextInRound(left: readonly Equipment[], current: Equipment): Equ
   const index = left.findIndex(({ id }) => id === current.id);
   return index < 0 || left.length === 1 ? undefined : left[(index + 1) % left.length];
 }
+
+/** Today's checklists, after any that yesterday left unfinished. */
+export function openChecklists({ yesterday, today }: OpenDays) {
+  const unfinished = yesterday.checklists.filter(
+    ({ required, doneAt }) => required && doneAt === null,
+  );
+  return [...unfinished, ...today.checklists];
+}

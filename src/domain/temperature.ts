@@ -46,7 +46,7 @@ export function isImplausible(readingC: number, { minC, maxC }: TemperatureLimit
   return readingC < lowest || readingC > highest;
 }
 
-const signed = (value: number) => String(value).replace("-", "−");
+export const signed = (value: number) => String(value).replace("-", "−");
 
 export function degreesText(value: number, unit: Unit): string {
   return `${signed(value)} °${unit}`;

@@ -14,8 +14,10 @@ import { KEPT_DAYS, useTempLogsStore } from "./useTempLogsStore";
 /** Nothing is due until the organisation has loaded. */
 const NO_PLAN: PlanHistory = { entitledUntil: 0, lapses: [] };
 
+type HeldLogs = Pick<MirrorState<{ date: string }>, "records" | "whole" | "storeId" | "syncedAt">;
+
 /** Whether a mirror of recent logs has all of this store's from a date on, as it last heard. */
-export function holdsLogsSince(mirror: MirrorState<{ date: string }>, store: Store, date: string) {
+export function holdsLogsSince(mirror: HeldLogs, store: Store, date: string) {
   const { storeId, syncedAt, whole, records } = mirror;
   if (storeId !== store.id || syncedAt === null) return false;
   if (whole) return date >= addDays(localDate(syncedAt, store.timezone), -KEPT_DAYS);

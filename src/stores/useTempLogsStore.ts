@@ -1,14 +1,11 @@
-import { orderBy } from "es-toolkit/array";
 import { addDays } from "@/domain/calendar";
-import type { Equipment } from "@/domain/equipment";
-import { AppError } from "@/domain/errors";
-import { noteField, parseInput } from "@/domain/fields";
+import type { ReadingFields } from "@/domain/readingEntry";
 import type { Store } from "@/domain/store";
-import { checkReading, degreesText, type Unit } from "@/domain/temperature";
-import type { TempLog } from "@/domain/tempLog";
+import { readingText, type TempLog } from "@/domain/tempLog";
 import type { RecordQuery } from "@/services/recordQuery";
 import { createMirror } from "./createMirror";
-import { stampFor, useWithOwn } from "./ownRecords";
+import { stampFor } from "./ownRecords";
+import { requirePlan } from "./plan";
 import type { Scope } from "./shiftPart";
 import { saveWork } from "./useOutboxStore";
 import { currentUser } from "./useSessionStore";
@@ -34,61 +31,30 @@ export const useTempLogsStore = createMirror<"tempLogs">({
   queries: (scope) => [recentLogsQuery("tempLogs", scope, 3000)],
 });
 
-/** The current store's recent readings, sent or not, newest first. */
-export function useTempLogs(storeId: string): TempLog[] {
-  const logs = useWithOwn(
-    "tempLogs",
-    useTempLogsStore((mirror) => mirror.records),
-  );
-  return orderBy(
-    logs.filter((log) => log.storeId === storeId),
-    ["loggedAt"],
-    ["desc"],
-  );
-}
-
-interface Reading {
-  /** Chosen when the form opens, so that a double tap saves one record. */
-  id: string;
-  store: Store;
-  equipment: Equipment;
-  value: number;
-  unit: Unit;
-  note: string;
-}
-
-export async function saveReading({
-  id,
-  store,
-  equipment,
-  value,
-  unit,
-  note,
-}: Reading): Promise<void> {
-  const verdict = checkReading(value, unit, equipment);
-  const correctiveNote = verdict.outOfRange ? parseInput(noteField, note) : null;
-  if (correctiveNote === "") {
-    throw new AppError("invalid-input", { message: "Say what you did about it.", field: "note" });
-  }
+/**
+ * `id` is chosen when the form opens, so that a double tap saves one record.
+ * `dateAt` gives the day that it belongs to, where that may be an earlier one.
+ */
+export async function saveReading(
+  store: Store,
+  id: string,
+  fields: ReadingFields,
+  dateAt: (loggedAt: number) => string | undefined,
+) {
+  requirePlan("write");
   const stamp = stampFor(store, id);
   const record: TempLog = {
     ...stamp,
-    ...verdict,
+    ...fields,
+    date: dateAt(stamp.deviceAt) ?? stamp.date,
     userId: currentUser().id,
-    equipmentId: equipment.id,
-    equipmentName: equipment.name,
-    minC: equipment.minC,
-    maxC: equipment.maxC,
-    enteredValue: value,
-    enteredUnit: unit,
-    correctiveNote,
-    correctsId: null,
-    reason: null,
     loggedAt: stamp.deviceAt,
   };
   await saveWork({
     id,
-    label: `${equipment.name} at ${degreesText(value, unit)}`,
+    label: `${record.equipmentName} ${record.enteredValue === null ? "is" : "at"} ${readingText(record)}`,
     writes: [{ collection: "tempLogs", record }],
+    after: record.correctsId === null ? [] : [record.correctsId],
   });
+  return record;
 }

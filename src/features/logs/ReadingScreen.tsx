@@ -1,22 +1,75 @@
-import { useLocalSearchParams } from "expo-router";
-import { useLiveRecord } from "@/hooks/useLiveRecord";
-import { useStoreById } from "@/stores/chain";
-import { useEquipmentStore } from "@/stores/chainMirrors";
-import { PushedScreen } from "@/ui/PushedScreen";
-import { Unavailable } from "@/ui/Unavailable";
+import { router } from "expo-router";
+import { useState } from "react";
+import { Text } from "react-native";
+import type { Equipment } from "@/domain/equipment";
+import type { ReadingFields } from "@/domain/readingEntry";
+import { awaitedCheck, leftToRead, nextInRound } from "@/domain/rounds";
+import type { Store } from "@/domain/store";
+import { readingText, type TempLog } from "@/domain/tempLog";
+import { useActiveEquipment } from "@/stores/chain";
+import { useDueLogs } from "@/stores/dueLogs";
+import { useNow } from "@/stores/useDeviceStore";
+import { saveReading } from "@/stores/useTempLogsStore";
+import { useAnnouncement } from "@/ui/announce";
+import { TONES } from "@/ui/theme";
+import { toast } from "@/ui/toast";
+import { Awaiting } from "./components/Awaiting";
 import { ReadingForm } from "./components/ReadingForm";
+import { useRouteEquipment } from "./hooks/useRouteEquipment";
+
+const savedText = (log: TempLog) =>
+  `Saved: ${log.equipmentName}, ${readingText(log)}${log.outOfRange ? ". Action raised" : ""}`;
+
+type RoundStepProps = { store: Store; equipment: Equipment };
+
+function RoundStep({ store, equipment }: RoundStepProps) {
+  const now = useNow();
+  const days = useDueLogs(store);
+  const left = leftToRead(days, store, useActiveEquipment(store.id), now);
+  const next = nextInRound(left, equipment);
+  const [justSaved, setJustSaved] = useState<string | null>(null);
+  useAnnouncement(justSaved);
+
+  async function save(id: string, fields: ReadingFields, leave: () => void) {
+    const log = await saveReading(
+      store,
+      id,
+      fields,
+      (at) => awaitedCheck(days, equipment.id, at)?.date,
+    );
+    if (next) {
+      setJustSaved(savedText(log));
+      router.setParams({ equipmentId: next.id });
+    } else {
+      toast(savedText(log));
+      leave();
+    }
+  }
+
+  const { id: equipmentId, name: equipmentName, minC, maxC } = equipment;
+  const check = awaitedCheck(days, equipmentId, now);
+  const purpose = left.includes(equipment)
+    ? `${check?.time ?? "First"} round · ${left.length} left`
+    : "Extra reading: no check is waiting.";
+  return (
+    <ReadingForm
+      key={equipmentId}
+      subject={{ equipmentId, equipmentName, minC, maxC, correctsId: null }}
+      saveLabel={next ? "Save and next" : "Save"}
+      onSave={save}
+    >
+      <Text
+        role="status"
+        className={`text-sm ${justSaved ? `font-semibold ${TONES.good.text}` : "text-gray-600"}`}
+      >
+        {justSaved ? `${justSaved} · ${left.length} left` : purpose}
+      </Text>
+    </ReadingForm>
+  );
+}
 
 export function ReadingScreen() {
-  const { equipmentId } = useLocalSearchParams<{ equipmentId: string }>();
-  const kept = useEquipmentStore((mirror) => mirror.byId.get(equipmentId));
-  const live = useLiveRecord("equipment", kept ? null : equipmentId);
-  const equipment = kept ?? live.record;
-  const store = useStoreById(equipment?.storeId);
-  if (equipment && store)
-    return <ReadingForm key={equipment.id} store={store} equipment={equipment} />;
-  return (
-    <PushedScreen title="Temperature">
-      <Unavailable error={live.error} />
-    </PushedScreen>
-  );
+  const { store, equipment, error } = useRouteEquipment();
+  if (!store || !equipment) return <Awaiting title="Temperature" error={error} />;
+  return <RoundStep store={store} equipment={equipment} />;
 }

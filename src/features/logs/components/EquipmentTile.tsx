@@ -1,34 +1,42 @@
-import { router } from "expo-router";
-import { Pressable, Text, View } from "react-native";
+import { router, type Href } from "expo-router";
+import { Pressable, Text, useWindowDimensions, View } from "react-native";
 import { localClock } from "@/domain/calendar";
-import type { Equipment } from "@/domain/equipment";
-import { breachText, degreesText } from "@/domain/temperature";
-import type { TempLog } from "@/domain/tempLog";
+import { breachText } from "@/domain/temperature";
+import { readingText, type StandingReading } from "@/domain/tempLog";
 import { TONES } from "@/ui/theme";
+import type { Badge } from "../dutyBadge";
 
-type EquipmentTileProps = { equipment: Equipment; log: TempLog | undefined; zone: string };
+const ROOM_FOR_THREE = 350;
 
-export function EquipmentTile({ equipment, log, zone }: EquipmentTileProps) {
-  const tone = log && TONES[log.outOfRange ? "bad" : "good"];
-  const status =
-    log &&
-    (log.outOfRange
-      ? `⚑ ${breachText(log.readingC ?? 0, log)}`
-      : `✓ ${localClock(log.loggedAt, zone)}`);
+export function readingBadge(reading: StandingReading, zone: string, late = false): Badge {
+  if (reading.readingC === null) return { label: "Not in use", tone: "neutral" };
+  if (reading.outOfRange)
+    return { label: `⚑ ${breachText(reading.readingC, reading)}`, tone: "bad" };
+  return { label: `✓ ${localClock(reading.takenAt, zone)}${late ? " late" : ""}`, tone: "good" };
+}
+
+type EquipmentTileProps = {
+  name: string;
+  reading: StandingReading | null;
+  badge: Badge;
+  opens: Href;
+};
+
+export function EquipmentTile({ name, reading, badge, opens }: EquipmentTileProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const tone = TONES[badge.tone];
   return (
-    <View className="w-1/3 p-1">
+    <View className={`p-1 ${width / fontScale < ROOM_FOR_THREE ? "w-1/2" : "w-1/3"}`}>
       <Pressable
         role="button"
-        onPress={() => router.navigate(`/reading/${equipment.id}`)}
-        className={`min-h-28 grow rounded-xl border p-3 active:opacity-70 ${tone ? `${tone.pill} ${tone.border}` : "border-gray-300"}`}
+        onPress={() => router.navigate(opens)}
+        className={`min-h-28 grow rounded-xl border p-3 active:opacity-70 ${reading ? `${tone.pill} ${tone.border}` : "border-gray-300"}`}
       >
-        <Text className="grow text-sm font-semibold text-gray-900">{equipment.name}</Text>
+        <Text className="grow text-sm font-semibold text-gray-900">{name}</Text>
         <Text className="text-xl font-bold text-gray-900">
-          {log?.enteredValue == null ? "—" : degreesText(log.enteredValue, log.enteredUnit)}
+          {reading?.enteredValue == null ? "—" : readingText(reading)}
         </Text>
-        <Text className={`text-xs font-medium ${tone?.text ?? "text-gray-600"}`}>
-          {status ?? "Not logged"}
-        </Text>
+        <Text className={`text-xs font-medium ${tone.text}`}>{badge.label}</Text>
       </Pressable>
     </View>
   );

@@ -11,10 +11,10 @@ const DIGIT_ROWS: Key[][] = [
   ["7", "8", "9"],
 ];
 
-type KeypadProps = { onKey: (key: Key) => void };
+type KeypadProps = { compact?: boolean; onKey: (key: Key) => void };
 
 /** Phones' own number pads have no minus key, and small keys for gloves. */
-export function Keypad({ onKey }: KeypadProps) {
+export function Keypad({ compact, onKey }: KeypadProps) {
   const button = (key: Key, label: string = key, face: ReactNode = key) => (
     <Pressable
       key={key}
@@ -24,7 +24,7 @@ export function Keypad({ onKey }: KeypadProps) {
         tick();
         onKey(key);
       }}
-      className={`min-h-14 flex-1 items-center justify-center rounded-xl active:bg-gray-300 ${label === key ? "bg-gray-100" : "bg-gray-200"}`}
+      className={`${compact ? "min-h-12" : "min-h-14"} flex-1 items-center justify-center rounded-xl active:bg-gray-300 ${label === key ? "bg-gray-100" : "bg-gray-200"}`}
     >
       {typeof face === "string" ? (
         <Text className="select-none text-2xl font-semibold text-gray-900">{face}</Text>

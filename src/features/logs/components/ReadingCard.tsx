@@ -1,38 +1,33 @@
-import { breachText, degreesText } from "@/domain/temperature";
-import type { TempLog } from "@/domain/tempLog";
+import { router } from "expo-router";
+import { Text } from "react-native";
+import { readingText, type StandingReading, type TempLog } from "@/domain/tempLog";
 import { useStoreClock } from "@/hooks/useStoreClock";
 import { useNames } from "@/stores/chain";
-import { useSyncState } from "@/stores/ownRecords";
 import { Hint } from "@/ui/Hint";
 import { ListCard } from "@/ui/ListCard";
-import { Pill } from "@/ui/Pill";
+import { ReadingNotes } from "./ReadingNotes";
+import { VerdictPill } from "./VerdictPill";
 
-const UNSENT_WORDS = { waiting: "Not sent yet", failed: "Could not be sent" };
-
-type ReadingCardProps = { log: TempLog };
+/** Given a standing reading, it also shows what that replaced. */
+type ReadingCardProps = { log: TempLog & Partial<StandingReading> };
 
 export function ReadingCard({ log }: ReadingCardProps) {
   const nameOf = useNames();
   const { momentText } = useStoreClock(log.storeId);
-  const syncState = useSyncState(log.id);
-  const value =
-    log.enteredValue === null ? "not in use" : degreesText(log.enteredValue, log.enteredUnit);
   return (
     <ListCard
-      title={`${log.equipmentName} · ${value}`}
-      detail={`${momentText(log.loggedAt)} · ${nameOf(log.userId)}`}
+      title={`${log.equipmentName} · ${readingText(log)}`}
+      detail={`${momentText(log.takenAt ?? log.loggedAt)} · ${nameOf((log.replaced?.[0] ?? log).userId)}`}
       tone={log.outOfRange ? "bad" : "neutral"}
-      trailing={
-        log.readingC !== null &&
-        (log.outOfRange ? (
-          <Pill label={breachText(log.readingC, log)} tone="bad" />
-        ) : (
-          <Pill label="In range" tone="good" />
-        ))
-      }
+      trailing={<VerdictPill log={log} />}
+      onPress={() => router.navigate(`/readings/${log.id}`)}
     >
-      {log.correctiveNote !== null && <Hint>{log.correctiveNote}</Hint>}
-      {syncState !== "sent" && <Hint>{UNSENT_WORDS[syncState]}</Hint>}
+      {log.replaced?.map((earlier) => (
+        <Hint key={earlier.id}>
+          Was <Text className="line-through">{readingText(earlier)}</Text>
+        </Hint>
+      ))}
+      <ReadingNotes log={log} />
     </ListCard>
   );
 }

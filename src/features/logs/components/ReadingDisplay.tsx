@@ -1,13 +1,7 @@
 import Flag from "lucide-react-native/icons/flag";
 import { Text, View } from "react-native";
-import {
-  breachText,
-  limitsText,
-  UNITS,
-  type checkReading,
-  type TemperatureLimits,
-  type Unit,
-} from "@/domain/temperature";
+import type { ReadingFields } from "@/domain/readingEntry";
+import { breachText, limitsText, UNITS } from "@/domain/temperature";
 import { prefer } from "@/stores/usePreferencesStore";
 import { Chip, ChipRow } from "@/ui/Chip";
 import { FieldError } from "@/ui/FieldError";
@@ -15,18 +9,16 @@ import { TONES } from "@/ui/theme";
 
 type ReadingDisplayProps = {
   typed: string;
-  unit: Unit;
-  limits: TemperatureLimits;
-  verdict: ReturnType<typeof checkReading> | null;
-  error: string | null;
+  reading: ReadingFields;
+  error: string | null | undefined;
 };
 
-export function ReadingDisplay({ typed, unit, limits, verdict, error }: ReadingDisplayProps) {
-  const flagged = verdict?.outOfRange === true;
-  const tone = verdict ? TONES[flagged ? "bad" : "good"] : TONES.neutral;
-  const judgement = verdict && (flagged ? breachText(verdict.readingC, limits) : "In range");
+export function ReadingDisplay({ typed, reading, error }: ReadingDisplayProps) {
+  const { readingC, outOfRange: flagged, enteredUnit: unit } = reading;
+  const tone = readingC === null ? TONES.neutral : TONES[flagged ? "bad" : "good"];
+  const judgement = readingC !== null && (flagged ? breachText(readingC, reading) : "In range");
   return (
-    <View className={`gap-1 rounded-xl border p-4 ${tone.card} ${tone.border}`}>
+    <View className={`gap-1 rounded-xl border px-4 py-3 ${tone.card} ${tone.border}`}>
       <View className="flex-row items-center gap-2">
         <Text
           numberOfLines={1}
@@ -49,7 +41,7 @@ export function ReadingDisplay({ typed, unit, limits, verdict, error }: ReadingD
       <View aria-live="polite" className="flex-row items-center gap-1.5">
         {flagged && <Flag size={16} color={tone.icon} fill={tone.icon} />}
         <Text className={`flex-1 text-base font-semibold ${tone.text}`}>
-          {`${judgement ? `${judgement}: the` : "The"} limit is ${limitsText(limits, unit)}`}
+          {`${judgement ? `${judgement}: the` : "The"} limit is ${limitsText(reading, unit)}`}
         </Text>
       </View>
       <FieldError message={error} />

@@ -1,93 +1,124 @@
-import { useState } from "react";
-import { View } from "react-native";
-import type { Equipment } from "@/domain/equipment";
-import { noteProblem } from "@/domain/fields";
+import { router } from "expo-router";
+import ChartLine from "lucide-react-native/icons/chart-line";
+import { useRef, useState, type ReactNode } from "react";
+import { View, type ScrollView } from "react-native";
+import { errorMessage } from "@/domain/errors";
 import { afterKey } from "@/domain/keypad";
-import type { Store } from "@/domain/store";
-import {
-  checkReading,
-  degreesText,
-  isImplausible,
-  limitsText,
-  parseReading,
-} from "@/domain/temperature";
+import { reviewEntry, type ReadingFields, type ReadingSubject } from "@/domain/readingEntry";
+import { degreesText, isImplausible, limitsText } from "@/domain/temperature";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useTask } from "@/hooks/useTask";
 import { warningBuzz } from "@/lib/haptics";
 import { newRecordId } from "@/stores/ownRecords";
+import { usePlanRefusal } from "@/stores/plan";
 import { usePreferencesStore } from "@/stores/usePreferencesStore";
-import { saveReading } from "@/stores/useTempLogsStore";
 import { Button } from "@/ui/Button";
 import { ask } from "@/ui/Dialog";
-import { Notice } from "@/ui/Notice";
+import { IconButton } from "@/ui/IconButton";
 import { PushedScreen } from "@/ui/PushedScreen";
-import { toast } from "@/ui/toast";
-import { CorrectiveNote, NO_REMEDY, remedyText } from "./CorrectiveNote";
-import { Keypad } from "./Keypad";
+import { NO_NOTE, noteText, reasonPrompt, remedyPrompt } from "../quickNotes";
+import { KeypadLayout } from "./KeypadLayout";
+import { QuickNoteField } from "./QuickNoteField";
 import { ReadingDisplay } from "./ReadingDisplay";
 
-const ROOM_TEMPERATURE_C = 21;
+async function isMeant(reading: ReadingFields): Promise<boolean> {
+  const { enteredValue, enteredUnit, readingC } = reading;
+  if (enteredValue === null || readingC === null || !isImplausible(readingC, reading)) return true;
+  return ask({
+    title: `Is ${degreesText(enteredValue, enteredUnit)} right?`,
+    message: `That is far from ${limitsText(reading, enteredUnit)}. Check the number, the minus sign and the unit.`,
+    confirmLabel: "Yes, save it",
+    cancelLabel: "Change it",
+  });
+}
 
-type ReadingFormProps = { store: Store; equipment: Equipment };
+type ReadingFormProps = {
+  subject: ReadingSubject;
+  saveLabel: string;
+  /** `leave` goes back without asking. */
+  onSave: (id: string, fields: ReadingFields, leave: () => void) => Promise<void>;
+  /** A line above the number. */
+  children: ReactNode;
+};
 
-export function ReadingForm({ store, equipment }: ReadingFormProps) {
+export function ReadingForm({ subject, saveLabel, onSave, children }: ReadingFormProps) {
   const unit = usePreferencesStore((preferences) => preferences.unit);
+  const refusal = usePlanRefusal("write");
   const [id] = useState(newRecordId);
   const [typed, setTyped] = useState("");
-  const [remedy, setRemedy] = useState(NO_REMEDY);
+  const [inUse, setInUse] = useState(true);
+  const [remedy, setRemedy] = useState(NO_NOTE);
+  const [reason, setReason] = useState(NO_NOTE);
   const [tried, setTried] = useState(false);
+  const scroller = useRef<ScrollView>(null);
+  const tops = useRef({ remedy: 0, reason: 0 });
 
-  const value = parseReading(typed);
-  const verdict = value === null ? null : checkReading(value, unit, equipment);
-  const note = remedyText(remedy);
-  const noteError = note === "" ? "Say what you did about it." : noteProblem(note);
+  const notes = { correctiveNote: noteText(remedy), reason: noteText(reason) };
+  const { fields, problems, valid } = reviewEntry(subject, {
+    typed: inUse ? typed : null,
+    unit,
+    ...notes,
+  });
+  const errors = tried ? problems : null;
 
-  const leave = useLeaveGuard(typed !== "");
+  const leave = useLeaveGuard([typed, notes.correctiveNote, notes.reason].some(Boolean));
   const save = useTask(async () => {
     setTried(true);
-    if (value === null || !verdict || (verdict.outOfRange && noteError)) return warningBuzz();
-    const believed =
-      !isImplausible(verdict.readingC, equipment) ||
-      (await ask({
-        title: `Is ${degreesText(value, unit)} right?`,
-        message: `That is far from ${limitsText(equipment, unit)}. Check the number, the minus sign and the unit.`,
-        confirmLabel: "Yes, save it",
-        cancelLabel: "Change it",
-      }));
-    if (!believed) return;
-    await saveReading({ id, store, equipment, value, unit, note });
-    toast(verdict.outOfRange ? "Saved, and an action was raised" : "Saved");
-    leave();
+    if (valid) return (await isMeant(fields)) && onSave(id, fields, leave);
+    warningBuzz();
+    const noteTop = tops.current[problems.correctiveNote ? "remedy" : "reason"];
+    scroller.current?.scrollTo({ y: problems.typed ? 0 : noteTop });
   }, "inline");
 
   return (
     <PushedScreen
-      title={equipment.name}
+      title={subject.equipmentName}
+      tools={
+        <IconButton
+          onDark
+          icon={ChartLine}
+          label="History"
+          onPress={() => router.navigate(`/history/${subject.equipmentId}`)}
+        />
+      }
+      scrolls={false}
       footer={
-        <>
-          <Notice message={save.error?.message} />
-          <Button label="Save" busy={save.busy} onPress={save.run} />
-        </>
+        <View className="flex-row gap-2">
+          <Button
+            variant="secondary"
+            label={inUse ? "Not in use" : "In use"}
+            onPress={() => setInUse(!inUse)}
+          />
+          <Button className="flex-1" label={saveLabel} busy={save.busy} onPress={save.run} />
+        </View>
       }
     >
-      <ReadingDisplay
-        typed={typed}
-        unit={unit}
-        limits={equipment}
-        verdict={verdict}
-        error={tried && value === null ? "Enter the reading on the keypad." : null}
-      />
-      {verdict?.outOfRange && (
-        <CorrectiveNote
-          hot={equipment.minC > ROOM_TEMPERATURE_C}
-          value={remedy}
-          onChange={setRemedy}
-          error={tried ? noteError : null}
-        />
-      )}
-      <View className="grow justify-end">
-        <Keypad onKey={(key) => setTyped((before) => afterKey(before, key))} />
-      </View>
+      <KeypadLayout
+        onKey={inUse ? (key) => setTyped((before) => afterKey(before, key)) : null}
+        failure={refusal ? errorMessage(refusal) : save.error?.message}
+        scrollRef={scroller}
+      >
+        {children}
+        {inUse && <ReadingDisplay typed={typed} reading={fields} error={errors?.typed} />}
+        {fields.correctiveNote !== null && (
+          <QuickNoteField
+            {...remedyPrompt(subject)}
+            value={remedy}
+            onChange={setRemedy}
+            error={errors?.correctiveNote}
+            onLayout={({ nativeEvent }) => (tops.current.remedy = nativeEvent.layout.y)}
+          />
+        )}
+        {fields.reason !== null && (
+          <QuickNoteField
+            {...reasonPrompt(subject)}
+            value={reason}
+            onChange={setReason}
+            error={errors?.reason}
+            onLayout={({ nativeEvent }) => (tops.current.reason = nativeEvent.layout.y)}
+          />
+        )}
+      </KeypadLayout>
     </PushedScreen>
   );
 }

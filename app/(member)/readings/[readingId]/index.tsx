@@ -1,0 +1,1 @@
+export { SavedReadingScreen as default } from "@/features/logs/SavedReadingScreen";

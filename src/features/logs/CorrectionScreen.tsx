@@ -1,0 +1,26 @@
+import { correctionOf } from "@/domain/readingEntry";
+import { readingText } from "@/domain/tempLog";
+import { saveReading } from "@/stores/useTempLogsStore";
+import { Hint } from "@/ui/Hint";
+import { toast } from "@/ui/toast";
+import { Awaiting } from "./components/Awaiting";
+import { ReadingForm } from "./components/ReadingForm";
+import { useRouteReading } from "./hooks/useRouteReading";
+
+export function CorrectionScreen() {
+  const { store, reading, error } = useRouteReading();
+  if (!store || !reading) return <Awaiting title="Correction" error={error} />;
+  return (
+    <ReadingForm
+      subject={correctionOf(reading)}
+      saveLabel="Save correction"
+      onSave={async (id, fields, leave) => {
+        await saveReading(store, id, fields, () => reading.date);
+        toast(fields.outOfRange ? "Corrected, and an action was raised" : "Corrected");
+        leave();
+      }}
+    >
+      <Hint>{`In place of “${readingText(reading)}”`}</Hint>
+    </ReadingForm>
+  );
+}

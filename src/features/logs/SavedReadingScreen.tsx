@@ -1,0 +1,53 @@
+import { router } from "expo-router";
+import { View } from "react-native";
+import { useEquipmentStore } from "@/stores/chainMirrors";
+import { usePlanRefusal } from "@/stores/plan";
+import { Button } from "@/ui/Button";
+import { ListCard } from "@/ui/ListCard";
+import { PushedScreen } from "@/ui/PushedScreen";
+import { Section } from "@/ui/Section";
+import { Awaiting } from "./components/Awaiting";
+import { ReadingVersion } from "./components/ReadingVersion";
+import { useRouteReading } from "./hooks/useRouteReading";
+
+export function SavedReadingScreen() {
+  const { store, reading, error } = useRouteReading();
+  const lapsed = usePlanRefusal("write") !== null;
+  const equipment = useEquipmentStore((mirror) => mirror.byId.get(reading?.equipmentId ?? ""));
+  if (!store || !reading) return <Awaiting title="Reading" error={error} />;
+
+  const steps = (
+    <View className="flex-row gap-2">
+      <Button
+        variant="secondary"
+        className="flex-1"
+        label="Correct"
+        onPress={() => router.navigate(`/readings/${reading.id}/correct`)}
+      />
+      {equipment?.archived === false && (
+        <Button
+          className="flex-1"
+          label="New reading"
+          onPress={() => router.replace(`/reading/${equipment.id}`)}
+        />
+      )}
+    </View>
+  );
+  return (
+    <PushedScreen title={reading.equipmentName} footer={!lapsed && !store.archived && steps}>
+      <ReadingVersion log={reading} />
+      {reading.replaced.length > 0 && (
+        <Section title="Corrected from">
+          {reading.replaced.map((log) => (
+            <ReadingVersion key={log.id} log={log} replaced />
+          ))}
+        </Section>
+      )}
+      <ListCard
+        title="History"
+        detail={`${reading.equipmentName} at ${store.name}`}
+        onPress={() => router.navigate(`/history/${reading.equipmentId}`)}
+      />
+    </PushedScreen>
+  );
+}

@@ -1,0 +1,20 @@
+import type { TempLog } from "@/domain/tempLog";
+import { useSyncState } from "@/stores/ownRecords";
+import { Hint } from "@/ui/Hint";
+
+const UNSENT_WORDS = { waiting: "Not sent yet", failed: "Could not be sent", sent: null };
+
+type ReadingNotesProps = { log: TempLog };
+
+export function ReadingNotes({ log }: ReadingNotesProps) {
+  const unsent = UNSENT_WORDS[useSyncState(log.id)];
+  return (
+    <>
+      {log.reason !== null && (
+        <Hint>{log.correctsId ? `Corrected: ${log.reason}` : log.reason}</Hint>
+      )}
+      {log.correctiveNote !== null && <Hint>{log.correctiveNote}</Hint>}
+      {unsent && <Hint>{unsent}</Hint>}
+    </>
+  );
+}
