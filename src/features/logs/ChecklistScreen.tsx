@@ -5,6 +5,7 @@ import type { DueChecklist } from "@/domain/dueLogs";
 import { errorMessage } from "@/domain/errors";
 import { dateField } from "@/domain/fields";
 import type { Store } from "@/domain/store";
+import { PhotoStrip } from "@/features/photos/components/PhotoStrip";
 import { SyncPill } from "@/features/sync/components/SyncPill";
 import { NOT_FOUND } from "@/hooks/useLiveRecords";
 import { useRouteStore } from "@/hooks/useRouteStore";
@@ -76,6 +77,14 @@ function DayChecklist({ store, date, kind }: DayChecklistProps) {
           message={`Finished by ${nameOf(log.completedBy)} · ${momentText(log.completedAt)}`}
         />
       )}
+      <PhotoStrip
+        storeId={store.id}
+        ownerType="log"
+        ownerId={log.id}
+        label={title}
+        canAdd={!locked}
+        expected={false}
+      />
     </PushedScreen>
   );
 }

@@ -12,6 +12,7 @@ export function CorrectionScreen() {
   if (!store || !reading) return <Awaiting title="Correction" error={error} />;
   return (
     <ReadingForm
+      storeId={store.id}
       subject={correctionOf(reading)}
       saveLabel="Save correction"
       onSave={async (id, fields, leave) => {

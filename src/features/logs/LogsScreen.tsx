@@ -29,7 +29,7 @@ function NoEquipment({ store }: StoreLogsProps) {
   const isAdmin = useMe().role === "admin";
   const add = {
     label: "Add equipment",
-    onPress: () => router.navigate(`/stores/${store.id}/edit`),
+    onPress: () => router.navigate(`/stores/${store.id}/equipment`),
   };
   return (
     <EmptyState

@@ -54,6 +54,7 @@ function RoundStep({ store, equipment }: RoundStepProps) {
   return (
     <ReadingForm
       key={equipmentId}
+      storeId={store.id}
       subject={{ equipmentId, equipmentName, minC, maxC, correctsId: null }}
       saveLabel={next ? "Save and next" : "Save"}
       onSave={save}

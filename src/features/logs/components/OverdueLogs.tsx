@@ -22,7 +22,7 @@ export function OverdueLogs({ store }: OverdueLogsProps) {
   const online = useOnline();
   const { yesterday, today, loaded } = useDueLogs(store);
 
-  const checksThatAre = (status: DutyStatus) => (day: DueDay) => {
+  const checksCard = (day: DueDay, status: DutyStatus) => {
     const checks = day.checks.filter((check) => dutyStatus(check, now) === status);
     const rounds = roundsOf({ ...day, checks });
     const [first] = rounds;
@@ -39,12 +39,12 @@ export function OverdueLogs({ store }: OverdueLogsProps) {
     );
   };
   const cards = [
-    ...[today, yesterday].flatMap(checksThatAre("late")),
+    ...[today, yesterday].flatMap((day) => checksCard(day, "late")),
     ...openChecklists({ yesterday, today })
       .filter((checklist) => checklist.required && isBehind(checklist, now))
       .reverse()
       .map((checklist) => <ChecklistCard key={checklist.log.id} checklist={checklist} />),
-    ...[today, yesterday].flatMap(checksThatAre("missed")),
+    ...[today, yesterday].flatMap((day) => checksCard(day, "missed")),
   ];
   if (!loaded || cards.length === 0) return null;
   return (

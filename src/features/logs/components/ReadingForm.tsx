@@ -6,6 +6,8 @@ import { errorMessage } from "@/domain/errors";
 import { afterKey } from "@/domain/keypad";
 import { reviewEntry, type ReadingFields, type ReadingSubject } from "@/domain/readingEntry";
 import { degreesText, isImplausible, limitsText } from "@/domain/temperature";
+import { PhotoStrip } from "@/features/photos/components/PhotoStrip";
+import { useFormPhotos } from "@/features/photos/hooks/useFormPhotos";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useTask } from "@/hooks/useTask";
 import { warningBuzz } from "@/lib/haptics";
@@ -33,6 +35,7 @@ async function isMeant(reading: ReadingFields): Promise<boolean> {
 }
 
 type ReadingFormProps = {
+  storeId: string;
   subject: ReadingSubject;
   saveLabel: string;
   /** `leave` goes back without asking. */
@@ -41,7 +44,7 @@ type ReadingFormProps = {
   children: ReactNode;
 };
 
-export function ReadingForm({ subject, saveLabel, onSave, children }: ReadingFormProps) {
+export function ReadingForm({ storeId, subject, saveLabel, onSave, children }: ReadingFormProps) {
   const unit = usePreferencesStore((preferences) => preferences.unit);
   const refusal = usePlanRefusal("write");
   const [id] = useState(newRecordId);
@@ -52,6 +55,11 @@ export function ReadingForm({ subject, saveLabel, onSave, children }: ReadingFor
   const [tried, setTried] = useState(false);
   const scroller = useRef<ScrollView>(null);
   const tops = useRef({ remedy: 0, reason: 0 });
+  const photos = useFormPhotos({
+    ...{ storeId, workId: id, ownerId: id, label: subject.equipmentName },
+    form: `reading/${subject.correctsId ?? subject.equipmentId}`,
+    ownerType: "log",
+  });
 
   const notes = { correctiveNote: noteText(remedy), reason: noteText(reason) };
   const { fields, problems, valid } = reviewEntry(subject, {
@@ -61,7 +69,9 @@ export function ReadingForm({ subject, saveLabel, onSave, children }: ReadingFor
   });
   const errors = tried ? problems : null;
 
-  const leave = useLeaveGuard([typed, notes.correctiveNote, notes.reason].some(Boolean));
+  const leave = useLeaveGuard(
+    [typed, notes.correctiveNote, notes.reason, photos.count].some(Boolean),
+  );
   const save = useTask(async () => {
     setTried(true);
     if (valid) return (await isMeant(fields)) && onSave(id, fields, leave);
@@ -118,6 +128,7 @@ export function ReadingForm({ subject, saveLabel, onSave, children }: ReadingFor
             onLayout={({ nativeEvent }) => (tops.current.reason = nativeEvent.layout.y)}
           />
         )}
+        <PhotoStrip {...photos.strip} />
       </KeypadLayout>
     </PushedScreen>
   );

@@ -4,8 +4,11 @@ import { Text, View } from "react-native";
 import { actionIdFor } from "@/domain/action";
 import { limitsText } from "@/domain/temperature";
 import { readingText, type TempLog } from "@/domain/tempLog";
+import { PhotoStrip } from "@/features/photos/components/PhotoStrip";
 import { useStoreClock } from "@/hooks/useStoreClock";
 import { useNames } from "@/stores/chain";
+import { usePlanRefusal } from "@/stores/plan";
+import { useMe } from "@/stores/useSessionStore";
 import { Button } from "@/ui/Button";
 import { Hint } from "@/ui/Hint";
 import { Pill } from "@/ui/Pill";
@@ -19,6 +22,8 @@ type ReadingVersionProps = { log: TempLog; replaced?: boolean };
 export function ReadingVersion({ log, replaced }: ReadingVersionProps) {
   const nameOf = useNames();
   const { momentText } = useStoreClock(log.storeId);
+  const mine = useMe().id === log.userId;
+  const lapsed = usePlanRefusal("write") !== null;
   return (
     <View
       className={`gap-1 rounded-xl p-4 ${TONES[log.outOfRange && !replaced ? "bad" : "neutral"].card}`}
@@ -34,6 +39,14 @@ export function ReadingVersion({ log, replaced }: ReadingVersionProps) {
       <Text className="text-base text-gray-900">{`${momentText(log.loggedAt)} · ${nameOf(log.userId)}`}</Text>
       {log.readingC !== null && <Hint>{`Limit ${limitsText(log, log.enteredUnit)}`}</Hint>}
       <ReadingNotes log={log} />
+      <PhotoStrip
+        storeId={log.storeId}
+        ownerType="log"
+        ownerId={log.id}
+        label={log.equipmentName}
+        canAdd={mine && !replaced && !lapsed}
+        expected={log.outOfRange}
+      />
       {log.outOfRange && (
         <Button
           variant="link"
