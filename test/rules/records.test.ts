@@ -1,7 +1,8 @@
 import { omit } from "es-toolkit/object";
 import { describe, expect, test } from "vitest";
 import { actionIdFor } from "@/domain/action";
-import { actionEvent, photo } from "../support/builders";
+import { checklistLogId } from "@/domain/checklist";
+import { actionEvent, checklistTick, photo } from "../support/builders";
 import { AUTHORED, creation } from "./support/collections";
 import {
   admin,
@@ -86,6 +87,8 @@ test.each([
   ],
   ["photos", { ownerType: "action", ownerId: actionIn(store) }, true],
   ["photos", { ownerType: "action", ownerId: actionIn(otherStore) }, false],
+  ["photos", { ownerId: checklistLogId(checklistTick(author, store, { at: 0 })) }, true],
+  ["photos", { ownerId: checklistLogId(checklistTick(author, otherStore, { at: 0 })) }, false],
   ["photos", { uploadState: "uploaded" }, false],
   ["actionEvents", raisedFrom("answer"), true],
   ["actionEvents", raisedFrom("templog"), false],
