@@ -21,12 +21,13 @@ const mayPass = (cause: unknown) => ["offline", "unexpected"].includes(toAppErro
 
 async function receiptFrom(ask: () => Promise<BillingState>): Promise<string> {
   requireConnection();
-  const { receipt } = await buyerNote(currentUser().id)
+  // Without the note, a payment that the server misses is still found by Restore.
+  await buyerNote(currentUser().id)
     .write("bought", true)
-    .then(ask)
-    .catch((cause: unknown) => {
-      throw new AppError("purchase-refused", { cause });
-    });
+    .catch(() => {});
+  const { receipt } = await ask().catch((cause: unknown) => {
+    throw new AppError("purchase-refused", { cause });
+  });
   if (!receipt) throw new AppError("no-purchase");
   return receipt;
 }

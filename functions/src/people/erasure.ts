@@ -1,8 +1,11 @@
 import { getAuth } from "firebase-admin/auth";
 import { error as logError } from "firebase-functions/logger";
 import type { User } from "@/domain/people";
-import { list, records } from "../platform/database";
+import { forgetAddress } from "../accounts/forgetAddress";
+import { list, records, recordsOfOrg } from "../platform/database";
+import { deleteAll } from "../platform/expiringRecords";
 import type { Job } from "../platform/job";
+import { forgetAllowances } from "../platform/rateLimit";
 
 const MOST_PER_RUN = 200;
 
@@ -14,9 +17,15 @@ export function unlessAlreadyErased(error: { code?: string }): void {
   if (error.code !== "auth/user-not-found") throw error;
 }
 
+const draftsOf = ({ id, orgId }: User) =>
+  recordsOfOrg("inspections", orgId).where("inspectorId", "==", id).where("status", "==", "draft");
+
 /** Each removes what one part of Linewalk holds about a person, and is safe to repeat. */
 const ERASERS: ((person: User) => Promise<unknown>)[] = [
   ({ id }) => getAuth().deleteUser(id).catch(unlessAlreadyErased),
+  ({ id }) => forgetAllowances(id),
+  ({ email }) => forgetAddress(email),
+  (person) => deleteAll(draftsOf(person)),
 ];
 
 async function erase(person: User) {

@@ -4,6 +4,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { ROLE_NAMES, type User } from "@/domain/people";
 import { compareNames } from "@/domain/wording";
+import { PendingInvitations } from "@/features/invitations/components/PendingInvitations";
 import { adminOnly } from "@/features/settings/adminOnly";
 import { useWaitingError } from "@/hooks/useWaitingError";
 import { usePeopleStore, useStoreListStore } from "@/stores/chainMirrors";
@@ -55,6 +56,9 @@ function People() {
       <CardList
         data={shown}
         renderItem={({ item }) => <PersonCard person={item} stores={storesOf(item)} />}
+        ListFooterComponent={
+          <View className="pt-4">{search === "" && <PendingInvitations />}</View>
+        }
         ListEmptyComponent={
           people.length === 0 ? (
             <Unavailable error={waitingError} />

@@ -6,6 +6,7 @@ import { FormField } from "@/ui/FormField";
 import { Notice } from "@/ui/Notice";
 import { PushedScreen } from "@/ui/PushedScreen";
 import { toast } from "@/ui/toast";
+import { PasswordByMail } from "./components/PasswordByMail";
 
 const SECRET = { secureTextEntry: true, autoCapitalize: "none" } as const;
 
@@ -45,6 +46,7 @@ export function ChangePasswordScreen() {
         onSubmitEditing={() => submit()}
         {...SECRET}
       />
+      <PasswordByMail />
     </PushedScreen>
   );
 }
