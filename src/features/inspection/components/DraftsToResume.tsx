@@ -6,6 +6,7 @@ import { counted } from "@/domain/wording";
 import { useStoreClock } from "@/hooks/useStoreClock";
 import { useTask } from "@/hooks/useTask";
 import { useStoreById } from "@/stores/chain";
+import { countPhotosLostWith } from "@/stores/heldPhotos";
 import { discardDraft } from "@/stores/inspecting";
 import { useDraftsStore } from "@/stores/useDraftsStore";
 import { ask } from "@/ui/Dialog";
@@ -21,7 +22,9 @@ function DraftCard({ draft }: { draft: Draft }) {
     "answer",
   );
   const discard = useTask(async () => {
-    const message = `The draft for ${storeName} has ${answers}. Discarding it cannot be undone.`;
+    const photos = countPhotosLostWith(draft.id);
+    const content = photos > 0 ? `${answers} and ${counted(photos, "photo")}` : answers;
+    const message = `The draft for ${storeName} has ${content}. Discarding it cannot be undone.`;
     if (
       await ask({
         title: "Discard this draft?",

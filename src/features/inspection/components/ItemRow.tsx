@@ -4,6 +4,7 @@ import { Text, View } from "react-native";
 import { RESULTS } from "@/domain/scoring";
 import type { Question } from "@/domain/template";
 import { useDraftsStore } from "@/stores/useDraftsStore";
+import { useAnswerHasPhoto } from "@/stores/usePhotosStore";
 import { FieldError } from "@/ui/FieldError";
 import { IconButton } from "@/ui/IconButton";
 import { Pill } from "@/ui/Pill";
@@ -28,8 +29,9 @@ export function ItemRow({ draftId, item, pointedAt }: ItemRowProps) {
   const unanswered = useDraftsStore(
     ({ drafts }) => pointedAt && !drafts[draftId]?.answers[item.id]?.result,
   );
+  const pictured = useAnswerHasPhoto(draftId, item.id);
   const [opened, setOpened] = useRecyclingState(false, [item.id]);
-  const showsEvidence = failed || noted || opened;
+  const showsEvidence = failed || noted || pictured || opened;
   return (
     <View
       role="group"
@@ -47,7 +49,7 @@ export function ItemRow({ draftId, item, pointedAt }: ItemRowProps) {
           <View className="-m-2">
             <IconButton
               icon={MessageSquarePlus}
-              label="Add a note"
+              label="Add a note or a photo"
               onPress={() => setOpened(true)}
             />
           </View>

@@ -3,32 +3,46 @@ import { useState } from "react";
 import { View } from "react-native";
 import { gapIn, type Draft, type Gap } from "@/domain/draft";
 import { errorMessage } from "@/domain/errors";
-import { inspectionOutcome } from "@/domain/inspection";
+import { answerId, inspectionOutcome } from "@/domain/inspection";
 import type { Question, TemplateVersion } from "@/domain/template";
 import { counted } from "@/domain/wording";
 import { useTask } from "@/hooks/useTask";
 import { submitInspection } from "@/stores/inspecting";
 import { draftById, storeDraft, useDraftsStore } from "@/stores/useDraftsStore";
+import { usePhotosStore, type PhotosState } from "@/stores/usePhotosStore";
 import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
 import { sharedProgress, useRunCount } from "../hooks/useRunProgress";
 
 const GAP_WORDS: Record<Gap, [one: string, many: string]> = {
   unanswered: ["item needs an answer.", "items need an answer."],
-  "needs-evidence": ["failed item needs a note.", "failed items need a note."],
+  "needs-evidence": [
+    "failed item needs a note or a photo.",
+    "failed items need a note or a photo.",
+  ],
   "note-too-long": ["note is too long.", "notes are too long."],
 };
 
-function gapsOf(draft: Draft | undefined, items: Question[]) {
+type PhotosByOwner = PhotosState["byOwner"];
+
+function gapsOf(draft: Draft | undefined, items: Question[], photos: PhotosByOwner) {
   return items.flatMap((item) => {
-    const gap = gapIn(item, draft?.answers[item.id], false);
+    const hasPhoto = draft !== undefined && answerId(draft.id, item.id) in photos;
+    const gap = gapIn(item, draft?.answers[item.id], hasPhoto);
     return gap ? { item, gap } : [];
   });
 }
 
 /** What stands in the way of submitting, in words. */
-function hindrance(draft: Draft | undefined, items: Question[]): string | null {
-  const counts = Object.entries(countBy(gapsOf(draft, items), ({ gap }) => gap)) as [Gap, number][];
+function hindrance(
+  draft: Draft | undefined,
+  items: Question[],
+  photos: PhotosByOwner,
+): string | null {
+  const counts = Object.entries(countBy(gapsOf(draft, items, photos), ({ gap }) => gap)) as [
+    Gap,
+    number,
+  ][];
   if (counts.length > 0)
     return counts.map(([gap, count]) => counted(count, ...GAP_WORDS[gap])).join(" ");
   const scorable = inspectionOutcome(items, (itemId) => draft?.answers[itemId]?.result);
@@ -47,18 +61,19 @@ export function RunFooter({ draftId, template, zone, onJump }: RunFooterProps) {
   const { items } = template;
   const [tried, setTried] = useState(false);
   const left = useRunCount({ draftId, items }, ({ unanswered }) => unanswered.length);
+  const photos = usePhotosStore(({ byOwner }) => byOwner);
   const missing = useDraftsStore(({ drafts }) =>
-    tried ? hindrance(drafts[draftId], items) : null,
+    tried ? hindrance(drafts[draftId], items, photos) : null,
   );
   const unstorable = useDraftsStore(({ unstored }) => unstored[draftId] === "failed");
   const storeAgain = useTask(() => storeDraft(draftId));
 
   const submit = useTask(async () => {
     const draft = draftById(draftId);
-    if (draft && !hindrance(draft, items)) return submitInspection(draft, template, zone);
+    if (draft && !hindrance(draft, items, photos)) return submitInspection(draft, template, zone);
     setTried(true);
     onJump(
-      gapsOf(draft, items).map(({ item }) => item),
+      gapsOf(draft, items, photos).map(({ item }) => item),
       true,
     );
   });
