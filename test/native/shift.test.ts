@@ -34,7 +34,7 @@ test("an inspection resumes after a restart, says what it lacks, and scores 66.7
   await tap("Resume inspection");
   await answer("Item 2", "Fail");
   await tap("Submit");
-  expectShown("1 failed item needs a note. 1 item needs an answer.");
+  expectShown("1 failed item needs a note or a photo. 1 item needs an answer.");
 
   await fill({ Note: "Sticky floor" });
   await answer("Item 3", "Pass");
