@@ -1,8 +1,8 @@
+import Diff from "lucide-react-native/icons/diff";
 import { useState } from "react";
 import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form";
 import { Text, View } from "react-native";
 import { afterKey } from "@/domain/keypad";
-import Diff from "lucide-react-native/icons/diff";
 import { IconButton } from "@/ui/IconButton";
 import { TextField } from "@/ui/TextField";
 
@@ -16,6 +16,8 @@ type NumberFieldProps<Values extends FieldValues> = {
   hint?: (value: number) => string;
   /** Offers a decimal point, and the minus that phones' number pads lack. */
   signed?: boolean;
+  /** Another field whose error a change here may mend. */
+  affects?: FieldPath<Values>;
 };
 
 /** The form holds the number and changes it only on typing, so showing it never rounds it. */
@@ -27,11 +29,12 @@ export function NumberField<Values extends FieldValues>({
   show,
   hint,
   signed,
+  affects,
 }: NumberFieldProps<Values>) {
   const {
     field: { ref, value, onChange },
     fieldState,
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { deps: affects } });
   const [typed, setTyped] = useState("");
   const text = Object.is(parse(typed), value) ? typed : Number.isNaN(value) ? "" : show(value);
   function type(next: string) {

@@ -43,7 +43,14 @@ export function EquipmentForm({ title, piece, onSave, children }: EquipmentFormP
             />
           ))}
         </ChipRow>
-        <NumberField signed control={control} name="minC" label={`Lowest (°${unit})`} {...inUnit} />
+        <NumberField
+          signed
+          control={control}
+          name="minC"
+          affects="maxC"
+          label={`Lowest (°${unit})`}
+          {...inUnit}
+        />
         <NumberField
           signed
           control={control}
