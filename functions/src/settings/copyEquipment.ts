@@ -1,4 +1,4 @@
-import { chunk, groupBy, unionBy, sortBy, uniq } from "es-toolkit/array";
+import { chunk, groupBy, sortBy, unionBy, uniq } from "es-toolkit/array";
 import { isEqual } from "es-toolkit/predicate";
 import { newEquipment, type Equipment } from "@/domain/equipment";
 import {
@@ -9,22 +9,10 @@ import {
 } from "@/domain/equipmentEditing";
 import { AppError } from "@/domain/errors";
 import { LIMITS } from "@/domain/limits";
-import { list, records, recordsOfOrg } from "../platform/database";
+import { requireStores } from "../people/requireStores";
+import { getInOrg, list, records, recordsOfOrg } from "../platform/database";
 import { nextPosition } from "./changeEquipment";
-import { settingChange, type ChangeContext } from "./settingChange";
-
-async function getEach<Name extends "equipment" | "stores">(
-  name: Name,
-  ids: readonly string[],
-  { transaction, orgId }: ChangeContext,
-) {
-  const snapshots = await transaction.getAll(...uniq(ids).map((id) => records(name).doc(id)));
-  return snapshots.map((snapshot) => {
-    const record = snapshot.data();
-    if (!record || record.orgId !== orgId) throw new AppError("not-found");
-    return record;
-  });
-}
+import { settingChange } from "./settingChange";
 
 /** A store's equipment once it has these too. A piece that needs no change keeps its identity. */
 function withCopies(storeId: string, before: Equipment[], sources: Equipment[], now: number) {
@@ -40,9 +28,15 @@ function withCopies(storeId: string, before: Equipment[], sources: Equipment[], 
 
 export const equipmentCopy = settingChange(copyEquipment, async (wanted, context) => {
   const { transaction, orgId, now } = context;
-  const sources = sortBy(await getEach("equipment", wanted.equipmentIds, context), ["position"]);
+  const storeIds = uniq(wanted.storeIds);
+  await requireStores(orgId, storeIds, transaction);
+  const sources = sortBy(
+    await Promise.all(
+      wanted.equipmentIds.map((id) => getInOrg("equipment", orgId, id, transaction)),
+    ),
+    ["position"],
+  );
   if (sources.some(({ archived }) => archived)) throw new AppError("conflict");
-  const storeIds = (await getEach("stores", wanted.storeIds, context)).map(({ id }) => id);
   const found = await Promise.all(
     chunk(storeIds, 30).map((ids) =>
       list(recordsOfOrg("equipment", orgId).where("storeId", "in", ids), transaction),

@@ -3,6 +3,7 @@ import CircleUser from "lucide-react-native/icons/circle-user";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import { ROLE_NAMES } from "@/domain/people";
 import { grouped } from "@/domain/wording";
+import { DeviceOnlyNotice } from "@/features/sync/components/DeviceOnlyNotice";
 import { useUnsentCounts } from "@/features/sync/hooks/useUnsentCounts";
 import { useOrganisation } from "@/stores/chain";
 import { useMe } from "@/stores/useSessionStore";
@@ -39,6 +40,7 @@ export function SettingsScreen() {
           detail={unsent.filter(Boolean).join(" · ") || "Nothing is waiting"}
           href="/sync"
         />
+        <DeviceOnlyNotice />
         <SignOutButton />
         <Button
           variant="dangerLink"

@@ -3,9 +3,9 @@ import { counted } from "@/domain/wording";
 import { useTask } from "@/hooks/useTask";
 import { queueDrafts } from "@/stores/draftSync";
 import { signOut } from "@/stores/session";
+import { unsentWork } from "@/stores/unsentWork";
 import { useOnline } from "@/stores/useDeviceStore";
 import { useDraftsStore } from "@/stores/useDraftsStore";
-import { useOutboxStore } from "@/stores/useOutboxStore";
 import { Button } from "@/ui/Button";
 import { ask } from "@/ui/Dialog";
 
@@ -13,8 +13,8 @@ export function SignOutButton() {
   const online = useOnline();
   const leave = useTask(async () => {
     await queueDrafts();
-    const { units, unreadable } = useOutboxStore.getState();
-    const unsent = units.length + unreadable;
+    const { waiting, failed, unreadable } = unsentWork();
+    const unsent = waiting.length + failed.length + unreadable;
     const losing = Object.values(useDraftsStore.getState().unstored).includes("failed");
     const warnings = [
       losing && "This device could not store your latest answers, and signing out may lose them.",
