@@ -43,13 +43,16 @@ test.describe("the app", () => {
     });
   }
 
-  test("without Firebase settings it names them, with its server gone too", async ({ page }) => {
+  test("the service worker keeps the web bundle and its fonts, and no phone's bundle", () => {
+    const worker = read(RELEASE, "sw.js");
+    expect(new Set(worker.match(/(?<=static\/js\/)\w+/g))).toEqual(new Set(["web"]));
+    expect(worker).toMatch(/Ionicons\.\w+\.ttf/);
+  });
+
+  test("a web build without Firebase settings names them", async ({ page }) => {
     const stopServing = await serveWeb(RELEASE, TEST_PORTS.web);
     await page.goto(`http://${HOST}:${TEST_PORTS.web}`);
-    await page.waitForFunction(() => navigator.serviceWorker.controller);
-    stopServing();
-    await page.reload();
-    const message = await page.getByText("This build has no").innerText();
+    const message = await page.getByText("This build has no").innerText().finally(stopServing);
     const settings = /EXPO_PUBLIC_FIREBASE_\w+/g;
     expect(message.match(settings)).toEqual(read(ROOT, ".env.example").match(settings));
   });
@@ -71,7 +74,7 @@ test.describe("the functions", () => {
 
   test("load as a deploy loads them: one callable, retried triggers and schedules", async () => {
     const manifest = test.info().outputPath("functions.json");
-    await run("node_modules/.bin/firebase-functions", ["functions"], {
+    await run("npm", ["exec", "--workspace", "functions", "firebase-functions"], {
       GCLOUD_PROJECT: PROJECT_ID,
       FUNCTIONS_MANIFEST_OUTPUT_PATH: manifest,
     });
