@@ -1,4 +1,5 @@
 import { actionWork, foldActions } from "./actions";
+import { checklistWork, foldChecklists } from "./checklists";
 import { inspectionWork } from "./inspections";
 
 /**
@@ -10,6 +11,12 @@ import { inspectionWork } from "./inspections";
  *
  * A new kind also lists its collections here, with the in-memory form of its trigger.
  */
-export const WORK_KINDS = [actionWork, inspectionWork];
-export const AUTHORED = ["tempLogs", "actionEvents", "inspections", "inspectionAnswers"];
-export const FOLDED = { actions: foldActions };
+export const WORK_KINDS = [actionWork, checklistWork, inspectionWork];
+export const AUTHORED = [
+  "tempLogs",
+  "actionEvents",
+  "checklistTicks",
+  "inspections",
+  "inspectionAnswers",
+];
+export const FOLDED = { actions: foldActions, checklistLogs: foldChecklists };
