@@ -8,6 +8,7 @@ import type { Subject } from "./platform/subject";
 import { settings } from "./settings";
 import { stores } from "./stores";
 import { templates } from "./templates";
+import { timers } from "./timers";
 
 const SUBJECTS: Subject[] = [
   accounts,
@@ -18,6 +19,7 @@ const SUBJECTS: Subject[] = [
   templates,
   inspections,
   logs,
+  timers,
   actions,
 ];
 

@@ -1,6 +1,8 @@
+import { meanBy } from "es-toolkit/math";
 import * as z from "zod/mini";
 import { dated } from "./dated";
 import { authoredRecord, idField, instantField, noteField, orgRecord } from "./fields";
+import { percentOf } from "./scoring";
 
 export const LANES = ["drive_thru", "window", "kitchen"] as const;
 export type Lane = (typeof LANES)[number];
@@ -53,4 +55,31 @@ export function judgeTiming(elapsedMs: number, targetSeconds: number) {
   const seconds = Math.floor(elapsedMs / 1000);
   const real = seconds >= SHORTEST_TIMING && seconds <= LONGEST_TIMING;
   return real ? { seconds, overTarget: seconds > targetSeconds } : null;
+}
+
+export function rejectionText(elapsedMs: number): string {
+  return elapsedMs < SHORTEST_TIMING * 1000
+    ? "Not saved: that was under 1 second."
+    : "Not saved: that timer ran for over an hour.";
+}
+
+/** "4:10" */
+export function secondsText(seconds: number): string {
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
+}
+
+/** Estimates are left out. Null when nothing is left. */
+export function timingFigures(
+  timings: readonly Pick<TimerSession, "seconds" | "overTarget" | "estimated">[],
+) {
+  const measured = timings.filter((timing) => !timing.estimated);
+  if (measured.length === 0) return null;
+  return {
+    count: measured.length,
+    averageSeconds: Math.round(meanBy(measured, (timing) => timing.seconds)),
+    withinTargetPct: percentOf(
+      measured.filter((timing) => !timing.overTarget).length,
+      measured.length,
+    ),
+  };
 }

@@ -9,6 +9,7 @@ import {
 import { draftSyncPart } from "./draftSync";
 import { billingPart } from "./purchasing";
 import { photoSyncPart } from "./photoSync";
+import { remindersPart } from "./reminding";
 import type { ShiftPart } from "./shiftPart";
 import { useActionsStore, useEchoedActionsStore } from "./useActionsStore";
 import { useChecklistLogsStore } from "./useChecklistLogsStore";
@@ -20,6 +21,8 @@ import { photosPart } from "./usePhotosStore";
 import { preferencesPart } from "./usePreferencesStore";
 import { useTempLogsStore } from "./useTempLogsStore";
 import { templatesPart } from "./useTemplatesStore";
+import { timersPart } from "./useTimersStore";
+import { useTimingsStore } from "./useTimingsStore";
 
 /** Everything that opens at sign-in and closes at sign-out. */
 export const SHIFT_PARTS: ShiftPart[] = [
@@ -43,4 +46,7 @@ export const SHIFT_PARTS: ShiftPart[] = [
   useChecklistLogsStore.part,
   useActionsStore.part,
   useEchoedActionsStore.part,
+  timersPart,
+  useTimingsStore.part,
+  remindersPart,
 ];

@@ -18,15 +18,15 @@ function renderToast({ type, text1 }: ToastConfigParams<unknown>) {
 const ABOVE_FOOTERS = 152;
 const CONFIG: ToastConfig = { success: renderToast, error: renderToast };
 
-export function toast(message: string): void {
-  Toast.show({ type: "success", text1: message, visibilityTime: 2500 });
+function show(type: "success" | "error", message: string, visibilityTime: number) {
+  Toast.show({ type, text1: message, visibilityTime });
   announce(message);
 }
 
-export function toastError(error: Error): void {
-  Toast.show({ type: "error", text1: error.message, visibilityTime: 6000 });
-  announce(error.message);
-}
+export const toast = (message: string) => show("success", message, 2500);
+export const toastError = (error: Error) => show("error", error.message, 6000);
+/** It comes unasked, so it stays longer. */
+export const toastReminder = (title: string) => show("success", title, 10_000);
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();

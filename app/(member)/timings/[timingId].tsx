@@ -1,0 +1,1 @@
+export { TimingScreen as default } from "@/features/timers/TimingScreen";

@@ -1,0 +1,96 @@
+import Play from "lucide-react-native/icons/play";
+import { useState } from "react";
+import { View } from "react-native";
+import type { Store } from "@/domain/store";
+import { LANE_NAMES, LANES, secondsText } from "@/domain/timing";
+import { useStoreClock } from "@/hooks/useStoreClock";
+import { useTask } from "@/hooks/useTask";
+import { tick } from "@/lib/haptics";
+import { useOnline } from "@/stores/useDeviceStore";
+import { useDraftsStore } from "@/stores/useDraftsStore";
+import { prefer, usePreferencesStore } from "@/stores/usePreferencesStore";
+import { startTimer, useTimersStore, useTimerTarget } from "@/stores/useTimersStore";
+import { useTimings } from "@/stores/useTimingsStore";
+import { Button } from "@/ui/Button";
+import { CardList } from "@/ui/CardList";
+import { CheckRow } from "@/ui/CheckRow";
+import { Chip, ChipRow } from "@/ui/Chip";
+import { Hint } from "@/ui/Hint";
+import { PushedScreen } from "@/ui/PushedScreen";
+import { Section } from "@/ui/Section";
+import { LaneFigures } from "./LaneFigures";
+import { RunningCard } from "./RunningCard";
+import { TimingCard } from "./TimingCard";
+
+type TimerBoardProps = { store: Store };
+
+export function TimerBoard({ store }: TimerBoardProps) {
+  const lane = usePreferencesStore((preferences) => preferences.lane);
+  const targetSeconds = useTimerTarget(lane);
+  const timers = useTimersStore((state) => state.timers);
+  const draftId = useDraftsStore(
+    ({ drafts }) => Object.values(drafts).find((draft) => draft.storeId === store.id)?.id ?? null,
+  );
+  const [attaching, setAttaching] = useState(true);
+  const online = useOnline();
+  const { today } = useStoreClock(store.id);
+  const timings = useTimings().filter(
+    (timing) => timing.storeId === store.id && timing.date === today,
+  );
+  const start = useTask(() => {
+    tick();
+    return startTimer(store, { lane, targetSeconds, inspectionId: attaching ? draftId : null });
+  });
+  return (
+    <PushedScreen
+      title="Timers"
+      scrolls={false}
+      footer={
+        <>
+          <ChipRow label="Lane">
+            {LANES.map((each) => (
+              <Chip
+                key={each}
+                label={LANE_NAMES[each]}
+                selected={each === lane}
+                onPress={() => prefer({ lane: each })}
+              />
+            ))}
+          </ChipRow>
+          <Button label="Start" icon={Play} onPress={start.run} />
+        </>
+      }
+    >
+      <CardList
+        data={timings}
+        renderItem={({ item }) => <TimingCard timing={item} />}
+        ListHeaderComponent={
+          <View className="gap-3 pb-2">
+            {draftId !== null && (
+              <CheckRow
+                label="Attach to the inspection under way"
+                checked={attaching}
+                onPress={() => setAttaching(!attaching)}
+              />
+            )}
+            {timers.map((timer) => (
+              <RunningCard key={timer.id} timer={timer} />
+            ))}
+            {timers.length === 0 && (
+              <Hint>{`Tap Start as each order begins; several can run at once. The ${LANE_NAMES[lane].toLowerCase()} target is ${secondsText(targetSeconds)}.`}</Hint>
+            )}
+            <Section title={`Today at ${store.name}`}>
+              <LaneFigures timings={timings} />
+              {timings.some((timing) => timing.estimated) && (
+                <Hint>Estimates are left out of these figures.</Hint>
+              )}
+              {!online && (
+                <Hint>Offline, these count only the timings that this device holds.</Hint>
+              )}
+            </Section>
+          </View>
+        }
+      />
+    </PushedScreen>
+  );
+}
