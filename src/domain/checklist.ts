@@ -1,4 +1,5 @@
 import * as z from "zod/mini";
+import { addDays } from "./calendar";
 import { dated } from "./dated";
 import {
   authoredRecord,
@@ -75,4 +76,9 @@ export function checklistTemplateId(orgId: string, kind: ChecklistKind): string 
 
 export function checklistLogId({ orgId, storeId, date, kind }: ChecklistKey): string {
   return `${orgId}_${storeId}_${date}_${kind}`;
+}
+
+/** Yesterday's is often open beside today's, and must not be taken for it. */
+export function checklistTitle({ kind, date }: Pick<ChecklistKey, "kind" | "date">, today: string) {
+  return date === addDays(today, -1) ? `Yesterday’s ${kind}` : `${CHECKLIST_NAMES[kind]} checklist`;
 }

@@ -1,5 +1,6 @@
-import { addDays } from "@/domain/calendar";
+import { addDays, localDate } from "@/domain/calendar";
 import type { ReadingFields } from "@/domain/readingEntry";
+import { awaitedCheck, type OpenDays } from "@/domain/rounds";
 import type { Store } from "@/domain/store";
 import { readingText, type TempLog } from "@/domain/tempLog";
 import type { RecordQuery } from "@/services/recordQuery";
@@ -31,30 +32,31 @@ export const useTempLogsStore = createMirror<"tempLogs">({
   queries: (scope) => [recentLogsQuery("tempLogs", scope, 3000)],
 });
 
-/**
- * `id` is chosen when the form opens, so that a double tap saves one record.
- * `dateAt` gives the day that it belongs to, where that may be an earlier one.
- */
-export async function saveReading(
-  store: Store,
-  id: string,
-  fields: ReadingFields,
-  dateAt: (loggedAt: number) => string | undefined,
-) {
+type Placing = Pick<TempLog, "date" | "loggedAt">;
+
+/** `id` is chosen when the form opens, so that a double tap saves one record. */
+async function save(store: Store, id: string, fields: ReadingFields & Placing, after: string[]) {
   requirePlan("write");
-  const stamp = stampFor(store, id);
-  const record: TempLog = {
-    ...stamp,
-    ...fields,
-    date: dateAt(stamp.deviceAt) ?? stamp.date,
-    userId: currentUser().id,
-    loggedAt: stamp.deviceAt,
-  };
+  const record: TempLog = { ...stampFor(store, id), ...fields, userId: currentUser().id };
   await saveWork({
     id,
     label: `${record.equipmentName} ${record.enteredValue === null ? "is" : "at"} ${readingText(record)}`,
     writes: [{ collection: "tempLogs", record }],
-    after: record.correctsId === null ? [] : [record.correctsId],
+    after,
   });
   return record;
+}
+
+/** A reading belongs to the day of the check that it fills. */
+export function saveReading(store: Store, id: string, fields: ReadingFields, days: OpenDays) {
+  const loggedAt = Date.now();
+  const date =
+    awaitedCheck(days, fields.equipmentId, loggedAt)?.date ?? localDate(loggedAt, store.timezone);
+  return save(store, id, { ...fields, date, loggedAt }, []);
+}
+
+export function saveCorrection(store: Store, id: string, fields: ReadingFields, wrong: TempLog) {
+  // It has to follow the version that it replaces, whether this phone's clock is slow or fast.
+  const loggedAt = Math.max(Date.now(), wrong.loggedAt + 1);
+  return save(store, id, { ...fields, date: wrong.date, loggedAt }, [wrong.id]);
 }

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import { View } from "react-native";
-import { CHECKLIST_KINDS, CHECKLIST_NAMES, type ChecklistKind } from "@/domain/checklist";
+import { CHECKLIST_KINDS, checklistTitle, type ChecklistKind } from "@/domain/checklist";
 import type { DueChecklist } from "@/domain/dueLogs";
 import { errorMessage } from "@/domain/errors";
 import { dateField } from "@/domain/fields";
@@ -35,7 +35,7 @@ function DayChecklist({ store, date, kind }: DayChecklistProps) {
   const refusal = usePlanRefusal("write");
   const nameOf = useNames();
   const now = useNow();
-  const title = `${CHECKLIST_NAMES[kind]} checklist`;
+  const title = checklistTitle({ kind, date }, today);
   const locked = refusal
     ? errorMessage(refusal)
     : checklist && whyLocked(store, checklist, today, now);

@@ -1,6 +1,6 @@
 import { correctionOf } from "@/domain/readingEntry";
 import { readingText } from "@/domain/tempLog";
-import { saveReading } from "@/stores/useTempLogsStore";
+import { saveCorrection } from "@/stores/useTempLogsStore";
 import { Hint } from "@/ui/Hint";
 import { toast } from "@/ui/toast";
 import { Awaiting } from "./components/Awaiting";
@@ -16,7 +16,7 @@ export function CorrectionScreen() {
       subject={correctionOf(reading)}
       saveLabel="Save correction"
       onSave={async (id, fields, leave) => {
-        await saveReading(store, id, fields, () => reading.date);
+        await saveCorrection(store, id, fields, reading);
         toast(fields.outOfRange ? "Corrected, and an action was raised" : "Corrected");
         leave();
       }}

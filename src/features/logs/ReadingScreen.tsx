@@ -31,12 +31,7 @@ function RoundStep({ store, equipment }: RoundStepProps) {
   useAnnouncement(justSaved);
 
   async function save(id: string, fields: ReadingFields, leave: () => void) {
-    const log = await saveReading(
-      store,
-      id,
-      fields,
-      (at) => awaitedCheck(days, equipment.id, at)?.date,
-    );
+    const log = await saveReading(store, id, fields, days);
     if (next) {
       setJustSaved(savedText(log));
       router.setParams({ equipmentId: next.id });

@@ -72,7 +72,9 @@ export class LogsPage extends Screen {
 
   /** Today's. */
   async openChecklist(name) {
-    await this.section("Checklists").getByRole("button", { name }).last().click();
+    await this.section("Checklists")
+      .getByRole("button", { name: `${name} checklist` })
+      .click();
     return new ChecklistPage(this.page);
   }
 

@@ -1,7 +1,7 @@
 import { upperFirst } from "es-toolkit/string";
 import { router } from "expo-router";
-import { localClock, relativeDayText } from "@/domain/calendar";
-import { CHECKLIST_DEADLINES, CHECKLIST_NAMES } from "@/domain/checklist";
+import { localClock } from "@/domain/calendar";
+import { CHECKLIST_DEADLINES, checklistTitle } from "@/domain/checklist";
 import { lateAt, type DueChecklist } from "@/domain/dueLogs";
 import { useStoreClock } from "@/hooks/useStoreClock";
 import { useNow } from "@/stores/useDeviceStore";
@@ -18,7 +18,6 @@ export function ChecklistCard({ checklist, loaded = true }: ChecklistCardProps) 
   const badge = checklistBadge(checklist, now, loaded);
   const deadline = `${now < lateAt(checklist) ? "due by" : "was due"} ${CHECKLIST_DEADLINES[kind]}`;
   const facts = [
-    date !== today && relativeDayText(date, today),
     loaded && `${items.filter(({ done }) => done).length} of ${items.length}`,
     completedAt === null
       ? checklist.required && deadline
@@ -26,7 +25,7 @@ export function ChecklistCard({ checklist, loaded = true }: ChecklistCardProps) 
   ];
   return (
     <ListCard
-      title={`${CHECKLIST_NAMES[kind]} checklist`}
+      title={checklistTitle(checklist.log, today)}
       detail={upperFirst(facts.filter(Boolean).join(" · "))}
       tone={badge.tone === "bad" ? "bad" : "neutral"}
       trailing={<Pill {...badge} />}

@@ -1,14 +1,14 @@
-import { router, useLocalSearchParams } from "expo-router";
 import { View } from "react-native";
 import { dutyStatus, type DueCheck } from "@/domain/dueLogs";
 import type { Equipment } from "@/domain/equipment";
 import { currentRound, roundsOf, type Round } from "@/domain/rounds";
 import type { DueLogs } from "@/stores/dueLogs";
 import { useNow } from "@/stores/useDeviceStore";
-import { Chip, ChipRow } from "@/ui/Chip";
 import { Hint } from "@/ui/Hint";
 import { dutyBadge, type Badge } from "../dutyBadge";
+import { useChosenRound } from "../hooks/useChosenRound";
 import { EquipmentTile, readingBadge } from "./EquipmentTile";
+import { RoundChips } from "./RoundChips";
 
 const ANY_TIME = "any";
 const NOT_LOGGED: Badge = { label: "Tap to log", tone: "neutral" };
@@ -23,15 +23,14 @@ function chipLabel({ date, time, checks }: Round, days: DueLogs, now: number): s
 
 type RoundsProps = { days: DueLogs; equipment: Equipment[]; zone: string };
 
-/** A chip for each check time, and the chosen round's tiles. The address holds the choice. */
+/** A chip for each check time, and the chosen round's tiles. */
 export function Rounds({ days, equipment, zone }: RoundsProps) {
   const now = useNow();
-  const { round: chosenId } = useLocalSearchParams<{ round?: string }>();
+  const current = currentRound(days, now);
+  const { chosenId, choose } = useChosenRound(current?.id);
   const all = [...roundsOf(days.yesterday), ...roundsOf(days.today)];
   const shown =
-    chosenId === ANY_TIME
-      ? undefined
-      : (all.find(({ id }) => id === chosenId) ?? currentRound(days, now));
+    chosenId === ANY_TIME ? undefined : (all.find(({ id }) => id === chosenId) ?? current);
   const offered = all.filter(({ date }) => date === days.today.date || date === shown?.date);
 
   function checkTile(check: DueCheck) {
@@ -61,21 +60,14 @@ export function Rounds({ days, equipment, zone }: RoundsProps) {
       {offered.length === 0 ? (
         <Hint>No checks are due today. You can still log a reading.</Hint>
       ) : (
-        <ChipRow label="Round">
-          {offered.map((round) => (
-            <Chip
-              key={round.id}
-              label={chipLabel(round, days, now)}
-              selected={round.id === shown?.id}
-              onPress={() => router.setParams({ round: round.id })}
-            />
-          ))}
-          <Chip
-            label="Any time"
-            selected={!shown}
-            onPress={() => router.setParams({ round: ANY_TIME })}
-          />
-        </ChipRow>
+        <RoundChips
+          chips={[
+            ...offered.map((round) => ({ id: round.id, label: chipLabel(round, days, now) })),
+            { id: ANY_TIME, label: "Any time" },
+          ]}
+          chosenId={shown?.id ?? ANY_TIME}
+          onChoose={choose}
+        />
       )}
       <View className="-m-1 flex-row flex-wrap">
         {shown ? shown.checks.map(checkTile) : equipment.map(latestTile)}
