@@ -5,10 +5,10 @@ import { isOverdue, OUTSTANDING, type Action, type ActionStatus } from "./action
 export const ACTION_VIEWS = [
   "active",
   "overdue",
-  "open",
-  "acknowledged",
   "done",
   "verified",
+  "open",
+  "acknowledged",
 ] as const;
 export type ActionView = (typeof ACTION_VIEWS)[number];
 

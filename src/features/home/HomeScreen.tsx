@@ -1,11 +1,14 @@
 import { router } from "expo-router";
 import CircleUser from "lucide-react-native/icons/circle-user-round";
+import { View } from "react-native";
 import { localText } from "@/domain/calendar";
 import { MyActions } from "@/features/actions/components/MyActions";
 import { DraftsToResume } from "@/features/inspection/components/DraftsToResume";
 import { StartInspectionButton } from "@/features/inspection/components/StartInspectionButton";
+import { OverdueLogs } from "@/features/logs/components/OverdueLogs";
 import { PlanNotice } from "@/features/plans/components/PlanNotice";
 import { SyncPill } from "@/features/sync/components/SyncPill";
+import { TimersButton } from "@/features/timers/components/TimersButton";
 import { deviceZone } from "@/lib/deviceLocale";
 import { useCurrentStore, useOrganisation } from "@/stores/chain";
 import { useNow } from "@/stores/useDeviceStore";
@@ -33,12 +36,20 @@ export function HomeScreen() {
           />
         </>
       }
-      footer={store && <StartInspectionButton store={store} />}
+      footer={
+        store && (
+          <View className="flex-row gap-2">
+            <TimersButton storeId={store.id} />
+            <StartInspectionButton store={store} className="flex-1" />
+          </View>
+        )
+      }
     >
       <PlanNotice />
       {store ? (
         <>
           <LatestGradeCard store={store} onPress={() => router.navigate(`/stores/${store.id}`)} />
+          <OverdueLogs store={store} />
           <DraftsToResume />
           <MyActions />
         </>

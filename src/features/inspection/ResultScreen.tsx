@@ -4,6 +4,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { counted } from "@/domain/wording";
 import { SyncNotice } from "@/features/sync/components/SyncNotice";
+import { InspectionTimings } from "@/features/timers/components/InspectionTimings";
 import { useStoreById } from "@/stores/chain";
 import { useDraftsStore } from "@/stores/useDraftsStore";
 import { Button } from "@/ui/Button";
@@ -48,6 +49,7 @@ export function ResultScreen() {
                 )}
                 {failed.length > 0 && <FailedItems inspection={inspection} rows={failed} />}
               </Section>
+              <InspectionTimings inspectionId={inspection.id} storeId={inspection.storeId} />
               {others.length > 0 && (
                 <Button
                   variant="link"

@@ -1,6 +1,6 @@
-import { orderBy } from "es-toolkit/array";
 import { useState } from "react";
 import type { Store } from "@/domain/store";
+import { standingReadings } from "@/domain/tempLog";
 import { useLiveRecords } from "@/hooks/useLiveRecords";
 import { useWithOwn } from "@/stores/ownRecords";
 import {
@@ -40,6 +40,6 @@ export function useStoreActivity({ id, orgId }: Store) {
     inspections: inspections.slice(0, depth),
     /** Null when there are no earlier ones. */
     showEarlier: inspections.length > depth ? () => setDepth(depth + SHOWN) : null,
-    readings: orderBy(readings, ["loggedAt"], ["desc"]).slice(0, SHOWN),
+    readings: standingReadings(readings).reverse().slice(0, SHOWN),
   };
 }
