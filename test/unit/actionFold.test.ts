@@ -54,7 +54,8 @@ test.each([
   ["a done that had not seen the reopen", [done, reopen], event(ivy, "done", 50)],
 ])("%s changes nothing but the history", (_name, earlier, extra) => {
   const after = fold(...earlier, extra);
-  expect(after).toEqual({ ...fold(...earlier), updatedAt: 50, history: after.history });
+  const grown = { updatedAt: 50, eventCount: earlier.length + 2, history: after.history };
+  expect(after).toEqual({ ...fold(...earlier), ...grown });
   expect(after.history.at(-1)).toEqual({ ...extra, applied: earlier.includes(reopen) });
 });
 
