@@ -2,6 +2,7 @@ import type { FlashListRef } from "@shopify/flash-list";
 import { useRef, useState } from "react";
 import { View } from "react-native";
 import { CATEGORIES, type Category, type Question, type TemplateVersion } from "@/domain/template";
+import { InspectionTimings } from "@/features/timers/components/InspectionTimings";
 import { useStoreClock } from "@/hooks/useStoreClock";
 import { useStoreById } from "@/stores/chain";
 import { draftById } from "@/stores/useDraftsStore";
@@ -73,6 +74,13 @@ export function InspectionForm({ draftId, storeId, template }: InspectionFormPro
         ref={list}
         data={itemsIn(place.category)}
         initialScrollIndex={place.index}
+        ListHeaderComponent={
+          place.category === "speed" ? (
+            <View className="pb-4">
+              <InspectionTimings underWay inspectionId={draftId} storeId={storeId} />
+            </View>
+          ) : null
+        }
         renderItem={({ item }) => (
           <ItemRow draftId={draftId} item={item} pointedAt={item.id === place.pointedId} />
         )}
