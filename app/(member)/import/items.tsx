@@ -1,0 +1,1 @@
+export { ItemImportScreen as default } from "@/features/imports/ItemImportScreen";

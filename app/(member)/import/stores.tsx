@@ -1,0 +1,1 @@
+export { StoreImportScreen as default } from "@/features/imports/StoreImportScreen";

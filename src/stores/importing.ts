@@ -1,0 +1,24 @@
+import { chunk } from "es-toolkit/array";
+import type * as z from "zod/mini";
+import { AppError, toAppError } from "@/domain/errors";
+import { importStores, STORES_PER_CALL } from "@/domain/imports/storeImport";
+import { grouped } from "@/domain/wording";
+import { callServer } from "@/services/callServer";
+
+/** Sends any number of stores, a call at a time. Each call is saved whole or not at all. */
+export async function sendStores(
+  { rows, ...forNew }: z.input<typeof importStores.input>,
+  onProgress: (saved: number) => void,
+): Promise<void> {
+  let saved = 0;
+  for (const batch of chunk(rows, STORES_PER_CALL)) {
+    await callServer(importStores, { rows: batch, ...forNew }).catch((cause: unknown) => {
+      if (saved === 0) throw cause;
+      const { code, message } = toAppError(cause);
+      const standing = `${grouped(saved)} of ${grouped(rows.length)} stores are saved. Import again for the rest; none is added twice.`;
+      throw new AppError(code, { message: `${message} ${standing}`, cause });
+    });
+    saved += batch.length;
+    onProgress(saved);
+  }
+}
