@@ -1,5 +1,6 @@
 import { accounts } from "./accounts";
 import { actions } from "./actions";
+import { imports } from "./imports";
 import { inspections } from "./inspections";
 import { logs } from "./logs";
 import { people } from "./people";
@@ -17,6 +18,7 @@ const SUBJECTS: Subject[] = [
   stores,
   settings,
   templates,
+  imports,
   inspections,
   logs,
   timers,
