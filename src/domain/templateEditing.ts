@@ -1,4 +1,4 @@
-import { sortBy } from "es-toolkit/array";
+import { sortBy, unionBy } from "es-toolkit/array";
 import { pick } from "es-toolkit/object";
 import * as z from "zod/mini";
 import { changesIn, editOf, type Edit } from "./edit";
@@ -62,10 +62,14 @@ function requireOwnText({ id, text, category }: TemplateEntry, items: Items): vo
   });
 }
 
+/** A request that is corrected and sent again, after a lost reply, corrects the item it added. */
 export function withItemAdded(items: Items, item: TemplateEntry): Items {
-  if (items.some(({ id }) => id === item.id)) return items;
   requireOwnText(item, items);
-  return [...items, item];
+  return unionBy(
+    items.map((each) => (each.id === item.id ? item : each)),
+    [item],
+    ({ id }) => id,
+  );
 }
 
 export function withItemEdited(items: Items, itemId: string, edit: Edit<ItemDetails>): Items {

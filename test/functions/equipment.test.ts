@@ -43,9 +43,9 @@ const copyTo = (stores) => ({
   storeIds: stores.map(({ id }) => id),
 });
 
-test("a piece is added once, at the end of the round", async () => {
+test("a piece is added once, as last sent, at the end of the round", async () => {
   const request = shakes();
-  await admin.call(addEquipment, request);
+  await admin.call(addEquipment, { ...request, name: "Shak machine" });
   await admin.call(addEquipment, request);
   const [, , added, ...more] = await roundOf(chain.store);
   expect(added).toEqual(equipmentSchema.parse(added));

@@ -48,6 +48,9 @@ test("a store is added once with its equipment, however often the request arrive
   const rival = await clientFor((await seedChain()).admin);
   expect(await rival.call(addStore, { ...details, orgId: chain.orgId })).not.toEqual({ storeId });
   expect(await footprint(chain.orgId)).toEqual(before);
+
+  expect(await admin.call(addStore, { ...details, code: "Corrected" })).toEqual({ storeId });
+  expect(await stored("stores", storeId)).toMatchObject({ codeKey: "corrected" });
 });
 
 test("a taken code or a bad value is refused beside its field", async () => {

@@ -35,9 +35,11 @@ async function asked() {
 const askedTexts = async () => (await asked()).map(({ text }) => text);
 
 test("each change publishes a version, and its repeat writes nothing", async () => {
+  const ice = newItem("Ice");
   for (const [call, input, texts] of [
     [reorderTemplate, order(3, 1, 2), ["Item 3", "Item 1", "Item 2"]],
-    [addTemplateItem, newItem("Ice"), ["Item 3", "Item 1", "Item 2", "Ice"]],
+    [addTemplateItem, { ...ice, text: "Ise" }, ["Item 3", "Item 1", "Item 2", "Ise"]],
+    [addTemplateItem, ice, ["Item 3", "Item 1", "Item 2", "Ice"]],
     [editTemplateItem, editOfItem(1, { text: "Soap" }), ["Item 3", "Soap", "Item 2", "Ice"]],
     [editTemplateItem, editOfItem(3, { active: false }), ["Soap", "Item 2", "Ice"]],
   ]) {

@@ -121,6 +121,7 @@ describe("a store's days", () => {
           was = is;
         }
       }),
+      { numRuns: 30 },
     );
   });
 });

@@ -51,10 +51,13 @@ export const equipmentChanges = [
     const { id: storeId } = await getInOrg("stores", orgId, details.storeId, transaction);
     const inStore = await list(recordsOfStore("equipment", { orgId, storeId }), transaction);
     const id = derivedId(orgId, storeId, requestId);
-    if (inStore.some((piece) => piece.id === id)) return;
-    const piece = newEquipment({ ...details, id, orgId, position: nextPosition(inStore) }, now);
+    // After a lost reply the same request comes again, perhaps corrected.
+    const added = inStore.find((piece) => piece.id === id);
+    const piece = added
+      ? changedEquipment(added, details, now)
+      : newEquipment({ ...details, id, orgId, position: nextPosition(inStore) }, now);
     requirePlace(piece, inStore);
-    transaction.create(records("equipment").doc(id), piece);
+    transaction.set(records("equipment").doc(id), piece);
   }),
   settingChange(editEquipment, ({ equipmentId, ...edit }, context) =>
     revise(equipmentId, context, (piece) => changesIn(edit, piece)),

@@ -1,3 +1,4 @@
+import { isEqual } from "es-toolkit/predicate";
 import type { Transaction } from "firebase-admin/firestore";
 import { firstSettings } from "@/domain/dated";
 import {
@@ -7,7 +8,7 @@ import {
   PRESET_IDS,
   type PresetId,
 } from "@/domain/equipment";
-import { startOn, storeCodeKey, type NewStore, type Store } from "@/domain/store";
+import { changedStore, startOn, storeCodeKey, type NewStore, type Store } from "@/domain/store";
 import { derivedId, findInOrg, records, transact } from "../platform/database";
 import { requireFreeCode, requireRoom } from "./storeGuards";
 
@@ -37,11 +38,24 @@ export function writeNewStore(
   return store;
 }
 
+/** After a lost reply the same request comes again, perhaps corrected. */
+async function correctStore(
+  transaction: Transaction,
+  added: Store,
+  { name, code, timezone }: NewStore,
+  now: number,
+) {
+  const store = changedStore(added, { name, code, timezone }, now);
+  if (store.codeKey !== added.codeKey) await requireFreeCode(transaction, store.orgId, code);
+  if (!isEqual(store, added)) transaction.set(records("stores").doc(store.id), store);
+  return store;
+}
+
 export function createStore(orgId: string, details: NewStore, now: number) {
   const id = derivedId(orgId, details.requestId);
   return transact(async (transaction): Promise<Store> => {
     const existing = await findInOrg("stores", orgId, id, transaction);
-    if (existing) return existing;
+    if (existing) return correctStore(transaction, existing, details, now);
     await requireRoom(transaction, orgId, 1, now);
     await requireFreeCode(transaction, orgId, details.code);
     return writeNewStore(transaction, { id, orgId }, details, now);

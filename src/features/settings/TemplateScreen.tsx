@@ -16,6 +16,7 @@ import { PushedScreen } from "@/ui/PushedScreen";
 import { matchesSearch, SearchField } from "@/ui/SearchField";
 import { adminOnly } from "./adminOnly";
 import { AwaitingScreen } from "./components/AwaitingScreen";
+import { ImportLink } from "./components/ImportLink";
 import { TemplateItemCard } from "./components/TemplateItemCard";
 import { useTemplateItems } from "./hooks/useTemplateItems";
 
@@ -35,22 +36,25 @@ function Template() {
     [({ active }) => Number(!active)],
   );
   const footer = (
-    <View className="flex-row gap-2">
-      {!searching && activeIn(category, items).length > 1 && (
+    <>
+      <ImportLink href="/import/items" />
+      <View className="flex-row gap-2">
+        {!searching && activeIn(category, items).length > 1 && (
+          <Button
+            variant="secondary"
+            icon={ArrowUpDown}
+            label="Reorder"
+            onPress={() => router.navigate(`/settings/template/${category}/order`)}
+          />
+        )}
         <Button
-          variant="secondary"
-          icon={ArrowUpDown}
-          label="Reorder"
-          onPress={() => router.navigate(`/settings/template/${category}/order`)}
+          icon={Plus}
+          label="Add item"
+          className="flex-1"
+          onPress={() => router.navigate(`/settings/template/${category}/new`)}
         />
-      )}
-      <Button
-        icon={Plus}
-        label="Add item"
-        className="flex-1"
-        onPress={() => router.navigate(`/settings/template/${category}/new`)}
-      />
-    </View>
+      </View>
+    </>
   );
   return (
     <PushedScreen title={TITLE} scrolls={false} footer={footer}>

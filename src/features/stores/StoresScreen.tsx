@@ -8,6 +8,7 @@ import { LIMITS } from "@/domain/limits";
 import { grouped } from "@/domain/wording";
 import { adminOnly } from "@/features/settings/adminOnly";
 import { AwaitingScreen } from "@/features/settings/components/AwaitingScreen";
+import { ImportLink } from "@/features/settings/components/ImportLink";
 import { useOrganisation } from "@/stores/chain";
 import { useStoreListStore } from "@/stores/chainMirrors";
 import { Button } from "@/ui/Button";
@@ -17,6 +18,7 @@ import { EmptyState } from "@/ui/EmptyState";
 import { Notice } from "@/ui/Notice";
 import { PushedScreen } from "@/ui/PushedScreen";
 import { SearchField } from "@/ui/SearchField";
+import { RestoreAllButton } from "./components/RestoreAllButton";
 import { StoreRow } from "./components/StoreRow";
 import { storesMatching, useAllStores } from "./hooks/useAllStores";
 
@@ -51,6 +53,9 @@ function Stores() {
           action={{ label: "Choose which", onPress: () => router.navigate("/stores/keep") }}
         />
       )}
+      {tab === "Archived" && Archived.length > 1 && !onStarter && (
+        <RestoreAllButton stores={Archived} />
+      )}
     </View>
   );
   return (
@@ -58,7 +63,10 @@ function Stores() {
       title="Stores"
       scrolls={false}
       footer={
-        <Button icon={Plus} label="Add store" onPress={() => router.navigate("/stores/new")} />
+        <>
+          <ImportLink href="/import/stores" />
+          <Button icon={Plus} label="Add store" onPress={() => router.navigate("/stores/new")} />
+        </>
       }
     >
       <View className="gap-3 px-4 pb-2 pt-4">

@@ -28,6 +28,7 @@ export function SaveFooter({ label, saving }: SaveFooterProps) {
   return (
     <>
       <Notice message={saving.error?.message ?? (readOnly && errorMessage(readOnly))} />
+      {saving.invalid && <Notice message="Not saved yet. Correct what is marked above." />}
       <Button label={label} busy={saving.busy} onPress={saving.save} />
     </>
   );

@@ -1,6 +1,6 @@
 import { isEqual } from "es-toolkit/predicate";
 import { useEffect, useRef, useState } from "react";
-import type { DefaultValues, FieldValues } from "react-hook-form";
+import { useFormState, type DefaultValues, type FieldValues } from "react-hook-form";
 import type * as z from "zod/mini";
 import type { Edit } from "@/domain/edit";
 import type { AppError } from "@/domain/errors";
@@ -10,10 +10,15 @@ import { toast } from "@/ui/toast";
 export interface Saving {
   busy: boolean;
   error: AppError | null;
+  /** A field has an error, which may be out of sight. */
+  invalid: boolean;
   save(): void;
   saveOverTheirs(): void;
   showTheirs(): void;
 }
+
+// It takes the whole state, because react-hook-form changes `errors` in place.
+const hasErrors = ({ errors }: { errors: object }) => Object.keys(errors).length > 0;
 
 /** A form over something that other admins can change too. Hand `saving` to <SaveFooter>. */
 export function useEditForm<Fields extends FieldValues>(
@@ -34,6 +39,7 @@ export function useEditForm<Fields extends FieldValues>(
     },
     "guarded",
   );
+  const formState = useFormState({ control });
 
   function showLatest() {
     basis.current.seen = latest;
@@ -51,6 +57,7 @@ export function useEditForm<Fields extends FieldValues>(
   const saving: Saving = {
     busy,
     error: error === settled ? null : error,
+    invalid: hasErrors(formState),
     save: () => save(false),
     saveOverTheirs: () => save(true),
     showTheirs() {
