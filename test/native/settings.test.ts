@@ -25,7 +25,11 @@ test("a limit takes a minus and a decimal from a number pad, and a time from the
   expect(screen.getByLabelText("Lowest (°F)")).toHaveDisplayValue("27.5");
 
   await tap("Add a check time");
+  // The modal picker hands the system picker a deprecated prop, and a development build says so once.
+  const warned = jest.fn();
+  jest.mocked(console.warn).mockImplementationOnce(warned);
   await tap("Time: Choose");
+  expect(warned).toHaveBeenCalledWith(expect.stringContaining("`onChange` is deprecated"));
   act(() =>
     screen.UNSAFE_getByType(DateTimePickerModal).props.onConfirm(new Date(2001, 0, 10, 6, 30)),
   );
