@@ -55,7 +55,8 @@ export async function getInOrg<Name extends CollectionName>(
 export function transact<Value>(
   work: (transaction: Transaction) => Promise<Value>,
 ): Promise<Value> {
-  return getFirestore().runTransaction(work);
+  // Of requests that contend, as few as one wins each round, so the default five can run out.
+  return getFirestore().runTransaction(work, { maxAttempts: 10 });
 }
 
 /** The same parts always give the same id, which makes a repeated request safe. */

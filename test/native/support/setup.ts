@@ -9,6 +9,23 @@ jest.mock("@react-native-community/netinfo", () =>
 );
 jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
 
+// Android's date and time dialogs, which open and then wait.
+function mockPicker() {
+  return { open: () => new Promise(() => {}), dismiss: async () => true };
+}
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker", () =>
+  mockPicker(),
+);
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker", () =>
+  mockPicker(),
+);
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker", () =>
+  mockPicker(),
+);
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker", () =>
+  mockPicker(),
+);
+
 // Nothing is laid out under Jest, and a list with no size draws no rows.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
