@@ -46,7 +46,9 @@ export const redeemReceipt = serverCall<Redemption>()(
 export function planTerm(org: Organisation, now: number): string {
   const plan = planAt(org, now);
   const day = (at: number) => localText(at, org.timezone, "MMM D, YYYY");
-  if (plan === "trial") return `${counted(trialDaysLeft(org, now), "day")} left`;
+  // A slow clock would give a new organisation a day too many.
+  const daysLeft = trialDaysLeft(org, Math.max(now, org.createdAt));
+  if (plan === "trial") return `${counted(daysLeft, "day")} left`;
   if (plan === "lapsed") return `Read-only since ${day(org.entitledUntil)}`;
   return `Active until ${day(org.entitledUntil - 1)}`;
 }

@@ -9,7 +9,7 @@ const END = 100 * DAY;
 const NOW = 80 * DAY;
 const on = (plan, fields = {}) => ({
   ...{ plan, entitledUntil: END, trialEndsAt: END, planSetAt: 70 * DAY },
-  ...{ lapses: [], timezone: "UTC", ...fields },
+  ...{ lapses: [], timezone: "UTC", createdAt: END - 14 * DAY, ...fields },
 });
 
 test.each([
@@ -73,6 +73,7 @@ test("the warning runs through the trial's last week", () => {
 });
 
 test.each([
+  ["trial", END - 14 * DAY - 1, "Free trial · 14 days left"],
   ["trial", END - 1, "Free trial · 1 day left"],
   ["pro", NOW, "Pro · Active until Apr 10, 1970"],
   ["pro", END, "Lapsed · Read-only since Apr 11, 1970"],
