@@ -77,6 +77,13 @@ describe("stores", () => {
     });
   });
 
+  test("a stray comma is noticed even where the last column is empty", async () => {
+    expect(await stores("name,code,notes\nCafé, Plaza,7,\nElm,2,")).toEqual({
+      rows: [{ name: "Elm", code: "2" }],
+      problems: [problem(2, "more cells")],
+    });
+  });
+
   test("a workbook's dates, errors and totals are not taken for stores", async () => {
     const Stores = [
       ["Name", "Code"],
@@ -120,6 +127,7 @@ describe("stores", () => {
       problems: [problem(1, "5,000 rows")],
     });
     await expect(stores(Buffer.alloc(LIMITS.importBytes + 1))).rejects.toThrow("up to 5 MB");
+    await expect(stores(`name,code${",".repeat(20_000)}`)).rejects.toThrow("too many columns");
   });
 });
 
@@ -146,6 +154,14 @@ describe("items", () => {
     expect((await items("Question,Description\nQ1,Ice")).rows).toEqual([{ text: "Ice" }]);
     expect((await items("Question,Description\nIce,Look inside")).rows).toEqual([{ text: "Ice" }]);
     expect((await items("Question\n41°F")).rows).toEqual([{ text: "41°F" }]);
+  });
+
+  test("pasted text keeps its quotation marks", async () => {
+    const texts = ['"Open" sign is lit', '12" pizzas are round', 'Staff say "hello"'];
+    const { rows } = await items(
+      ["Question\tWeight", ...texts.map((text) => `${text}\t1`)].join("\n"),
+    );
+    expect(rows).toEqual(texts.map((text) => ({ text, weight: 1 })));
   });
 
   test("a list of one column keeps its commas, and has no other field", async () => {

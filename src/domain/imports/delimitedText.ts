@@ -2,22 +2,36 @@ import { orderBy } from "es-toolkit/array";
 import Papa from "papaparse";
 import { LIMITS } from "../limits";
 import { fieldsFound, findLayout, type ImportShape } from "./layout";
-import { isBlank, TOP_ROWS, type Sheet, type SheetRow } from "./sheet";
+import { isBlank, tooLarge, TOP_ROWS, type Sheet, type SheetRow } from "./sheet";
 
 /** For a list with one value to a line, commas and all. */
 const WHOLE_LINES = Papa.UNIT_SEP;
 const SEPARATORS = [WHOLE_LINES, "\t", ";", ",", "|"];
 const SAMPLE_LENGTH = 20_000;
+/** As many as Excel has. */
+const MOST_COLUMNS = 16_384;
+
+/** Mends what people type and CSV forbids: a space before a quoted cell, and `"Open" sign is lit`. */
+function withStrictQuotes(text: string, delimiter: string): string {
+  const spaced = new RegExp(`([${delimiter}]) +"(?!")`, "g");
+  const plain = `[^"\\n${delimiter}]`;
+  const opensWithQuote = new RegExp(
+    `(^|[${delimiter}])("${plain}+" *[^"\\s${delimiter}][^\\n${delimiter}]*)`,
+    "gm",
+  );
+  return text
+    .replace(spaced, '$1"')
+    .replace(opensWithQuote, (_, before: string, cell: string) => before + Papa.unparse([[cell]]));
+}
 
 function split(text: string, delimiter: string, mostRows: number): SheetRow[] {
   const rows: SheetRow[] = [];
   let line = 1;
-  // The parser takes a quotation mark after a space for part of the text.
-  const snug = text.replace(new RegExp(`([${delimiter}]) +"(?!")`, "g"), '$1"');
-  Papa.parse<string[]>(snug, {
+  Papa.parse<string[]>(withStrictQuotes(text, delimiter), {
     delimiter,
     newline: "\n",
     step({ data: cells, errors }, parser) {
+      if (cells.length > MOST_COLUMNS) throw tooLarge(`Line ${line} has too many columns.`);
       const fault =
         errors[0] && "A quotation mark here is not closed, so later lines may be lost in its cell.";
       if (fault || !cells.every(isBlank)) rows.push({ line, cells, fault });

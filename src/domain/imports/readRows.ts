@@ -54,10 +54,10 @@ function readCell({ label, cell: schema }: Field, cell: Cell): { value?: unknown
   return { fault: `${label} ${text ? `${quoted} cannot be used` : "is empty"}. ${cause}` };
 }
 
-function rowFault({ cells, fault }: SheetRow, width: number, last: boolean): string | undefined {
+function rowFault({ cells, fault }: SheetRow, shifted: boolean, last: boolean): string | undefined {
   if (fault) return fault;
-  if (!cells.slice(width).every(isBlank))
-    return "This line has more cells than the table has columns. Put quotation marks around text that holds a comma or a semicolon.";
+  if (shifted)
+    return "This line has more cells than the table has columns. Remove a stray comma or semicolon, or put quotation marks around text that holds one.";
   const filled = cells.filter((cell) => !isBlank(cell));
   if (last && filled.length <= 2 && /^(grand )?totals?:?$/i.test(tidy(String(filled[0]))))
     return "This line looks like a total. Remove it from the file.";
@@ -97,11 +97,15 @@ export function readRows<Row>(shape: ImportShape<Row>, table: Table<Row>): Readi
   const matched = fieldsOf(shape).flatMap(([name, field]) =>
     columns[name].map((column) => ({ name, field, column })),
   );
+  // A stray separator moves the later cells along. A row that ended in an empty cell is only longer.
+  const usualLength = Math.max(topCells.length, Math.min(...body.map(({ cells }) => cells.length)));
+  const isShifted = (cells: Cell[]) =>
+    cells.length > usualLength || !cells.slice(topCells.length).every(isBlank);
   const firstLines = new Map<string, number>();
 
   function take(sheetRow: SheetRow): string[] {
     const { line, cells } = sheetRow;
-    const fault = rowFault(sheetRow, topCells.length, sheetRow === body.at(-1));
+    const fault = rowFault(sheetRow, isShifted(cells), sheetRow === body.at(-1));
     if (fault) return [fault];
     const read = matched.map(({ name, field, column }) => ({
       name,
