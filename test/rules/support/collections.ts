@@ -27,6 +27,7 @@ export const COLLECTIONS = {
   invitations: { readers: "admin" },
   signInLinks: { readers: "nobody" },
   rateLimits: { readers: "nobody" },
+  subscriptions: { readers: "nobody" },
   stores: { readers: "store", existing: store, listBy: ["id", "in", [store.id]] },
   equipment: { readers: "store" },
   templateItems: { readers: "org" },
