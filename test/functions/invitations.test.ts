@@ -1,6 +1,6 @@
 import { getAuth } from "firebase-admin/auth";
 import { getFirestore } from "firebase-admin/firestore";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 import { removeAccess } from "@/domain/access";
 import { createOrganisation } from "@/domain/account";
 import { DAY } from "@/domain/calendar";
@@ -13,6 +13,7 @@ import {
   resendInvitation,
   revokeInvitation,
 } from "@/domain/invitation";
+import { LIMITS } from "@/domain/limits";
 import { describeLink, redeemLink, requestLink } from "@/domain/signInLink";
 import { forgetAddress } from "../../functions/src/accounts/forgetAddress";
 import {
@@ -29,7 +30,11 @@ import { followLink, unprovedAccount } from "../support/links";
 import { latestSecret, mailTo } from "../support/mail";
 import { footprint, stored } from "../support/server";
 
-const FOUNDING = { displayName: "Robin", organisationName: "Robin's Grill", timezone: "US/Eastern" };
+const FOUNDING = {
+  displayName: "Robin",
+  organisationName: "Robin's Grill",
+  timezone: "US/Eastern",
+};
 const visitor = await clientFor();
 const codeOf = async (client, call, input) => (await client.refusal(call, input))?.code;
 const tryToJoin = (email) =>
@@ -55,7 +60,9 @@ test("several are invited at once, once each, and members are left as they are",
     failed: [],
   });
   expect([email, other, member].map((each) => mailTo(each).length)).toEqual([2, 1, 0]);
-  expect(mailTo(other)[0].text).toContain("Ada Admin has invited you to join Test Grill as a manager.");
+  expect(mailTo(other)[0].text).toContain(
+    "Ada Admin has invited you to join Test Grill as a manager.",
+  );
   const invitations = (await chain.all("invitations")).map((each) => invitationSchema.parse(each));
   expect(invitations).toMatchObject([{ role: "manager" }, { role: "manager" }]);
   expect(invitations[0].expiresAt - 7 * DAY).toSatisfy((at) => at >= sentFrom && at <= Date.now());
@@ -80,9 +87,18 @@ test("the link joins with the invitation's role and stores, and then every copy 
 
 test.each([
   ["revoked", ({ admin, invitationId }) => admin.call(revokeInvitation, { invitationId })],
-  ["expired", ({ invitationId }) => records("invitations").doc(invitationId).update({ expiresAt: 1 })],
-  ["from a removed admin", ({ chain }) => records("users").doc(chain.admin.id).update({ disabled: true })],
-  ["from a demoted admin", ({ chain }) => records("users").doc(chain.admin.id).update({ role: "manager" })],
+  [
+    "expired",
+    ({ invitationId }) => records("invitations").doc(invitationId).update({ expiresAt: 1 }),
+  ],
+  [
+    "from a removed admin",
+    ({ chain }) => records("users").doc(chain.admin.id).update({ disabled: true }),
+  ],
+  [
+    "from a demoted admin",
+    ({ chain }) => records("users").doc(chain.admin.id).update({ role: "manager" }),
+  ],
 ])("an invitation that is %s admits nobody, and holds up no sign-up", async (_how, close) => {
   const scene = await invited();
   const { email, invitationId } = scene;
@@ -102,7 +118,13 @@ test("another organisation's invitation or store is not found, and nothing is wr
   const before = await traces();
   const email = freshEmail();
   const storeIds = [ours.chain.store.id, theirs.chain.store.id];
-  const input = { ...ours.request, emails: [email], storeIds, invitationId: theirs.invitationId, displayName: "Ada" };
+  const input = {
+    ...ours.request,
+    emails: [email],
+    storeIds,
+    invitationId: theirs.invitationId,
+    displayName: "Ada",
+  };
   for (const call of [invitePeople, resendInvitation, revokeInvitation, acceptInvitation])
     expect(await codeOf(ours.admin, call, input), call.name).toBe("not-found");
   expect(await traces()).toEqual(before);
@@ -144,6 +166,19 @@ test("a mail that fails or passes a limit leaves no invitation, and the rest go"
   expect(await codeOf(admin, invitePeople, request)).toBe("too-many-attempts");
 });
 
+test("a mail server that is down is not tried for the whole of a long list", async () => {
+  const { admin: me, all } = await seedChain({ presets: [] });
+  const emails = Array.from({ length: LIMITS.invitationsAtOnce }, () => freshEmail());
+  const sendMail = vi.fn().mockRejectedValue(new AppError("mail-failed"));
+  const services = { appUrl: () => "https://app.example.test", messenger: { sendMail } };
+  const { failed } = await inviteAll(
+    { emails, role: "admin", storeIds: [] },
+    { me, services, now: Date.now() },
+  );
+  expect([failed.length, sendMail.mock.calls.length]).toEqual([50, 5]);
+  expect(await all("invitations")).toEqual([]);
+});
+
 test("an invitee who signs up without the link is told, but joins only with proof", async () => {
   const { chain, email, invitationId } = await invited();
   const { uid, client: unproved } = await unprovedAccount(email);
@@ -172,7 +207,11 @@ test("an invitee may found their own, and leave it for the invitation while it i
   expect(await tryToJoin(email)).toBe("already-member");
   await org.update({ plan: "trial" });
   for (const held of [records("stores").doc(), records("users").doc()]) {
-    await held.set({ ...(held.parent.id === "users" ? chain.inspector : chain.store), id: held.id, orgId });
+    await held.set({
+      ...(held.parent.id === "users" ? chain.inspector : chain.store),
+      id: held.id,
+      orgId,
+    });
     expect(await tryToJoin(email)).toBe("already-member");
     await held.delete();
   }
@@ -191,7 +230,10 @@ test("someone from another chain joins only once their access there is removed",
   expect(await tryToJoin(email)).toBe("already-member");
 
   await (await clientFor(earlier.admin)).call(removeAccess, { userId });
-  expect(await followLink(email, "Ivy")).toMatchObject({ uid: userId, claims: { orgId: chain.orgId } });
+  expect(await followLink(email, "Ivy")).toMatchObject({
+    uid: userId,
+    claims: { orgId: chain.orgId },
+  });
   expect([await getAuth().getUser(userId), await stored("users", userId)]).toMatchObject([
     { disabled: false },
     { disabled: false, storeIds: [chain.store.id] },

@@ -58,7 +58,11 @@ test("the secret travels in the fragment, and only its hash is kept, until it ex
   expect(JSON.stringify(tallies.map((tally) => [tally.id, tally.data()]))).not.toContain(email);
   for (const { ref } of [docs[0], tallies[0]]) {
     expect(fieldOverrides).toContainEqual(
-      expect.objectContaining({ collectionGroup: ref.parent.id, fieldPath: "expiresAt", ttl: true }),
+      expect.objectContaining({
+        collectionGroup: ref.parent.id,
+        fieldPath: "expiresAt",
+        ttl: true,
+      }),
     );
   }
 });

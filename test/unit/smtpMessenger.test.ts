@@ -27,11 +27,17 @@ afterAll(() => new Promise((closed) => server.close(closed)));
 beforeEach(() => void received.splice(0));
 
 const SERVER_URL = `smtp://linewalk:p%40ss%20word@${HOST}:${server.server.address().port}`;
-const SETTINGS = { smtpUrl: `${SERVER_URL}?requireTLS=false`, from: "Linewalk <mail@example.test>" };
+const SETTINGS = {
+  smtpUrl: `${SERVER_URL}?requireTLS=false`,
+  from: "Linewalk <mail@example.test>",
+};
 const CONTENT = {
   subject: "Join Café Zoë on Linewalk",
   paragraphs: ["You are invited."],
-  action: { label: "Join", url: `https://app.example.test/link?purpose=invitation#${"a".repeat(64)}` },
+  action: {
+    label: "Join",
+    url: `https://app.example.test/link?purpose=invitation#${"a".repeat(64)}`,
+  },
   footnote: "Ignore this if it is not for you.",
 };
 

@@ -82,21 +82,27 @@ export async function inviteAll(
   const newcomers = difference(emails, members);
   await spendAllowance(INVITATIONS_PER_ORG, org.id, call.now, newcomers.length);
 
-  const failures = new Map<string, string>();
+  const failures = new Map<string, AppError>();
+  let outage: AppError | undefined;
   for (const some of chunk(newcomers, MAILS_AT_ONCE)) {
     await Promise.all(
       some.map((email) =>
-        invite({ email, role, storeIds }, org, call).catch((cause: unknown) => {
-          if (!(cause instanceof AppError)) throw cause;
-          failures.set(email, cause.message);
-        }),
+        (outage ? Promise.reject(outage) : invite({ email, role, storeIds }, org, call)).catch(
+          (cause: unknown) => {
+            if (!(cause instanceof AppError)) throw cause;
+            failures.set(email, cause);
+          },
+        ),
       ),
     );
+    // Waiting on a dead mail server for every address would outlast the caller's patience.
+    const errors = some.map((email) => failures.get(email));
+    if (errors.every((error) => error?.code === "mail-failed")) outage = errors[0];
   }
   return {
     invited: newcomers.filter((email) => !failures.has(email)),
     members,
-    failed: [...failures].map(([email, message]) => ({ email, message })),
+    failed: [...failures].map(([email, { message }]) => ({ email, message })),
   };
 }
 

@@ -9,36 +9,49 @@ import type { Role } from "@/domain/people";
 import { counted } from "@/domain/wording";
 import { AccessFields } from "@/features/people/components/AccessFields";
 import { adminOnly } from "@/features/settings/adminOnly";
+import { AwaitingScreen } from "@/features/settings/components/AwaitingScreen";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { callServer } from "@/services/callServer";
 import { useWorkableStores } from "@/stores/chain";
+import { useStoreListStore } from "@/stores/chainMirrors";
 import { Button } from "@/ui/Button";
 import { ask } from "@/ui/Dialog";
 import { FormField } from "@/ui/FormField";
-import { Hint } from "@/ui/Hint";
 import { Notice } from "@/ui/Notice";
 import { PushedScreen } from "@/ui/PushedScreen";
 import { toast } from "@/ui/toast";
 import { AddressPreview } from "./components/AddressPreview";
 
+const TITLE = "Invite people";
+const WITHOUT_STORES = {
+  title: "Invite with no store?",
+  message: "They can sign in, but will have nothing to work on until you assign one.",
+  confirmLabel: "Send anyway",
+  cancelLabel: "Keep editing",
+};
+
 function outcomeText({ invited, members, failed }: InvitationOutcome): string {
   return [
     invited.length > 0 && `${counted(invited.length, "invitation")} sent.`,
     members.length > 0 && `Already on your team: ${members.join(", ")}.`,
-    failed.length > 0 && "Nothing was sent to what is left here.",
+    failed.length > 0 &&
+      `${counted(failed.length, "address", "addresses")} above could not be invited.`,
     ...uniq(failed.map(({ message }) => message)),
   ]
     .filter(Boolean)
     .join(" ");
 }
 
-function Invite() {
+function InviteForm() {
   const stores = useWorkableStores().map(({ id }) => id);
   const [unsent, setUnsent] = useState<string[] | null>(null);
   const { control, setValue, submit, busy, error } = useSchemaForm(
     inviteFormSchema,
     { pasted: "", role: "inspector" as Role, storeIds: stores.length === 1 ? stores : [] },
-    async ({ pasted, ...access }, leave): Promise<void> => {
+    async ({ pasted, ...access }, leave) => {
+      const storeless =
+        access.role !== "admin" && access.storeIds.length === 0 && stores.length > 0;
+      if (storeless && !(await ask(WITHOUT_STORES))) return;
       const outcome = await callServer(invitePeople, {
         ...access,
         emails: pastedAddresses(pasted),
@@ -64,11 +77,10 @@ function Invite() {
   useEffect(() => {
     if (unsent) setValue("pasted", unsent.join("\n"));
   }, [unsent, setValue]);
-  const [pasted, role, storeIds] = useWatch({ control, name: ["pasted", "role", "storeIds"] });
-  const addresses = pastedAddresses(pasted);
+  const addresses = pastedAddresses(useWatch({ control, name: "pasted" }));
   return (
     <PushedScreen
-      title="Invite people"
+      title={TITLE}
       footer={
         <>
           <Notice message={error?.message} />
@@ -95,11 +107,14 @@ function Invite() {
       />
       <AddressPreview addresses={addresses} />
       <AccessFields control={control} />
-      {role !== "admin" && storeIds.length === 0 && (
-        <Hint>Without a store they can sign in, but have nothing to work on yet.</Hint>
-      )}
     </PushedScreen>
   );
+}
+
+/** The form starts with a chain's only store chosen, so it waits for the list. */
+function Invite() {
+  const storesKnown = useStoreListStore((mirror) => mirror.syncedAt !== null);
+  return storesKnown ? <InviteForm /> : <AwaitingScreen title={TITLE} />;
 }
 
 export const InviteScreen = adminOnly(Invite);

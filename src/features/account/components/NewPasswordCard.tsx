@@ -55,7 +55,7 @@ export function NewPasswordCard({ reason, email }: NewPasswordCardProps) {
       ) : (
         <Button label="Save password" busy={busy} onPress={submit} />
       )}
-      <Button label="Skip, and sign in by email" variant="link" onPress={leaveLink} />
+      <Button label="Skip for now" variant="link" onPress={leaveLink} />
     </EntryCard>
   );
 }

@@ -6,13 +6,12 @@ import { Notice } from "@/ui/Notice";
 import { Section } from "@/ui/Section";
 import { InvitationCard } from "./InvitationCard";
 
-const FIRST_SHOWN = 3;
 const PAGE = 25;
 
 /** For admins: the invitations that nobody has accepted yet, newest first. */
 export function PendingInvitations() {
   const { orgId } = useMe();
-  const [shown, setShown] = useState(FIRST_SHOWN);
+  const [shown, setShown] = useState(PAGE);
   const { records, error } = useLiveRecords({
     collection: "invitations",
     orgId,
