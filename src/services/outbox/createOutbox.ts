@@ -1,7 +1,7 @@
 import { once } from "es-toolkit/function";
 import { allFinished } from "@/lib/allFinished";
+import { coalesced } from "@/lib/coalesced";
 import { within } from "@/lib/deadline";
-import { inTurn } from "@/lib/inTurn";
 import { createQueue, type QueuePorts } from "./createQueue";
 import type { OutboxTransport, OutboxUnit, Work } from "./outboxUnit";
 import { planBatches } from "./planBatches";
@@ -24,8 +24,6 @@ export type Outbox = ReturnType<typeof createOutbox>;
 export function createOutbox({ transport, exclusively, onDelivered, ...queuePorts }: OutboxPorts) {
   const queue = createQueue(queuePorts);
   let closed = false;
-  const turn = inTurn();
-  let nextRun: Promise<void> | null = null;
   let backoff = FIRST_BACKOFF;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -67,7 +65,6 @@ export function createOutbox({ transport, exclusively, onDelivered, ...queuePort
   }
 
   async function run() {
-    nextRun = null;
     clearTimeout(timer);
     try {
       await exclusively(drain);
@@ -82,9 +79,7 @@ export function createOutbox({ transport, exclusively, onDelivered, ...queuePort
    * Resolves after an attempt that began after the call, and never rejects: what is left is tried
    * again after a back-off.
    */
-  function flush(): Promise<void> {
-    return (nextRun ??= turn(run));
-  }
+  const flush = coalesced(run);
 
   const failed = (ids: readonly string[]) =>
     queue.list().filter((unit) => unit.failure && ids.includes(unit.id));
