@@ -1,11 +1,11 @@
 import Flag from "lucide-react-native/icons/flag";
 import { Text, View } from "react-native";
 import type { ReadingFields } from "@/domain/readingEntry";
-import { breachText, limitsText, UNITS } from "@/domain/temperature";
+import { breachText, limitsText } from "@/domain/temperature";
 import { prefer } from "@/stores/usePreferencesStore";
-import { Chip, ChipRow } from "@/ui/Chip";
 import { FieldError } from "@/ui/FieldError";
 import { TONES } from "@/ui/theme";
+import { UnitChips } from "@/ui/UnitChips";
 
 type ReadingDisplayProps = {
   typed: string;
@@ -27,16 +27,7 @@ export function ReadingDisplay({ typed, reading, error }: ReadingDisplayProps) {
         >
           {`${typed.replace("-", "−") || "– –"}°`}
         </Text>
-        <ChipRow label="Unit">
-          {UNITS.map((each) => (
-            <Chip
-              key={each}
-              label={`°${each}`}
-              selected={each === unit}
-              onPress={() => prefer({ unit: each })}
-            />
-          ))}
-        </ChipRow>
+        <UnitChips unit={unit} onChange={(chosen) => prefer({ unit: chosen })} />
       </View>
       <View aria-live="polite" className="flex-row items-center gap-1.5">
         {flagged && <Flag size={16} color={tone.icon} fill={tone.icon} />}
