@@ -34,6 +34,8 @@ async function begin(me: User) {
   stopProfile = watchProfile(me.id, (latest) => {
     if (latest?.orgId === me.orgId && !latest.disabled) return keepProfile(latest);
     if (latest?.deletionRequestedAt) return void signOutForGood(me.id);
+    // They joined another organisation, perhaps in a tab that shares this one's Auth and still needs it.
+    if (latest && !latest.disabled) return void turn(() => leave(new AppError("signed-out")));
     void signOut(new AppError(latest?.disabled ? "account-disabled" : "signed-out"));
   });
 }
