@@ -31,6 +31,8 @@ type NoteFormProps = ActionInStore & { step: NotedStep };
 export function NoteForm({ step, action, store }: NoteFormProps) {
   const { title, question, hint, saveLabel } = WORDS[step];
   const [id] = useState(newRecordId);
+  // A reopen that arrives behind this form has not been seen, so this step must not undo it.
+  const [reopenId] = useState(action.reopenId);
   const photos = useFormPhotos({
     form: `${step}/${action.id}`,
     workId: id,
@@ -42,7 +44,7 @@ export function NoteForm({ step, action, store }: NoteFormProps) {
   const form = useSchemaForm(
     STEP_NOTES[step],
     { note: "" },
-    ({ note }, leave) => takeStep(store, action, step, { id, note }).then(leave),
+    ({ note }, leave) => takeStep(store, { ...action, reopenId }, step, { id, note }).then(leave),
     "guarded",
     photos.count > 0,
   );
