@@ -33,7 +33,6 @@ function ActionDetail({ action, store }: ActionInStore) {
     >
       {unsent && <SyncNotice workId={unsent.id} />}
       <ActionSummary action={action} store={store} />
-      <ActionSource action={action} />
       <PhotoStrip
         storeId={store.id}
         ownerType="action"
@@ -41,6 +40,7 @@ function ActionDetail({ action, store }: ActionInStore) {
         label={action.title}
         canAdd={writable && action.status !== "verified"}
       />
+      <ActionSource action={action} />
       <ActionHistory action={action} />
     </PushedScreen>
   );
