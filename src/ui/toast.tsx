@@ -8,7 +8,7 @@ function renderToast({ type, text1 }: ToastConfigParams<unknown>) {
   return (
     <View
       aria-live="polite"
-      className={`mx-4 max-w-md rounded-xl border border-white/40 px-4 py-3 ${type === "error" ? "bg-red-700" : "bg-gray-900"}`}
+      className={`!pointer-events-none mx-4 max-w-md rounded-xl border border-white/40 px-4 py-3 ${type === "error" ? "bg-red-700" : "bg-gray-900"}`}
     >
       <Text className="text-center text-sm font-semibold text-white">{text1}</Text>
     </View>

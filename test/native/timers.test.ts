@@ -2,6 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { AppState } from "react-native";
 import { signOut } from "@/stores/session";
 import { expectShown, tap } from "./support/gestures";
+import { cooler } from "./support/records";
 import { settle, startPhone } from "./support/startPhone";
 
 const becomes = (state) =>
@@ -35,7 +36,8 @@ test("logs that fall due are booked with the Notifier, and signing out cancels t
     schedule: async (at, title) => booked.set(`${+at}${title}`, title) && `${+at}${title}`,
     cancel: async (id) => void booked.delete(id),
   };
-  await startPhone({ services: { notifier } });
+  const history = [{ ...cooler.history[0], checkTimes: ["14:00"] }];
+  await startPhone({ services: { notifier }, cached: { equipment: [{ ...cooler, history }] } });
   expect([...booked.values()]).toContain("Elm Street: the 14:00 temperatures are overdue");
 
   await act(async () => void signOut());
