@@ -2,17 +2,17 @@ import { useState, type ReactNode } from "react";
 import { Controller } from "react-hook-form";
 import type { Edit } from "@/domain/edit";
 import { equipmentDetailsSchema, limitIn, type EquipmentDetails } from "@/domain/equipmentEditing";
-import { parseReading, toCelsius, UNITS } from "@/domain/temperature";
+import { parseReading, toCelsius } from "@/domain/temperature";
 import { MomentsField } from "@/features/settings/components/MomentsField";
 import { NumberField } from "@/features/settings/components/NumberField";
 import { SaveFooter } from "@/features/settings/components/SaveFooter";
 import { useEditForm } from "@/features/settings/hooks/useEditForm";
 import { usePreferencesStore } from "@/stores/usePreferencesStore";
-import { Chip, ChipRow } from "@/ui/Chip";
 import { FormField } from "@/ui/FormField";
 import { Hint } from "@/ui/Hint";
 import { PushedScreen } from "@/ui/PushedScreen";
 import { Section } from "@/ui/Section";
+import { UnitChips } from "@/ui/UnitChips";
 
 type EquipmentFormProps = {
   title: string;
@@ -33,16 +33,7 @@ export function EquipmentForm({ title, piece, onSave, children }: EquipmentFormP
     <PushedScreen title={title} footer={<SaveFooter label="Save equipment" saving={saving} />}>
       <FormField control={control} name="name" label="Name" />
       <Section title="Safe range">
-        <ChipRow label="Unit">
-          {UNITS.map((each) => (
-            <Chip
-              key={each}
-              label={`°${each}`}
-              selected={each === unit}
-              onPress={() => setUnit(each)}
-            />
-          ))}
-        </ChipRow>
+        <UnitChips unit={unit} onChange={setUnit} />
         <NumberField
           signed
           control={control}
