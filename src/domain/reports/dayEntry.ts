@@ -1,0 +1,121 @@
+import { groupBy, sortBy } from "es-toolkit/array";
+import { sumBy } from "es-toolkit/math";
+import type { Action } from "../action";
+import { dueOn, type LogSources } from "../dueLogs";
+import type { Inspection, InspectionOutcome } from "../inspection";
+import type { Store } from "../store";
+import { LANES, type Lane, type TimerSession } from "../timing";
+import { DAY_PARTS, dayPartOf, type DayPart } from "./dayParts";
+import { tallyDuties, type DutyTally } from "./dutyTally";
+
+export interface ScoredInspection extends Omit<InspectionOutcome, "passedItemIds"> {
+  id: string;
+  storeId: string;
+  date: string;
+  submittedAt: number;
+}
+
+export interface TimingTally {
+  lane: Lane;
+  part: DayPart;
+  count: number;
+  seconds: number;
+  withinTarget: number;
+}
+
+/** The actions raised on a day that are now one person's, and how far they have got since. */
+export interface ActionTally {
+  userId: string;
+  assigned: number;
+  acknowledged: number;
+  done: number;
+  /** From raised to done, summed over those that are done. */
+  msToDone: number;
+}
+
+/** All that reports need of one store-local day. */
+export interface DayEntry {
+  storeId: string;
+  date: string;
+  inspections: ScoredInspection[];
+  readings: number;
+  flags: number;
+  checks: DutyTally;
+  checklists: DutyTally;
+  timings: TimingTally[];
+  actions: ActionTally[];
+}
+
+/** Records of other stores and days are ignored. */
+export interface DaySources extends LogSources {
+  inspections: readonly Inspection[];
+  timerSessions: readonly TimerSession[];
+  actions: readonly Action[];
+}
+
+/** Nothing for a draft, or until the server has scored it. */
+function scored(inspection: Inspection): ScoredInspection[] {
+  const { id, storeId, date, submittedAt, scorePct, grade } = inspection;
+  const { criticalFail = false, categoryPcts = {}, failedItemIds = [] } = inspection;
+  if (submittedAt === null || scorePct === undefined || !grade) return [];
+  return [
+    { id, storeId, date, submittedAt, scorePct, grade, criticalFail, categoryPcts, failedItemIds },
+  ];
+}
+
+function tallyTimings(timings: readonly TimerSession[], store: Store): TimingTally[] {
+  const groups = groupBy(
+    timings.filter((timing) => !timing.estimated),
+    (timing) => `${timing.lane} ${dayPartOf(timing, store)}`,
+  );
+  return LANES.flatMap((lane) =>
+    DAY_PARTS.flatMap((part) => {
+      const group = groups[`${lane} ${part}`];
+      if (!group) return [];
+      const withinTarget = group.filter((timing) => !timing.overTarget).length;
+      const seconds = sumBy(group, (timing) => timing.seconds);
+      return { lane, part, count: group.length, seconds, withinTarget };
+    }),
+  );
+}
+
+function tallyActions(actions: readonly Action[]): ActionTally[] {
+  const byAssignee = groupBy(sortBy(actions, ["assigneeId"]), (action) => action.assigneeId);
+  return Object.entries(byAssignee).map(([userId, theirs]) => ({
+    userId,
+    assigned: theirs.length,
+    acknowledged: theirs.filter((action) => action.acknowledgedAt !== null).length,
+    done: theirs.filter((action) => action.doneAt !== null).length,
+    // A slow clock can date the "done" before the raise.
+    msToDone: sumBy(theirs, ({ createdAt, doneAt }) => Math.max(0, (doneAt ?? 0) - createdAt)),
+  }));
+}
+
+/** It depends on the records alone, and not on when it is built. */
+export function dayEntry(date: string, sources: DaySources): DayEntry {
+  const storeId = sources.store.id;
+  const isOfDay = (record: { storeId: string; date: string }) =>
+    record.date === date && record.storeId === storeId;
+  const { readings, checks, checklists } = dueOn(date, sources);
+  return {
+    storeId,
+    date,
+    inspections: sortBy(sources.inspections.filter(isOfDay).flatMap(scored), ["submittedAt", "id"]),
+    readings: readings.length,
+    flags: readings.filter((reading) => reading.outOfRange).length,
+    checks: tallyDuties(checks),
+    checklists: tallyDuties(checklists.filter((checklist) => checklist.required)),
+    timings: tallyTimings(sources.timerSessions.filter(isOfDay), sources.store),
+    actions: tallyActions(sources.actions.filter(isOfDay)),
+  };
+}
+
+/** Nothing was due, and nothing was recorded. */
+export function isBlank(day: DayEntry): boolean {
+  const duties = sumBy(
+    [day.checks, day.checklists],
+    ({ onTime, doneLate, missed, waiting }) => onTime + doneLate + missed + waiting.length,
+  );
+  const records = day.readings + day.inspections.length + day.timings.length + day.actions.length;
+  return duties + records === 0;
+}
