@@ -1,4 +1,3 @@
-import type { Transaction } from "firebase-admin/firestore";
 import type { Founding } from "@/domain/account";
 import { CHECKLIST_KINDS, checklistTemplateId } from "@/domain/checklist";
 import { firstSettings } from "@/domain/dated";
@@ -11,17 +10,22 @@ import { publishTemplate } from "../templates/publishTemplate";
 import { writeClaims } from "./claims";
 import { newMember } from "./newMember";
 
-function writeDefaults(transaction: Transaction, orgId: string, now: number) {
-  for (const lane of LANES) {
-    const id = timerTargetId(orgId, lane);
-    const settings = firstSettings({ targetSeconds: DEFAULT_TARGETS[lane] }, now);
-    transaction.create(records("timerTargets").doc(id), { id, orgId, lane, ...settings });
-  }
-  for (const kind of CHECKLIST_KINDS) {
-    const id = checklistTemplateId(orgId, kind);
-    const settings = firstSettings({ lines: STARTER_LINES[kind] }, now);
-    transaction.create(records("checklistTemplates").doc(id), { id, orgId, kind, ...settings });
-  }
+/** The settings that every organisation begins with. */
+export function starterSettings(orgId: string, now: number) {
+  return {
+    templateItems: STARTER_QUESTIONS.map((question, position) => ({
+      ...question,
+      ...{ orgId, active: true, position },
+    })),
+    timerTargets: LANES.map((lane) => ({
+      ...{ id: timerTargetId(orgId, lane), orgId, lane },
+      ...firstSettings({ targetSeconds: DEFAULT_TARGETS[lane] }, now),
+    })),
+    checklistTemplates: CHECKLIST_KINDS.map((kind) => ({
+      ...{ id: checklistTemplateId(orgId, kind), orgId, kind },
+      ...firstSettings({ lines: STARTER_LINES[kind] }, now),
+    })),
+  };
 }
 
 /** Makes the account the admin of a new organisation. A repeat only writes the claims again. */
@@ -35,12 +39,7 @@ export async function foundOrganisation(
     if (existing) return existing;
 
     const orgId = records("organisations").doc().id;
-    const items = STARTER_QUESTIONS.map((question, position) => ({
-      ...question,
-      orgId,
-      active: true,
-      position,
-    }));
+    const { templateItems, timerTargets, checklistTemplates } = starterSettings(orgId, now);
     transaction.create(records("organisations").doc(orgId), {
       id: orgId,
       orgId,
@@ -50,10 +49,13 @@ export async function foundOrganisation(
       trialEndsAt: now + TRIAL_LENGTH,
       entitledUntil: now + TRIAL_LENGTH,
       lapses: [],
-      templateVersionId: publishTemplate(transaction, orgId, items, [], now),
+      templateVersionId: publishTemplate(transaction, orgId, templateItems, [], now),
       createdAt: now,
     });
-    writeDefaults(transaction, orgId, now);
+    for (const target of timerTargets)
+      transaction.create(records("timerTargets").doc(target.id), target);
+    for (const template of checklistTemplates)
+      transaction.create(records("checklistTemplates").doc(template.id), template);
     const admin = newMember(
       { id: uid, orgId, email, displayName, role: "admin", storeIds: [] },
       now,

@@ -12,7 +12,10 @@ import { changedStore, startOn, storeCodeKey, type NewStore, type Store } from "
 import { derivedId, findInOrg, records, transact } from "../platform/database";
 import { requireFreeCode, requireRoom } from "./storeGuards";
 
-function presetEquipment({ id: storeId, orgId, createdAt }: Store, presets: readonly PresetId[]) {
+export function presetEquipment(
+  { id: storeId, orgId, createdAt }: Store,
+  presets: readonly PresetId[],
+) {
   return PRESET_IDS.filter((preset) => presets.includes(preset)).map((preset, position) => {
     const place = { id: derivedId(orgId, storeId, preset), orgId, storeId, position };
     const details = { ...EQUIPMENT_PRESETS[preset], checkTimes: DEFAULT_CHECK_TIMES };
@@ -20,19 +23,27 @@ function presetEquipment({ id: storeId, orgId, createdAt }: Store, presets: read
   });
 }
 
-/** Writes a store and its equipment. The caller has checked the plan and the code. */
-export function writeNewStore(
-  transaction: Transaction,
+export function newStore(
   { id, orgId }: Pick<Store, "id" | "orgId">,
-  { name, code, timezone, presets, startDate }: Omit<NewStore, "requestId">,
+  { name, code, timezone, startDate }: Omit<NewStore, "requestId" | "presets">,
   now: number,
 ): Store {
-  const store: Store = {
+  return {
     ...{ id, orgId, name, code, codeKey: storeCodeKey(code), managerId: null, createdAt: now },
     startsAt: startDate ? startOn(startDate, timezone, now) : now,
     ...firstSettings({ timezone, archived: false, closedWeekdays: [], closedDates: [] }, now),
   };
-  transaction.create(records("stores").doc(id), store);
+}
+
+/** Writes a store and its equipment. The caller has checked the plan and the code. */
+export function writeNewStore(
+  transaction: Transaction,
+  ids: Pick<Store, "id" | "orgId">,
+  { presets, ...details }: Omit<NewStore, "requestId">,
+  now: number,
+): Store {
+  const store = newStore(ids, details, now);
+  transaction.create(records("stores").doc(store.id), store);
   for (const piece of presetEquipment(store, presets))
     transaction.create(records("equipment").doc(piece.id), piece);
   return store;
