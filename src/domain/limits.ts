@@ -15,4 +15,6 @@ export const LIMITS = {
   codeLength: 20,
   importBytes: 5 * 1024 * 1024,
   importRows: 5000,
+  exportRecords: 50_000,
+  exportPhotos: 1000,
 } as const;

@@ -1,5 +1,7 @@
 export const RESULTS = ["pass", "fail", "na"] as const;
 export type Result = (typeof RESULTS)[number];
+export const RESULT_NAMES: Record<Result, string> = { pass: "Pass", fail: "Fail", na: "N/A" };
+export const RESULT_TONES = { pass: "good", fail: "bad", na: "neutral" } as const;
 
 export const GRADES = ["A", "B", "C", "D", "F"] as const;
 export type Grade = (typeof GRADES)[number];

@@ -1,18 +1,11 @@
 import type { ReactNode } from "react";
-import type { Result } from "@/domain/scoring";
+import { RESULT_NAMES, RESULT_TONES } from "@/domain/scoring";
 import { CATEGORY_NAMES } from "@/domain/template";
 import { PhotoStrip } from "@/features/photos/components/PhotoStrip";
 import { Hint } from "@/ui/Hint";
 import { ListCard } from "@/ui/ListCard";
 import { Pill } from "@/ui/Pill";
-import type { Tone } from "@/ui/theme";
 import type { AnswerRow } from "../hooks/useInspectionResult";
-
-const PILLS: Record<Result, { label: string; tone: Tone }> = {
-  pass: { label: "Pass", tone: "good" },
-  fail: { label: "Fail", tone: "bad" },
-  na: { label: "N/A", tone: "neutral" },
-};
 
 type AnswerCardProps = { row: AnswerRow; children?: ReactNode };
 
@@ -22,7 +15,7 @@ export function AnswerCard({ row: { item, answer }, children }: AnswerCardProps)
       title={item.text}
       detail={`${CATEGORY_NAMES[item.category].full}${item.critical ? " · Critical" : ""}`}
       tone={answer.result === "fail" ? "bad" : "neutral"}
-      trailing={<Pill {...PILLS[answer.result]} />}
+      trailing={<Pill label={RESULT_NAMES[answer.result]} tone={RESULT_TONES[answer.result]} />}
     >
       {answer.note !== null && <Hint>{`“${answer.note}”`}</Hint>}
       <PhotoStrip

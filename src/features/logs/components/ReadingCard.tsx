@@ -1,5 +1,4 @@
 import { router } from "expo-router";
-import { Text } from "react-native";
 import { readingText, type StandingReading, type TempLog } from "@/domain/tempLog";
 import { useStoreClock } from "@/hooks/useStoreClock";
 import { useNames } from "@/stores/chain";
@@ -22,12 +21,7 @@ export function ReadingCard({ log }: ReadingCardProps) {
       trailing={<VerdictPill log={log} />}
       onPress={() => router.navigate(`/readings/${log.id}`)}
     >
-      {log.replaced?.map((earlier) => (
-        <Hint key={earlier.id}>
-          Was <Text className="line-through">{readingText(earlier)}</Text>
-        </Hint>
-      ))}
-      <ReadingNotes log={log} />
+      <ReadingNotes log={log} replaced={log.replaced} />
     </ListCard>
   );
 }

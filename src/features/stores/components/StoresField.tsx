@@ -1,6 +1,7 @@
 import { xor } from "es-toolkit/array";
 import { useState } from "react";
 import { View } from "react-native";
+import type { Store } from "@/domain/store";
 import { counted } from "@/domain/wording";
 import { useWorkableStores } from "@/stores/chain";
 import { Button } from "@/ui/Button";
@@ -15,6 +16,8 @@ type StoresFieldProps = {
   onChange: (storeIds: string[]) => void;
   /** What an empty choice reads as. */
   whenEmpty?: string;
+  /** The stores on offer, where those that this person can work in are too few. */
+  among?: Store[];
   /** A store that is not on offer. */
   exceptId?: string;
   error?: string | null;
@@ -26,10 +29,12 @@ export function StoresField({
   value,
   onChange,
   whenEmpty = "No stores",
+  among,
   exceptId,
   error,
 }: StoresFieldProps) {
-  const stores = useWorkableStores().filter(({ id }) => id !== exceptId);
+  const workable = useWorkableStores();
+  const stores = (among ?? workable).filter(({ id }) => id !== exceptId);
   const [picking, setPicking] = useState(false);
   const picked = new Set(value);
   const names = stores.filter(({ id }) => picked.has(id)).map(({ name }) => name);
