@@ -1,9 +1,10 @@
 import { groupBy, sortBy, uniqBy } from "es-toolkit/array";
 import type { Store } from "../store";
 import { dayEntry, isBlank, type DayEntry, type DaySources } from "./dayEntry";
-import { settleTally } from "./dutyTally";
+import { settleTally, tallyDuties, type DutyTally } from "./dutyTally";
 import { packDays, unpackDays } from "./packedDays";
 import { datesIn, monthOf, type DateRange } from "./period";
+import { latestDay } from "./rollupMark";
 
 /** One store's month, as reports read it. Only the server writes it. */
 export interface Rollup {
@@ -18,25 +19,34 @@ export interface Rollup {
   revision: number;
 }
 
-type StoreKey = Pick<Store, "id" | "orgId">;
-
-export function rollupId(store: StoreKey, month: string): string {
+export function rollupId(store: Pick<Store, "id" | "orgId">, month: string): string {
   return `${store.orgId}_${store.id}_${month}`;
+}
+
+interface StoreMonth {
+  store: Store;
+  month: string;
+  stored?: Rollup;
+  /** Keep none of the stored days, which may be damaged. */
+  afresh?: boolean;
 }
 
 /** The month with these of its days rebuilt. */
 export function withDays(
-  { store, month, stored }: { store: StoreKey; month: string; stored?: Rollup },
+  { store, month, stored, afresh }: StoreMonth,
   rebuilt: readonly DayEntry[],
   now: number,
 ): Rollup {
-  const days = uniqBy([...rebuilt, ...(stored ? unpackDays(stored) : [])], (day) => day.date)
-    .filter((day) => !isBlank(day))
-    .map((day) => ({
-      ...day,
-      checks: settleTally(day.checks, now),
-      checklists: settleTally(day.checklists, now),
-    }));
+  const today = latestDay(store, now);
+  const kept = stored && !afresh ? unpackDays(stored) : [];
+  const days = uniqBy([...rebuilt, ...kept], (day) => day.date)
+    .map((day) => {
+      // A fast clock can mark a day to come. What is due on it is not settled until it begins.
+      const settle = (tally: DutyTally) =>
+        day.date > today ? tallyDuties([]) : settleTally(tally, now);
+      return { ...day, checks: settle(day.checks), checklists: settle(day.checklists) };
+    })
+    .filter((day) => !isBlank(day));
   return {
     id: rollupId(store, month),
     orgId: store.orgId,

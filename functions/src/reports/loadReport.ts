@@ -1,0 +1,31 @@
+import type { Query } from "firebase-admin/firestore";
+import { OUTSTANDING } from "@/domain/action";
+import { monthsRead, type DateRange } from "@/domain/reports/period";
+import { buildReport, type Report } from "@/domain/reports/report";
+import { list, recordsOfOrg } from "../platform/database";
+import { listWhereIn } from "../platform/listWhereIn";
+
+export interface ReportScope {
+  orgId: string;
+  /** Null for every store. */
+  storeIds: readonly string[] | null;
+}
+
+/** The report that the app shows for the same stores and dates. The caller decides on access. */
+export async function loadReport(
+  { orgId, storeIds }: ReportScope,
+  range: DateRange,
+  now: number,
+): Promise<Report> {
+  const inScope = <Record>(query: Query<Record>, field = "storeId") =>
+    storeIds ? listWhereIn(query, field, storeIds) : list(query);
+  const { first, last } = monthsRead(range);
+  const [stores, rollups, ...actions] = await Promise.all([
+    inScope(recordsOfOrg("stores", orgId), "id"),
+    inScope(recordsOfOrg("rollups", orgId).where("month", ">=", first).where("month", "<=", last)),
+    ...OUTSTANDING.map((status) =>
+      inScope(recordsOfOrg("actions", orgId).where("status", "==", status)),
+    ),
+  ]);
+  return buildReport({ range, now, stores, rollups, actions: actions.flat() });
+}

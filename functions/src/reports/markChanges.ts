@@ -1,0 +1,51 @@
+import { uniq } from "es-toolkit/array";
+import { isEqual } from "es-toolkit/predicate";
+import { addDays, localDate } from "@/domain/calendar";
+import { reaction, type Change } from "../platform/trigger";
+import { leaveMarks } from "./marks";
+
+type DayRecord = { orgId: string; storeId: string; date: string };
+type Settings = { orgId: string };
+
+/** Both days, when the server has moved a record from one to another. */
+function markDays({ record, before, receivedAt: dueAt }: Change<DayRecord>) {
+  const { orgId, storeId } = record;
+  const dates = uniq([record.date, (before ?? record).date]);
+  return leaveMarks(dates.map((date) => ({ orgId, storeId, date, reach: "day", dueAt })));
+}
+
+/** When one of the fields that say what is due has changed. */
+async function markOnward<Record extends Settings>(
+  { record, before, receivedAt: dueAt }: Change<Record>,
+  storeId: string | null,
+  fields: (keyof Record)[],
+) {
+  if (before && fields.every((field) => isEqual(record[field], before[field]))) return;
+  // Far enough back for yesterday's checklists, which are still open, in any timezone.
+  const date = addDays(localDate(dueAt, "UTC"), -2);
+  await leaveMarks([{ orgId: record.orgId, storeId, date, reach: "onward", dueAt }]);
+}
+
+export const markChanges = [
+  reaction("tempLogs", markDays),
+  reaction("timerSessions", markDays),
+  // Ticks and events mark through what they are folded into. An action's date is that of its raise.
+  reaction("checklistLogs", async (change) => {
+    const { record, before } = change;
+    if (record.completedAt !== before?.completedAt) await markDays(change);
+  }),
+  reaction("actions", markDays),
+  reaction("inspections", async (change) => {
+    if (change.record.grade) await markDays(change);
+  }),
+
+  reaction("stores", (change) => markOnward(change, change.record.id, ["history", "startsAt"])),
+  reaction("equipment", (change) => markOnward(change, change.record.storeId, ["history"])),
+  // A new organisation has no store to mark.
+  reaction("checklistTemplates", async (change) => {
+    if (change.before) await markOnward(change, null, ["history"]);
+  }),
+  reaction("organisations", async (change) => {
+    if (change.before) await markOnward(change, null, ["entitledUntil", "lapses"]);
+  }),
+];
