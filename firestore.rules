@@ -105,6 +105,7 @@ service cloud.firestore {
     match /equipment/{id} { allow read: if readsStore(); }
     match /actions/{id} { allow read: if readsStore(); }
     match /checklistLogs/{id} { allow read: if readsStore(); }
+    match /rollups/{id} { allow read: if readsStore(); }
 
     // ---- Written by their author ----
 

@@ -1,36 +1,21 @@
-import { parseArgs } from "node:util";
-import { initializeApp } from "firebase-admin/app";
 import * as z from "zod/mini";
 import { addDays, localInstant } from "@/domain/calendar";
-import { emailField, idField, parseInput } from "@/domain/fields";
 import { PLANS } from "@/domain/organisation";
 import { planSummary } from "@/domain/subscription";
 import { counted } from "@/domain/wording";
 import { grantPlan } from "../src/plans/grantPlan";
-import { findInOrg, list, records, transact } from "../src/platform/database";
+import { findInOrg, transact } from "../src/platform/database";
 import { storesAwaitingChoice } from "../src/stores/fitStoresToPlan";
+import { runOrder } from "./runOrder";
 
 const USAGE = `npm run set-plan -- --project ID --org ID|EMAIL --plan ${PLANS.join("|")} [--until YYYY-MM-DD]`;
 
-const orderSchema = z.object({
-  project: z.string("Give the Firebase project's id as --project."),
-  org: z.union([emailField, idField], "Give the organisation's id, or a member's email, as --org."),
+const OPTIONS = {
   plan: z.enum(PLANS, `Give one of ${PLANS.join(", ")} as --plan.`),
   until: z.optional(z.iso.date("Write --until as YYYY-MM-DD.")),
-});
+};
 
-function readOrder() {
-  const text = { type: "string" } as const;
-  const { values } = parseArgs({ options: { project: text, org: text, plan: text, until: text } });
-  return parseInput(orderSchema, values);
-}
-
-async function setPlan(now: number) {
-  const { project, org: named, plan, until: lastDay } = readOrder();
-  initializeApp({ projectId: project });
-  const [member] = await list(records("users").where("email", "==", named).limit(1));
-  const orgId = member?.orgId ?? named;
-
+void runOrder(USAGE, OPTIONS, async ({ plan, until: lastDay }, { orgId, named, now }) => {
   const org = await transact(async (transaction) => {
     const before = await findInOrg("organisations", orgId, orgId, transaction);
     if (!before || before.closedAt) throw new Error(`No open organisation matches ${named}.`);
@@ -45,9 +30,4 @@ async function setPlan(now: number) {
   const { count } = (await storesAwaitingChoice(org.id).count().get()).data();
   if (count > 0)
     console.log(`${counted(count, "store")} set aside. An admin chooses which to keep.`);
-}
-
-setPlan(Date.now()).catch((error: Error) => {
-  console.error(`${error.message}\nUsage: ${USAGE}`);
-  process.exitCode = 1;
 });

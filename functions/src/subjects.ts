@@ -6,6 +6,7 @@ import { logs } from "./logs";
 import { people } from "./people";
 import { plans } from "./plans";
 import type { Subject } from "./platform/subject";
+import { reports } from "./reports";
 import { settings } from "./settings";
 import { stores } from "./stores";
 import { templates } from "./templates";
@@ -23,6 +24,7 @@ const SUBJECTS: Subject[] = [
   logs,
   timers,
   actions,
+  reports,
 ];
 
 export const OPERATIONS = SUBJECTS.flatMap((subject) => subject.operations ?? []);

@@ -7,6 +7,7 @@ import type { Invitation } from "./invitation";
 import type { Organisation } from "./organisation";
 import type { User } from "./people";
 import type { Photo } from "./photo";
+import type { Rollup } from "./reports/rollup";
 import type { Store } from "./store";
 import type { TemplateItem, TemplateVersion } from "./template";
 import type { TempLog } from "./tempLog";
@@ -36,6 +37,7 @@ export interface Records extends AuthoredRecords {
   checklistTemplates: ChecklistTemplate;
   checklistLogs: ChecklistLog;
   actions: Action;
+  rollups: Rollup;
   coachNotes: CoachNote;
 }
 

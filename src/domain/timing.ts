@@ -1,4 +1,4 @@
-import { meanBy } from "es-toolkit/math";
+import { sumBy } from "es-toolkit/math";
 import * as z from "zod/mini";
 import { dated } from "./dated";
 import { authoredRecord, idField, instantField, noteField, orgRecord } from "./fields";
@@ -68,18 +68,26 @@ export function secondsText(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
 }
 
-/** Estimates are left out. Null when nothing is left. */
-export function timingFigures(
-  timings: readonly Pick<TimerSession, "seconds" | "overTarget" | "estimated">[],
-) {
+type Timed = Pick<TimerSession, "seconds" | "overTarget" | "estimated">;
+
+/** Estimates are left out. */
+export function timingTotals(timings: readonly Timed[]) {
   const measured = timings.filter((timing) => !timing.estimated);
-  if (measured.length === 0) return null;
   return {
     count: measured.length,
-    averageSeconds: Math.round(meanBy(measured, (timing) => timing.seconds)),
-    withinTargetPct: percentOf(
-      measured.filter((timing) => !timing.overTarget).length,
-      measured.length,
-    ),
+    seconds: sumBy(measured, (timing) => timing.seconds),
+    withinTarget: measured.filter((timing) => !timing.overTarget).length,
   };
+}
+export type TimingTotals = ReturnType<typeof timingTotals>;
+
+/** Null when nothing was measured. */
+export function figuresOfTotals({ count, seconds, withinTarget }: TimingTotals) {
+  if (count === 0) return null;
+  const averageSeconds = Math.round(seconds / count);
+  return { count, averageSeconds, withinTargetPct: percentOf(withinTarget, count) };
+}
+
+export function timingFigures(timings: readonly Timed[]) {
+  return figuresOfTotals(timingTotals(timings));
 }

@@ -36,6 +36,8 @@ export const COLLECTIONS = {
   checklistTemplates: { readers: "org" },
   checklistLogs: { readers: "store" },
   actions: { readers: "store" },
+  rollups: { readers: "store" },
+  rollupMarks: { readers: "nobody" },
   coachNotes: { readers: "nobody" },
   unheardOf: { readers: "nobody" },
   inspections: {
