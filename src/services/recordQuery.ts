@@ -11,7 +11,7 @@ import type { CollectionName, Records } from "@/domain/collections";
 import type { User } from "@/domain/people";
 import { backend } from "@/lib/backend";
 
-const MAX_DISJUNCTIONS = 30;
+export const MAX_DISJUNCTIONS = 30;
 
 type FieldOf<Name extends CollectionName> = keyof Records[Name] & string;
 
