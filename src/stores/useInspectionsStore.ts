@@ -26,7 +26,7 @@ export const useInspectionsStore = createMirror<"inspections">({
   queries: ({ me, storeIds }) => [submittedInspectionsIn({ orgId: me.orgId, storeIds }, 5)],
 });
 
-function isScored(inspection: Inspection): inspection is ScoredInspection {
+export function isScored(inspection: Inspection): inspection is ScoredInspection {
   return inspection.submittedAt !== null && inspection.grade !== undefined;
 }
 
