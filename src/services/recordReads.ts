@@ -1,3 +1,4 @@
+import { isNotNil } from "es-toolkit/predicate";
 import {
   getDocsFromServer,
   limit,
@@ -5,6 +6,7 @@ import {
   query,
   startAfter,
   type Query,
+  type QueryDocumentSnapshot,
 } from "firebase/firestore";
 import type { CollectionName, Records } from "@/domain/collections";
 import type { AppError } from "@/domain/errors";
@@ -14,7 +16,9 @@ import { keepListening } from "./keepListening";
 import { firestoreQueries, mergeParts, type RecordFilter, type RecordQuery } from "./recordQuery";
 
 export const READ_WAIT = 30_000;
-const PAGE = 5000;
+/** No query asks for more documents than this. */
+export const PAGE = 5000;
+const ANCHOR = 4500;
 
 /** Reads from the server, a page at a time, up to `limit` if one is given. */
 export async function readRecords<Name extends CollectionName>(
@@ -48,46 +52,102 @@ interface RecordWatcher<Record> {
   onError?(error: AppError): void;
 }
 
+interface PageWatcher<Record> {
+  /** Null while the server does not vouch for them all. */
+  onChange(records: Record[] | null): void;
+  onError?(error: AppError): void;
+}
+
+/**
+ * Follows a query a page at a time. The next page starts from an anchor well inside this one, so
+ * that records can come and go at the seam without leaving a gap or being read again.
+ */
+function watchPages<Record extends { id: string }>(
+  whole: Query,
+  wanted: number,
+  { onChange, onError }: PageWatcher<Record>,
+  rest = whole,
+): () => void {
+  const records = new Map<string, Record>();
+  let live = false;
+  let next: { anchorId: string; stop(): void } | null = null;
+  let later: Record[] | null = [];
+
+  function publish() {
+    if (!live || !later) return onChange(null);
+    onChange([...records.values(), ...later.filter(({ id }) => !records.has(id))]);
+  }
+
+  function continueAfter(anchor: QueryDocumentSnapshot | undefined) {
+    next?.stop();
+    later = anchor ? null : [];
+    const onLater = (arrived: Record[] | null) => {
+      later = arrived;
+      publish();
+    };
+    next = anchor
+      ? {
+          anchorId: anchor.id,
+          stop: watchPages(
+            whole,
+            wanted - ANCHOR,
+            { onChange: onLater, onError },
+            query(whole, startAfter(anchor)),
+          ),
+        }
+      : null;
+  }
+
+  const stop = keepListening((fail) => {
+    records.clear();
+    live = false;
+    continueAfter(undefined);
+    return onSnapshot(
+      query(rest, limit(Math.min(PAGE, wanted))),
+      { includeMetadataChanges: true },
+      (snapshot) => {
+        let changed = live === snapshot.metadata.fromCache;
+        for (const { type, doc } of snapshot.docChanges({ includeMetadataChanges: true })) {
+          if (doc.id === next?.anchorId) continueAfter(undefined);
+          if (type === "removed") records.delete(doc.id);
+          else if (doc.metadata.hasPendingWrites) continue;
+          else records.set(doc.id, doc.data() as Record);
+          changed = true;
+        }
+        if (!next && wanted > PAGE && snapshot.size === PAGE) {
+          continueAfter(snapshot.docs[ANCHOR - 1]);
+        }
+        live = !snapshot.metadata.fromCache;
+        if (changed) publish();
+      },
+      fail,
+    );
+  }, onError);
+  return () => {
+    stop();
+    next?.stop();
+  };
+}
+
 export function watchRecords<Name extends CollectionName>(
   request: RecordQuery<Name>,
   { onRecords, onStale, onError }: RecordWatcher<Records[Name]>,
 ): () => void {
-  const parts = firestoreQueries(request).map((source) => ({
-    source: query(source, limit(request.limit)),
-    records: new Map<string, Records[Name]>(),
-    live: false,
-  }));
+  const sources = firestoreQueries(request);
+  const parts: (Records[Name][] | null)[] = sources.map(() => null);
   function publish() {
-    if (!parts.every((part) => part.live)) return;
-    const merged = mergeParts(
-      request,
-      parts.map((part) => [...part.records.values()]),
-    );
-    onRecords(merged.slice(0, request.limit));
+    if (parts.every(isNotNil)) onRecords(mergeParts(request, parts).slice(0, request.limit));
   }
-  const stops = parts.map((part) =>
-    keepListening((fail) => {
-      part.records.clear();
-      part.live = false;
-      return onSnapshot(
-        part.source,
-        { includeMetadataChanges: true },
-        (snapshot) => {
-          let changed = !part.live;
-          for (const { type, doc } of snapshot.docChanges({ includeMetadataChanges: true })) {
-            if (type === "removed") part.records.delete(doc.id);
-            else if (doc.metadata.hasPendingWrites) continue;
-            else part.records.set(doc.id, doc.data() as Records[Name]);
-            changed = true;
-          }
-          if (part.live && snapshot.metadata.fromCache) onStale?.();
-          part.live = !snapshot.metadata.fromCache;
-          if (changed) publish();
-        },
-        fail,
-      );
-    }, onError),
+  const stops = sources.map((source, index) =>
+    watchPages<Records[Name]>(source, request.limit, {
+      onError,
+      onChange(records) {
+        if (parts[index] && !records) onStale?.();
+        parts[index] = records;
+        publish();
+      },
+    }),
   );
-  if (parts.length === 0) publish();
+  if (sources.length === 0) publish();
   return () => stops.forEach((stop) => stop());
 }

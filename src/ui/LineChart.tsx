@@ -1,11 +1,11 @@
 import { scaleLinear } from "d3-scale";
 import { line, symbol, symbolCircle, symbolTriangle } from "d3-shape";
-import { useState } from "react";
-import { Platform, View } from "react-native";
+import { minBy } from "es-toolkit/array";
+import { useRef, useState } from "react";
+import { Platform, Pressable, View } from "react-native";
 import Svg, { G, Line, Path, Rect, Text } from "react-native-svg";
 import { COLOURS, TONES } from "./theme";
 
-const HEIGHT = 200;
 const MARGIN = { top: 12, right: 12, bottom: 26, left: 40 };
 const LABEL = {
   fontSize: 12,
@@ -35,32 +35,64 @@ type LineChartProps = {
   yText: (y: number) => string;
   /** Green areas behind the line. The vertical axis fits them and the points. */
   bands?: readonly { x: Span; y: Span }[];
+  /** The vertical axis shows at least this, so that a small wobble does not look like a cliff. */
+  ySpan?: Span;
+  height?: number;
+  /** Leads the eye across each gap with faint dashes, where most points stand alone. */
+  bridgesGaps?: boolean;
+  /** A tap picks the nearest point. Offer another way there for keyboards and screen readers. */
+  onPick?: (point: ChartPoint) => void;
 };
 
-export function LineChart({ summary, points, xSpan, xTicks, yText, bands = [] }: LineChartProps) {
+export function LineChart({
+  summary,
+  points,
+  xSpan,
+  xTicks,
+  yText,
+  bands = [],
+  ySpan,
+  height = 200,
+  bridgesGaps,
+  onPick,
+}: LineChartProps) {
+  const frame = useRef<View>(null);
   const [width, setWidth] = useState(0);
-  const values = [...points.flatMap((point) => point.y ?? []), ...bands.flatMap((band) => band.y)];
+  const values = [
+    ...points.flatMap((point) => point.y ?? []),
+    ...bands.flatMap((band) => band.y),
+    ...(ySpan ?? []),
+  ];
+  const drawn = points.filter((point) => point.y !== null);
   const right = width - MARGIN.right;
   const x = scaleLinear(xSpan, [MARGIN.left, right]).clamp(true);
   const y = scaleLinear(
     [Math.min(...values), Math.max(...values)],
-    [HEIGHT - MARGIN.bottom, MARGIN.top],
+    [height - MARGIN.bottom, MARGIN.top],
   ).nice(4);
   const trace = line<ChartPoint>(
     (point) => x(point.x),
     (point) => y(point.y ?? 0),
   ).defined((point) => point.y !== null);
 
+  function pickAt(pageX: number) {
+    frame.current?.measureInWindow((left) => {
+      const nearest = minBy(drawn, (point) => Math.abs(left + x(point.x) - pageX));
+      if (nearest) onPick?.(nearest);
+    });
+  }
+
   return (
     <View
+      ref={frame}
       accessible
       role="img"
       aria-label={summary}
-      style={{ height: HEIGHT }}
+      style={{ height }}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {width > 0 && values.length > 0 && (
-        <Svg width={width} height={HEIGHT}>
+        <Svg width={width} height={height}>
           {bands.map((band, index) => (
             <Rect
               key={index}
@@ -85,12 +117,21 @@ export function LineChart({ summary, points, xSpan, xTicks, yText, bands = [] }:
               {...LABEL}
               key={tick.x}
               x={x(tick.x)}
-              y={HEIGHT - 6}
+              y={height - 6}
               textAnchor={x(tick.x) > right - 12 ? "end" : "middle"}
             >
               {tick.label}
             </Text>
           ))}
+          {bridgesGaps && (
+            <Path
+              d={trace(drawn) ?? ""}
+              fill="none"
+              stroke={COLOURS.accent}
+              strokeOpacity={0.45}
+              strokeDasharray="2 4"
+            />
+          )}
           <Path
             d={trace(points) ?? ""}
             fill="none"
@@ -110,6 +151,14 @@ export function LineChart({ summary, points, xSpan, xTicks, yText, bands = [] }:
               ),
           )}
         </Svg>
+      )}
+      {onPick && (
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={({ nativeEvent }) => pickAt(nativeEvent.pageX)}
+          className="absolute inset-0 active:bg-white/40"
+        />
       )}
     </View>
   );

@@ -3,6 +3,8 @@ import { Tabs } from "expo-router/js-tabs";
 import type { ComponentProps } from "react";
 import type { ColorValue } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { hasRole } from "@/domain/people";
+import { useMe } from "@/stores/useSessionStore";
 import { COLOURS } from "@/ui/theme";
 
 function tab(title: string, icon: ComponentProps<typeof Ionicons>["name"]) {
@@ -17,6 +19,7 @@ function tab(title: string, icon: ComponentProps<typeof Ionicons>["name"]) {
 
 export function MainTabs() {
   const insets = useSafeAreaInsets();
+  const forManagers = hasRole(useMe(), "manager") ? {} : { href: null };
   return (
     <Tabs
       screenOptions={{
@@ -35,6 +38,10 @@ export function MainTabs() {
       <Tabs.Screen name="index" options={tab("Home", "home-outline")} />
       <Tabs.Screen name="logs" options={tab("Logs", "thermometer-outline")} />
       <Tabs.Screen name="actions" options={tab("Actions", "checkmark-done-outline")} />
+      <Tabs.Screen
+        name="reports"
+        options={{ ...tab("Reports", "stats-chart-outline"), ...forManagers }}
+      />
     </Tabs>
   );
 }

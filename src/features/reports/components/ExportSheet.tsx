@@ -1,0 +1,54 @@
+import Download from "lucide-react-native/icons/download";
+import { ScrollView, View } from "react-native";
+import { REPORT_CSV } from "@/domain/reportCsv";
+import { rangeText, REPORT_VIEWS, type ReportView } from "@/domain/reportFilter";
+import { useTask } from "@/hooks/useTask";
+import { shareCsv } from "@/services/spreadsheets";
+import { Button } from "@/ui/Button";
+import { Hint } from "@/ui/Hint";
+import { Notice } from "@/ui/Notice";
+import { Section } from "@/ui/Section";
+import { Sheet } from "@/ui/Sheet";
+import { Unavailable } from "@/ui/Unavailable";
+import type { ReportLoad } from "../hooks/useReport";
+import { useReportNames } from "../hooks/useReportNames";
+import { VIEWS } from "../tables";
+
+type ExportSheetProps = { load: ReportLoad; scope: string; onClose: () => void };
+
+export function ExportSheet({ load, scope, onClose }: ExportSheetProps) {
+  const { report, filter, range, today } = load;
+  const names = useReportNames(report);
+  const exporting = useTask(async (view: ReportView) => {
+    if (!report) return;
+    const subject = `${VIEWS[view].name.toLowerCase()} ${range.from} to ${range.to} made`;
+    await shareCsv(subject, REPORT_CSV[view](report, filter, names));
+  }, "inline");
+  return (
+    <Sheet title="Export as CSV" onClose={onClose}>
+      {report ? (
+        <ScrollView contentContainerClassName="gap-4 p-4 pt-0">
+          <Hint>{`${scope} · ${rangeText(range, today)}`}</Hint>
+          <Section title="Tables">
+            <View className="flex-row flex-wrap gap-2">
+              {REPORT_VIEWS.map((view) => (
+                <Button
+                  key={view}
+                  variant="secondary"
+                  className="grow basis-40"
+                  icon={Download}
+                  label={VIEWS[view].name}
+                  disabled={view === "items" && !names.ready}
+                  onPress={() => exporting.run(view)}
+                />
+              ))}
+            </View>
+            <Notice message={exporting.error?.message} />
+          </Section>
+        </ScrollView>
+      ) : (
+        <Unavailable error={load.error} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,22 @@
+import CalendarX from "lucide-react-native/icons/calendar-x";
+import Lock from "lucide-react-native/icons/lock";
+import { EmptyState } from "@/ui/EmptyState";
+import { Unavailable } from "@/ui/Unavailable";
+import type { ReportLoad } from "../hooks/useReport";
+
+type NoReportProps = { load: ReportLoad };
+
+export function NoReport({ load: { problem, error, retry } }: NoReportProps) {
+  if (!problem) return <Unavailable error={error} onRetry={retry} />;
+  return <EmptyState icon={CalendarX} title="Choose another range" message={problem} />;
+}
+
+export function ManagersOnly() {
+  return (
+    <EmptyState
+      icon={Lock}
+      title="Managers only"
+      message="Reports are for managers and admins. Ask your admin if you need them."
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import { sortedRanking } from "@/domain/reportCsv";
+import type { ReportFilter, ReportView } from "@/domain/reportFilter";
+import { accountabilityOf } from "@/domain/reports/accountability";
+import { failedItemsOf } from "@/domain/reports/failedItems";
+import type { Report } from "@/domain/reports/report";
+import { risksOf, type StoreAtRisk } from "@/domain/reports/risk";
+import { speedByLane } from "@/domain/reports/speed";
+import { trendOf } from "@/domain/reports/trend";
+import { dayRows, itemRow, laneRows, personRow, storeRow, type Row } from "../tables";
+import { useReportNames } from "./useReportNames";
+
+export type Entry = Row | (StoreAtRisk & { id: string });
+
+/** The trend, and the rows of the chosen view. `entries` is null while their names are loading. */
+export function useReportTables(report: Report, { view, category, sort, first }: ReportFilter) {
+  const names = useReportNames(view === "items" ? report : null);
+  const trend = trendOf(report, { category });
+  const risks = risksOf(report);
+  const ranking = sortedRanking(report, { sort, first });
+  const people = accountabilityOf(report);
+  const entriesOf: Record<ReportView, () => Entry[]> = {
+    ranking: () => ranking.map(storeRow),
+    risk: () => risks.map((risk) => ({ ...risk, id: risk.store.id })),
+    people: () => people.map((person) => personRow(person, names)),
+    items: () => failedItemsOf(report).map((item) => itemRow(item, names)),
+    speed: () => speedByLane(report).flatMap(laneRows),
+    days: () => trend.points.flatMap((point) => dayRows(point, category)).reverse(),
+  };
+  return { trend, atRisk: risks.length, entries: names.ready ? entriesOf[view]() : null };
+}
