@@ -3,7 +3,8 @@ import { networkInterfaces } from "node:os";
 import { setTimeout as sleep } from "node:timers/promises";
 import { parseArgs } from "node:util";
 import { HOST } from "../ports";
-import { SAMPLE_PASSWORD, SAMPLE_PEOPLE } from "../sample/people";
+import { emailFor } from "../sample/history/setting";
+import { SAMPLE_LOGINS, SAMPLE_PASSWORD, SAMPLE_PREFIX } from "../sample/people";
 import { seedSampleChain } from "../sample/seedSampleChain";
 import { attachAdmin } from "./adminAccess";
 import { runJobs } from "./devFunctions";
@@ -24,7 +25,9 @@ function phoneAddresses(): string[] {
 }
 
 function printWelcome(phone: boolean) {
-  const logins = SAMPLE_PEOPLE.map(({ role, email }) => `    ${role.padEnd(10)} ${email}`);
+  const logins = SAMPLE_LOGINS.map(
+    ({ role, key }) => `    ${role.padEnd(10)} ${emailFor(SAMPLE_PREFIX, key)}`,
+  );
   console.log(`\nLinewalk is at http://${HOST}:${DEV_PORTS.web}\n`);
   if (phone) for (const address of phoneAddresses()) console.log(`  In Expo Go: ${address}\n`);
   console.log(

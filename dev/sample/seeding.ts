@@ -5,8 +5,9 @@ import { newMember } from "../../functions/src/accounts/newMember";
 import { records } from "../../functions/src/platform/database";
 import { SAMPLE_PASSWORD } from "./people";
 
-export async function seedAccount(email: string): Promise<{ uid: string; email: string }> {
+export async function seedAccount(email: string, id?: string) {
   const { uid } = await getAuth().createUser({
+    uid: id,
     email,
     password: SAMPLE_PASSWORD,
     emailVerified: true,

@@ -1,0 +1,33 @@
+import { mergeWith } from "es-toolkit/object";
+import { actionsOf } from "./actions";
+import { checklistsOf } from "./checklists";
+import { visitsOf } from "./inspections";
+import { readingsOf } from "./readings";
+import { sceneOf, type Scene } from "./scene";
+import { settingOf, type Telling } from "./setting";
+import type { ChainStory } from "./story";
+import { timingsOf } from "./timings";
+
+function workOf(scene: Scene) {
+  const visits = visitsOf(scene);
+  const tempLogs = readingsOf(scene);
+  return {
+    inspections: visits.map((visit) => visit.inspection),
+    inspectionAnswers: visits.flatMap((visit) => visit.answers),
+    tempLogs,
+    timerSessions: timingsOf(scene),
+    ...checklistsOf(scene),
+    ...actionsOf(scene, visits, tempLogs),
+  };
+}
+
+export type ChainRecords = ReturnType<typeof generateRecords>;
+
+/** A story as records, by collection, just as phones and triggers would have left them. Pure. */
+export function generateRecords(story: ChainStory, telling: Telling) {
+  const setting = settingOf(story, telling);
+  const work = story.stores
+    .map((store) => workOf(sceneOf(story, store, setting, telling)))
+    .reduce((all, more) => mergeWith(all, more, (some, others) => [...some, ...others]));
+  return { ...setting, ...work };
+}
