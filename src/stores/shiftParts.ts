@@ -19,6 +19,7 @@ import { useInspectionsStore } from "./useInspectionsStore";
 import { outboxPart } from "./useOutboxStore";
 import { photosPart } from "./usePhotosStore";
 import { preferencesPart } from "./usePreferencesStore";
+import { reportPart } from "./useReportStore";
 import { useTempLogsStore } from "./useTempLogsStore";
 import { templatesPart } from "./useTemplatesStore";
 import { timersPart } from "./useTimersStore";
@@ -49,4 +50,5 @@ export const SHIFT_PARTS: ShiftPart[] = [
   timersPart,
   useTimingsStore.part,
   remindersPart,
+  reportPart,
 ];
