@@ -1,10 +1,16 @@
+import { appendFileSync } from "node:fs";
 import { initializeApp } from "firebase-admin/app";
+import { setLogFunction } from "firebase-admin/firestore";
 import { onRequest } from "firebase-functions/https";
 import { createFunctions } from "../../functions/src/createFunctions";
 import { JOBS } from "../../functions/src/subjects";
 import { devServices } from "./devServices";
 
 initializeApp();
+
+const { LINEWALK_TRAFFIC_FILE, FUNCTION_TARGET } = process.env;
+if (LINEWALK_TRAFFIC_FILE)
+  setLogFunction((line) => appendFileSync(LINEWALK_TRAFFIC_FILE, `${FUNCTION_TARGET} ${line}\n`));
 
 const services = devServices(
   process.env.LINEWALK_APP_URL ?? "",

@@ -18,7 +18,19 @@ interface EmulatorOptions {
   dataFolder?: string;
   listenOn?: string;
   watch?: boolean;
+  /** Even with triggers off, Firestore posts every write to the functions. */
+  withFunctions?: boolean;
+  /** A file in which the functions log all that they send to Firestore and get back. */
+  trafficFile?: string;
 }
+
+export const emulatorLog = (ports: Ports) => scratch(`emulators-${ports.web}`, "output.log");
+
+const answers = (port: number) =>
+  fetch(`http://${HOST}:${port}`).then(
+    ({ ok }) => ok,
+    () => false,
+  );
 
 /** The CLI takes ports only from its config file, which must sit in the project's root. */
 function writeConfig({ web, firestore, firestoreSocket, ...others }: Ports, host: string): string {
@@ -38,19 +50,22 @@ export async function startEmulators({
   dataFolder,
   listenOn = HOST,
   watch = false,
+  withFunctions = true,
+  trafficFile,
 }: EmulatorOptions) {
   requireEmulatorTools();
   await requireFreePorts(Object.values(ports).filter((port) => port !== ports.web));
   const stopBundling = await bundleDevFunctions(watch);
 
-  const folder = scratch(`emulators-${ports.web}`);
+  const logFile = emulatorLog(ports);
+  const folder = path.dirname(logFile);
   mkdirSync(folder, { recursive: true });
-  const logFile = path.join(folder, "output.log");
   const log = openSync(logFile, "w");
   const cli = spawn(
     "firebase",
     [
-      ...["emulators:start", "--only", "auth,firestore,functions", "--project", PROJECT_ID],
+      ...["emulators:start", "--project", PROJECT_ID],
+      ...["--only", withFunctions ? "auth,firestore,functions" : "auth,firestore"],
       ...["--config", writeConfig(ports, listenOn)],
       ...(dataFolder && existsSync(dataFolder) ? ["--import", dataFolder] : []),
       ...(dataFolder ? ["--export-on-exit", dataFolder] : []),
@@ -69,6 +84,7 @@ export async function startEmulators({
         LINEWALK_CHECKOUT: ROOT,
         LINEWALK_APP_URL: `http://${HOST}:${ports.web}`,
         LINEWALK_MAIL_FOLDER: mailFolder(ports),
+        LINEWALK_TRAFFIC_FILE: trafficFile,
       },
     },
   );
@@ -83,7 +99,7 @@ export async function startEmulators({
 
   // Ctrl-C does not end this wait: a half-started CLI could export half the data over the whole.
   const deadline = Date.now() + START_WAIT;
-  while (!(await functionsAnswer(ports))) {
+  while (!(await (withFunctions ? functionsAnswer(ports) : answers(ports.auth)))) {
     if (cli.exitCode !== null || Date.now() > deadline) {
       await stop();
       throw new SetupError(`The emulators did not start: see ${path.relative(ROOT, logFile)}.`);
