@@ -1,6 +1,6 @@
 import { uniq } from "es-toolkit/array";
 import { isEqual } from "es-toolkit/predicate";
-import { addDays, localDate } from "@/domain/calendar";
+import { settingsMark } from "@/domain/reports/rollupMark";
 import { reaction, type Change } from "../platform/trigger";
 import { leaveMarks } from "./marks";
 
@@ -16,14 +16,12 @@ function markDays({ record, before, receivedAt: dueAt }: Change<DayRecord>) {
 
 /** When one of the fields that say what is due has changed. */
 async function markOnward<Record extends Settings>(
-  { record, before, receivedAt: dueAt }: Change<Record>,
+  { record, before, receivedAt }: Change<Record>,
   storeId: string | null,
   fields: (keyof Record)[],
 ) {
   if (before && fields.every((field) => isEqual(record[field], before[field]))) return;
-  // Far enough back for yesterday's checklists, which are still open, in any timezone.
-  const date = addDays(localDate(dueAt, "UTC"), -2);
-  await leaveMarks([{ orgId: record.orgId, storeId, date, reach: "onward", dueAt }]);
+  await leaveMarks([settingsMark(record.orgId, storeId, receivedAt)]);
 }
 
 export const markChanges = [

@@ -1,9 +1,12 @@
-import { groupBy, uniq } from "es-toolkit/array";
 import type { Query } from "firebase-admin/firestore";
 import { dayEntry, type DaySources } from "@/domain/reports/dayEntry";
-import { datesIn, monthOf } from "@/domain/reports/period";
 import { rollupId, withDays } from "@/domain/reports/rollup";
-import { latestDay, nextDayMark, type RollupMark } from "@/domain/reports/rollupMark";
+import {
+  markedMonths,
+  marksToCome,
+  type MarkedMonth,
+  type RollupMark,
+} from "@/domain/reports/rollupMark";
 import type { Store } from "@/domain/store";
 import {
   findInOrg,
@@ -41,7 +44,7 @@ async function readSources({ id: storeId, orgId }: Store, dates: string[]): Prom
  */
 async function rebuildMonth(
   store: Store,
-  { month, dates, afresh }: { month: string; dates: string[]; afresh: boolean },
+  { month, dates, afresh }: MarkedMonth,
   now: number,
 ): Promise<boolean> {
   const snapshot = await records("rollups").doc(rollupId(store, month)).get();
@@ -58,13 +61,6 @@ async function rebuildMonth(
   );
 }
 
-/** Unarchiving a store and renewing a plan each leave a mark, which starts its days again. */
-async function awaitNextDay(store: Store, now: number): Promise<void> {
-  const { entitledUntil } = await getInOrg("organisations", store.orgId, store.orgId);
-  const mark = nextDayMark(store, now);
-  if (!store.archived && mark.dueAt < entitledUntil) await leaveMarks([mark]);
-}
-
 /** Rebuilds the days that one store's marks name. False if they have to be tried again. */
 export async function rebuildStore(
   place: { orgId: string; storeId: string },
@@ -73,16 +69,11 @@ export async function rebuildStore(
 ): Promise<boolean> {
   const store = await findInOrg("stores", place.orgId, place.storeId);
   if (!store) return true;
-  const datesOf = (reach: RollupMark["reach"]) =>
-    marks.filter((mark) => mark.reach === reach).map((mark) => mark.date);
-  const [from] = datesOf("onward").sort();
-  const onward = from ? datesIn({ from, to: latestDay(store, now) }) : [];
-
-  const byMonth = groupBy(uniq([...datesOf("day"), ...onward]), monthOf);
-  for (const [month, dates] of Object.entries(byMonth)) {
-    const afresh = onward.includes(`${month}-01`);
-    if (!(await rebuildMonth(store, { month, dates, afresh }, now))) return false;
+  for (const month of markedMonths(store, marks, now))
+    if (!(await rebuildMonth(store, month, now))) return false;
+  if (marks.some((mark) => mark.reach === "onward")) {
+    const org = await getInOrg("organisations", store.orgId, store.orgId);
+    await leaveMarks(marksToCome(org, store, now));
   }
-  if (from) await awaitNextDay(store, now);
   return true;
 }

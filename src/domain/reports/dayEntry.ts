@@ -4,7 +4,7 @@ import type { Action } from "../action";
 import { dueOn, type LogSources } from "../dueLogs";
 import type { Inspection, InspectionOutcome } from "../inspection";
 import type { Store } from "../store";
-import { LANES, type Lane, type TimerSession } from "../timing";
+import { LANES, timingTotals, type Lane, type TimerSession, type TimingTotals } from "../timing";
 import { DAY_PARTS, dayPartOf, type DayPart } from "./dayParts";
 import { tallyDuties, type DutyTally } from "./dutyTally";
 
@@ -15,12 +15,9 @@ export interface ScoredInspection extends Omit<InspectionOutcome, "passedItemIds
   submittedAt: number;
 }
 
-export interface TimingTally {
+export interface TimingTally extends TimingTotals {
   lane: Lane;
   part: DayPart;
-  count: number;
-  seconds: number;
-  withinTarget: number;
 }
 
 /** The actions raised on a day that are now one person's, and how far they have got since. */
@@ -64,17 +61,11 @@ function scored(inspection: Inspection): ScoredInspection[] {
 }
 
 function tallyTimings(timings: readonly TimerSession[], store: Store): TimingTally[] {
-  const groups = groupBy(
-    timings.filter((timing) => !timing.estimated),
-    (timing) => `${timing.lane} ${dayPartOf(timing, store)}`,
-  );
+  const groups = groupBy(timings, (timing) => `${timing.lane} ${dayPartOf(timing, store)}`);
   return LANES.flatMap((lane) =>
     DAY_PARTS.flatMap((part) => {
-      const group = groups[`${lane} ${part}`];
-      if (!group) return [];
-      const withinTarget = group.filter((timing) => !timing.overTarget).length;
-      const seconds = sumBy(group, (timing) => timing.seconds);
-      return { lane, part, count: group.length, seconds, withinTarget };
+      const totals = timingTotals(groups[`${lane} ${part}`] ?? []);
+      return totals.count > 0 ? { lane, part, ...totals } : [];
     }),
   );
 }
@@ -110,12 +101,12 @@ export function dayEntry(date: string, sources: DaySources): DayEntry {
   };
 }
 
-/** Nothing was due, and nothing was recorded. */
-export function isBlank(day: DayEntry): boolean {
-  const duties = sumBy(
-    [day.checks, day.checklists],
-    ({ onTime, doneLate, missed, waiting }) => onTime + doneLate + missed + waiting.length,
+export function hasDuties({ checks, checklists }: DayEntry): boolean {
+  return [checks, checklists].some(
+    ({ onTime, doneLate, missed, waiting }) => onTime + doneLate + missed + waiting.length > 0,
   );
-  const records = day.readings + day.inspections.length + day.timings.length + day.actions.length;
-  return duties + records === 0;
+}
+
+export function hasRecords({ readings, inspections, timings, actions }: DayEntry): boolean {
+  return readings + inspections.length + timings.length + actions.length > 0;
 }

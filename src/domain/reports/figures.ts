@@ -1,6 +1,7 @@
 import { sumBy } from "es-toolkit/math";
 import { percentOf } from "../scoring";
 import type { Category } from "../template";
+import { figuresOfTotals } from "../timing";
 import type { DayEntry, ScoredInspection, TimingTally } from "./dayEntry";
 import { countDuties, type DutyCounts } from "./dutyTally";
 
@@ -39,12 +40,11 @@ export function meanScore(inspections: readonly ScoredInspection[], category?: C
 }
 
 export function speedOf(tallies: readonly TimingTally[]): SpeedFigures | null {
-  const count = sumBy(tallies, (tally) => tally.count);
-  const seconds = sumBy(tallies, (tally) => tally.seconds);
-  const withinTarget = sumBy(tallies, (tally) => tally.withinTarget);
-  if (count === 0) return null;
-  const averageSeconds = Math.round(seconds / count);
-  return { count, averageSeconds, withinTargetPct: percentOf(withinTarget, count) };
+  return figuresOfTotals({
+    count: sumBy(tallies, (tally) => tally.count),
+    seconds: sumBy(tallies, (tally) => tally.seconds),
+    withinTarget: sumBy(tallies, (tally) => tally.withinTarget),
+  });
 }
 
 export function figuresOf(days: readonly DayEntry[], now: number): Figures {

@@ -49,6 +49,15 @@ export interface Report extends Findings {
   stores: StoreReport[];
 }
 
+// An open report is built again on every change and every minute, mostly from the same rollups.
+const unpacked = new WeakMap<Rollup, DayEntry[]>();
+
+function entriesOf(rollup: Rollup): DayEntry[] {
+  const entries = unpacked.get(rollup) ?? unpackDays(rollup);
+  unpacked.set(rollup, entries);
+  return entries;
+}
+
 export function buildReport({ range, now, stores, rollups, actions }: ReportSources): Report {
   const ranges = { current: range, before: periodBefore(range) };
   const rollupsOf = groupBy(sortBy(rollups, ["month"]), (rollup) => rollup.storeId);
@@ -66,7 +75,7 @@ export function buildReport({ range, now, stores, rollups, actions }: ReportSour
   const reports = [...stores]
     .sort((a, b) => compareNames(a.name, b.name) || compareNames(a.code, b.code))
     .flatMap((store): StoreReport[] => {
-      const entries = (rollupsOf[store.id] ?? []).flatMap(unpackDays);
+      const entries = (rollupsOf[store.id] ?? []).flatMap(entriesOf);
       const days = forBoth(ranges, (each) => entries.filter((day) => isWithin(day.date, each)));
       const open = actionsOf[store.id] ?? [];
       const both = [...days.before, ...days.current];

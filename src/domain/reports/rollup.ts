@@ -1,6 +1,6 @@
 import { groupBy, sortBy, uniqBy } from "es-toolkit/array";
 import type { Store } from "../store";
-import { dayEntry, isBlank, type DayEntry, type DaySources } from "./dayEntry";
+import { dayEntry, hasDuties, hasRecords, type DayEntry, type DaySources } from "./dayEntry";
 import { settleTally, tallyDuties, type DutyTally } from "./dutyTally";
 import { packDays, unpackDays } from "./packedDays";
 import { datesIn, monthOf, type DateRange } from "./period";
@@ -39,14 +39,17 @@ export function withDays(
 ): Rollup {
   const today = latestDay(store, now);
   const kept = stored && !afresh ? unpackDays(stored) : [];
+  // A fast clock can mark a day to come, on which nothing is due yet. And a slow run can find a day
+  // that has begun since its own `now`.
+  const lastBegun = kept.findLast(hasDuties)?.date ?? today;
+  const hasBegun = ({ date }: DayEntry) => date <= today || date <= lastBegun;
   const days = uniqBy([...rebuilt, ...kept], (day) => day.date)
     .map((day) => {
-      // A fast clock can mark a day to come. What is due on it is not settled until it begins.
       const settle = (tally: DutyTally) =>
-        day.date > today ? tallyDuties([]) : settleTally(tally, now);
+        hasBegun(day) ? settleTally(tally, now) : tallyDuties([]);
       return { ...day, checks: settle(day.checks), checklists: settle(day.checklists) };
     })
-    .filter((day) => !isBlank(day));
+    .filter((day) => hasDuties(day) || hasRecords(day));
   return {
     id: rollupId(store, month),
     orgId: store.orgId,

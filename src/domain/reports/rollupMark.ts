@@ -1,7 +1,8 @@
-import { uniq } from "es-toolkit/array";
+import { groupBy, uniq } from "es-toolkit/array";
 import { addDays, localDate } from "../calendar";
 import type { Store } from "../store";
-import { storeInstant } from "../storeDay";
+import { storeInstant, type PlanHistory } from "../storeDay";
+import { datesIn, monthOf } from "./period";
 
 /** Says that a rollup is out of date, or will be at `dueAt`. Only the server sees marks. */
 export interface RollupMark {
@@ -18,6 +19,12 @@ export function markId({ orgId, storeId, date, reach }: RollupMark): string {
   return `${orgId}_${storeId ?? "all"}_${date}_${reach}`;
 }
 
+/** It reaches back far enough for yesterday's checklists, which are still open, in any timezone. */
+export function settingsMark(orgId: string, storeId: string | null, changedAt: number): RollupMark {
+  const date = addDays(localDate(changedAt, "UTC"), -2);
+  return { orgId, storeId, date, reach: "onward", dueAt: changedAt };
+}
+
 /** The store's today. A move to a timezone further west takes back no day that had begun. */
 export function latestDay({ history, timezone }: Store, now: number): string {
   const dates = uniq(history.map((settings) => settings.timezone)).map((zone) =>
@@ -31,4 +38,32 @@ export function nextDayMark(store: Store, now: number): RollupMark {
   const date = addDays(latestDay(store, now), 1);
   const dueAt = storeInstant(store, date, "00:00");
   return { orgId: store.orgId, storeId: store.id, date, reach: "onward", dueAt };
+}
+
+/** None while a store is archived or its plan is lapsed. The change that ends either leaves a mark. */
+export function marksToCome(org: PlanHistory, store: Store, now: number): RollupMark[] {
+  const mark = nextDayMark(store, now);
+  return store.archived || mark.dueAt >= org.entitledUntil ? [] : [mark];
+}
+
+export interface MarkedMonth {
+  month: string;
+  dates: string[];
+  /** Every one of its days so far is marked. */
+  afresh: boolean;
+}
+
+/** The days that one store's marks name. */
+export function markedMonths(
+  store: Store,
+  marks: readonly RollupMark[],
+  now: number,
+): MarkedMonth[] {
+  const datesOf = (reach: RollupMark["reach"]) =>
+    marks.filter((mark) => mark.reach === reach).map((mark) => mark.date);
+  const [from] = datesOf("onward").sort();
+  const onward = from ? datesIn({ from, to: latestDay(store, now) }) : [];
+  return Object.entries(groupBy(uniq([...datesOf("day"), ...onward]), monthOf)).map(
+    ([month, dates]) => ({ month, dates, afresh: onward.includes(`${month}-01`) }),
+  );
 }
