@@ -1,0 +1,31 @@
+import { SERVER_AUTHOR, type Action, type ActionEvent } from "./action";
+import { EVENT_NAMES, whyNotApplied } from "./actionHistory";
+
+/** An action event, with what it takes to read it away from its action. */
+export interface TrailStep {
+  event: ActionEvent;
+  /** What happened, such as "Marked done". */
+  name: string;
+  title: string;
+  /** Null for a hand-over, which no person made. */
+  userId: string | null;
+  /** Why it changed nothing, or null if it counted. */
+  refusal: string | null;
+}
+
+export function actionTrail(events: readonly ActionEvent[], actions: readonly Action[]) {
+  const byId = new Map(actions.map((action) => [action.id, action]));
+  return events.map((event): TrailStep => {
+    // An event can arrive a moment before the server has folded it into its action.
+    const { title = event.terms.title ?? "Action", history = [] } = byId.get(event.actionId) ?? {};
+    const entry = history.find(({ id }) => id === event.id);
+    const handedOver = event.userId === SERVER_AUTHOR;
+    return {
+      event,
+      name: handedOver ? "Handed over" : EVENT_NAMES[event.type],
+      title,
+      userId: handedOver ? null : event.userId,
+      refusal: entry ? whyNotApplied(entry, history) : null,
+    };
+  });
+}
