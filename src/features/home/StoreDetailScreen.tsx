@@ -1,11 +1,14 @@
 import { router } from "expo-router";
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import Pencil from "lucide-react-native/icons/pencil";
 import { StartInspectionButton } from "@/features/inspection/components/StartInspectionButton";
 import { useRouteStore } from "@/hooks/useRouteStore";
 import { useMe } from "@/stores/useSessionStore";
 import { Hint } from "@/ui/Hint";
 import { IconButton } from "@/ui/IconButton";
+import { ListCard } from "@/ui/ListCard";
 import { PushedScreen } from "@/ui/PushedScreen";
+import { COLOURS } from "@/ui/theme";
 import { zoneLabel } from "@/ui/TimezoneField";
 import { Unavailable } from "@/ui/Unavailable";
 import { StoreActivity } from "./components/StoreActivity";
@@ -32,6 +35,12 @@ export function StoreDetailScreen() {
       {store ? (
         <>
           <Hint>{`Store ${store.code} · ${zoneLabel(store.timezone)}${store.archived ? " · Archived" : ""}`}</Hint>
+          <ListCard
+            leading={<CalendarClock size={24} color={COLOURS.ink} />}
+            title="Replay a day"
+            detail="What was recorded, and what was missed"
+            onPress={() => router.navigate(`/replay?store=${store.id}`)}
+          />
           <StoreActivity store={store} />
         </>
       ) : (

@@ -3,6 +3,7 @@ import { Redirect, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
 import { counted } from "@/domain/wording";
+import { InspectionPdfButton } from "@/features/exports/components/InspectionPdfButton";
 import { SyncNotice } from "@/features/sync/components/SyncNotice";
 import { InspectionTimings } from "@/features/timers/components/InspectionTimings";
 import { useStoreById } from "@/stores/chain";
@@ -50,6 +51,9 @@ export function ResultScreen() {
                 {failed.length > 0 && <FailedItems inspection={inspection} rows={failed} />}
               </Section>
               <InspectionTimings inspectionId={inspection.id} storeId={inspection.storeId} />
+              {store && rows && (
+                <InspectionPdfButton store={store} inspection={inspection} rows={rows} />
+              )}
               {others.length > 0 && (
                 <Button
                   variant="link"
