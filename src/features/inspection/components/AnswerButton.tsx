@@ -1,4 +1,3 @@
-import { Text } from "react-native";
 import type { Result } from "@/domain/scoring";
 import { tick } from "@/lib/haptics";
 import { answerItem } from "@/stores/inspecting";
@@ -28,12 +27,9 @@ export function AnswerButton({ draftId, itemId, result }: AnswerButtonProps) {
         answerItem(draftId, itemId, { result });
       }}
       className={`min-h-12 flex-1 items-center justify-center rounded-lg border ${chosen ? look.chosen : "border-gray-300 bg-white"}`}
+      textClassName={`text-base font-semibold ${chosen ? "text-white" : "text-gray-700"}`}
     >
-      <Text
-        className={`select-none text-base font-semibold ${chosen ? "text-white" : "text-gray-700"}`}
-      >
-        {`${look.mark} ${look.label}`}
-      </Text>
+      {`${look.mark} ${look.label}`}
     </QuickRadio>
   );
 }

@@ -32,11 +32,12 @@ export function ItemRow({ draftId, item, pointedAt }: ItemRowProps) {
   const pictured = useAnswerHasPhoto(draftId, item.id);
   const [opened, setOpened] = useRecyclingState(false, [item.id]);
   const showsEvidence = failed || noted || pictured || opened;
+  // Unless rows are clipped, the first tap after a scroll has a browser paint far more of a long list.
   return (
     <View
       role="group"
       aria-label={item.text}
-      className={`gap-2 rounded-xl p-3 ${failed ? "bg-red-50" : "bg-gray-100"}`}
+      className={`gap-2 rounded-xl p-3 web:overflow-hidden ${failed ? "bg-red-50" : "bg-gray-100"}`}
     >
       <View className="flex-row items-center gap-2">
         <Text className="flex-1 text-base font-semibold text-gray-900">{item.text}</Text>

@@ -1,6 +1,10 @@
-import { Pressable } from "react-native";
+import { Pressable, Text } from "react-native";
 import type { QuickRadioProps } from "./QuickRadio.types";
 
-export function QuickRadio({ label, chosen, ...rest }: QuickRadioProps) {
-  return <Pressable role="radio" aria-label={label} aria-checked={chosen} {...rest} />;
+export function QuickRadio({ label, chosen, textClassName, children, ...rest }: QuickRadioProps) {
+  return (
+    <Pressable role="radio" aria-label={label} aria-checked={chosen} {...rest}>
+      <Text className={textClassName}>{children}</Text>
+    </Pressable>
+  );
 }

@@ -1,9 +1,8 @@
-import type { ReactNode } from "react";
-
 export type QuickRadioProps = {
   label: string;
   chosen: boolean;
   onPress: () => void;
   className: string;
-  children: ReactNode;
+  textClassName: string;
+  children: string;
 };

@@ -4,17 +4,19 @@ import { useDraftsStore } from "@/stores/useDraftsStore";
 import { GradeBadge } from "@/ui/GradeBadge";
 import { ProgressBar } from "@/ui/ProgressBar";
 import { useRunCount, useRunProgress, type Run } from "../hooks/useRunProgress";
+import { QuickText } from "./QuickText";
 
 const STORAGE_WORDS = { saving: "Saving", failed: "Not saved", stored: "Saved" };
 
 function StorageState({ draftId }: { draftId: string }) {
   const state = useDraftsStore(({ unstored }) => unstored[draftId] ?? "stored");
   return (
-    <Text
+    <QuickText
+      widest={STORAGE_WORDS[state === "stored" ? "saving" : state]}
       className={`min-w-12 text-right text-sm ${state === "failed" ? "font-semibold text-red-700" : "text-gray-600"}`}
     >
       {STORAGE_WORDS[state]}
-    </Text>
+    </QuickText>
   );
 }
 
@@ -27,9 +29,13 @@ function Grade(run: Run) {
 function Percentage(run: Run) {
   const scorePct = useRunProgress(run, ({ score }) => score?.scorePct ?? null);
   return (
-    <Text testID="running-score" className="grow text-2xl font-bold text-gray-900">
+    <QuickText
+      testID="running-score"
+      widest={percentText(100)}
+      className="grow text-2xl font-bold text-gray-900"
+    >
       {scorePct === null ? "–" : percentText(scorePct)}
-    </Text>
+    </QuickText>
   );
 }
 

@@ -1,0 +1,6 @@
+import { Text } from "react-native";
+import type { QuickTextProps } from "./QuickText.types";
+
+export function QuickText({ widest: _widest, ...text }: QuickTextProps) {
+  return <Text {...text} />;
+}
