@@ -1,6 +1,7 @@
 import { test as base, expect } from "@playwright/test";
 import { seedChain } from "../../support/chain";
 import { PHONE } from "../../support/chromium";
+import { trackStreams } from "../../support/streams";
 import { Phone } from "./Phone";
 
 export { expect };
@@ -9,17 +10,29 @@ export const test = base.extend({
   chainOptions: [{}, { option: true }],
   chain: async ({ chainOptions }, provide) => provide(await seedChain(chainOptions)),
 
-  phone: async ({ page }, provide) => {
+  /** Outlives the contexts, so that no page is left to reconnect. */
+  watchStreams: [
+    async ({ browser: _browser }, provide) => {
+      const endings = [];
+      await provide((context) => endings.push(trackStreams(context)));
+      await Promise.all(endings.map((end) => end()));
+    },
+    { auto: true },
+  ],
+
+  phone: async ({ page, watchStreams }, provide) => {
+    watchStreams(page.context());
     const phone = new Phone(page);
     await provide(phone);
     expect(phone.crashes).toEqual([]);
   },
 
   /** Opens another device, with storage of its own. */
-  anotherPhone: async ({ browser, baseURL }, provide) => {
+  anotherPhone: async ({ browser, baseURL, watchStreams }, provide) => {
     const phones = [];
     await provide(async (options = {}) => {
       const context = await browser.newContext({ ...PHONE, baseURL, ...options });
+      watchStreams(context);
       phones.push(new Phone(await context.newPage()));
       return phones.at(-1);
     });
