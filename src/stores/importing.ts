@@ -1,7 +1,8 @@
-import { chunk } from "es-toolkit/array";
+import { chunk, sortBy } from "es-toolkit/array";
 import type * as z from "zod/mini";
 import { AppError, toAppError } from "@/domain/errors";
 import { importStores, STORES_PER_CALL } from "@/domain/imports/storeImport";
+import { storeCodeKey } from "@/domain/store";
 import { grouped } from "@/domain/wording";
 import { callServer } from "@/services/callServer";
 
@@ -11,7 +12,9 @@ export async function sendStores(
   onProgress: (saved: number) => void,
 ): Promise<void> {
   let saved = 0;
-  for (const batch of chunk(rows, STORES_PER_CALL)) {
+  // The server reads neighbouring codes as one range.
+  const byCode = sortBy(rows, [({ code }) => storeCodeKey(code)]);
+  for (const batch of chunk(byCode, STORES_PER_CALL)) {
     await callServer(importStores, { rows: batch, ...forNew }).catch((cause: unknown) => {
       if (saved === 0) throw cause;
       const { code, message } = toAppError(cause);

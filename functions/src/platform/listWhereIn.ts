@@ -1,16 +1,17 @@
 import { chunk, flatMapAsync } from "es-toolkit/array";
-import type { Query } from "firebase-admin/firestore";
+import type { Query, Transaction } from "firebase-admin/firestore";
 import { list } from "./database";
 
-const MOST_IN_A_QUERY = 30;
+export const MOST_IN_A_QUERY = 30;
 
 /** An "in" query over any number of values. */
 export function listWhereIn<Record>(
   query: Query<Record>,
   field: string,
   values: readonly string[],
+  transaction?: Transaction,
 ): Promise<Record[]> {
   return flatMapAsync(chunk(values, MOST_IN_A_QUERY), (some) =>
-    list(query.where(field, "in", some)),
+    list(query.where(field, "in", some), transaction),
   );
 }

@@ -40,7 +40,8 @@ async function copyInParts(
 ): Promise<string[]> {
   const full: string[] = [];
   let done = 0;
-  for (const part of chunk(storeIds, storesPerCopy(equipmentIds.length))) {
+  // The server reads neighbouring ids as one range.
+  for (const part of chunk([...storeIds].sort(), storesPerCopy(equipmentIds.length))) {
     onProgress(done);
     full.push(...(await callServer(copyEquipment, { equipmentIds, storeIds: part })).fullStoreIds);
     done += part.length;
