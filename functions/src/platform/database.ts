@@ -1,4 +1,5 @@
 import { createHash } from "node:crypto";
+import { retry } from "es-toolkit/function";
 import {
   getFirestore,
   type CollectionReference,
@@ -52,11 +53,16 @@ export async function getInOrg<Name extends CollectionName>(
   return record;
 }
 
+/** The SDK starts an expired transaction again, but not one closed after a wait for a lock. */
+const wasClosedUncommitted = (error: unknown) =>
+  /Transaction is invalid or closed/.test(String(error));
+
 export function transact<Value>(
   work: (transaction: Transaction) => Promise<Value>,
 ): Promise<Value> {
   // Of requests that contend, as few as one wins each round, so the default five can run out.
-  return getFirestore().runTransaction(work, { maxAttempts: 10 });
+  const run = () => getFirestore().runTransaction(work, { maxAttempts: 10 });
+  return retry(run, { retries: 3, shouldRetry: wasClosedUncommitted });
 }
 
 /** The same parts always give the same id, which makes a repeated request safe. */
