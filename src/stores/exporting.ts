@@ -11,7 +11,7 @@ import { shareRecords, type RecordsRequest } from "@/services/exports/shareRecor
 import type { MediaStore } from "@/services/mediaStore";
 import { MAX_DISJUNCTIONS } from "@/services/recordQuery";
 import { readRecords } from "@/services/recordReads";
-import { useOrganisationStore, usePeopleStore } from "./chainMirrors";
+import { useOrganisationStore } from "./chainMirrors";
 import { withOwn } from "./ownRecords";
 import { requireConnection } from "./requireConnection";
 import { usePhotosStore } from "./usePhotosStore";
@@ -19,11 +19,7 @@ import { currentUser } from "./useSessionStore";
 
 /** Everyone's name. The device may keep only some, and a file must not call the rest "Removed user". */
 export async function everyName(): Promise<(userId: string) => string> {
-  const { records, live, whole } = usePeopleStore.getState();
-  const people =
-    live && whole
-      ? records
-      : await readRecords({ collection: "users", orgId: currentUser().orgId });
+  const people = await readRecords({ collection: "users", orgId: currentUser().orgId });
   const byId = new Map(people.map((person) => [person.id, person]));
   return (userId) => nameOf(byId.get(userId));
 }
