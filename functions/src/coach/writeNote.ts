@@ -1,0 +1,74 @@
+import { withTimeout } from "es-toolkit/promise";
+import { error as logError } from "firebase-functions/logger";
+import type { Briefing } from "@/domain/coach/fact";
+import type { CoachNote } from "@/domain/coachNote";
+import { records } from "../platform/database";
+import type { Job } from "../platform/job";
+import { unlessOvertaken } from "../reports/marks";
+import type { CoachWriter } from "./coachWriter";
+
+/** Shorter than the app's wait for a call. */
+const TIME_TO_WRITE = 40_000;
+const TIME_TO_SAVE = 10_000;
+const ABANDONED_A_RUN = 500;
+
+const FAILED = { status: "failed", pendingUntil: null } as const;
+
+/** Which note. Its id is derived from what it is about, so a repeat finds the same one. */
+export type NoteKey = Omit<CoachNote, "body" | "status" | "pendingUntil" | "createdAt">;
+
+/** `fields` are stored with the finished note, and the writer never sees them. */
+export type Gathered = Briefing & { fields?: Partial<NoteKey> };
+
+/**
+ * Takes a note through pending to ready or failed. It leaves alone one that is ready, or that
+ * another run is writing, so it is also how a note is retried.
+ */
+export async function writeNote(
+  key: NoteKey,
+  writer: CoachWriter,
+  gather: () => Promise<Gathered> | Gathered,
+  timeToWrite = TIME_TO_WRITE,
+): Promise<void> {
+  const snapshot = await records("coachNotes").doc(key.id).get();
+  const { ref, updateTime: lastUpdateTime } = snapshot;
+  const stored = snapshot.data();
+  const now = Date.now();
+  if (stored?.status === "ready" || (stored?.pendingUntil ?? 0) > now) return;
+
+  const pending: CoachNote = {
+    ...key,
+    body: "",
+    status: "pending",
+    pendingUntil: now + timeToWrite + TIME_TO_SAVE,
+    createdAt: stored?.createdAt ?? now,
+  };
+  const claim = lastUpdateTime ? ref.update(pending, { lastUpdateTime }) : ref.create(pending);
+  if (!(await unlessOvertaken(claim))) return;
+
+  const signal = AbortSignal.timeout(timeToWrite);
+  const outcome = await withTimeout(async () => {
+    const { fields, ...briefing } = await gather();
+    const body = await writer.write(briefing, { orgId: key.orgId, kind: key.kind, signal });
+    return { ...fields, body, status: "ready", pendingUntil: null } as const;
+  }, timeToWrite).catch((error: unknown) => {
+    logError(`The ${key.kind} note ${key.id} could not be written.`, error);
+    return FAILED;
+  });
+  await unlessOvertaken(ref.update(outcome, { lastUpdateTime: (await claim).writeTime }));
+}
+
+/** Fails the notes whose writer crashed, so that they can be retried. */
+export const failAbandonedNotes: Job = {
+  name: "failAbandonedNotes",
+  schedule: "every 1 minutes",
+  async run(now) {
+    const overdue = records("coachNotes").where("pendingUntil", "<=", now);
+    const { docs } = await overdue.limit(ABANDONED_A_RUN).select().get();
+    await Promise.all(
+      docs.map(({ ref, updateTime }) =>
+        unlessOvertaken(ref.update(FAILED, { lastUpdateTime: updateTime })),
+      ),
+    );
+  },
+};
