@@ -107,6 +107,18 @@ service cloud.firestore {
     match /checklistLogs/{id} { allow read: if readsStore(); }
     match /rollups/{id} { allow read: if readsStore(); }
 
+    match /coachNotes/{id} {
+      // Starter has no chat and no weekly summaries. A lapse hides nothing.
+      function readsPaid() {
+        return readsOrg() && me().role != 'inspector'
+          && stored('organisations', resource.data.orgId).plan != 'starter';
+      }
+      allow read: if resource.data.kind in ['inspection_summary', 'game_plan'] && readsStore();
+      // The chain's summary has no store, so only an admin passes.
+      allow read: if resource.data.kind == 'weekly' && readsPaid() && readsStore();
+      allow read: if resource.data.kind == 'chat' && readsPaid() && resource.data.askerId == request.auth.uid;
+    }
+
     // ---- Written by their author ----
 
     match /users/{id} {

@@ -6,9 +6,9 @@ export const stored = async (collection, id) => (await records(collection).doc(i
 
 /** When each of an organisation's documents was last changed, by path, in every collection. */
 export async function footprint(orgId) {
-  // Marks are left out, since triggers leave them some time after the write that they follow.
+  // These are left out, since triggers leave them some time after the write that they follow.
   const collections = (await getFirestore().listCollections()).filter(
-    ({ id }) => id !== "rollupMarks",
+    ({ id }) => !["rollupMarks", "weeklyRuns"].includes(id),
   );
   const snapshots = await Promise.all(
     collections.map((collection) => collection.where("orgId", "==", orgId).select().get()),

@@ -1,3 +1,4 @@
+import type { CoachWriter } from "../coach/coachWriter";
 import type { Messenger } from "../mail/messenger";
 import type { ReceiptCheck } from "../plans/receiptCheck";
 
@@ -6,6 +7,7 @@ export interface ServerServices {
   /** Where the web build is served, for links. */
   appUrl(): string;
   messenger: Messenger;
+  coachWriter: CoachWriter;
   /** Without one, purchases are refused. */
   receiptCheck?: ReceiptCheck;
 }

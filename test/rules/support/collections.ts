@@ -38,7 +38,9 @@ export const COLLECTIONS = {
   actions: { readers: "store" },
   rollups: { readers: "store" },
   rollupMarks: { readers: "nobody" },
+  // Who reads a note depends on its kind: see coachNotes.test.ts.
   coachNotes: { readers: "nobody" },
+  weeklyRuns: { readers: "nobody" },
   unheardOf: { readers: "nobody" },
   inspections: {
     readers: "store",
