@@ -1,6 +1,7 @@
 import { withTimeout } from "es-toolkit/promise";
 import { error as logError } from "firebase-functions/logger";
 import type { Briefing } from "@/domain/coach/fact";
+import { markdownOf, type Phrase } from "@/domain/coach/phrase";
 import type { CoachNote } from "@/domain/coachNote";
 import { records } from "../platform/database";
 import type { Job } from "../platform/job";
@@ -17,8 +18,8 @@ const FAILED = { status: "failed", pendingUntil: null } as const;
 /** Which note. Its id is derived from what it is about, so a repeat finds the same one. */
 export type NoteKey = Omit<CoachNote, "body" | "status" | "pendingUntil" | "createdAt">;
 
-/** `fields` are stored with the finished note, and the writer never sees them. */
-export type Gathered = Briefing & { fields?: Partial<NoteKey> };
+/** `footer` ends the note and `fields` are stored with it. The writer sees neither. */
+export type Gathered = Briefing & { footer?: Phrase; fields?: Partial<NoteKey> };
 
 /**
  * Takes a note through pending to ready or failed. It leaves alone one that is ready, or that
@@ -48,8 +49,9 @@ export async function writeNote(
 
   const signal = AbortSignal.timeout(timeToWrite);
   const outcome = await withTimeout(async () => {
-    const { fields, ...briefing } = await gather();
-    const body = await writer.write(briefing, { orgId: key.orgId, kind: key.kind, signal });
+    const { footer, fields, ...briefing } = await gather();
+    const text = await writer.write(briefing, { orgId: key.orgId, kind: key.kind, signal });
+    const body = footer ? `${text}\n\n${markdownOf(footer)}` : text;
     return { ...fields, body, status: "ready", pendingUntil: null } as const;
   }, timeToWrite).catch((error: unknown) => {
     logError(`The ${key.kind} note ${key.id} could not be written.`, error);
