@@ -10,10 +10,9 @@ import {
 } from "@/domain/actionSteps";
 import { EVENT_NAMES } from "@/domain/actionHistory";
 import { AppError } from "@/domain/errors";
-import { storeManager } from "@/domain/people";
+import { storeManager, type User } from "@/domain/people";
 import type { Store } from "@/domain/store";
 import { allFinished } from "@/lib/allFinished";
-import { usePeopleStore } from "./chainMirrors";
 import { stampFor } from "./ownRecords";
 import { requirePlan } from "./plan";
 import { unsentOn } from "./useActionsStore";
@@ -34,8 +33,8 @@ async function saveEvent(title: string, event: Omit<ActionEvent, "userId" | "rol
 }
 
 /** Who gets a new action in this store, unless someone chooses otherwise. */
-export function usualAssigneeId(store: Store): string {
-  return (storeManager(store, usePeopleStore.getState().records) ?? currentUser()).id;
+export function usualAssigneeId(store: Store, people: readonly User[]): string {
+  return (storeManager(store, people) ?? currentUser()).id;
 }
 
 export function raiseAction(store: Store, raising: Raising, eventId?: string): Promise<void> {
@@ -51,8 +50,11 @@ export function raiseAction(store: Store, raising: Raising, eventId?: string): P
   });
 }
 
-export async function raiseForItems(store: Store, failed: readonly FailedItem[]): Promise<void> {
-  const assigneeId = usualAssigneeId(store);
+export async function raiseForItems(
+  store: Store,
+  failed: readonly FailedItem[],
+  assigneeId: string,
+): Promise<void> {
   await allFinished(
     failed.map((each) => raiseAction(store, raisingForItem(each, assigneeId, Date.now()))),
   );

@@ -3,14 +3,14 @@ import type { User } from "@/domain/people";
 import { watchForeground } from "@/lib/deviceSignals";
 import { reopenStreams } from "@/services/keepListening";
 import type { OperatorServices } from "@/services/operatorServices";
-import { byRecentUse, workableStores } from "./chain";
+import { nearStores, workableStores } from "./chain";
 import { useOrganisationStore, useStoreListStore } from "./chainMirrors";
 import type { Scope } from "./shiftPart";
 import { SHIFT_PARTS } from "./shiftParts";
 import { useDeviceStore } from "./useDeviceStore";
 import { useEchoStore } from "./useEchoStore";
 import { sendNow } from "./useOutboxStore";
-import { NEAR_STORES, usePreferencesStore } from "./usePreferencesStore";
+import { usePreferencesStore } from "./usePreferencesStore";
 import { currentUser, useSessionStore } from "./useSessionStore";
 
 const LONG_SLEEP = 5 * MINUTE;
@@ -21,10 +21,7 @@ function currentScope(): Scope {
   const me = currentUser();
   const org = useOrganisationStore.getState().records[0] ?? null;
   const stores = workableStores(useStoreListStore.getState().records, me);
-  const near = byRecentUse(stores, usePreferencesStore.getState().recentStoreIds).slice(
-    0,
-    NEAR_STORES,
-  );
+  const near = nearStores(stores, usePreferencesStore.getState().recentStoreIds);
   const [store] = near;
   return {
     me,

@@ -16,6 +16,7 @@ import { useChecklistLogsStore } from "./useChecklistLogsStore";
 import { draftsPart } from "./useDraftsStore";
 import { echoPart } from "./useEchoStore";
 import { useInspectionsStore } from "./useInspectionsStore";
+import { otherPeoplePart } from "./useOtherPeopleStore";
 import { outboxPart } from "./useOutboxStore";
 import { photosPart } from "./usePhotosStore";
 import { preferencesPart } from "./usePreferencesStore";
@@ -34,6 +35,7 @@ export const SHIFT_PARTS: ShiftPart[] = [
   billingPart,
   useStoreListStore.part,
   usePeopleStore.part,
+  otherPeoplePart,
   useEquipmentStore.part,
   useTimerTargetsStore.part,
   useChecklistTemplatesStore.part,

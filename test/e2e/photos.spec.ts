@@ -14,7 +14,7 @@ async function failOneItem(phone, chain) {
   return { home, run, photos: new PhotosPage(run.item("Item 1")) };
 }
 
-const failedItems = (screen) => new PhotosPage(screen.section("Failed items"));
+const failedItems = (screen) => new PhotosPage(screen.section("Result"));
 const copies = (file, count) => range(count).map((index) => ({ ...file, name: `${index}.jpg` }));
 
 test(

@@ -2,9 +2,9 @@ import Trash from "lucide-react-native/icons/trash";
 import { useEffect, useState } from "react";
 import { activeColleagues, leavingNeeds } from "@/domain/access";
 import { AppError } from "@/domain/errors";
+import { useEveryone } from "@/features/people/hooks/usePeople";
 import { useTask } from "@/hooks/useTask";
 import { useOrganisation } from "@/stores/chain";
-import { usePeopleStore } from "@/stores/chainMirrors";
 import { deleteMyData, sendAllWork } from "@/stores/deleting";
 import { requireConnection } from "@/stores/requireConnection";
 import { useMe } from "@/stores/useSessionStore";
@@ -26,10 +26,10 @@ const CONSEQUENCES = {
 export function DeletionScreen() {
   const me = useMe();
   const orgName = useOrganisation()?.name ?? "your organisation";
-  const people = usePeopleStore((mirror) => mirror.records);
+  const { people, complete, loading, error: peopleError } = useEveryone(me.role === "admin");
   const unsentWarning = useUnsentWarning();
   const [successorId, setSuccessorId] = useState<string | null>(null);
-  const needs = leavingNeeds(me, people);
+  const needs = complete ? leavingNeeds(me, people) : null;
   const closeOrganisation = needs === "closure";
   const closureWarning = closeOrganisation
     ? `You are the only member, so ${orgName} closes too. Nobody will be able to open its records again. Cancel any subscription where you bought it.`
@@ -39,6 +39,7 @@ export function DeletionScreen() {
 
   const { run, busy, error } = useTask(async () => {
     requireConnection();
+    if (peopleError) throw peopleError;
     if (needs === "successor" && !successorId) throw new AppError("last-admin");
     const sure = await ask({
       title: closeOrganisation ? `Close ${orgName}?` : "Delete your data?",
@@ -57,7 +58,13 @@ export function DeletionScreen() {
       footer={
         <>
           <Notice message={aboutSuccessor ? null : error?.message} />
-          <Button label="Delete my data" variant="danger" busy={busy} onPress={run} />
+          <Button
+            label="Delete my data"
+            variant="danger"
+            busy={busy}
+            disabled={loading}
+            onPress={run}
+          />
         </>
       }
     >

@@ -12,7 +12,7 @@ import { adminOnly } from "@/features/settings/adminOnly";
 import { AwaitingScreen } from "@/features/settings/components/AwaitingScreen";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { callServer } from "@/services/callServer";
-import { useStoreListStore } from "@/stores/chainMirrors";
+import { useEquipmentStore, useStoreListStore } from "@/stores/chainMirrors";
 import { usePreferencesStore } from "@/stores/usePreferencesStore";
 import { Button } from "@/ui/Button";
 import { CheckRow } from "@/ui/CheckRow";
@@ -76,9 +76,8 @@ function CopyForm({ store, pieces }: { store: Store; pieces: Equipment[] }) {
         icon: Copy,
       });
       if (!sure) return;
-      const full = await copyInParts(
-        { equipmentIds: intersection(equipmentIds, pieceIds), storeIds },
-        setDone,
+      const full = await useEquipmentStore.pausedFor(() =>
+        copyInParts({ equipmentIds: intersection(equipmentIds, pieceIds), storeIds }, setDone),
       );
       if (full.length > 0) await tellOfFullStores(full);
       else toast(`Copied to ${stores}`);

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { ROLE_NAMES, storeManager } from "@/domain/people";
 import type { StoreDetails } from "@/domain/storeEditing";
 import { compareNames } from "@/domain/wording";
-import { usePeopleStore } from "@/stores/chainMirrors";
+import { usePeopleOf } from "@/features/people/hooks/usePeople";
 import { Hint } from "@/ui/Hint";
 import { PickerSheet } from "@/ui/PickerSheet";
 import { SelectField } from "@/ui/SelectField";
@@ -15,11 +15,11 @@ type ManagerFieldProps = { storeId: string; control: Control<StoreDetails> };
 
 export function ManagerField({ storeId, control }: ManagerFieldProps) {
   const { field, fieldState } = useController({ control, name: "managerId" });
-  const people = usePeopleStore((mirror) => mirror.records);
+  const { people, complete, caveat } = usePeopleOf([storeId]);
   const [picking, setPicking] = useState(false);
 
   const unnamed = { id: storeId, managerId: null };
-  const fallback = storeManager(unnamed, people);
+  const fallback = complete && storeManager(unnamed, people);
   const automatic = {
     id: "automatic",
     label: fallback ? `Automatic (${fallback.displayName})` : "Automatic",
@@ -33,7 +33,8 @@ export function ManagerField({ storeId, control }: ManagerFieldProps) {
       detail: `${ROLE_NAMES[role]} · ${email}`,
     }))
     .sort((a, b) => compareNames(a.label, b.label));
-  const chosen = able.find(({ id }) => id === field.value) ?? automatic;
+  const unlisted = !complete && field.value ? { id: field.value, label: "A colleague" } : automatic;
+  const chosen = able.find(({ id }) => id === field.value) ?? unlisted;
   return (
     <View className="gap-1">
       <SelectField
@@ -50,7 +51,11 @@ export function ManagerField({ storeId, control }: ManagerFieldProps) {
           selectedIds={[chosen.id]}
           onPick={(id) => field.onChange(id === automatic.id ? null : id)}
           onClose={() => setPicking(false)}
-          footer={<Hint>To choose another manager, first give them this store under People.</Hint>}
+          footer={
+            <Hint>
+              {caveat ?? "To choose another manager, first give them this store under People."}
+            </Hint>
+          }
         />
       )}
     </View>
