@@ -33,7 +33,7 @@ export const actionTermsSchema = z.object({
 export type ActionTerms = z.infer<typeof actionTermsSchema>;
 
 const actionSourceSchema = z.object({
-  sourceType: z.enum(["answer", "templog", "manual"]),
+  sourceType: z.enum(["answer", "templog", "foodlog", "manual"]),
   sourceId: z.nullable(idField),
   inspectionId: z.nullable(idField),
   /** The template item or the piece of equipment that the action is about. */

@@ -134,6 +134,7 @@ export const TIMINGS_TABLE: RecordTable<TimerSession> = {
 const SOURCE_NAMES = {
   answer: "Failed item",
   templog: "Flagged reading",
+  foodlog: "Flagged food",
   manual: "Raised by hand",
 };
 
