@@ -1,21 +1,19 @@
-import { rankedSections, type Briefing, type Fact, type FactSection } from "./fact";
-import { markdownOf, say } from "./phrase";
+import { rankedSections, type Briefing, type FactSection } from "./fact";
+import { markdownOf, say, usersMarkdown } from "./phrase";
 
-const lineOf = ({ says, advice }: Fact) => markdownOf(advice ? say`${says} ${advice}` : says);
-
-function blockOf({ layout, facts }: FactSection): string {
-  const lines = facts.map(lineOf);
+function laidOut(layout: FactSection["layout"], lines: string[]): string {
   if (layout === "paragraph") return lines.join(" ");
   const marker = (index: number) => (layout === "bullets" ? "-" : `${index + 1}.`);
   return lines.map((line, index) => `${marker(index)} ${line}`).join("\n");
 }
 
 /** A briefing as Markdown, riskiest first, each claim followed by what to do about it. */
-export function composeNote(briefing: Briefing): string {
-  return rankedSections(briefing)
-    .flatMap((section) => [
-      ...(section.heading ? [`### ${markdownOf([section.heading])}`] : []),
-      blockOf(section),
-    ])
-    .join("\n\n");
+export function composeNote(briefing: Briefing, ofUsers = usersMarkdown): string {
+  const blocks = rankedSections(briefing).flatMap(({ heading, layout, facts }) => {
+    const lines = facts.map(({ says, advice }) =>
+      markdownOf(advice ? say`${says} ${advice}` : says, ofUsers),
+    );
+    return [...(heading ? [`### ${markdownOf([heading])}`] : []), laidOut(layout, lines)];
+  });
+  return blocks.join("\n\n");
 }
