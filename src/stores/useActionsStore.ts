@@ -2,6 +2,7 @@ import { chunk, groupBy, sortBy, uniq } from "es-toolkit/array";
 import { actionIdFor, raiseForReading, type Action, type ActionEvent } from "@/domain/action";
 import { orderOf, statusesIn, type ActionFilter } from "@/domain/actionFilter";
 import { withUnconfirmed } from "@/domain/actionFold";
+import { raiseForFood } from "@/domain/food/foodFlag";
 import { hasRole, storeManager, type User } from "@/domain/people";
 import type { OutboxUnit, RecordWrite } from "@/services/outbox/outboxUnit";
 import { visibleTo, type RecordQuery } from "@/services/recordQuery";
@@ -9,6 +10,7 @@ import { usePeopleStore, useStoreListStore } from "./chainMirrors";
 import { createMirror } from "./createMirror";
 import { useWithOwn } from "./ownRecords";
 import { useEchoStore } from "./useEchoStore";
+import { useUnconfirmedFoodFlags } from "./useFoodLogsStore";
 import { useOutboxStore } from "./useOutboxStore";
 
 const NONE: never[] = [];
@@ -71,7 +73,7 @@ export const useEchoedActionsStore = createMirror<"actions">({
     ),
 });
 
-/** This person's events that the server may not have folded yet, with the raises of their flags. */
+/** Events that the server may not have folded yet: this person's, and the raises of fresh flags. */
 function useOwnEvents(): ActionEvent[] {
   const events = useWithOwn("actionEvents", NONE);
   const readings = useWithOwn("tempLogs", NONE);
@@ -81,7 +83,11 @@ function useOwnEvents(): ActionEvent[] {
     const store = log.outOfRange ? stores.get(log.storeId) : undefined;
     return (store && raiseForReading(log, storeManager(store, people)?.id ?? log.userId)) ?? [];
   });
-  return [...events, ...raises];
+  const foodRaises = useUnconfirmedFoodFlags().flatMap((log) => {
+    const store = stores.get(log.storeId);
+    return (store && raiseForFood(log, store, storeManager(store, people)?.id ?? log.userId)) ?? [];
+  });
+  return [...events, ...raises, ...foodRaises];
 }
 
 /**

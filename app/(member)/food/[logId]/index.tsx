@@ -1,0 +1,1 @@
+export { FoodLogScreen as default } from "@/features/food/FoodLogScreen";

@@ -1,0 +1,1 @@
+export { FoodReadingScreen as default } from "@/features/food/EntryScreens";

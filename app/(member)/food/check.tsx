@@ -1,0 +1,1 @@
+export { FoodCheckScreen as default } from "@/features/food/EntryScreens";

@@ -1,0 +1,1 @@
+export { FoodLimitsScreen as default } from "@/features/food/FoodLimitsScreen";

@@ -1,0 +1,79 @@
+import { compact, uniq } from "es-toolkit/array";
+import { isEqual } from "es-toolkit/predicate";
+import type { Transaction } from "firebase-admin/firestore";
+import { foldAction } from "@/domain/actionFold";
+import { MINUTE } from "@/domain/calendar";
+import { explainFlag, foodActionId, raiseForFood } from "@/domain/food/foodFlag";
+import { foldFoodLog } from "@/domain/food/foodFold";
+import { foodLimitsAt, stricterTerms } from "@/domain/food/foodLimits";
+import { isFoodFlag, type FoodLog } from "@/domain/food/foodLog";
+import type { Store } from "@/domain/store";
+import { findInOrg, records, recordsOfStore, transact } from "../platform/database";
+import { settleTime } from "../platform/deviceTime";
+import { findStoreManager } from "../stores/findStoreManager";
+
+/** A backlog may arrive in parts, so a batch is not called missed while it is still coming in. */
+const SYNC_PAUSE = MINUTE;
+
+/** Gives a new miss its action, and tells the action of an earlier one what became of it. */
+async function followFlag(transaction: Transaction, store: Store, log: FoodLog, before?: FoodLog) {
+  const [was, is] = [before, log].map((each) => each && isFoodFlag(each) && foodActionId(each));
+  if (was === is) return;
+  const actions = compact(
+    await Promise.all(
+      uniq(compact([was, is])).map((id) => findInOrg("actions", log.orgId, id, transaction)),
+    ),
+  );
+  const events = actions.flatMap((action) => explainFlag(action, log, store, Date.now()));
+  if (is && !actions.some(({ id }) => id === is)) {
+    const manager = await findStoreManager(store);
+    const raises = compact([raiseForFood(log, store, manager?.id ?? log.userId)]);
+    // Written with the flag, so that a phone which showed both never sees one without the other.
+    const action = foldAction(raises);
+    if (action) transaction.set(records("actions").doc(action.id), action);
+    events.push(...raises);
+  }
+  for (const event of events) transaction.set(records("actionEvents").doc(event.id), event);
+}
+
+/** Rebuilds a check or a batch from all of its readings, so that neither order nor repeats matter. */
+export async function refoldFoodLog(
+  place: { orgId: string; storeId: string },
+  logId: string,
+  now: number,
+): Promise<void> {
+  const [store, limits] = await Promise.all([
+    findInOrg("stores", place.orgId, place.storeId),
+    findInOrg("foodLimits", place.orgId, place.orgId),
+  ]);
+  if (!store) return;
+  const reference = records("foodLogs").doc(logId);
+  await transact(async (transaction) => {
+    const before = (await transaction.get(reference)).data();
+    const { docs } = await transaction.get(
+      recordsOfStore("foodReadings", place).where("logId", "==", logId),
+    );
+    const folded = foldFoodLog(
+      docs.map((document) => {
+        const sent = document.data();
+        const settled = settleTime(sent.at, sent.date, document.createTime.toMillis(), store);
+        return { ...sent, ...settled, ...stricterTerms(sent, foodLimitsAt(limits, settled.at)) };
+      }),
+    );
+    if (!folded) return;
+
+    let log = folded;
+    if (folded.status === "cooling") {
+      const arrivals = docs.map(({ createTime }) => createTime.toMillis() + SYNC_PAUSE);
+      const reviewAt = Math.max(folded.target.at + 1, ...arrivals);
+      const stillMissed = before && isFoodFlag(before) && isEqual(before.target, folded.target);
+      log = {
+        ...folded,
+        ...(stillMissed || now >= reviewAt ? { status: "missed" } : { reviewAt }),
+      };
+    }
+    if (isEqual(log, before)) return;
+    await followFlag(transaction, store, log, before);
+    transaction.set(reference, log);
+  });
+}

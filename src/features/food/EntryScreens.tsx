@@ -1,0 +1,71 @@
+import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { CHECK_KINDS, FOOD_KIND_NAMES, termsFor, type FoodKind } from "@/domain/food/foodLimits";
+import { foodLimitText, foodReadingText, standingFoodReadings } from "@/domain/food/foodLog";
+import { Awaiting } from "@/features/logs/components/Awaiting";
+import { NOT_FOUND } from "@/hooks/useLiveRecords";
+import { useKnownStore } from "@/hooks/useRouteStore";
+import { useCurrentStore } from "@/stores/chain";
+import { useFoodLimits } from "@/stores/useFoodLogsStore";
+import { usePreferencesStore } from "@/stores/usePreferencesStore";
+import { Chip, ChipRow } from "@/ui/Chip";
+import { Hint } from "@/ui/Hint";
+import { FoodForm } from "./components/FoodForm";
+import { useRouteFoodLog } from "./hooks/useRouteFoodLog";
+
+export function FoodCheckScreen() {
+  const { store, error } = useKnownStore(useCurrentStore()?.id);
+  const limits = useFoodLimits();
+  const [kind, setKind] = useState<FoodKind>("poultry");
+  if (!store) return <Awaiting title="Food check" error={error} />;
+  return (
+    <FoodForm title="Food check" saveLabel="Save" store={store} purpose={{ kind, limits }}>
+      <ChipRow scrolls label="Kind of check">
+        {CHECK_KINDS.map((each) => (
+          <Chip
+            key={each}
+            label={FOOD_KIND_NAMES[each]}
+            selected={each === kind}
+            onPress={() => setKind(each)}
+          />
+        ))}
+      </ChipRow>
+    </FoodForm>
+  );
+}
+
+export function NewBatchScreen() {
+  const { store, error } = useKnownStore(useCurrentStore()?.id);
+  const limits = useFoodLimits();
+  const unit = usePreferencesStore((preferences) => preferences.unit);
+  if (!store) return <Awaiting title="New batch" error={error} />;
+  return (
+    <FoodForm
+      title="New batch"
+      saveLabel="Start cooling"
+      store={store}
+      purpose={{ kind: "cooling", limits }}
+    >
+      <Hint>{`It must be ${foodLimitText(termsFor("cooling", limits), unit)}.`}</Hint>
+    </FoodForm>
+  );
+}
+
+/** Another reading of a batch or, with `corrects`, a correction. */
+export function FoodReadingScreen() {
+  const { corrects = null } = useLocalSearchParams<{ corrects?: string }>();
+  const { log, store, error } = useRouteFoodLog();
+  if (!log || !store) return <Awaiting title="Food" error={error} />;
+  const wrong = standingFoodReadings(log.readings).find(({ original }) => original.id === corrects);
+  if (corrects ? !wrong : !log.cooling) return <Awaiting title="Food" error={NOT_FOUND} />;
+  return (
+    <FoodForm
+      title={log.food}
+      saveLabel={wrong ? "Save correction" : "Save"}
+      store={store}
+      purpose={{ log, correctsId: wrong?.original.id ?? null }}
+    >
+      {wrong && <Hint>{`In place of: ${foodReadingText(wrong)}`}</Hint>}
+    </FoodForm>
+  );
+}
