@@ -2,35 +2,17 @@ import { round } from "es-toolkit/math";
 import { HOUR } from "./calendar";
 import type { CsvCell } from "./csv";
 import type { ReportFilter, ReportView } from "./reportFilter";
+import { failedItemRows, sortedRanking, UNKNOWN_ITEM, type ReportNames } from "./reportRows";
 import { accountabilityOf } from "./reports/accountability";
 import { DAY_PART_DETAILS } from "./reports/dayParts";
-import { failedItemsOf } from "./reports/failedItems";
 import { changeOf, forBoth, type Compared } from "./reports/period";
-import { rankedValue, rankStores, type RankedStore } from "./reports/ranking";
+import { rankedValue } from "./reports/ranking";
 import type { Report, StoreReport } from "./reports/report";
 import { risksOf } from "./reports/risk";
 import { speedByLane } from "./reports/speed";
 import { trendOf } from "./reports/trend";
-import { CATEGORY_NAMES, type Question } from "./template";
+import { CATEGORY_NAMES } from "./template";
 import { LANE_NAMES } from "./timing";
-
-/** Reports hold ids. These give the words for them. */
-export interface ReportNames {
-  person(userId: string): string;
-  item(itemId: string): Question | undefined;
-}
-
-export const UNKNOWN_ITEM = "An item no longer on the checklist";
-
-/** The ranking in the chosen direction. Stores without the figure come last either way. */
-export function sortedRanking(
-  report: Report,
-  { sort, first }: Pick<ReportFilter, "sort" | "first">,
-): RankedStore[] {
-  const bestFirst = rankStores(report, sort);
-  if (first === "best") return bestFirst;
-  return bestFirst.sort((a, b) => (b.rank.current ?? 0) - (a.rank.current ?? 0));
-}
 
 type Column<Row> = [heading: string, cell: (row: Row) => CsvCell];
 
@@ -98,7 +80,7 @@ export const REPORT_CSV: Record<ReportView, Writer> = {
   },
 
   items(report, _filter, names) {
-    const items = failedItemsOf(report).map((row) => ({ ...row, item: names.item(row.itemId) }));
+    const items = failedItemRows(report).map((row) => ({ ...row, item: names.item(row.itemId) }));
     return table(items, [
       ["Item", ({ item }) => item?.text ?? UNKNOWN_ITEM],
       ["Category", ({ item }) => (item ? CATEGORY_NAMES[item.category].full : null)],

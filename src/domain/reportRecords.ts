@@ -4,6 +4,7 @@ import { dateField, idField } from "./fields";
 import { ifReadable } from "./reportFilter";
 import { daysBehind, inspectionsBehind, type DayCount } from "./reports/behind";
 import { DAY_PARTS, dayPartOf } from "./reports/dayParts";
+import { isWithin, type DateRange } from "./reports/period";
 import type { OpenAction, Report } from "./reports/report";
 import type { Store } from "./store";
 import { CATEGORIES } from "./template";
@@ -28,7 +29,9 @@ export const selectionSchema = z.object({
   show: z.catch(z.enum(RECORD_LISTS), "inspections"),
   /** One of the report's stores. */
   at: ifReadable(idField),
-  date: ifReadable(dateField),
+  /** Part of the report's range. */
+  since: ifReadable(dateField),
+  until: ifReadable(dateField),
   category: ifReadable(z.enum(CATEGORIES)),
   item: ifReadable(idField),
   lane: ifReadable(z.enum(LANES)),
@@ -47,13 +50,12 @@ export interface SelectedDay extends DayCount {
 
 const dayId = ({ storeId, date }: Omit<DayCount, "count">) => `${storeId} ${date}`;
 
-/** Newest first. Unresolved actions belong to no day of the range: see selectedActions. */
-export function selectedDays(report: Report, selection: Selection): SelectedDay[] {
-  const { show, at: storeId, date, category, item: failedItemId, lane, part } = selection;
+function daysHolding(report: Report, selection: Selection): SelectedDay[] {
+  const { show, at: storeId, category, item: failedItemId, lane, part } = selection;
   if (show === "openActions" || show === "overdueActions") return [];
   if (show === "inspections" || show === "criticalFails") {
     const criticalOnly = show === "criticalFails";
-    const filter = { storeId, date, category, failedItemId, criticalOnly };
+    const filter = { storeId, category, failedItemId, criticalOnly };
     const byDay = groupBy(inspectionsBehind(report, filter), dayId);
     return Object.entries(byDay).flatMap(([id, found]) =>
       found.slice(0, 1).map((first) => ({
@@ -72,6 +74,16 @@ export function selectedDays(report: Report, selection: Selection): SelectedDay[
     const id = dayId(day);
     return { ...day, id, onTime: day.count - (notOnTime[id]?.count ?? 0) };
   });
+}
+
+export function selectedRange({ ranges }: Report, { since, until }: Selection): DateRange {
+  return { from: since ?? ranges.current.from, to: until ?? ranges.current.to };
+}
+
+/** Newest first. Unresolved actions belong to no day of the range: see selectedActions. */
+export function selectedDays(report: Report, selection: Selection): SelectedDay[] {
+  const range = selectedRange(report, selection);
+  return daysHolding(report, selection).filter((day) => isWithin(day.date, range));
 }
 
 /** Soonest due first. */

@@ -4,11 +4,12 @@ import { useLocalSearchParams } from "expo-router";
 import SearchX from "lucide-react-native/icons/search-x";
 import { Text, View } from "react-native";
 import { hasRole } from "@/domain/people";
-import { UNKNOWN_ITEM } from "@/domain/reportCsv";
+import { UNKNOWN_ITEM } from "@/domain/reportRows";
 import { rangeText } from "@/domain/reportFilter";
 import {
   selectedActions,
   selectedDays,
+  selectedRange,
   selectionSchema,
   type Selection,
 } from "@/domain/reportRecords";
@@ -25,6 +26,7 @@ import { Unavailable } from "@/ui/Unavailable";
 import { useMe } from "@/stores/useSessionStore";
 import { DayRecords } from "./components/DayRecords";
 import { ManagersOnly, NoReport } from "./components/NoReport";
+import { WhileInSight } from "./components/WhileInSight";
 import { useReport } from "./hooks/useReport";
 import { useReportNames } from "./hooks/useReportNames";
 import { countText, LISTS } from "./recordLists";
@@ -33,8 +35,8 @@ type SelectedRecordsProps = { selection: Selection };
 
 function SelectedRecords({ selection }: SelectedRecordsProps) {
   const load = useReport();
-  const { report, filter, stores, range, today } = load;
-  const { show, at = filter.store, date, category, item, lane, part, person } = selection;
+  const { report, filter, stores, today } = load;
+  const { show, at = filter.store, category, item, lane, part, person } = selection;
   const names = useReportNames(item ? report : null);
   const store = stores.find(({ id }) => id === at);
   if (!report) return <NoReport load={load} />;
@@ -52,7 +54,7 @@ function SelectedRecords({ selection }: SelectedRecordsProps) {
     store?.name ?? "All stores",
     show === "openActions" || show === "overdueActions"
       ? "Now"
-      : rangeText(date ? { from: date, to: date } : range, today),
+      : rangeText(selectedRange(report, selection), today),
   ];
   return (
     <CardList
@@ -89,7 +91,13 @@ export function RecordsScreen() {
   const allowed = hasRole(useMe(), "manager");
   return (
     <PushedScreen title={LISTS[selection.show].title} scrolls={false}>
-      {allowed ? <SelectedRecords selection={selection} /> : <ManagersOnly />}
+      {allowed ? (
+        <WhileInSight>
+          <SelectedRecords selection={selection} />
+        </WhileInSight>
+      ) : (
+        <ManagersOnly />
+      )}
     </PushedScreen>
   );
 }

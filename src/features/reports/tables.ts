@@ -1,10 +1,10 @@
-import { dateText } from "@/domain/calendar";
-import { UNKNOWN_ITEM, type ReportNames } from "@/domain/reportCsv";
+import { maxBy } from "es-toolkit/array";
+import { dateText, HOUR } from "@/domain/calendar";
+import { UNKNOWN_ITEM, type FailedItemRow, type ReportNames } from "@/domain/reportRows";
 import type { ReportView } from "@/domain/reportFilter";
 import type { Selection } from "@/domain/reportRecords";
 import type { PersonReport } from "@/domain/reports/accountability";
 import { DAY_PART_DETAILS } from "@/domain/reports/dayParts";
-import type { FailedItem } from "@/domain/reports/failedItems";
 import type { SpeedFigures } from "@/domain/reports/figures";
 import { forBoth, type Compared } from "@/domain/reports/period";
 import { rankedValue, RANKINGS, type RankedStore } from "@/domain/reports/ranking";
@@ -90,7 +90,9 @@ export function storeRow(ranked: RankedStore): Row {
   };
 }
 
-const wait = (label: string) => ({ ...faults(label), text: durationText, sizeText: durationText });
+/** Minutes only crowd a table once there are hours. */
+const roughly = (ms: number) => durationText(ms < HOUR ? ms : Math.round(ms / HOUR) * HOUR);
+const wait = (label: string) => ({ ...faults(label), text: roughly, sizeText: roughly });
 
 export function personRow(report: PersonReport, names: ReportNames): Row {
   const { userId: person, openActions, overdueActions, meanAgeMs, followThrough } = report;
@@ -111,7 +113,7 @@ export function personRow(report: PersonReport, names: ReportNames): Row {
       },
       {
         ...figureOf(wait("Oldest"), standing(report.oldestAgeMs), open),
-        note: meanAgeMs === null ? undefined : `Average ${durationText(meanAgeMs)}`,
+        note: meanAgeMs === null ? undefined : `Average ${roughly(meanAgeMs)}`,
       },
       {
         ...figureOf(share("Acknowledged", "None raised"), acknowledgedPct, raised),
@@ -122,7 +124,7 @@ export function personRow(report: PersonReport, names: ReportNames): Row {
   };
 }
 
-export function itemRow({ itemId, fails, storeIds }: FailedItem, names: ReportNames): Row {
+export function itemRow({ itemId, fails, storeIds }: FailedItemRow, names: ReportNames): Row {
   const item = names.item(itemId);
   const facts = [
     item?.critical && "Critical",
@@ -159,7 +161,12 @@ export function laneRows({ lane, allDay, parts }: LaneSpeed): Row[] {
       speedFigure(DAY_PART_DETAILS[part].name, speed, { show: "timings", lane, part }),
     ),
   ];
-  const detail = counted(allDay.current.count, "timing");
+  const timed = parts.filter(({ speed }) => speed.current);
+  const slowest =
+    timed.length > 1 && maxBy(timed, ({ speed }) => speed.current?.averageSeconds ?? 0);
+  const detail =
+    counted(allDay.current.count, "timing") +
+    (slowest ? `. ${DAY_PART_DETAILS[slowest.part].name} is slowest` : "");
   return [{ id: lane, title: LANE_NAMES[lane], detail, figures }];
 }
 
@@ -171,7 +178,7 @@ export function dayRows({ date, scorePct, inspections }: TrendPoint, category?: 
       id: date,
       title: dateText(date, "ddd, MMM D, YYYY"),
       detail: counted(inspections.length, "inspection"),
-      figures: [rankedFigure("score", standing(scorePct), { date, category })],
+      figures: [rankedFigure("score", standing(scorePct), { since: date, until: date, category })],
     },
   ];
 }

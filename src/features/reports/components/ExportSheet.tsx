@@ -2,6 +2,7 @@ import Download from "lucide-react-native/icons/download";
 import { ScrollView, View } from "react-native";
 import { REPORT_CSV } from "@/domain/reportCsv";
 import { rangeText, REPORT_VIEWS, type ReportView } from "@/domain/reportFilter";
+import { RecordsExport } from "@/features/exports/components/RecordsExport";
 import { useTask } from "@/hooks/useTask";
 import { shareCsv } from "@/services/spreadsheets";
 import { Button } from "@/ui/Button";
@@ -44,6 +45,9 @@ export function ExportSheet({ load, scope, onClose }: ExportSheetProps) {
               ))}
             </View>
             <Notice message={exporting.error?.message} />
+          </Section>
+          <Section title="Records">
+            <RecordsExport stores={load.stores} {...range} />
           </Section>
         </ScrollView>
       ) : (

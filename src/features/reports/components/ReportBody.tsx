@@ -44,7 +44,7 @@ export function ReportBody({ report, filter, wide, scopeLine, onOpen }: ReportBo
     }
     const expanded = item.id === expandedId;
     const toggle = () => setExpandedId(expanded ? null : item.id);
-    return <RiskCard risk={item} expanded={expanded} onToggle={toggle} />;
+    return <RiskCard risk={item} wide={wide} expanded={expanded} onToggle={toggle} />;
   }
 
   const list = {

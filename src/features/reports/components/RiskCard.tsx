@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { Pressable, Text, View } from "react-native";
+import { comparedIf } from "@/domain/reportRows";
 import { changeOf } from "@/domain/reports/period";
 import type { RiskKind, StoreAtRisk } from "@/domain/reports/risk";
 import { Button } from "@/ui/Button";
@@ -18,13 +19,14 @@ const LEVELS: Record<StoreAtRisk["level"], { label: string; tone: Tone }> = {
 };
 const AT_A_GLANCE = 3;
 
-type RiskCardProps = { risk: StoreAtRisk; expanded: boolean; onToggle: () => void };
+type RiskCardProps = { risk: StoreAtRisk; wide: boolean; expanded: boolean; onToggle: () => void };
 
 /** A store's weightiest reasons. It expands to all of them, each leading to its records. */
-export function RiskCard({ risk, expanded, onToggle }: RiskCardProps) {
+export function RiskCard({ risk, wide, expanded, onToggle }: RiskCardProps) {
   const openRecords = useOpenRecords();
-  const { store, latest, level, reasons } = risk;
-  const unseen = reasons.length - AT_A_GLANCE;
+  const { store, latest, level, reasons, days } = risk;
+  const glimpsed = wide ? reasons : reasons.slice(0, AT_A_GLANCE);
+  const unseen = reasons.length - glimpsed.length;
 
   function open(kind: RiskKind) {
     if (kind === "lowGrade") router.navigate(`/inspections/${latest?.id}`);
@@ -48,8 +50,15 @@ export function RiskCard({ risk, expanded, onToggle }: RiskCardProps) {
             <Text className="shrink text-base font-semibold text-gray-900">{store.name}</Text>
             <Pill {...LEVELS[level]} />
           </View>
-          {!expanded &&
-            reasons.slice(0, AT_A_GLANCE).map(({ kind, text }) => <Hint key={kind}>{text}</Hint>)}
+          {!expanded && (
+            <View className="flex-row flex-wrap">
+              {glimpsed.map(({ kind, text }) => (
+                <View key={kind} className={wide ? "w-1/2 pr-3" : "w-full"}>
+                  <Hint>{text}</Hint>
+                </View>
+              ))}
+            </View>
+          )}
           {!expanded && unseen > 0 && (
             <Text className="text-sm font-medium text-blue-700">{`and ${unseen} more`}</Text>
           )}
@@ -59,7 +68,9 @@ export function RiskCard({ risk, expanded, onToggle }: RiskCardProps) {
       {expanded && (
         <View className="gap-1 px-2">
           {reasons.map(({ kind, text, count }) => {
-            const by = kind === "nothingLogged" ? null : changeOf(count);
+            const by = changeOf(
+              comparedIf(kind !== "nothingLogged" && days.before.length > 0, count),
+            );
             return (
               <Pressable
                 key={kind}

@@ -8,7 +8,7 @@ import { VIEWS, type Row } from "../tables";
 import { FigureButton, FigureGrid } from "./FigureButton";
 
 const HEADING = "text-xs font-semibold text-gray-600";
-const columnOf = ({ figures }: Row) => (figures.length > 4 ? "w-[13.5%]" : "w-[16%]");
+const columnOf = ({ figures }: Row) => (figures.length > 5 ? "w-[13.5%]" : "w-[15%]");
 
 type RowProps = { row: Row };
 

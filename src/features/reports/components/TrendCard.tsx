@@ -1,9 +1,11 @@
 import { maxBy, minBy, uniq } from "es-toolkit/array";
 import { View } from "react-native";
 import { dateText } from "@/domain/calendar";
+import { lineOf } from "@/domain/reportLine";
+import { comparedIf } from "@/domain/reportRows";
 import { forBoth } from "@/domain/reports/period";
 import type { Report } from "@/domain/reports/report";
-import type { Trend, TrendPoint } from "@/domain/reports/trend";
+import type { Trend } from "@/domain/reports/trend";
 import { CATEGORY_NAMES, type Category } from "@/domain/template";
 import { counted, percentText } from "@/domain/wording";
 import { Hint } from "@/ui/Hint";
@@ -13,10 +15,9 @@ import { useOpenRecords } from "../hooks/useOpenRecords";
 import { Dropdown } from "./Dropdown";
 import { FigureButton, FigureGrid } from "./FigureButton";
 
-function lineInWords(points: readonly TrendPoint[]): string {
-  const scored = points.flatMap(({ date, scorePct }) =>
-    scorePct === null ? [] : { date, scorePct },
-  );
+function lineInWords({ unit, steps }: ReturnType<typeof lineOf>): string {
+  const scored = steps.flatMap(({ to, scorePct }) => (scorePct === null ? [] : { to, scorePct }));
+  const when = unit === "day" ? "on" : "in the week to";
   const marks = Object.entries({
     First: scored[0],
     Latest: scored.at(-1),
@@ -24,13 +25,14 @@ function lineInWords(points: readonly TrendPoint[]): string {
     Highest: maxBy(scored, (point) => point.scorePct),
   }).map(
     ([name, point]) =>
-      point && `${name} ${percentText(point.scorePct)} on ${dateText(point.date)}.`,
+      point && `${name} ${percentText(point.scorePct)} ${when} ${dateText(point.to)}.`,
   );
-  return `Chart of scores on ${scored.length} of ${counted(points.length, "day")}. ${marks.join(" ")} Daily scores lists them all.`;
+  return `Chart of scores for ${scored.length} of ${counted(steps.length, unit)}. ${marks.join(" ")} Daily scores lists them all.`;
 }
 
-function totalsOf({ figures, overdueActions }: Report): Figure[] {
-  const both = (pick: (period: typeof figures.current) => number | null) => forBoth(figures, pick);
+function totalsOf({ figures, days, overdueActions }: Report): Figure[] {
+  const both = (pick: (period: typeof figures.current) => number | null) =>
+    comparedIf(days.before.length > 0, forBoth(figures, pick));
   const [onTime, withinTarget, criticalFails, flags, missed] = [
     both((each) => each.logsOnTimePct),
     both((each) => each.speed?.withinTargetPct ?? null),
@@ -59,7 +61,9 @@ type TrendCardProps = {
 export function TrendCard({ report, trend, category, wide, onChooseCategory }: TrendCardProps) {
   const openRecords = useOpenRecords();
   const { points, scorePct } = trend;
-  const last = points.length - 1;
+  const line = lineOf(trend, category);
+  const { steps } = line;
+  const last = steps.length - 1;
   const inspections = points.flatMap((point) => point.inspections);
   const score = rankedFigure("score", scorePct, { category });
   return (
@@ -71,7 +75,12 @@ export function TrendCard({ report, trend, category, wide, onChooseCategory }: T
       <View className="flex-row flex-wrap items-start justify-between gap-x-2">
         <FigureButton
           look="headline"
-          figure={{ ...score, note: counted(inspections.length, "inspection") }}
+          figure={{
+            ...score,
+            note:
+              counted(inspections.length, "inspection") +
+              (line.unit === "week" && !score.absent ? ", by week" : ""),
+          }}
         />
         <Dropdown
           name="Category"
@@ -83,18 +92,25 @@ export function TrendCard({ report, trend, category, wide, onChooseCategory }: T
         <Hint>The score line starts with the first inspection in the range.</Hint>
       ) : (
         <LineChart
-          summary={lineInWords(points)}
+          summary={lineInWords(line)}
           height={wide ? 240 : 120}
-          points={points.map((point, x) => ({ x, y: point.scorePct }))}
+          points={steps.map((step, x) => ({ x, y: step.scorePct }))}
           bridgesGaps
           xSpan={[0, last]}
           xTicks={uniq([0, Math.floor(last / 2), last]).map((x) => ({
             x,
-            label: dateText(points[x]?.date ?? ""),
+            label: dateText(steps[x]?.to ?? ""),
           }))}
           ySpan={[80, 100]}
           yText={String}
-          onPick={({ x }) => openRecords({ show: "inspections", date: points[x]?.date, category })}
+          onPick={({ x }) =>
+            openRecords({
+              show: "inspections",
+              since: steps[x]?.from,
+              until: steps[x]?.to,
+              category,
+            })
+          }
         />
       )}
       <View className="border-t border-gray-200 pt-3">

@@ -1,4 +1,4 @@
-import type { ReportNames } from "@/domain/reportCsv";
+import type { ReportNames } from "@/domain/reportRows";
 import type { Report } from "@/domain/reports/report";
 import { MOST_TEMPLATE_ITEMS, type Question } from "@/domain/template";
 import { useLiveRecords } from "@/hooks/useLiveRecords";

@@ -1,7 +1,6 @@
-import { sortedRanking } from "@/domain/reportCsv";
+import { failedItemRows, sortedRanking } from "@/domain/reportRows";
 import type { ReportFilter, ReportView } from "@/domain/reportFilter";
 import { accountabilityOf } from "@/domain/reports/accountability";
-import { failedItemsOf } from "@/domain/reports/failedItems";
 import type { Report } from "@/domain/reports/report";
 import { risksOf, type StoreAtRisk } from "@/domain/reports/risk";
 import { speedByLane } from "@/domain/reports/speed";
@@ -22,7 +21,7 @@ export function useReportTables(report: Report, { view, category, sort, first }:
     ranking: () => ranking.map(storeRow),
     risk: () => risks.map((risk) => ({ ...risk, id: risk.store.id })),
     people: () => people.map((person) => personRow(person, names)),
-    items: () => failedItemsOf(report).map((item) => itemRow(item, names)),
+    items: () => failedItemRows(report).map((item) => itemRow(item, names)),
     speed: () => speedByLane(report).flatMap(laneRows),
     days: () => trend.points.flatMap((point) => dayRows(point, category)).reverse(),
   };

@@ -1,0 +1,69 @@
+import { act, screen } from "@testing-library/react-native";
+import { File } from "expo-file-system";
+import { router } from "expo-router";
+import { shareAsync } from "expo-sharing";
+import { localDate } from "@/domain/calendar";
+import { rollUp } from "@/domain/reports/rollup";
+import { watchReportSources } from "@/services/reportSources";
+import { useStoreListStore } from "@/stores/chainMirrors";
+import { useDeviceStore } from "@/stores/useDeviceStore";
+import { LINGER } from "@/stores/useReportStore";
+import { submitted } from "../support/builders";
+import { expectShown, tap } from "./support/gestures";
+import { organisation, person, store } from "./support/records";
+import { settle, startPhone } from "./support/startPhone";
+
+jest.mock("@/services/reportSources");
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+
+function failedInspectionToday() {
+  const today = localDate(Date.now(), store.timezone);
+  const { inspection } = submitted(person("manager"), store, "version", {});
+  const outcome = { scorePct: 66.7, grade: "D", failedItemIds: ["item2"] };
+  const sources = {
+    ...{ org: organisation, store, equipment: [], templates: [], tempLogs: [], checklistLogs: [] },
+    ...{ inspections: [{ ...inspection, ...outcome }], timerSessions: [], actions: [] },
+  };
+  return rollUp({ from: today, to: today }, sources, Date.now());
+}
+
+test("an inspector has no Reports tab, and its address refuses them", async () => {
+  await startPhone({ me: person("inspector"), at: "/reports" });
+  expectShown("Managers only");
+  expect(screen.queryByLabelText("Reports")).toBeNull();
+  expect(watchReportSources).not.toHaveBeenCalled();
+});
+
+test("a report needs a connection, loads once, shares its tables and rests out of sight", async () => {
+  const stop = jest.fn();
+  watchReportSources.mockImplementation((_, { onSources }) => {
+    onSources({ rollups: failedInspectionToday(), actions: [] });
+    return stop;
+  });
+  await startPhone({ at: "/reports" });
+  expectShown("Needs connection");
+
+  act(() => {
+    useDeviceStore.setState({ online: true });
+    useStoreListStore.setState({ live: true });
+  });
+  await settle();
+  expectShown("66.7%", /^Latest grade D/);
+  await tap("7 days", { role: "radio" });
+  await tap("Speed", { role: "tab" });
+  expectShown("Nothing was timed");
+  expect(watchReportSources).toHaveBeenCalledTimes(1);
+
+  await tap("Export");
+  await tap("Failed items");
+  expect(await new File(shareAsync.mock.lastCall[0]).text()).toContain(
+    "Item 2,Guest Experience,1,,1",
+  );
+  await tap("Close");
+
+  await settle(LINGER);
+  expect(stop).not.toHaveBeenCalled();
+  act(() => router.navigate("/logs"));
+  await settle(LINGER + 100);
+  expect(stop).toHaveBeenCalledTimes(1);
+});
