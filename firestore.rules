@@ -70,6 +70,11 @@ service cloud.firestore {
       return value == null || isText(value, 5000);
     }
 
+    // Unlike "is number", this refuses NaN and infinity.
+    function isDegrees(value) {
+      return value > -10000 && value < 10000;
+    }
+
     function isActionOf(record, actionId) {
       return actionId.split('_')[0:2] == [record.orgId, record.storeId];
     }
@@ -105,6 +110,8 @@ service cloud.firestore {
     match /equipment/{id} { allow read: if readsStore(); }
     match /actions/{id} { allow read: if readsStore(); }
     match /checklistLogs/{id} { allow read: if readsStore(); }
+    match /foodLimits/{id} { allow read: if readsOrg(); }
+    match /foodLogs/{id} { allow read: if readsStore(); }
     match /rollups/{id} { allow read: if readsStore(); }
 
     match /coachNotes/{id} {
@@ -130,10 +137,6 @@ service cloud.firestore {
     }
 
     match /tempLogs/{id} {
-      // Unlike "is number", this refuses NaN and infinity.
-      function isDegrees(value) {
-        return value > -10000 && value < 10000;
-      }
       function valid(log) {
         return authored(id, log, log.userId, log.loggedAt, ['userId', 'equipmentId', 'equipmentName',
             'minC', 'maxC', 'enteredValue', 'enteredUnit', 'readingC', 'outOfRange', 'correctiveNote',
@@ -146,6 +149,34 @@ service cloud.firestore {
             : isDegrees(log.enteredValue) && isDegrees(log.readingC))
           && (!log.outOfRange || log.correctiveNote != null)
           && (log.correctsId == null || (isId(log.correctsId) && log.reason != null));
+      }
+      allow read: if readsStore();
+      allow create: if valid(request.resource.data);
+      allow update: if repeats(id);
+    }
+
+    match /foodReadings/{id} {
+      function isMinutes(value) {
+        return value is int && value >= 0 && value <= 720;
+      }
+      function validCooling(terms) {
+        return terms.size() == 5 && isDegrees(terms.fromC) && isDegrees(terms.firstC)
+          && isMinutes(terms.firstMinutes) && isMinutes(terms.finalMinutes) && isMinutes(terms.elapsedMinutes);
+      }
+      // No verdict is among the fields, so only the server can store one.
+      function valid(reading) {
+        return authored(id, reading, reading.userId, reading.at, ['userId', 'logId', 'food', 'kind', 'limitC',
+            'cooling', 'enteredValue', 'enteredUnit', 'note', 'correctsId', 'at'])
+          && isId(reading.logId) && isText(reading.food, 80) && isDegrees(reading.limitC)
+          && reading.enteredUnit in ['C', 'F'] && isNote(reading.note)
+          && (reading.kind == 'cooling' ? validCooling(reading.cooling)
+            : reading.kind in ['poultry', 'groundMeat', 'wholeCuts', 'reheating', 'receiving']
+              && reading.cooling == null && (reading.logId == id || reading.correctsId == reading.logId))
+          && (reading.enteredValue == null
+            ? reading.kind == 'cooling' && reading.logId != id && reading.note != null
+            : isDegrees(reading.enteredValue))
+          && (reading.correctsId == null
+            || (isId(reading.correctsId) && reading.logId != id && reading.note != null));
       }
       allow read: if readsStore();
       allow create: if valid(request.resource.data);

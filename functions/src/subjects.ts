@@ -1,5 +1,6 @@
 import { accounts } from "./accounts";
 import { actions } from "./actions";
+import { food } from "./food";
 import { imports } from "./imports";
 import { inspections } from "./inspections";
 import { logs } from "./logs";
@@ -22,6 +23,7 @@ const SUBJECTS: Subject[] = [
   imports,
   inspections,
   logs,
+  food,
   timers,
   actions,
   reports,

@@ -2,6 +2,8 @@ import type { Action, ActionEvent } from "./action";
 import type { ChecklistLog, ChecklistTemplate, ChecklistTick } from "./checklist";
 import type { CoachNote } from "./coachNote";
 import type { Equipment } from "./equipment";
+import type { ChainFoodLimits } from "./food/foodLimits";
+import type { FoodLog, FoodReading } from "./food/foodLog";
 import type { Inspection, InspectionAnswer } from "./inspection";
 import type { Invitation } from "./invitation";
 import type { Organisation } from "./organisation";
@@ -22,6 +24,7 @@ export interface AuthoredRecords {
   photos: Photo;
   actionEvents: ActionEvent;
   checklistTicks: ChecklistTick;
+  foodReadings: FoodReading;
 }
 
 /** Every Firestore collection that the app reads. Only functions write those added here. */
@@ -36,6 +39,8 @@ export interface Records extends AuthoredRecords {
   timerTargets: TimerTarget;
   checklistTemplates: ChecklistTemplate;
   checklistLogs: ChecklistLog;
+  foodLimits: ChainFoodLimits;
+  foodLogs: FoodLog;
   actions: Action;
   rollups: Rollup;
   coachNotes: CoachNote;

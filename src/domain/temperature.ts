@@ -52,17 +52,23 @@ export function degreesText(value: number, unit: Unit): string {
   return `${signed(value)} °${unit}`;
 }
 
-/** "32–41 °F", or "−25 to −18 °C" where a dash would read as a minus. */
-export function limitsText(limits: TemperatureLimits, unit: Unit): string {
-  // Rounded inwards, so that typing a limit as shown is never flagged.
+/** Rounded inwards, so that typing a limit as shown is never flagged. */
+export function shownLimits(limits: TemperatureLimits, unit: Unit) {
   const shown = (celsius: number, inwards: number) => {
     const nearest = fromCelsius(celsius, unit);
     return checkReading(nearest, unit, limits).outOfRange
       ? toHundredths(nearest + inwards)
       : nearest;
   };
-  const low = shown(limits.minC, 0.1);
-  return `${signed(low)}${low < 0 ? " to " : "–"}${degreesText(shown(limits.maxC, -0.1), unit)}`;
+  return { low: shown(limits.minC, 0.1), high: shown(limits.maxC, -0.1) };
+}
+
+/** "32–41 °F", "165 °F or above", or "−25 to −18 °C" where a dash would read as a minus. */
+export function limitsText(limits: TemperatureLimits, unit: Unit): string {
+  const { low, high } = shownLimits(limits, unit);
+  if (high === Infinity) return `${degreesText(low, unit)} or above`;
+  if (low === -Infinity) return `${degreesText(high, unit)} or below`;
+  return `${signed(low)}${low < 0 ? " to " : "–"}${degreesText(high, unit)}`;
 }
 
 /** Which way a flagged reading is out. */

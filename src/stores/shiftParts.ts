@@ -15,6 +15,7 @@ import { useActionsStore, useEchoedActionsStore } from "./useActionsStore";
 import { useChecklistLogsStore } from "./useChecklistLogsStore";
 import { draftsPart } from "./useDraftsStore";
 import { echoPart } from "./useEchoStore";
+import { useFoodLimitsStore, useFoodLogsStore } from "./useFoodLogsStore";
 import { useInspectionsStore } from "./useInspectionsStore";
 import { otherPeoplePart } from "./useOtherPeopleStore";
 import { outboxPart } from "./useOutboxStore";
@@ -47,6 +48,8 @@ export const SHIFT_PARTS: ShiftPart[] = [
   useInspectionsStore.part,
   useTempLogsStore.part,
   useChecklistLogsStore.part,
+  useFoodLimitsStore.part,
+  useFoodLogsStore.part,
   useActionsStore.part,
   useEchoedActionsStore.part,
   timersPart,

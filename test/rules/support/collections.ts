@@ -7,6 +7,7 @@ import {
   submitted,
   timing,
 } from "../../support/builders";
+import { foodReading } from "../../support/food";
 import { author, org, store } from "./world";
 
 const cooler = { id: "cooler", name: "Walk-in cooler", minC: 0, maxC: 5 };
@@ -35,6 +36,8 @@ export const COLLECTIONS = {
   timerTargets: { readers: "org" },
   checklistTemplates: { readers: "org" },
   checklistLogs: { readers: "store" },
+  foodLimits: { readers: "org" },
+  foodLogs: { readers: "store" },
   actions: { readers: "store" },
   rollups: { readers: "store" },
   rollupMarks: { readers: "nobody" },
@@ -62,6 +65,7 @@ export const COLLECTIONS = {
     build: (person, place, options) => manualRaise(person, place, person, options),
   },
   checklistTicks: { readers: "store", build: checklistTick },
+  foodReadings: { readers: "store", build: foodReading },
   timerSessions: { readers: "store", build: timing },
   photos: {
     readers: "store",

@@ -1,5 +1,6 @@
 import Building from "lucide-react-native/icons/building";
 import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
+import CookingPot from "lucide-react-native/icons/cooking-pot";
 import CreditCard from "lucide-react-native/icons/credit-card";
 import Moon from "lucide-react-native/icons/moon";
 import StoreIcon from "lucide-react-native/icons/store";
@@ -77,6 +78,12 @@ export function AdminSettings() {
             href={`/stores/${store.id}/equipment`}
           />
         )}
+        <SettingRow
+          icon={CookingPot}
+          title="Food limits"
+          detail="Cooking, reheating, deliveries and cooling"
+          href="/settings/food-limits"
+        />
         <SettingRow
           icon={Timer}
           title="Timer targets"
