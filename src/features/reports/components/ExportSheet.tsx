@@ -5,6 +5,7 @@ import { rangeText, REPORT_VIEWS, type ReportView } from "@/domain/reportFilter"
 import { RecordsExport } from "@/features/exports/components/RecordsExport";
 import { useTask } from "@/hooks/useTask";
 import { shareCsv } from "@/services/spreadsheets";
+import { everyName } from "@/stores/exporting";
 import { Button } from "@/ui/Button";
 import { Hint } from "@/ui/Hint";
 import { Notice } from "@/ui/Notice";
@@ -23,7 +24,8 @@ export function ExportSheet({ load, scope, onClose }: ExportSheetProps) {
   const exporting = useTask(async (view: ReportView) => {
     if (!report) return;
     const subject = `${VIEWS[view].name.toLowerCase()} ${range.from} to ${range.to} made`;
-    await shareCsv(subject, REPORT_CSV[view](report, filter, names));
+    const person = view === "people" ? await everyName() : names.person;
+    await shareCsv(subject, REPORT_CSV[view](report, filter, { ...names, person }));
   }, "inline");
   return (
     <Sheet title="Export as CSV" onClose={onClose}>
