@@ -1,6 +1,7 @@
 import { isOutstanding, type Action } from "./action";
 import { CHECKLIST_NAMES } from "./checklist";
 import { lateAt, type DueDay } from "./dueLogs";
+import type { Recheck } from "./exposure";
 import { roundsOf } from "./rounds";
 
 export interface Reminder {
@@ -23,6 +24,13 @@ export function logReminders(storeName: string, day: DueDay): Reminder[] {
       title: `${storeName}: the ${CHECKLIST_NAMES[checklist.log.kind].toLowerCase()} checklist is overdue`,
     }));
   return [...rounds, ...checklists];
+}
+
+export function recheckReminders(storeName: string, rechecks: readonly Recheck[]): Reminder[] {
+  return rechecks.map(({ dueAt, equipment }) => ({
+    at: dueAt,
+    title: `${storeName}: recheck ${equipment.name} now`,
+  }));
 }
 
 export function actionReminders(userId: string, actions: readonly Action[]): Reminder[] {

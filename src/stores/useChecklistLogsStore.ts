@@ -10,6 +10,7 @@ import { withTicks } from "@/domain/checklistFold";
 import type { Store } from "@/domain/store";
 import { useChecklistTemplatesStore } from "./chainMirrors";
 import { createMirror } from "./createMirror";
+import { LOG_BUDGETS_KB } from "./logBudgets";
 import { stampFor, useWithOwn } from "./ownRecords";
 import { requirePlan } from "./plan";
 import { saveWork } from "./useOutboxStore";
@@ -20,7 +21,7 @@ const NONE: never[] = [];
 
 export const useChecklistLogsStore = createMirror<"checklistLogs">({
   name: "checklistLogs",
-  budgetKB: 150,
+  budgetKB: LOG_BUDGETS_KB.checklistLogs,
   queries: (scope) => [
     recentLogsQuery("checklistLogs", scope, (KEPT_DAYS + 2) * CHECKLIST_KINDS.length),
   ],

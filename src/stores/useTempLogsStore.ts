@@ -3,8 +3,10 @@ import type { ReadingFields } from "@/domain/readingEntry";
 import { awaitedCheck, type OpenDays } from "@/domain/rounds";
 import type { Store } from "@/domain/store";
 import { readingText, type TempLog } from "@/domain/tempLog";
+import type { DatedCollection } from "@/services/dayFilters";
 import type { RecordQuery } from "@/services/recordQuery";
 import { createMirror } from "./createMirror";
+import { LOG_BUDGETS_KB } from "./logBudgets";
 import { stampFor } from "./ownRecords";
 import { requirePlan } from "./plan";
 import type { Scope } from "./shiftPart";
@@ -14,7 +16,7 @@ import { currentUser } from "./useSessionStore";
 export const KEPT_DAYS = 30;
 
 /** The current store's logs, the latest days first, so that a limit cuts off the oldest. */
-export function recentLogsQuery<Name extends "tempLogs" | "checklistLogs">(
+export function recentLogsQuery<Name extends DatedCollection>(
   collection: Name,
   { me, storeIds, today }: Scope,
   limit: number,
@@ -28,7 +30,7 @@ export function recentLogsQuery<Name extends "tempLogs" | "checklistLogs">(
 
 export const useTempLogsStore = createMirror<"tempLogs">({
   name: "tempLogs",
-  budgetKB: 450,
+  budgetKB: LOG_BUDGETS_KB.tempLogs,
   queries: (scope) => [recentLogsQuery("tempLogs", scope, 3000)],
 });
 

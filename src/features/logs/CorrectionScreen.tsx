@@ -12,7 +12,8 @@ export function CorrectionScreen() {
   if (!store || !reading) return <Awaiting title="Correction" error={error} />;
   return (
     <ReadingForm
-      storeId={store.id}
+      store={store}
+      date={reading.date}
       subject={correctionOf(reading)}
       saveLabel="Save correction"
       onSave={async (id, fields, leave) => {

@@ -18,7 +18,9 @@ import { Section } from "@/ui/Section";
 import { TabScreen } from "@/ui/TabScreen";
 import { Unavailable } from "@/ui/Unavailable";
 import { ChecklistCard } from "./components/ChecklistCard";
+import { RecentEpisodes } from "./components/EpisodeCard";
 import { LoggedToday } from "./components/LoggedToday";
+import { Rechecks } from "./components/Rechecks";
 import { Rounds } from "./components/Rounds";
 
 const HEADER = { title: "Food-safety logs", tools: <SyncPill /> };
@@ -86,6 +88,7 @@ function StoreLogs({ store }: StoreLogsProps) {
       ) : (
         withoutEquipment
       )}
+      <Rechecks store={store} days={days} />
       {checklists.length > 0 && (
         <Section title="Checklists">
           {checklists.map((checklist) => (
@@ -93,6 +96,7 @@ function StoreLogs({ store }: StoreLogsProps) {
           ))}
         </Section>
       )}
+      <RecentEpisodes store={store} days={days} />
       <LoggedToday readings={days.today.readings} />
     </TabScreen>
   );

@@ -15,6 +15,7 @@ import { TONES } from "@/ui/theme";
 import { toast } from "@/ui/toast";
 import { Awaiting } from "./components/Awaiting";
 import { ReadingForm } from "./components/ReadingForm";
+import { useRechecks } from "./hooks/useRechecks";
 import { useRouteEquipment } from "./hooks/useRouteEquipment";
 
 const savedText = (log: TempLog) =>
@@ -26,6 +27,7 @@ function RoundStep({ store, equipment }: RoundStepProps) {
   const now = useNow();
   const days = useDueLogs(store);
   const left = leftToRead(days, store, useActiveEquipment(store.id), now);
+  const rechecks = useRechecks(store.id, days);
   const next = nextInRound(left, equipment);
   const [justSaved, setJustSaved] = useState<string | null>(null);
   useAnnouncement(justSaved);
@@ -43,13 +45,17 @@ function RoundStep({ store, equipment }: RoundStepProps) {
 
   const { id: equipmentId, name: equipmentName, minC, maxC } = equipment;
   const check = awaitedCheck(days, equipmentId, now);
+  const recheck = rechecks.find((each) => each.equipment.id === equipmentId);
+  const unscheduled = recheck
+    ? `Recheck: it last read ${readingText(recheck.flag)}.`
+    : "Extra reading: no check is waiting.";
   const purpose = left.includes(equipment)
     ? `${check?.time ?? "First"} round · ${left.length} left`
-    : "Extra reading: no check is waiting.";
+    : unscheduled;
   return (
     <ReadingForm
       key={equipmentId}
-      storeId={store.id}
+      store={store}
       subject={{ equipmentId, equipmentName, minC, maxC, correctsId: null }}
       saveLabel={next ? "Save and next" : "Save"}
       onSave={save}

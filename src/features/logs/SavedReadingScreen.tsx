@@ -7,6 +7,7 @@ import { ListCard } from "@/ui/ListCard";
 import { PushedScreen } from "@/ui/PushedScreen";
 import { Section } from "@/ui/Section";
 import { Awaiting } from "./components/Awaiting";
+import { EpisodeCard, SavedExposure } from "./components/EpisodeCard";
 import { ReadingVersion } from "./components/ReadingVersion";
 import { useRouteReading } from "./hooks/useRouteReading";
 
@@ -35,7 +36,10 @@ export function SavedReadingScreen() {
   );
   return (
     <PushedScreen title={reading.equipmentName} footer={!lapsed && !store.archived && steps}>
-      <ReadingVersion log={reading} />
+      <ReadingVersion log={reading}>
+        {reading.outOfRange && <SavedExposure store={store} flag={reading} />}
+      </ReadingVersion>
+      {reading.outOfRange && <EpisodeCard store={store} flag={reading} />}
       {reading.replaced.length > 0 && (
         <Section title="Corrected from">
           {reading.replaced.map((log) => (

@@ -1,8 +1,9 @@
 import { useEffect } from "react";
 import { addDays } from "@/domain/calendar";
 import { dueOn } from "@/domain/dueLogs";
-import { actionReminders, logReminders } from "@/domain/reminders";
+import { actionReminders, logReminders, recheckReminders } from "@/domain/reminders";
 import type { Store } from "@/domain/store";
+import { useRechecks } from "@/features/logs/hooks/useRechecks";
 import { useServices } from "@/providers/ServicesProvider";
 import { useCurrentStore } from "@/stores/chain";
 import { useDueLogs, useLogSources } from "@/stores/dueLogs";
@@ -15,14 +16,16 @@ function StoreReminders({ store }: { store: Store }) {
   const actions = useKeptActions();
   const sources = useLogSources(store);
   const { yesterday, today, loaded } = useDueLogs(store);
+  const rechecks = useRechecks(store.id, { yesterday, today });
   useEffect(() => {
     // Tomorrow's are booked too, for a phone that is not opened before they fall due.
     const days = loaded ? [yesterday, today, dueOn(addDays(today.date, 1), sources)] : [];
     remindOf([
       ...days.flatMap((day) => logReminders(store.name, day)),
+      ...recheckReminders(store.name, rechecks),
       ...actionReminders(me.id, actions),
     ]);
-  }, [store.name, me.id, actions, sources, yesterday, today, loaded]);
+  }, [store.name, me.id, actions, sources, yesterday, today, loaded, rechecks]);
   return null;
 }
 

@@ -13,14 +13,16 @@ import { Pill } from "@/ui/Pill";
 import { Section } from "@/ui/Section";
 import { dutyBadge } from "../dutyBadge";
 import { ChecklistCard } from "./ChecklistCard";
+import { Rechecks } from "./Rechecks";
 
 type OverdueLogsProps = { store: Store };
 
-/** The current store's late and missed logs, those that can still be done first. */
+/** The current store's rechecks, then its late and missed logs, those that can still be done first. */
 export function OverdueLogs({ store }: OverdueLogsProps) {
   const now = useNow();
   const online = useOnline();
-  const { yesterday, today, loaded } = useDueLogs(store);
+  const days = useDueLogs(store);
+  const { yesterday, today, loaded } = days;
 
   const checksCard = (day: DueDay, status: DutyStatus) => {
     const checks = day.checks.filter((check) => dutyStatus(check, now) === status);
@@ -46,11 +48,15 @@ export function OverdueLogs({ store }: OverdueLogsProps) {
       .map((checklist) => <ChecklistCard key={checklist.log.id} checklist={checklist} />),
     ...[today, yesterday].flatMap((day) => checksCard(day, "missed")),
   ];
-  if (!loaded || cards.length === 0) return null;
   return (
-    <Section title="Overdue">
-      {cards}
-      {!online && <Hint>You are offline, so work done on other phones may not show yet.</Hint>}
-    </Section>
+    <>
+      <Rechecks store={store} days={days} />
+      {loaded && cards.length > 0 && (
+        <Section title="Overdue">
+          {cards}
+          {!online && <Hint>You are offline, so work done on other phones may not show yet.</Hint>}
+        </Section>
+      )}
+    </>
   );
 }

@@ -1,4 +1,5 @@
 import Flag from "lucide-react-native/icons/flag";
+import type { ReactNode } from "react";
 import { Text, View } from "react-native";
 import type { ReadingFields } from "@/domain/readingEntry";
 import { breachText, limitsText } from "@/domain/temperature";
@@ -11,9 +12,11 @@ type ReadingDisplayProps = {
   typed: string;
   reading: ReadingFields;
   error: string | null | undefined;
+  /** Lines under the verdict. */
+  children?: ReactNode;
 };
 
-export function ReadingDisplay({ typed, reading, error }: ReadingDisplayProps) {
+export function ReadingDisplay({ typed, reading, error, children }: ReadingDisplayProps) {
   const { readingC, outOfRange: flagged, enteredUnit: unit } = reading;
   const tone = readingC === null ? TONES.neutral : TONES[flagged ? "bad" : "good"];
   const judgement = readingC !== null && (flagged ? breachText(readingC, reading) : "In range");
@@ -35,6 +38,7 @@ export function ReadingDisplay({ typed, reading, error }: ReadingDisplayProps) {
           {`${judgement ? `${judgement}: the` : "The"} limit is ${limitsText(reading, unit)}`}
         </Text>
       </View>
+      {children}
       <FieldError message={error} />
     </View>
   );

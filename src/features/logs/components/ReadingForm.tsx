@@ -5,6 +5,7 @@ import { View, type ScrollView } from "react-native";
 import { errorMessage } from "@/domain/errors";
 import { afterKey } from "@/domain/keypad";
 import { reviewEntry, type ReadingFields, type ReadingSubject } from "@/domain/readingEntry";
+import type { Store } from "@/domain/store";
 import { degreesText, isImplausible, limitsText } from "@/domain/temperature";
 import { PhotoStrip } from "@/features/photos/components/PhotoStrip";
 import { useFormPhotos } from "@/features/photos/hooks/useFormPhotos";
@@ -19,6 +20,7 @@ import { ask } from "@/ui/Dialog";
 import { IconButton } from "@/ui/IconButton";
 import { PushedScreen } from "@/ui/PushedScreen";
 import { NO_NOTE, noteText, reasonPrompt, remedyPrompt } from "../quickNotes";
+import { TypedExposure } from "./ExposureClock";
 import { KeypadLayout } from "./KeypadLayout";
 import { QuickNoteField } from "./QuickNoteField";
 import { ReadingDisplay } from "./ReadingDisplay";
@@ -35,7 +37,9 @@ async function isMeant(reading: ReadingFields): Promise<boolean> {
 }
 
 type ReadingFormProps = {
-  storeId: string;
+  store: Store;
+  /** The day of the reading that is being corrected. */
+  date?: string;
   subject: ReadingSubject;
   saveLabel: string;
   /** `leave` goes back without asking. */
@@ -44,7 +48,14 @@ type ReadingFormProps = {
   children: ReactNode;
 };
 
-export function ReadingForm({ storeId, subject, saveLabel, onSave, children }: ReadingFormProps) {
+export function ReadingForm({
+  store,
+  date,
+  subject,
+  saveLabel,
+  onSave,
+  children,
+}: ReadingFormProps) {
   const unit = usePreferencesStore((preferences) => preferences.unit);
   const refusal = usePlanRefusal("write");
   const [id] = useState(newRecordId);
@@ -56,7 +67,7 @@ export function ReadingForm({ storeId, subject, saveLabel, onSave, children }: R
   const scroller = useRef<ScrollView>(null);
   const tops = useRef({ remedy: 0, reason: 0 });
   const photos = useFormPhotos({
-    ...{ storeId, workId: id, ownerId: id, label: subject.equipmentName },
+    ...{ storeId: store.id, workId: id, ownerId: id, label: subject.equipmentName },
     form: `reading/${subject.correctsId ?? subject.equipmentId}`,
     ownerType: "log",
   });
@@ -109,7 +120,11 @@ export function ReadingForm({ storeId, subject, saveLabel, onSave, children }: R
         scrollRef={scroller}
       >
         {children}
-        {inUse && <ReadingDisplay typed={typed} reading={fields} error={errors?.typed} />}
+        {inUse && (
+          <ReadingDisplay typed={typed} reading={fields} error={errors?.typed}>
+            {fields.outOfRange && <TypedExposure {...{ store, subject, date }} />}
+          </ReadingDisplay>
+        )}
         {fields.correctiveNote !== null && (
           <QuickNoteField
             {...remedyPrompt(subject)}

@@ -1,5 +1,6 @@
 import { upperFirst } from "es-toolkit/string";
 import { router } from "expo-router";
+import type { ReactNode } from "react";
 import { Text, View } from "react-native";
 import { actionIdFor } from "@/domain/action";
 import { limitsText } from "@/domain/temperature";
@@ -16,10 +17,10 @@ import { TONES } from "@/ui/theme";
 import { ReadingNotes } from "./ReadingNotes";
 import { VerdictPill } from "./VerdictPill";
 
-type ReadingVersionProps = { log: TempLog; replaced?: boolean };
+type ReadingVersionProps = { log: TempLog; replaced?: boolean; children?: ReactNode };
 
 /** One record in full: a reading, or a correction of one. */
-export function ReadingVersion({ log, replaced }: ReadingVersionProps) {
+export function ReadingVersion({ log, replaced, children }: ReadingVersionProps) {
   const nameOf = useNames();
   const { momentText } = useStoreClock(log.storeId);
   const mine = useMe().id === log.userId;
@@ -38,6 +39,7 @@ export function ReadingVersion({ log, replaced }: ReadingVersionProps) {
       </View>
       <Text className="text-base text-gray-900">{`${momentText(log.loggedAt)} · ${nameOf(log.userId)}`}</Text>
       {log.readingC !== null && <Hint>{`Limit ${limitsText(log, log.enteredUnit)}`}</Hint>}
+      {children}
       <ReadingNotes log={log} />
       <PhotoStrip
         storeId={log.storeId}

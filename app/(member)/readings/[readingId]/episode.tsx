@@ -1,0 +1,1 @@
+export { EpisodeScreen as default } from "@/features/logs/EpisodeScreen";

@@ -1,0 +1,69 @@
+import { groupBy, sortBy } from "es-toolkit/array";
+import type { Action } from "../action";
+import { dueOn, type LogSources } from "../dueLogs";
+import { episodesOf } from "../episodes";
+import { datesIn, type DateRange } from "../reports/period";
+import type { Store } from "../store";
+import { dayEntries } from "./dayEntries";
+import type { BinderEntry } from "./entry";
+
+export const BINDER_DAYS = 30;
+/** Of each kind of record. Past it, a binder leaves out its oldest days and says so. */
+export const MOST_BINDER_RECORDS = 10_000;
+
+/** The stretch of time for which every record that had reached the server is at hand. */
+export interface Coverage {
+  from: string;
+  upTo: number;
+  source: "server" | "device";
+}
+
+export interface BinderSources extends LogSources {
+  actions: readonly Action[];
+}
+
+export interface Binder {
+  store: Store;
+  /** What was asked for. */
+  range: DateRange;
+  coverage: Coverage;
+  /** The latest day first, each in the order that it happened. */
+  days: { date: string; entries: BinderEntry[] }[];
+  actions: ReadonlyMap<string, Action>;
+}
+
+/** The parts of a binder that can be counted and read alone. */
+export const BINDER_PARTS = {
+  Flags: (entry) => entry.actionIds.length > 0,
+  Gaps: (entry) => entry.kind === "gap",
+  Corrections: (entry) => entry.corrections.length > 0,
+  Readings: (entry) => entry.kind === "reading",
+  Checklists: (entry) => entry.kind === "checklist",
+  Food: (entry) => entry.kind === "food",
+} satisfies Record<string, (entry: BinderEntry) => boolean>;
+export type BinderPart = keyof typeof BINDER_PARTS;
+export const BINDER_PART_NAMES = Object.keys(BINDER_PARTS) as BinderPart[];
+
+export function entriesIn({ days }: Binder, part: BinderPart): BinderEntry[] {
+  return days.flatMap((day) => day.entries.filter(BINDER_PARTS[part]));
+}
+
+/** Days before the coverage are left out, and nothing after it is called a gap. */
+export function buildBinder(range: DateRange, sources: BinderSources, coverage: Coverage): Binder {
+  const { store } = sources;
+  const logsOn = groupBy(sources.tempLogs, (log) => log.date);
+  const due = datesIn({ from: coverage.from, to: range.to }).map((date) =>
+    dueOn(date, { ...sources, tempLogs: logsOn[date] ?? [] }),
+  );
+  const episodeOf = new Map(
+    episodesOf(due.flatMap((day) => day.readings)).flatMap((episode) =>
+      episode.flags.map((flag) => [flag, episode]),
+    ),
+  );
+  const days = due.map((day) => ({
+    date: day.date,
+    entries: sortBy(dayEntries(day, store, episodeOf, coverage.upTo), ["at"]),
+  }));
+  const actions = new Map(sources.actions.map((action) => [action.id, action]));
+  return { store, range, coverage, days: days.reverse(), actions };
+}
