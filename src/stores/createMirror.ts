@@ -57,6 +57,7 @@ export function createMirror<Name extends CollectionName>(plan: MirrorPlan<Name>
   let cache: ReturnType<typeof cacheEntry<Cached>> | null = null;
   let latestScope: Scope | null = null;
   let followed = "";
+  let pauses = 0;
   let stops: (() => void)[] = [];
 
   const show = (kept: Cached, live: boolean) =>
@@ -98,7 +99,7 @@ export function createMirror<Name extends CollectionName>(plan: MirrorPlan<Name>
       latestScope = scope;
       const wanted = queries(scope);
       const key = JSON.stringify(wanted);
-      if (!wanted || key === followed) return;
+      if (!wanted || key === followed || pauses > 0) return;
       followed = key;
       stopListening();
       useMirror.setState({ live: false });
@@ -131,8 +132,23 @@ export function createMirror<Name extends CollectionName>(plan: MirrorPlan<Name>
       keep.cancel();
       followed = "";
       cache = null;
+      latestScope = null;
       useMirror.setState(useMirror.getInitialState());
     },
   };
-  return Object.assign(useMirror, { part });
+
+  /** For a job that rewrites many of its records: it catches up once, not after every part. */
+  async function pausedFor<Value>(job: () => Promise<Value>): Promise<Value> {
+    pauses += 1;
+    stopListening();
+    followed = "";
+    useMirror.setState({ live: false });
+    try {
+      return await job();
+    } finally {
+      pauses -= 1;
+      if (latestScope) part.follow?.(latestScope);
+    }
+  }
+  return Object.assign(useMirror, { part, pausedFor });
 }

@@ -3,6 +3,7 @@ import { beforeEach, expect, test } from "vitest";
 import { importItems } from "@/domain/imports/itemImport";
 import { importStores } from "@/domain/imports/storeImport";
 import { LIMITS } from "@/domain/limits";
+import { saveStores } from "../../functions/src/stores/saveStores";
 import { OPERATIONS } from "../../functions/src/subjects";
 import { submitted } from "../support/builders";
 import { seedChain } from "../support/chain";
@@ -48,6 +49,23 @@ test("new stores get the presets and start date, and a repeat writes nothing", a
     name: "Store 0101",
     startsAt: chain.store.startsAt,
   });
+});
+
+test("a large batch finds its stores, whether their codes lie together or far apart", async () => {
+  const numbered = (...span) => range(...span).map((n) => `s${100 + n}`);
+  // JavaScript puts the burger first of these two, and Firestore puts it last.
+  const unusual = ["s🍔", "s﨎"];
+  const save = (codes) => admin.call(importStores, { ...storeRows(...codes), presets: [] });
+  await save([...numbered(96), ...unusual]);
+  expect(await save([...numbered(60, 100), ...unusual])).toMatchObject({ added: 4, unchanged: 38 });
+  expect(await save(numbered(0, 104, 2))).toMatchObject({ added: 2, unchanged: 50 });
+  expect(await save(numbered(0, 108, 3))).toMatchObject({ added: 1, unchanged: 35 });
+});
+
+test("one large batch sent twice at once adds each store once", async () => {
+  const batch = { ...storeRows(...range(31).map(String)), presets: [] };
+  await Promise.all(range(2).map(() => saveStores(chain.orgId, batch, Date.now())));
+  expect(await chain.all("stores")).toHaveLength(32);
 });
 
 test.each([

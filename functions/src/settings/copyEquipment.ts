@@ -1,4 +1,4 @@
-import { chunk, groupBy, sortBy, unionBy, uniq } from "es-toolkit/array";
+import { groupBy, sortBy, unionBy, uniq } from "es-toolkit/array";
 import { isEqual } from "es-toolkit/predicate";
 import { newEquipment, type Equipment } from "@/domain/equipment";
 import {
@@ -10,7 +10,8 @@ import {
 import { AppError } from "@/domain/errors";
 import { LIMITS } from "@/domain/limits";
 import { requireStores } from "../people/requireStores";
-import { getInOrg, list, records, recordsOfOrg } from "../platform/database";
+import { getInOrg, records, recordsOfOrg } from "../platform/database";
+import { listAmong } from "../stores/listAmong";
 import { nextPosition } from "./changeEquipment";
 import { settingChange } from "./settingChange";
 
@@ -37,12 +38,12 @@ export const equipmentCopy = settingChange(copyEquipment, async (wanted, context
     ["position"],
   );
   if (sources.some(({ archived }) => archived)) throw new AppError("conflict");
-  const found = await Promise.all(
-    chunk(storeIds, 30).map((ids) =>
-      list(recordsOfOrg("equipment", orgId).where("storeId", "in", ids), transaction),
-    ),
+  const found = await listAmong(
+    recordsOfOrg("equipment", orgId),
+    { field: "storeId", values: storeIds, mostEach: 15 },
+    transaction,
   );
-  const byStore = groupBy(found.flat(), ({ storeId }) => storeId);
+  const byStore = groupBy(found, ({ storeId }) => storeId);
 
   const fullStoreIds: string[] = [];
   for (const storeId of storeIds) {

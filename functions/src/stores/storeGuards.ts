@@ -1,9 +1,9 @@
-import { chunk } from "es-toolkit/array";
 import type { Transaction } from "firebase-admin/firestore";
 import { AppError } from "@/domain/errors";
 import { storeCodeKey, type Store } from "@/domain/store";
 import { requirePlan } from "../plans/requirePlan";
-import { list, recordsOfOrg } from "../platform/database";
+import { recordsOfOrg } from "../platform/database";
+import { listAmong } from "./listAmong";
 
 // Each reads inside the caller's transaction, so requests that arrive together take turns.
 
@@ -29,12 +29,12 @@ export async function storesWithCodes(
   orgId: string,
   codes: readonly string[],
 ): Promise<Map<string, Store>> {
-  const found = await Promise.all(
-    chunk(codes.map(storeCodeKey), 30).map((keys) =>
-      list(recordsOfOrg("stores", orgId).where("codeKey", "in", keys), transaction),
-    ),
+  const found = await listAmong(
+    recordsOfOrg("stores", orgId),
+    { field: "codeKey", values: codes.map(storeCodeKey), mostEach: 2 },
+    transaction,
   );
-  return new Map(found.flat().map((store) => [store.codeKey, store]));
+  return new Map(found.map((store) => [store.codeKey, store]));
 }
 
 export async function requireFreeCode(transaction: Transaction, orgId: string, code: string) {

@@ -56,7 +56,9 @@ function StoreImport() {
     return !refusal;
   }
   const save = (onProgress: (saved: number) => void) =>
-    sendStores({ rows: plan.toSave, presets, ...(startDate && { startDate }) }, onProgress);
+    useStoreListStore.pausedFor(() =>
+      sendStores({ rows: plan.toSave, presets, ...(startDate && { startDate }) }, onProgress),
+    );
 
   const equipment = presets.map((id) => EQUIPMENT_PRESETS[id].name).join(", ") || "No equipment";
   const start = startDate ? dateText(startDate, "MMM D, YYYY") : "today";
