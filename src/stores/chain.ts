@@ -11,7 +11,8 @@ import {
   usePeopleStore,
   useStoreListStore,
 } from "./chainMirrors";
-import { usePreferencesStore } from "./usePreferencesStore";
+import { followPerson, useOtherPeopleStore } from "./useOtherPeopleStore";
+import { NEAR_STORES, usePreferencesStore } from "./usePreferencesStore";
 import { useMe } from "./useSessionStore";
 
 /** The stores that this person can work in, by name. */
@@ -27,16 +28,25 @@ export function byRecentUse(stores: readonly Store[], recentIds: readonly string
   return [...new Set([...recent, ...stores])];
 }
 
+/** The stores whose settings and people the device keeps. */
+export function nearStores(stores: readonly Store[], recentIds: readonly string[]): Store[] {
+  return byRecentUse(stores, recentIds).slice(0, NEAR_STORES);
+}
+
 export function useWorkableStores(): Store[] {
   const stores = useStoreListStore((list) => list.records);
   const me = useMe();
   return workableStores(stores, me);
 }
 
-export function useCurrentStore(): Store | null {
+export function useNearStores(): Store[] {
   const stores = useWorkableStores();
   const recentIds = usePreferencesStore((preferences) => preferences.recentStoreIds);
-  return byRecentUse(stores, recentIds)[0] ?? null;
+  return nearStores(stores, recentIds);
+}
+
+export function useCurrentStore(): Store | null {
+  return useNearStores()[0] ?? null;
 }
 
 export function useStoreById(storeId: string | undefined): Store | null {
@@ -47,11 +57,17 @@ export function useOrganisation(): Organisation | null {
   return useOrganisationStore((mirror) => mirror.records[0] ?? null);
 }
 
-/** Records hold ids. This gives the name to show for one. */
+/** Records hold ids. This gives the name to show for one, and fetches any that the device lacks. */
 export function useNames(): (userId: string) => string {
   const people = usePeopleStore((mirror) => mirror.byId);
-  const complete = usePeopleStore((mirror) => mirror.whole && mirror.syncedAt !== null);
-  return (userId) => (complete || people.has(userId) ? nameOf(people.get(userId)) : "A colleague");
+  const others = useOtherPeopleStore();
+  return (userId) => {
+    if (people.has(userId)) return nameOf(people.get(userId));
+    if (others.whole || others.byId.has(userId))
+      return nameOf(others.byId.get(userId) ?? undefined);
+    followPerson(userId);
+    return "A colleague";
+  };
 }
 
 /** In the order of the round. */

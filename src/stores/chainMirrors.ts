@@ -6,8 +6,8 @@ import { canSeeStore } from "@/domain/people";
 import { LANES } from "@/domain/timing";
 import { visibleTo } from "@/services/recordQuery";
 import { createMirror } from "./createMirror";
+import { adminsIn, assignedTo } from "./peopleQueries";
 
-const MOST_PEOPLE = 5000;
 /** Archived stores do not count towards the limit, so the list can run past it. */
 const MOST_STORES = 2 * LIMITS.stores;
 const MOST_EQUIPMENT = 4000;
@@ -25,11 +25,15 @@ export const useStoreListStore = createMirror<"stores">({
   queries: ({ me }) => [{ collection: "stores", ...visibleTo(me), limit: MOST_STORES }],
 });
 
+/** The admins and the people of the near stores. For anyone else, see useNames and usePeopleOf. */
 export const usePeopleStore = createMirror<"users">({
   name: "people",
   budgetKB: 120,
-  keepFirst: (person, { nearStoreIds }) => nearStoreIds.some((id) => canSeeStore(person, id)),
-  queries: ({ me }) => [{ collection: "users", orgId: me.orgId, limit: MOST_PEOPLE }],
+  keepFirst: (person, { storeIds }) => storeIds.some((id) => canSeeStore(person, id)),
+  queries: ({ me, nearStoreIds }) => [
+    adminsIn(me.orgId),
+    ...(nearStoreIds.length > 0 ? [assignedTo(me.orgId, nearStoreIds)] : []),
+  ],
 });
 
 export const useEquipmentStore = createMirror<"equipment">({

@@ -3,6 +3,7 @@ import { actionIdFor } from "@/domain/action";
 import { actionFormSchema, chosenDueAt, formFor, raisingByHand } from "@/domain/actionSteps";
 import { DAY, HOUR } from "@/domain/calendar";
 import type { Store } from "@/domain/store";
+import { usePeopleOf } from "@/features/people/hooks/usePeople";
 import { PhotoStrip } from "@/features/photos/components/PhotoStrip";
 import { useFormPhotos } from "@/features/photos/hooks/useFormPhotos";
 import { useRouteStore } from "@/hooks/useRouteStore";
@@ -18,16 +19,16 @@ import { TermsFields } from "./components/TermsFields";
 
 const TITLE = "New action";
 
-function blankForm(store: Store) {
+function blankForm(store: Store, assigneeId: string) {
   const dueAt = Math.ceil((Date.now() + DAY) / HOUR) * HOUR;
-  return formFor({ title: "", assigneeId: usualAssigneeId(store), dueAt }, store.timezone);
+  return formFor({ title: "", assigneeId, dueAt }, store.timezone);
 }
 
-type NewActionFormProps = { store: Store };
+type NewActionFormProps = { store: Store; usualId: string };
 
-function NewActionForm({ store }: NewActionFormProps) {
+function NewActionForm({ store, usualId }: NewActionFormProps) {
   const [eventId] = useState(newRecordId);
-  const [blank] = useState(() => blankForm(store));
+  const [blank] = useState(() => blankForm(store, usualId));
   const photos = useFormPhotos({
     form: "newAction",
     workId: eventId,
@@ -60,7 +61,9 @@ function NewActionForm({ store }: NewActionFormProps) {
 
 export function NewActionScreen() {
   const { store, error } = useRouteStore();
-  if (store) return <NewActionForm store={store} />;
+  const { people, loading } = usePeopleOf(store ? [store.id] : []);
+  if (store && !loading)
+    return <NewActionForm store={store} usualId={usualAssigneeId(store, people)} />;
   return (
     <PushedScreen title={TITLE}>
       <Unavailable error={error} />

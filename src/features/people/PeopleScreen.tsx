@@ -6,8 +6,7 @@ import { ROLE_NAMES, type User } from "@/domain/people";
 import { compareNames } from "@/domain/wording";
 import { PendingInvitations } from "@/features/invitations/components/PendingInvitations";
 import { adminOnly } from "@/features/settings/adminOnly";
-import { useWaitingError } from "@/hooks/useWaitingError";
-import { usePeopleStore, useStoreListStore } from "@/stores/chainMirrors";
+import { useStoreListStore } from "@/stores/chainMirrors";
 import { Button } from "@/ui/Button";
 import { CardList } from "@/ui/CardList";
 import { Hint } from "@/ui/Hint";
@@ -15,14 +14,14 @@ import { PushedScreen } from "@/ui/PushedScreen";
 import { matchesSearch, SearchField } from "@/ui/SearchField";
 import { Unavailable } from "@/ui/Unavailable";
 import { PersonCard } from "./components/PersonCard";
+import { useEveryone } from "./hooks/usePeople";
 
 const removedLast = (a: User, b: User) =>
   Number(a.disabled) - Number(b.disabled) || compareNames(a.displayName, b.displayName);
 
 function People() {
-  const people = usePeopleStore((mirror) => mirror.records);
+  const { people, complete, error, caveat } = useEveryone();
   const storesById = useStoreListStore((mirror) => mirror.byId);
-  const waitingError = useWaitingError(people.length === 0);
   const [search, setSearch] = useState("");
 
   const storesOf = ({ role, storeIds }: User) =>
@@ -57,14 +56,13 @@ function People() {
         data={shown}
         renderItem={({ item }) => <PersonCard person={item} stores={storesOf(item)} />}
         ListFooterComponent={
-          <View className="pt-4">{search === "" && <PendingInvitations />}</View>
+          <View className="gap-4 pt-4">
+            {caveat && shown.length > 0 && <Hint>{caveat}</Hint>}
+            {search === "" && <PendingInvitations />}
+          </View>
         }
         ListEmptyComponent={
-          people.length === 0 ? (
-            <Unavailable error={waitingError} />
-          ) : (
-            <Hint>Nobody matches that search.</Hint>
-          )
+          complete ? <Hint>Nobody matches that search.</Hint> : <Unavailable error={error} />
         }
       />
     </PushedScreen>

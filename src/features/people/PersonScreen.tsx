@@ -1,8 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import { adminOnly } from "@/features/settings/adminOnly";
-import { NOT_FOUND } from "@/hooks/useLiveRecords";
-import { useWaitingError } from "@/hooks/useWaitingError";
+import { NOT_FOUND, useLiveRecords } from "@/hooks/useLiveRecords";
 import { usePeopleStore } from "@/stores/chainMirrors";
+import { peopleWithIds } from "@/stores/peopleQueries";
+import { useMe } from "@/stores/useSessionStore";
 import { PushedScreen } from "@/ui/PushedScreen";
 import { Unavailable } from "@/ui/Unavailable";
 import { AccessForm } from "./components/AccessForm";
@@ -10,13 +11,13 @@ import { RemovedPerson } from "./components/RemovedPerson";
 
 function Person() {
   const { userId } = useLocalSearchParams<{ userId: string }>();
-  const person = usePeopleStore((mirror) => mirror.byId.get(userId));
-  const certain = usePeopleStore((mirror) => mirror.live) || person !== undefined;
-  const waitingError = useWaitingError(!certain);
+  const kept = usePeopleStore((mirror) => mirror.byId.get(userId));
+  const { records, error } = useLiveRecords(peopleWithIds(useMe().orgId, [userId]));
+  const person = records ? records[0] : kept;
   if (person?.deletionRequestedAt !== null) {
     return (
       <PushedScreen title="Person">
-        <Unavailable error={certain ? NOT_FOUND : waitingError} />
+        <Unavailable error={records ? NOT_FOUND : error} />
       </PushedScreen>
     );
   }

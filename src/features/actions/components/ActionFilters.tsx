@@ -5,8 +5,8 @@ import { storeChoice } from "@/features/home/components/StoreSwitcher";
 import { useNames, useStoreById, useWorkableStores } from "@/stores/chain";
 import { useMe } from "@/stores/useSessionStore";
 import { Chip, ChipRow } from "@/ui/Chip";
-import { PickerSheet, type Choice } from "@/ui/PickerSheet";
-import { useAssignees } from "../hooks/useAssignees";
+import { PickerSheet } from "@/ui/PickerSheet";
+import { AssigneeSheet } from "./AssigneeSheet";
 
 const VIEW_NAMES: Record<ActionView, string> = {
   active: "To do",
@@ -18,38 +18,8 @@ const VIEW_NAMES: Record<ActionView, string> = {
 };
 /** How much stays in sight to the left of the chosen chip. */
 const LEAD_IN = 120;
-
-type PickerChipProps = {
-  title: string;
-  /** What it is called when nothing is chosen. */
-  any: string;
-  chosen: Choice | null;
-  choices: Choice[];
-  onPick: (id: string | undefined) => void;
-};
-
-function PickerChip({ title, any, chosen, choices, onPick }: PickerChipProps) {
-  const [picking, setPicking] = useState(false);
-  return (
-    <>
-      <Chip
-        role="button"
-        label={`${title}: ${chosen?.label ?? any}`}
-        selected={chosen !== null}
-        onPress={() => setPicking(true)}
-      />
-      {picking && (
-        <PickerSheet
-          title={title}
-          choices={[{ id: "", label: any }, ...choices]}
-          selectedIds={[chosen?.id ?? ""]}
-          onPick={(id) => onPick(id || undefined)}
-          onClose={() => setPicking(false)}
-        />
-      )}
-    </>
-  );
-}
+const ANY_STORE = { id: "", label: "All" };
+const ANYONE = { id: "", label: "Anyone" };
 
 type ActionFiltersProps = {
   filter: ActionFilter;
@@ -64,7 +34,7 @@ export function ActionFilters({
   const nameOf = useNames();
   const stores = useWorkableStores();
   const storeName = useStoreById(store)?.name ?? "Not found";
-  const people = useAssignees(store ? [store] : stores.map(({ id }) => id));
+  const [picking, setPicking] = useState<"store" | "assignee" | null>(null);
   const mine = assignee === me.id;
 
   const statusRow = useRef<ScrollView>(null);
@@ -97,24 +67,40 @@ export function ActionFilters({
           onPress={() => onChange({ assignee: mine ? undefined : me.id })}
         />
         {(stores.length > 1 || store !== undefined) && (
-          <PickerChip
-            title="Store"
-            any="All"
-            chosen={store ? { id: store, label: storeName } : null}
-            choices={stores.map(storeChoice)}
-            onPick={(id) => onChange({ store: id })}
+          <Chip
+            role="button"
+            label={`Store: ${store ? storeName : ANY_STORE.label}`}
+            selected={!!store}
+            onPress={() => setPicking("store")}
           />
         )}
         {!mine && (
-          <PickerChip
-            title="Assignee"
-            any="Anyone"
-            chosen={assignee ? { id: assignee, label: nameOf(assignee) } : null}
-            choices={people}
-            onPick={(id) => onChange({ assignee: id })}
+          <Chip
+            role="button"
+            label={`Assignee: ${assignee ? nameOf(assignee) : ANYONE.label}`}
+            selected={!!assignee}
+            onPress={() => setPicking("assignee")}
           />
         )}
       </ChipRow>
+      {picking === "store" && (
+        <PickerSheet
+          title="Store"
+          choices={[ANY_STORE, ...stores.map(storeChoice)]}
+          selectedIds={[store ?? ANY_STORE.id]}
+          onPick={(id) => onChange({ store: id || undefined })}
+          onClose={() => setPicking(null)}
+        />
+      )}
+      {picking === "assignee" && (
+        <AssigneeSheet
+          storeIds={store ? [store] : stores.map(({ id }) => id)}
+          first={ANYONE}
+          selectedId={assignee ?? ANYONE.id}
+          onPick={(id) => onChange({ assignee: id || undefined })}
+          onClose={() => setPicking(null)}
+        />
+      )}
     </View>
   );
 }

@@ -4,9 +4,8 @@ import type { ActionForm } from "@/domain/actionSteps";
 import { useNames } from "@/stores/chain";
 import { DateTimeField } from "@/ui/DateTimeField";
 import { FormField } from "@/ui/FormField";
-import { PickerSheet } from "@/ui/PickerSheet";
 import { SelectField } from "@/ui/SelectField";
-import { useAssignees } from "../hooks/useAssignees";
+import { AssigneeSheet } from "./AssigneeSheet";
 
 export const NOTE_INPUT = { multiline: true, numberOfLines: 3, textAlignVertical: "top" } as const;
 
@@ -23,7 +22,6 @@ type TermsFieldsProps = {
 
 export function TermsFields({ control, storeId, noteLabel }: TermsFieldsProps) {
   const nameOf = useNames();
-  const people = useAssignees([storeId]);
   const [picking, setPicking] = useState(false);
   const { value: assigneeId, onChange: assign } = useController({
     control,
@@ -50,10 +48,9 @@ export function TermsFields({ control, storeId, noteLabel }: TermsFieldsProps) {
       ))}
       <FormField control={control} name="note" label={noteLabel} {...NOTE_INPUT} />
       {picking && (
-        <PickerSheet
-          title="Assignee"
-          choices={people}
-          selectedIds={[assigneeId]}
+        <AssigneeSheet
+          storeIds={[storeId]}
+          selectedId={assigneeId}
           onPick={assign}
           onClose={() => setPicking(false)}
         />

@@ -7,13 +7,17 @@ import type { ScoredInspection } from "@/stores/useInspectionsStore";
 export function useInspectionActions(inspection: ScoredInspection): Map<string | null, Action> {
   const { id, orgId, storeId, failedItemIds } = inspection;
   const kept = useActionsStore((mirror) => mirror.records);
-  const { records } = useLiveRecords({
-    collection: "actions",
-    orgId,
-    storeIds: [storeId],
-    where: [["inspectionId", "==", id]],
-    limit: failedItemIds.length,
-  });
+  const { records } = useLiveRecords(
+    failedItemIds.length === 0
+      ? null
+      : {
+          collection: "actions",
+          orgId,
+          storeIds: [storeId],
+          where: [["inspectionId", "==", id]],
+          limit: failedItemIds.length,
+        },
+  );
   const raised = useFoldedActions(kept.concat(records ?? [])).filter(
     (action) => action.inspectionId === id && action.storeId === storeId,
   );
