@@ -6,7 +6,7 @@ import type { User } from "@/domain/people";
 import { markId, type RollupMark } from "@/domain/reports/rollupMark";
 import { templateItemKey } from "@/domain/template";
 import { writeClaims } from "../../functions/src/accounts/claims";
-import type { RecordLists } from "./history/setting";
+import type { RecordLists, Setting } from "./history/setting";
 import { seedAccount } from "./seeding";
 
 const BATCH_SIZE = 250;
@@ -39,7 +39,7 @@ export async function writeRecords({ templateItems = [], rollupMarks = [], ...ot
   await write("rollupMarks", rollupMarks, markId);
 }
 
-export async function eraseRecords(orgId: string): Promise<void> {
+async function eraseRecords(orgId: string): Promise<void> {
   for (const collection of await getFirestore().listCollections()) {
     const { docs } = await collection.where("orgId", "==", orgId).select().get();
     await inBatches(docs, (batch, { ref }) => batch.delete(ref));
@@ -53,4 +53,15 @@ export async function writeAccounts(users: readonly User[]): Promise<void> {
   await Promise.all(
     users.map((user) => seedAccount(user.email, user.id).then(() => writeClaims(user))),
   );
+}
+
+/**
+ * The organisation is written last, so a chain that has one is whole. Whatever an interrupted
+ * attempt left behind is erased first.
+ */
+export async function writeChain({ organisations, ...rest }: Documents & Setting): Promise<void> {
+  await eraseRecords(organisations[0].id);
+  await writeAccounts(rest.users);
+  await writeRecords(rest);
+  await writeRecords({ organisations });
 }

@@ -1,7 +1,10 @@
 import { groupBy } from "es-toolkit/array";
 import { localDate } from "@/domain/calendar";
-import { rollUp } from "@/domain/reports/rollup";
+import { dayEntry } from "@/domain/reports/dayEntry";
+import { datesIn, monthOf } from "@/domain/reports/period";
+import { withDays } from "@/domain/reports/rollup";
 import { nextDayMark } from "@/domain/reports/rollupMark";
+import type { Store } from "@/domain/store";
 import type { ChainRecords } from "./generateRecords";
 
 export type RolledUpRecords = Pick<
@@ -17,33 +20,38 @@ export type RolledUpRecords = Pick<
   | "actions"
 >;
 
-function byStore<Record extends { storeId: string }>(records: readonly Record[]) {
-  const groups = groupBy(records, (record) => record.storeId);
-  return (storeId: string) => groups[storeId] ?? [];
+function byStoreDay<Record extends { storeId: string; date: string }>(records: readonly Record[]) {
+  const groups = groupBy(records, ({ storeId, date }) => storeId + date);
+  return (storeId: string, date: string) => groups[storeId + date] ?? [];
 }
 
 /** What the rollup job would have left, with the marks that keep it going from tomorrow. */
 export function rollupsOf(chain: RolledUpRecords, now: number) {
-  const tempLogs = byStore(chain.tempLogs);
-  const checklistLogs = byStore(chain.checklistLogs);
-  const inspections = byStore(chain.inspections);
-  const timerSessions = byStore(chain.timerSessions);
-  const actions = byStore(chain.actions);
-  const rollups = chain.stores.flatMap((store) => {
-    const { id, startsAt, timezone } = store;
-    const sources = {
+  const tempLogs = byStoreDay(chain.tempLogs);
+  const checklistLogs = byStoreDay(chain.checklistLogs);
+  const inspections = byStoreDay(chain.inspections);
+  const timerSessions = byStoreDay(chain.timerSessions);
+  const actions = byStoreDay(chain.actions);
+  const equipment = groupBy(chain.equipment, (piece) => piece.storeId);
+  const entryOn = (store: Store, date: string) =>
+    dayEntry(date, {
       store,
       org: chain.organisations[0],
       templates: chain.checklistTemplates,
-      equipment: chain.equipment,
-      tempLogs: tempLogs(id),
-      checklistLogs: checklistLogs(id),
-      inspections: inspections(id),
-      timerSessions: timerSessions(id),
-      actions: actions(id),
-    };
-    const range = { from: localDate(startsAt, timezone), to: localDate(now, timezone) };
-    return rollUp(range, sources, now);
+      equipment: equipment[store.id] ?? [],
+      tempLogs: tempLogs(store.id, date),
+      checklistLogs: checklistLogs(store.id, date),
+      inspections: inspections(store.id, date),
+      timerSessions: timerSessions(store.id, date),
+      actions: actions(store.id, date),
+    });
+  const rollups = chain.stores.flatMap((store) => {
+    const { startsAt, timezone } = store;
+    const dates = datesIn({ from: localDate(startsAt, timezone), to: localDate(now, timezone) });
+    const entries = dates.map((date) => entryOn(store, date));
+    return Object.entries(groupBy(entries, ({ date }) => monthOf(date))).map(([month, days]) =>
+      withDays({ store, month }, days, now),
+    );
   });
   return { rollups, rollupMarks: chain.stores.map((store) => nextDayMark(store, now)) };
 }
