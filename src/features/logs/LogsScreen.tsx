@@ -3,6 +3,7 @@ import Thermometer from "lucide-react-native/icons/thermometer";
 import { errorMessage } from "@/domain/errors";
 import { currentRound, leftToRead, openChecklists } from "@/domain/rounds";
 import type { Store } from "@/domain/store";
+import { FoodSections } from "@/features/food/components/FoodSections";
 import { NoStore } from "@/features/home/components/NoStore";
 import { SyncPill } from "@/features/sync/components/SyncPill";
 import { useWaitingError } from "@/hooks/useWaitingError";
@@ -96,6 +97,7 @@ function StoreLogs({ store }: StoreLogsProps) {
           ))}
         </Section>
       )}
+      <FoodSections store={store} />
       <RecentEpisodes store={store} days={days} />
       <LoggedToday readings={days.today.readings} />
     </TabScreen>

@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 import { addDays } from "@/domain/calendar";
 import { dueOn } from "@/domain/dueLogs";
+import { coolingReminders } from "@/domain/food/foodReminders";
 import { actionReminders, logReminders, recheckReminders } from "@/domain/reminders";
 import type { Store } from "@/domain/store";
 import { useRechecks } from "@/features/logs/hooks/useRechecks";
@@ -9,11 +10,13 @@ import { useCurrentStore } from "@/stores/chain";
 import { useDueLogs, useLogSources } from "@/stores/dueLogs";
 import { remindOf } from "@/stores/reminding";
 import { useKeptActions } from "@/stores/useActionsStore";
+import { useKeptFoodLogs } from "@/stores/useFoodLogsStore";
 import { useMe } from "@/stores/useSessionStore";
 
 function StoreReminders({ store }: { store: Store }) {
   const me = useMe();
   const actions = useKeptActions();
+  const food = useKeptFoodLogs(store.id);
   const sources = useLogSources(store);
   const { yesterday, today, loaded } = useDueLogs(store);
   const rechecks = useRechecks(store.id, { yesterday, today });
@@ -23,9 +26,10 @@ function StoreReminders({ store }: { store: Store }) {
     remindOf([
       ...days.flatMap((day) => logReminders(store.name, day)),
       ...recheckReminders(store.name, rechecks),
+      ...coolingReminders(food),
       ...actionReminders(me.id, actions),
     ]);
-  }, [store.name, me.id, actions, sources, yesterday, today, loaded, rechecks]);
+  }, [store.name, me.id, actions, sources, yesterday, today, loaded, rechecks, food]);
   return null;
 }
 

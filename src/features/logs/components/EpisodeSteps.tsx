@@ -3,8 +3,8 @@ import { isOutstanding, type Action } from "@/domain/action";
 import { canTake, STEP_NOTES, type ActionStep } from "@/domain/actionSteps";
 import type { Store } from "@/domain/store";
 import { counted } from "@/domain/wording";
+import { AssigneeSheet } from "@/features/actions/components/AssigneeSheet";
 import { NOTE_INPUT } from "@/features/actions/components/TermsFields";
-import { useAssignees } from "@/features/actions/hooks/useAssignees";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { useTask } from "@/hooks/useTask";
 import { allFinished } from "@/lib/allFinished";
@@ -14,14 +14,12 @@ import { announce } from "@/ui/announce";
 import { Button } from "@/ui/Button";
 import { FormField } from "@/ui/FormField";
 import { Notice } from "@/ui/Notice";
-import { PickerSheet } from "@/ui/PickerSheet";
 
 type EpisodeStepsProps = { store: Store; actions: Action[] };
 
 /** Takes a step on every action that allows this person it. Each gets an event of its own. */
 export function EpisodeSteps({ store, actions }: EpisodeStepsProps) {
   const me = useMe();
-  const assignees = useAssignees([store.id]);
   const [assigning, setAssigning] = useState(false);
   const ready = (step: ActionStep) =>
     actions.filter(
@@ -84,10 +82,9 @@ export function EpisodeSteps({ store, actions }: EpisodeStepsProps) {
         />
       )}
       {assigning && (
-        <PickerSheet
-          title="Assign to"
-          choices={assignees}
-          selectedIds={ready("edited").map((action) => action.assigneeId)}
+        <AssigneeSheet
+          storeIds={[store.id]}
+          selectedId={ready("edited")[0]?.assigneeId ?? me.id}
           onPick={(assigneeId) => take.run("edited", { terms: { assigneeId } })}
           onClose={() => setAssigning(false)}
         />
