@@ -24,6 +24,7 @@ const FAILING_COOLER: StoreStory = {
   slackness: [0.03, 0.02],
   pace: [0.86, 0.84],
   coolerFailingFor: 24,
+  dryWellDaysAgo: 3,
   behindToday: true,
   tasks: [
     {

@@ -8,7 +8,7 @@ export interface StoreDays extends Required<Place> {
   to: string;
 }
 
-type DatedCollection = {
+export type DatedCollection = {
   [Name in CollectionName]: Records[Name] extends { storeId: string; date: string } ? Name : never;
 }[CollectionName];
 

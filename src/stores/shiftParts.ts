@@ -1,3 +1,4 @@
+import { binderCopyPart } from "./binderCopy";
 import {
   useChecklistTemplatesStore,
   useEquipmentStore,
@@ -16,6 +17,7 @@ import { useChecklistLogsStore } from "./useChecklistLogsStore";
 import { draftsPart } from "./useDraftsStore";
 import { echoPart } from "./useEchoStore";
 import { useFoodLimitsStore, useFoodLogsStore } from "./useFoodLogsStore";
+import { useFlagActionsStore } from "./useFlagActionsStore";
 import { useInspectionsStore } from "./useInspectionsStore";
 import { otherPeoplePart } from "./useOtherPeopleStore";
 import { outboxPart } from "./useOutboxStore";
@@ -52,6 +54,8 @@ export const SHIFT_PARTS: ShiftPart[] = [
   useFoodLogsStore.part,
   useActionsStore.part,
   useEchoedActionsStore.part,
+  useFlagActionsStore.part,
+  binderCopyPart,
   timersPart,
   useTimingsStore.part,
   remindersPart,

@@ -1,6 +1,7 @@
 import { mergeWith } from "es-toolkit/object";
 import { actionsOf } from "./actions";
 import { checklistsOf } from "./checklists";
+import { episodeReadingsOf } from "./episodes";
 import { visitsOf } from "./inspections";
 import { readingsOf } from "./readings";
 import { sceneOf, type Scene } from "./scene";
@@ -10,7 +11,7 @@ import { timingsOf } from "./timings";
 
 function workOf(scene: Scene) {
   const visits = visitsOf(scene);
-  const tempLogs = readingsOf(scene);
+  const tempLogs = [...readingsOf(scene), ...episodeReadingsOf(scene)];
   return {
     inspections: visits.map((visit) => visit.inspection),
     inspectionAnswers: visits.flatMap((visit) => visit.answers),

@@ -40,6 +40,19 @@ function verdictOn(scene: Scene, piece: Equipment, degreesF: number) {
   return { ...verdict, enteredValue, correctiveNote };
 }
 
+export function sampleReading(
+  scene: Scene,
+  piece: Equipment,
+  { userId, date, degreesF, at }: { userId: string; date: string; degreesF: number; at: number },
+): TempLog {
+  return {
+    ...scene.stamp(userId, date, at, `reading ${at}`),
+    ...{ equipmentId: piece.id, equipmentName: piece.name, minC: piece.minC, maxC: piece.maxC },
+    ...verdictOn(scene, piece, degreesF),
+    ...{ enteredUnit: "F", correctsId: null, reason: null, loggedAt: at },
+  };
+}
+
 function roundAt(scene: Scene, day: OpenDay, time: string): TempLog[] {
   const { story, now } = scene;
   const dice = scene.dice("round", day.daysAgo, time);
@@ -56,12 +69,8 @@ function roundAt(scene: Scene, day: OpenDay, time: string): TempLog[] {
     const degreesF = dice.chance(slackness / 12)
       ? MISHAP_F[presetOf(piece)] + dice.between(-1, 2)
       : usualF(dice, piece, time) + (isFailing(scene, piece) ? warming : 0);
-    const logged = (value: number, loggedAt: number): TempLog => ({
-      ...scene.stamp(userId, day.date, loggedAt, `reading ${loggedAt}`),
-      ...{ equipmentId: piece.id, equipmentName: piece.name, minC: piece.minC, maxC: piece.maxC },
-      ...verdictOn(scene, piece, value),
-      ...{ enteredUnit: "F", correctsId: null, reason: null, loggedAt },
-    });
+    const logged = (value: number, loggedAt: number) =>
+      sampleReading(scene, piece, { userId, date: day.date, degreesF: value, at: loggedAt });
     if (!dice.chance(MISTYPE_ODDS)) return logged(degreesF, at);
     const mistyped = logged(USUAL_F[presetOf(piece)][0] - 2, at);
     const correction = { correctsId: mistyped.id, reason: "Hit the wrong key" };

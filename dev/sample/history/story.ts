@@ -50,6 +50,8 @@ export interface StoreStory {
   lunchDriveThruPace?: Drift;
   /** The walk-in has been warming for this many days, and its latest reading is flagged. */
   coolerFailingFor?: number;
+  /** That evening, hot holding was out of range for over 4 hours. */
+  dryWellDaysAgo?: number;
   /** The last checklist to fall due and the round under way are unfinished. */
   behindToday?: boolean;
   tasks?: TaskStory[];
