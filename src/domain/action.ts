@@ -59,6 +59,17 @@ export const actionEventSchema = z.object({
 });
 export type ActionEvent = z.infer<typeof actionEventSchema>;
 
+const holdSchema = z.object({
+  verdict: z.enum(["held", "cameBack"]),
+  /** The item's id, or the equipment's name. */
+  subject: z.string(),
+  /** The inspection or reading that decided it. For a week in range, its last reading. */
+  evidenceId: idField,
+  /** How many readings it took to decide. */
+  readings: z.int(),
+});
+export type Hold = z.infer<typeof holdSchema>;
+
 export const actionSchema = z.object({
   ...storeRecord,
   ...actionTermsSchema.shape,
@@ -75,6 +86,9 @@ export const actionSchema = z.object({
   verifiedAt: z.nullable(instantField),
   updatedAt: instantField,
   reopenId: z.nullable(idField),
+  /** Whether the fix held, and the store-local day that decided it: see judgeFix. */
+  hold: z.nullable(holdSchema),
+  holdDate: z.nullable(dateField),
   /** Every event so far. It only grows, so it also tells the fresher of two copies. */
   eventCount: z.int(),
   /** Oldest first. Shorter than `eventCount` once it has been cut to fit: see fitHistory. */
@@ -82,6 +96,9 @@ export const actionSchema = z.object({
 });
 export type Action = z.infer<typeof actionSchema>;
 export type HistoryEntry = Action["history"][number];
+
+export type Verdict = Pick<Action, "hold" | "holdDate">;
+export const NO_VERDICT: Verdict = { hold: null, holdDate: null };
 
 /** One source gives one action. An action raised by hand takes its raise event's id as the key. */
 export function actionIdFor(

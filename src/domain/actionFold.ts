@@ -1,5 +1,11 @@
 import { sortBy, takeRightWhile, uniqBy } from "es-toolkit/array";
-import type { Action, ActionEvent, ActionSource, ActionTerms } from "./action";
+import {
+  NO_VERDICT,
+  type Action,
+  type ActionEvent,
+  type ActionSource,
+  type ActionTerms,
+} from "./action";
 import { hasRole } from "./people";
 
 /** In characters of JSON. At three bytes each, that is an eighth of what a document may hold. */
@@ -93,9 +99,16 @@ export function foldAction(received: readonly ActionEvent[]): Action | null {
     verifiedAt: round.verified[0]?.at ?? null,
     updatedAt: events.at(-1)?.at ?? raise.at,
     reopenId,
+    ...NO_VERDICT,
     eventCount: events.length,
     history: events.map((event) => ({ ...event, applied: applied.has(event) })),
   };
+}
+
+/** Events say nothing of whether a fix held. A verdict stands while the verification that it judged does. */
+export function keepVerdict(folded: Action, stored: Action | undefined): Action {
+  if (!stored?.hold || stored.verifiedAt !== folded.verifiedAt) return folded;
+  return { ...folded, hold: stored.hold, holdDate: stored.holdDate };
 }
 
 /** The action as it is stored: its raise, and as many of its newest entries as there is room for. */
@@ -122,7 +135,7 @@ function withLatest(action: Action, event: ActionEvent): Action {
   };
   if (!applied) return next;
   if (type === "edited") return { ...next, ...event.terms };
-  if (type === "reopened") return { ...next, status: "open", reopenId: event.id };
+  if (type === "reopened") return { ...next, ...NO_VERDICT, status: "open", reopenId: event.id };
   return { ...next, status: type };
 }
 
@@ -131,8 +144,10 @@ export function withUnconfirmed(
   stored: Action | undefined,
   events: readonly ActionEvent[],
 ): Action | null {
-  if (!stored || stored.history.length === stored.eventCount)
-    return foldAction([...(stored?.history ?? []), ...events]);
+  if (!stored || stored.history.length === stored.eventCount) {
+    const folded = foldAction([...(stored?.history ?? []), ...events]);
+    return folded && keepVerdict(folded, stored);
+  }
   // A history that was cut cannot be folded again, so only what follows it is laid on top.
   const later = events.filter(
     ({ id, at }) => at > stored.updatedAt && !stored.history.some((entry) => entry.id === id),

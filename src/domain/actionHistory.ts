@@ -1,4 +1,4 @@
-import type { ActionEvent, HistoryEntry } from "./action";
+import { SERVER_AUTHOR, type ActionEvent, type HistoryEntry } from "./action";
 
 export const EVENT_NAMES: Record<ActionEvent["type"], string> = {
   raised: "Raised",
@@ -8,6 +8,15 @@ export const EVENT_NAMES: Record<ActionEvent["type"], string> = {
   verified: "Verified",
   reopened: "Reopened",
 };
+
+export const isHandOver = ({ userId, type, terms }: ActionEvent) =>
+  userId === SERVER_AUTHOR && type === "edited" && !!terms.assigneeId;
+
+/** What an event that no person made is called. Null for anyone else's. */
+export function automaticName(event: ActionEvent): string | null {
+  if (event.userId !== SERVER_AUTHOR) return null;
+  return isHandOver(event) ? "Handed over" : `${EVENT_NAMES[event.type]} automatically`;
+}
 
 const REFUSALS: Record<ActionEvent["type"], string> = {
   raised: "it had already been raised",

@@ -1,5 +1,5 @@
-import { SERVER_AUTHOR, type Action, type ActionEvent } from "./action";
-import { EVENT_NAMES, whyNotApplied } from "./actionHistory";
+import type { Action, ActionEvent } from "./action";
+import { automaticName, EVENT_NAMES, whyNotApplied } from "./actionHistory";
 
 /** An action event, with what it takes to read it away from its action. */
 export interface TrailStep {
@@ -7,7 +7,7 @@ export interface TrailStep {
   /** What happened, such as "Marked done". */
   name: string;
   title: string;
-  /** Null for a hand-over, which no person made. */
+  /** Null when no person made it. */
   userId: string | null;
   /** Why it changed nothing, or null if it counted. */
   refusal: string | null;
@@ -19,12 +19,12 @@ export function actionTrail(events: readonly ActionEvent[], actions: readonly Ac
     // An event can arrive a moment before the server has folded it into its action.
     const { title = event.terms.title ?? "Action", history = [] } = byId.get(event.actionId) ?? {};
     const entry = history.find(({ id }) => id === event.id);
-    const handedOver = event.userId === SERVER_AUTHOR;
+    const automatic = automaticName(event);
     return {
       event,
-      name: handedOver ? "Handed over" : EVENT_NAMES[event.type],
+      name: automatic ?? EVENT_NAMES[event.type],
       title,
-      userId: handedOver ? null : event.userId,
+      userId: automatic ? null : event.userId,
       refusal: entry ? whyNotApplied(entry, history) : null,
     };
   });

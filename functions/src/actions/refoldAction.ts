@@ -1,5 +1,5 @@
 import { isEqual } from "es-toolkit/predicate";
-import { fitHistory, foldAction } from "@/domain/actionFold";
+import { fitHistory, foldAction, keepVerdict } from "@/domain/actionFold";
 import { findInOrg, records, recordsOfStore, transact } from "../platform/database";
 import { settleTime } from "../platform/deviceTime";
 import { reaction } from "../platform/trigger";
@@ -24,7 +24,7 @@ export const refoldAction = reaction("actionEvents", async ({ record: event }) =
         };
       }),
     );
-    const fitted = folded && fitHistory(folded);
+    const fitted = folded && fitHistory(keepVerdict(folded, stored.data()));
     if (fitted && !isEqual(fitted, stored.data())) transaction.set(reference, fitted);
     return fitted;
   });

@@ -1,17 +1,20 @@
-import { uniq } from "es-toolkit/array";
+import { compact, uniq } from "es-toolkit/array";
 import { isEqual } from "es-toolkit/predicate";
-import { settingsMark } from "@/domain/reports/rollupMark";
+import { settingsMark, type RollupMark } from "@/domain/reports/rollupMark";
 import { reaction, type Change } from "../platform/trigger";
 import { leaveMarks } from "./marks";
 
-type DayRecord = { orgId: string; storeId: string; date: string };
+type DayRecord = { orgId: string; storeId: string; date: string; holdDate?: string | null };
 type Settings = { orgId: string };
 
-/** Both days, when the server has moved a record from one to another. */
-function markDays({ record, before, receivedAt: dueAt }: Change<DayRecord>) {
+/** Both days, when the server has moved a record or its verdict from one to another. */
+function markDays(
+  { record, before, receivedAt: dueAt }: Change<DayRecord>,
+  reach: RollupMark["reach"] = "day",
+) {
   const { orgId, storeId } = record;
-  const dates = uniq([record.date, (before ?? record).date]);
-  return leaveMarks(dates.map((date) => ({ orgId, storeId, date, reach: "day", dueAt })));
+  const dates = uniq(compact([record.date, before?.date, record.holdDate, before?.holdDate]));
+  return leaveMarks(dates.map((date) => ({ orgId, storeId, date, reach, dueAt })));
 }
 
 /** When one of the fields that say what is due has changed. */
@@ -25,7 +28,7 @@ async function markOnward<Record extends Settings>(
 }
 
 export const markChanges = [
-  reaction("tempLogs", markDays),
+  reaction("tempLogs", (change) => markDays(change, "run")),
   reaction("timerSessions", markDays),
   // Ticks and events mark through what they are folded into. An action's date is that of its raise.
   reaction("checklistLogs", async (change) => {

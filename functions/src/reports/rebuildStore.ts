@@ -1,4 +1,6 @@
+import { difference, uniq, uniqBy } from "es-toolkit/array";
 import type { Query } from "firebase-admin/firestore";
+import { addDays } from "@/domain/calendar";
 import { dayEntry, type DaySources } from "@/domain/reports/dayEntry";
 import { rollupId, withDays } from "@/domain/reports/rollup";
 import {
@@ -8,6 +10,9 @@ import {
   type RollupMark,
 } from "@/domain/reports/rollupMark";
 import type { Store } from "@/domain/store";
+import type { TempLog } from "@/domain/tempLog";
+import { daysBehindRuns } from "@/domain/trustSignals";
+import { judgeFixes } from "../actions/judgeFixes";
 import {
   findInOrg,
   getInOrg,
@@ -19,21 +24,31 @@ import {
 import { listWhereIn } from "../platform/listWhereIn";
 import { leaveMarks, unlessOvertaken } from "./marks";
 
+/** These days' readings, and as many earlier ones as it takes to measure their runs. */
+async function readWithRuns(query: Query<TempLog>, dates: string[]): Promise<TempLog[]> {
+  const near = uniq(dates.flatMap((date) => [addDays(date, -1), date]));
+  const logs = await listWhereIn(query, "date", near);
+  const needed = uniq(dates.flatMap((date) => daysBehindRuns(date, logs)));
+  return logs.concat(await listWhereIn(query, "date", difference(needed, near)));
+}
+
 async function readSources({ id: storeId, orgId }: Store, dates: string[]): Promise<DaySources> {
   const place = { orgId, storeId };
   const onDates = <Record>(query: Query<Record>) => listWhereIn(query, "date", dates);
-  const [org, store, equipment, templates, ...ofDays] = await Promise.all([
+  const [org, store, equipment, templates, judged, ...ofDays] = await Promise.all([
     getInOrg("organisations", orgId, orgId),
     getInOrg("stores", orgId, storeId),
     list(recordsOfStore("equipment", place)),
     list(recordsOfOrg("checklistTemplates", orgId)),
-    onDates(recordsOfStore("tempLogs", place)),
+    listWhereIn(recordsOfStore("actions", place), "holdDate", dates),
+    readWithRuns(recordsOfStore("tempLogs", place), dates),
     onDates(recordsOfStore("checklistLogs", place)),
     onDates(recordsOfStore("inspections", place).where("status", "==", "submitted")),
     onDates(recordsOfStore("timerSessions", place)),
     onDates(recordsOfStore("actions", place)),
   ]);
-  const [tempLogs, checklistLogs, inspections, timerSessions, actions] = ofDays;
+  const [tempLogs, checklistLogs, inspections, timerSessions, raised] = ofDays;
+  const actions = uniqBy([...raised, ...judged], (action) => action.id);
   const settings = { org, store, equipment, templates };
   return { ...settings, tempLogs, checklistLogs, inspections, timerSessions, actions };
 }
@@ -69,7 +84,11 @@ export async function rebuildStore(
 ): Promise<boolean> {
   const store = await findInOrg("stores", place.orgId, place.storeId);
   if (!store) return true;
-  for (const month of markedMonths(store, marks, now))
+  const [earliest] = marks.map((mark) => mark.date).sort();
+  const judgedDays = (earliest ? await judgeFixes(store, earliest, now) : []).map(
+    (date): RollupMark => ({ ...place, date, reach: "day", dueAt: now }),
+  );
+  for (const month of markedMonths(store, [...marks, ...judgedDays], now))
     if (!(await rebuildMonth(store, month, now))) return false;
   if (marks.some((mark) => mark.reach === "onward")) {
     const org = await getInOrg("organisations", store.orgId, store.orgId);

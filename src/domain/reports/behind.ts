@@ -2,10 +2,12 @@ import { orderBy } from "es-toolkit/array";
 import { sumBy } from "es-toolkit/math";
 import type { Category } from "../template";
 import type { Lane } from "../timing";
+import type { SignalKind } from "../trustSignals";
 import type { DayEntry, ScoredInspection } from "./dayEntry";
 import type { DayPart } from "./dayParts";
 import { countDuties, undoneCount } from "./dutyTally";
 import { scoreIn } from "./figures";
+import { countFixes, type FixFilter } from "./fixTally";
 import { daysOf, type Report } from "./report";
 
 /** Whatever is left out narrows nothing. */
@@ -37,6 +39,8 @@ export type DayMeasure = { storeId?: string } & (
   | { kind: "flags" | "missedChecks" | "overdueChecklists" | "logsDue" | "logsNotOnTime" }
   | { kind: "timings"; lane?: Lane; part?: DayPart }
   | { kind: "actionsRaised"; userId?: string }
+  | { kind: SignalKind }
+  | FixFilter
 );
 
 export interface DayCount {
@@ -64,6 +68,13 @@ function countOn(day: DayEntry, measure: DayMeasure, now: number): number {
       );
     case "actionsRaised":
       return sumBy(day.actions, (each) => (fits(measure.userId, each.userId) ? each.assigned : 0));
+    case "fixes":
+    case "fixesCameBack":
+      return countFixes(day.fixes, measure);
+    case "identicalReadings":
+    case "fastWork":
+    case "clockAhead":
+      return day.signals[measure.kind];
   }
 }
 

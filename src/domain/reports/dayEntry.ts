@@ -1,12 +1,15 @@
 import { groupBy, sortBy } from "es-toolkit/array";
 import { sumBy } from "es-toolkit/math";
+import { mapValues } from "es-toolkit/object";
 import type { Action } from "../action";
 import { dueOn, type LogSources } from "../dueLogs";
 import type { Inspection, InspectionOutcome } from "../inspection";
 import type { Store } from "../store";
 import { LANES, timingTotals, type Lane, type TimerSession, type TimingTotals } from "../timing";
+import { signalsOn, type SignalKind } from "../trustSignals";
 import { DAY_PARTS, dayPartOf, type DayPart } from "./dayParts";
 import { tallyDuties, type DutyTally } from "./dutyTally";
+import { tallyFixes, type FixTally } from "./fixTally";
 
 export interface ScoredInspection extends Omit<InspectionOutcome, "passedItemIds"> {
   id: string;
@@ -41,9 +44,14 @@ export interface DayEntry {
   checklists: DutyTally;
   timings: TimingTally[];
   actions: ActionTally[];
+  fixes: readonly FixTally[];
+  signals: Readonly<Record<SignalKind, number>>;
 }
 
-/** Records of other stores and days are ignored. */
+/**
+ * The day's records, with the earlier readings that daysBehindRuns names and the actions whose
+ * verdict came that day. Any others are ignored.
+ */
 export interface DaySources extends LogSources {
   inspections: readonly Inspection[];
   timerSessions: readonly TimerSession[];
@@ -87,17 +95,26 @@ export function dayEntry(date: string, sources: DaySources): DayEntry {
   const storeId = sources.store.id;
   const isOfDay = (record: { storeId: string; date: string }) =>
     record.date === date && record.storeId === storeId;
-  const { readings, checks, checklists } = dueOn(date, sources);
+  const due = dueOn(date, sources);
+  const { readings, checks, checklists } = due;
+  const inspections = sources.inspections.filter(isOfDay);
+  const timerSessions = sources.timerSessions.filter(isOfDay);
+  const tempLogs = sources.tempLogs.filter((log) => log.storeId === storeId);
+  const signals = signalsOn(due, { tempLogs, inspections, timerSessions });
   return {
     storeId,
     date,
-    inspections: sortBy(sources.inspections.filter(isOfDay).flatMap(scored), ["submittedAt", "id"]),
+    inspections: sortBy(inspections.flatMap(scored), ["submittedAt", "id"]),
     readings: readings.length,
     flags: readings.filter((reading) => reading.outOfRange).length,
     checks: tallyDuties(checks),
     checklists: tallyDuties(checklists.filter((checklist) => checklist.required)),
-    timings: tallyTimings(sources.timerSessions.filter(isOfDay), sources.store),
+    timings: tallyTimings(timerSessions, sources.store),
     actions: tallyActions(sources.actions.filter(isOfDay)),
+    fixes: tallyFixes(
+      sources.actions.filter((each) => each.holdDate === date && each.storeId === storeId),
+    ),
+    signals: mapValues(signals, (found) => found.length),
   };
 }
 
@@ -107,6 +124,6 @@ export function hasDuties({ checks, checklists }: DayEntry): boolean {
   );
 }
 
-export function hasRecords({ readings, inspections, timings, actions }: DayEntry): boolean {
-  return readings + inspections.length + timings.length + actions.length > 0;
+export function hasRecords({ readings, inspections, timings, actions, fixes }: DayEntry): boolean {
+  return readings + inspections.length + timings.length + actions.length + fixes.length > 0;
 }

@@ -2,6 +2,7 @@ import { groupBy, uniq } from "es-toolkit/array";
 import { addDays, localDate } from "../calendar";
 import type { Store } from "../store";
 import { storeInstant, type PlanHistory } from "../storeDay";
+import { LONG_RUN } from "../trustSignals";
 import { datesIn, monthOf } from "./period";
 
 /** Says that a rollup is out of date, or will be at `dueAt`. Only the server sees marks. */
@@ -10,8 +11,11 @@ export interface RollupMark {
   /** Null for every store of the organisation. */
   storeId: string | null;
   date: string;
-  /** That day alone, or every day from it to the store's today. */
-  reach: "day" | "onward";
+  /**
+   * That day alone, that day and those that a run of readings can reach from it, or every day from
+   * it to the store's today.
+   */
+  reach: "day" | "run" | "onward";
   dueAt: number;
 }
 
@@ -62,8 +66,14 @@ export function markedMonths(
   const datesOf = (reach: RollupMark["reach"]) =>
     marks.filter((mark) => mark.reach === reach).map((mark) => mark.date);
   const [from] = datesOf("onward").sort();
-  const onward = from ? datesIn({ from, to: latestDay(store, now) }) : [];
-  return Object.entries(groupBy(uniq([...datesOf("day"), ...onward]), monthOf)).map(
+  const today = latestDay(store, now);
+  const onward = from ? datesIn({ from, to: today }) : [];
+  const runs = datesOf("run").flatMap((first) =>
+    datesIn({ from: first, to: addDays(first, LONG_RUN.days - 1) }).filter(
+      (date) => date === first || date <= today,
+    ),
+  );
+  return Object.entries(groupBy(uniq([...datesOf("day"), ...runs, ...onward]), monthOf)).map(
     ([month, dates]) => ({ month, dates, afresh: onward.includes(`${month}-01`) }),
   );
 }

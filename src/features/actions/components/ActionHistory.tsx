@@ -1,9 +1,9 @@
 import { compact } from "es-toolkit/array";
 import { useState } from "react";
 import { Text } from "react-native";
-import { SERVER_AUTHOR, type Action, type HistoryEntry } from "@/domain/action";
+import type { Action, HistoryEntry } from "@/domain/action";
 import { foldAction } from "@/domain/actionFold";
-import { EVENT_NAMES, whyNotApplied } from "@/domain/actionHistory";
+import { automaticName, EVENT_NAMES, isHandOver, whyNotApplied } from "@/domain/actionHistory";
 import { counted } from "@/domain/wording";
 import { useLiveRecords } from "@/hooks/useLiveRecords";
 import { useStoreClock } from "@/hooks/useStoreClock";
@@ -20,9 +20,8 @@ function EntryCard({ entry, refusal }: EntryCardProps) {
   const nameOf = useNames();
   const { momentText } = useStoreClock(entry.storeId);
   const { type, userId, terms, note } = entry;
-  const handedOver = userId === SERVER_AUTHOR;
   const lines = compact([
-    handedOver && "Its assignee no longer has access to this store.",
+    isHandOver(entry) && "Its assignee no longer has access to this store.",
     type === "edited" && terms.title && `Title: ${terms.title}`,
     terms.assigneeId && `Assignee: ${nameOf(terms.assigneeId)}`,
     terms.dueAt && `Due: ${momentText(terms.dueAt)}`,
@@ -30,7 +29,7 @@ function EntryCard({ entry, refusal }: EntryCardProps) {
   ]);
   return (
     <ListCard
-      title={handedOver ? "Handed over" : `${EVENT_NAMES[type]} by ${nameOf(userId)}`}
+      title={automaticName(entry) ?? `${EVENT_NAMES[type]} by ${nameOf(userId)}`}
       detail={momentText(entry.at)}
       tone={refusal ? "warn" : "neutral"}
     >

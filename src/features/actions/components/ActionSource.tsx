@@ -9,19 +9,20 @@ type ActionSourceProps = { action: Action };
 
 /** The failed item or flagged reading behind an action, as its raise recorded it. */
 export function ActionSource({ action }: ActionSourceProps) {
-  const { sourceId, inspectionId, history } = action;
-  if (sourceId === null) return null;
+  const { sourceType, sourceId, inspectionId, history } = action;
+  if (sourceType === "manual" || sourceId === null) return null;
+  const { name, href } = (
+    {
+      answer: { name: "Failed inspection item", href: `/inspections/${inspectionId}` },
+      templog: { name: "Out-of-range reading", href: `/readings/${sourceId}` },
+      foodlog: { name: "Flagged food", href: `/food/${sourceId}` },
+    } as const
+  )[sourceType];
   const raise = history.find(({ type, applied }) => type === "raised" && applied);
   const title = raise?.terms.title ?? action.title;
   return (
     <Section title="Source">
-      <ListCard
-        title={inspectionId ? "Failed inspection item" : "Out-of-range reading"}
-        detail={title}
-        onPress={() =>
-          router.navigate(inspectionId ? `/inspections/${inspectionId}` : `/readings/${sourceId}`)
-        }
-      >
+      <ListCard title={name} detail={title} onPress={() => router.navigate(href)}>
         {raise?.note ? <Hint>{`“${raise.note}”`}</Hint> : null}
       </ListCard>
       <PhotoStrip
