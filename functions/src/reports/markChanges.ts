@@ -29,6 +29,7 @@ async function markOnward<Record extends Settings>(
 
 export const markChanges = [
   reaction("tempLogs", (change) => markDays(change, "run")),
+  reaction("foodLogs", markDays),
   reaction("timerSessions", markDays),
   // Ticks and events mark through what they are folded into. An action's date is that of its raise.
   reaction("checklistLogs", async (change) => {

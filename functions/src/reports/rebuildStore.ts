@@ -46,11 +46,12 @@ async function readSources({ id: storeId, orgId }: Store, dates: string[]): Prom
     onDates(recordsOfStore("inspections", place).where("status", "==", "submitted")),
     onDates(recordsOfStore("timerSessions", place)),
     onDates(recordsOfStore("actions", place)),
+    onDates(recordsOfStore("foodLogs", place)),
   ]);
-  const [tempLogs, checklistLogs, inspections, timerSessions, raised] = ofDays;
+  const [tempLogs, checklistLogs, inspections, timerSessions, raised, foodLogs] = ofDays;
   const actions = uniqBy([...raised, ...judged], (action) => action.id);
   const settings = { org, store, equipment, templates };
-  return { ...settings, tempLogs, checklistLogs, inspections, timerSessions, actions };
+  return { ...settings, tempLogs, checklistLogs, inspections, timerSessions, actions, foodLogs };
 }
 
 /**

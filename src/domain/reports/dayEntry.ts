@@ -3,6 +3,7 @@ import { sumBy } from "es-toolkit/math";
 import { mapValues } from "es-toolkit/object";
 import type { Action } from "../action";
 import { dueOn, type LogSources } from "../dueLogs";
+import { isFoodFlag, type FoodLog } from "../food/foodLog";
 import type { Inspection, InspectionOutcome } from "../inspection";
 import type { Store } from "../store";
 import { LANES, timingTotals, type Lane, type TimerSession, type TimingTotals } from "../timing";
@@ -56,6 +57,7 @@ export interface DaySources extends LogSources {
   inspections: readonly Inspection[];
   timerSessions: readonly TimerSession[];
   actions: readonly Action[];
+  foodLogs?: readonly FoodLog[];
 }
 
 /** Nothing for a draft, or until the server has scored it. */
@@ -100,13 +102,14 @@ export function dayEntry(date: string, sources: DaySources): DayEntry {
   const inspections = sources.inspections.filter(isOfDay);
   const timerSessions = sources.timerSessions.filter(isOfDay);
   const tempLogs = sources.tempLogs.filter((log) => log.storeId === storeId);
+  const food = sources.foodLogs?.filter(isOfDay) ?? [];
   const signals = signalsOn(due, { tempLogs, inspections, timerSessions });
   return {
     storeId,
     date,
     inspections: sortBy(inspections.flatMap(scored), ["submittedAt", "id"]),
-    readings: readings.length,
-    flags: readings.filter((reading) => reading.outOfRange).length,
+    readings: readings.length + food.length,
+    flags: readings.filter((reading) => reading.outOfRange).length + food.filter(isFoodFlag).length,
     checks: tallyDuties(checks),
     checklists: tallyDuties(checklists.filter((checklist) => checklist.required)),
     timings: tallyTimings(timerSessions, sources.store),

@@ -1,3 +1,4 @@
+import { LONGEST_RANGE } from "@/domain/reportFilter";
 import { RANKINGS } from "@/domain/reports/ranking";
 import type { Store } from "@/domain/store";
 import { CATEGORIES, CATEGORY_NAMES } from "@/domain/template";
@@ -26,7 +27,17 @@ type ReportSheetProps = { name: SheetName; load: ReportLoad; scope: string; onCl
 
 export function ReportSheet({ name, load, scope, onClose }: ReportSheetProps) {
   const { filter, range, today, allStores } = load;
-  if (name === "range") return <RangeSheet range={range} today={today} onClose={onClose} />;
+  if (name === "range")
+    return (
+      <RangeSheet
+        range={range}
+        today={today}
+        hint={`Up to ${LONGEST_RANGE} days, compared with as many days just before them.`}
+        submitLabel="Show report"
+        onChoose={(chosen) => changeFilter({ ...chosen, days: undefined })}
+        onClose={onClose}
+      />
+    );
   if (name === "export") return <ExportSheet load={load} scope={scope} onClose={onClose} />;
   const picker = {
     store: {
