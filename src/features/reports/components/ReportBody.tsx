@@ -50,8 +50,8 @@ export function ReportBody({ report, filter, wide, scopeLine, onOpen }: ReportBo
   const list = {
     data: entries,
     renderItem,
-    keyExtractor: ({ id }: Entry) => `${view} ${id}`,
-    getItemType: () => view,
+    // Keyed by id, a row that changes place would keep its old turn for screen readers and Tab.
+    keyExtractor: (_: Entry, place: number) => String(place),
     ListEmptyComponent: entries ? (
       <EmptyState icon={view === "risk" ? ShieldCheck : ChartColumn} {...VIEWS[view].empty} />
     ) : (
