@@ -4,9 +4,10 @@ import { cacheEntry } from "./boundedCache";
 import type { ShiftPart } from "./shiftPart";
 import { useChecklistLogsStore } from "./useChecklistLogsStore";
 import { useFlagActionsStore } from "./useFlagActionsStore";
+import { useFoodLogsStore } from "./useFoodLogsStore";
 import { useTempLogsStore } from "./useTempLogsStore";
 
-const MIRRORS = [useTempLogsStore, useChecklistLogsStore, useFlagActionsStore];
+const MIRRORS = [useTempLogsStore, useChecklistLogsStore, useFoodLogsStore, useFlagActionsStore];
 
 /** The moment up to which the device's copy of the binder is known to be whole. */
 export const useBinderCopy = create<{ upTo: number }>(() => ({ upTo: 0 }));

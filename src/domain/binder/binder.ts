@@ -2,6 +2,8 @@ import { groupBy, sortBy } from "es-toolkit/array";
 import type { Action } from "../action";
 import { dueOn, type LogSources } from "../dueLogs";
 import { episodesOf } from "../episodes";
+import { foodBinderEntries } from "../food/foodBinder";
+import type { FoodLog } from "../food/foodLog";
 import { datesIn, type DateRange } from "../reports/period";
 import type { Store } from "../store";
 import { dayEntries } from "./dayEntries";
@@ -14,11 +16,14 @@ export const MOST_BINDER_RECORDS = 10_000;
 /** The stretch of time for which every record that had reached the server is at hand. */
 export interface Coverage {
   from: string;
+  /** Food has room of its own, so it may begin later. Null where none of it is at hand. */
+  foodFrom: string | null;
   upTo: number;
   source: "server" | "device";
 }
 
 export interface BinderSources extends LogSources {
+  foodLogs: readonly FoodLog[];
   actions: readonly Action[];
 }
 
@@ -48,6 +53,13 @@ export function entriesIn({ days }: Binder, part: BinderPart): BinderEntry[] {
   return days.flatMap((day) => day.entries.filter(BINDER_PARTS[part]));
 }
 
+/** Food names every action that it could have raised. A miss keeps one, even if it is not at hand. */
+function withRaisedOnly(entry: BinderEntry, actions: Binder["actions"]): BinderEntry {
+  const raised = entry.actionIds.filter((id) => actions.has(id));
+  const lacking = raised.length === 0 && entry.verdict.tone === "bad";
+  return { ...entry, actionIds: lacking ? entry.actionIds.slice(0, 1) : raised };
+}
+
 /** Days before the coverage are left out, and nothing after it is called a gap. */
 export function buildBinder(range: DateRange, sources: BinderSources, coverage: Coverage): Binder {
   const { store } = sources;
@@ -60,10 +72,19 @@ export function buildBinder(range: DateRange, sources: BinderSources, coverage: 
       episode.flags.map((flag) => [flag, episode]),
     ),
   );
+  const actions = new Map(sources.actions.map((action) => [action.id, action]));
+  const foodOn = groupBy(
+    foodBinderEntries(sources.foodLogs, store, coverage.upTo).map((entry) =>
+      withRaisedOnly(entry, actions),
+    ),
+    (entry) => entry.date,
+  );
   const days = due.map((day) => ({
     date: day.date,
-    entries: sortBy(dayEntries(day, store, episodeOf, coverage.upTo), ["at"]),
+    entries: sortBy(
+      [...dayEntries(day, store, episodeOf, coverage.upTo), ...(foodOn[day.date] ?? [])],
+      ["at"],
+    ),
   }));
-  const actions = new Map(sources.actions.map((action) => [action.id, action]));
   return { store, range, coverage, days: days.reverse(), actions };
 }

@@ -24,9 +24,14 @@ export function periodText({ coverage, range }: Binder): string {
 /** From and up to when the binder is complete. */
 export function completenessText(binder: Binder): string {
   const { store, coverage, range } = binder;
-  if (coversAllOf(binder, range.to)) return `Complete from ${periodText(binder)}.`;
+  const { from, foodFrom } = coverage;
+  const but =
+    foodFrom && foodFrom <= from
+      ? ""
+      : `, except for food checks${foodFrom ? ` before ${dateText(foodFrom)}` : ""}`;
+  if (coversAllOf(binder, range.to)) return `Complete from ${periodText(binder)}${but}.`;
   const upTo = storeTimeText(store, coverage.upTo, `${FULL_DATE} [at] HH:mm`);
-  return `Complete from ${dateText(coverage.from, FULL_DATE)} up to ${upTo}.`;
+  return `Complete from ${dateText(from, FULL_DATE)} up to ${upTo}${but}.`;
 }
 
 /** What it lacks, and why. */

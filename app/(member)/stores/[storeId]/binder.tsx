@@ -1,0 +1,1 @@
+export { BinderScreen as default } from "@/features/binder/BinderScreen";

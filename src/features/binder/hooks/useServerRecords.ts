@@ -1,0 +1,43 @@
+import { useState } from "react";
+import { MOST_BINDER_RECORDS as limit, type Coverage } from "@/domain/binder/binder";
+import { addDays } from "@/domain/calendar";
+import type { DateRange } from "@/domain/reports/period";
+import type { Store } from "@/domain/store";
+import { useLiveRecords } from "@/hooks/useLiveRecords";
+import { datedWithin } from "@/services/dayFilters";
+import { ofFlags } from "@/stores/useFlagActionsStore";
+
+/** A range's records from the server. `found` is null until every kind has arrived. */
+export function useServerRecords({ id, orgId }: Store, range: DateRange) {
+  // Whatever arrives is at least this fresh, even if the connection drops again unnoticed.
+  const [askedAt] = useState(Date.now);
+  const place = { orgId, storeIds: [id] };
+  const days = { ...place, ...range };
+  const pieces = useLiveRecords({ collection: "equipment", ...place, limit });
+  const lines = useLiveRecords({ collection: "checklistTemplates", orgId, limit });
+  const readings = useLiveRecords({ ...datedWithin("tempLogs", days), limit });
+  const checklists = useLiveRecords({ ...datedWithin("checklistLogs", days), limit });
+  const food = useLiveRecords({ ...datedWithin("foodLogs", days), limit });
+  // A batch that began to cool on the last day can be flagged on the next.
+  const flagDays = { ...days, to: addDays(range.to, 1) };
+  const flags = useLiveRecords({ ...ofFlags(datedWithin("actions", flagDays)), limit });
+
+  const parts = [pieces, lines, readings, checklists, food, flags];
+  const error = parts.find((part) => part.error)?.error ?? null;
+  if (!pieces.records || !lines.records || !readings.records) return { found: null, error };
+  if (!checklists.records || !food.records || !flags.records) return { found: null, error };
+
+  function wholeFrom(latestFirst: { date: string }[]) {
+    const cutOn = latestFirst[limit - 1]?.date;
+    return cutOn ? addDays(cutOn, 1) : range.from;
+  }
+  const coverage: Coverage = {
+    ...{ from: wholeFrom(readings.records), foodFrom: wholeFrom(food.records) },
+    ...{ upTo: askedAt, source: "server" },
+  };
+  const found = {
+    ...{ coverage, equipment: pieces.records, templates: lines.records, foodLogs: food.records },
+    ...{ tempLogs: readings.records, checklistLogs: checklists.records, actions: flags.records },
+  };
+  return { found, error };
+}
