@@ -2,17 +2,26 @@ import { round } from "es-toolkit/math";
 import { HOUR } from "./calendar";
 import type { CsvCell } from "./csv";
 import type { ReportFilter, ReportView } from "./reportFilter";
-import { failedItemRows, sortedRanking, UNKNOWN_ITEM, type ReportNames } from "./reportRows";
+import {
+  failedItemRows,
+  fixSubjectName,
+  sortedRanking,
+  UNKNOWN_ITEM,
+  type ReportNames,
+} from "./reportRows";
 import { accountabilityOf } from "./reports/accountability";
 import { DAY_PART_DETAILS } from "./reports/dayParts";
+import { holdRatesByStore, holdRatesBySubject, type HoldRate } from "./reports/holdRates";
 import { changeOf, forBoth, type Compared } from "./reports/period";
 import { rankedValue } from "./reports/ranking";
 import type { Report, StoreReport } from "./reports/report";
 import { risksOf } from "./reports/risk";
+import { signalsByStore } from "./reports/signalCounts";
 import { speedByLane } from "./reports/speed";
 import { trendOf } from "./reports/trend";
 import { CATEGORY_NAMES } from "./template";
 import { LANE_NAMES } from "./timing";
+import { SIGNAL_KINDS, SIGNAL_NAMES } from "./trustSignals";
 
 type Column<Row> = [heading: string, cell: (row: Row) => CsvCell];
 
@@ -36,6 +45,13 @@ const STORE: Column<StoreReport>[] = [
   ["Store", ({ store }) => store.name],
   ["Code", ({ store }) => store.code],
   ["Latest grade", ({ latest }) => latest?.grade ?? "Not inspected"],
+];
+
+type Judged = { rate: Compared<HoldRate> };
+const HOLD_RATE: Column<Judged>[] = [
+  ["Held", ({ rate }) => rate.current.held],
+  ["Came back", ({ rate }) => rate.current.cameBack],
+  ...withChange("Held %", ({ rate }: Judged) => forBoth(rate, (each) => each.heldPct)),
 ];
 
 type Writer = (report: Report, filter: ReportFilter, names: ReportNames) => CsvCell[][];
@@ -87,6 +103,23 @@ export const REPORT_CSV: Record<ReportView, Writer> = {
       ...withChange("Fails", (row: (typeof items)[number]) => row.fails),
       ["Stores", (row) => row.storeIds.length],
     ]);
+  },
+
+  fixes: (report) => table(holdRatesByStore(report), [...STORE, ...HOLD_RATE]),
+
+  fixItems: (report, _filter, names) =>
+    table(holdRatesBySubject(report), [
+      ["Item or equipment", (row) => fixSubjectName(row, names)],
+      ...HOLD_RATE,
+    ]),
+
+  signals(report) {
+    const stores = signalsByStore(report);
+    const counts = SIGNAL_KINDS.map((kind): Column<(typeof stores)[number]> => [
+      SIGNAL_NAMES[kind],
+      (row) => row.signals[kind],
+    ]);
+    return table(stores, [...STORE, ...counts]);
   },
 
   speed(report) {

@@ -16,7 +16,17 @@ const MOST_STORE_MONTHS = 7 * LIMITS.stores;
 /** A year typed as "26" is the year 26. */
 const EARLIEST_DATE = "2000-01-01";
 
-export const REPORT_VIEWS = ["ranking", "risk", "people", "items", "speed", "days"] as const;
+export const REPORT_VIEWS = [
+  "ranking",
+  "risk",
+  "people",
+  "items",
+  "fixes",
+  "fixItems",
+  "signals",
+  "speed",
+  "days",
+] as const;
 export type ReportView = (typeof REPORT_VIEWS)[number];
 
 /** A part of an address that is left out when it cannot be read. */

@@ -1,14 +1,17 @@
 import { groupBy, keyBy, orderBy } from "es-toolkit/array";
 import * as z from "zod/mini";
+import type { Action } from "./action";
 import { dateField, idField } from "./fields";
 import { ifReadable } from "./reportFilter";
 import { daysBehind, inspectionsBehind, type DayCount } from "./reports/behind";
 import { DAY_PARTS, dayPartOf } from "./reports/dayParts";
+import { countFixes, tallyFixes } from "./reports/fixTally";
 import { isWithin, type DateRange } from "./reports/period";
 import type { OpenAction, Report } from "./reports/report";
 import type { Store } from "./store";
 import { CATEGORIES } from "./template";
 import { LANES, type TimerSession } from "./timing";
+import { SIGNAL_KINDS } from "./trustSignals";
 
 const RECORD_LISTS = [
   "inspections",
@@ -21,6 +24,9 @@ const RECORD_LISTS = [
   "actionsRaised",
   "openActions",
   "overdueActions",
+  "fixes",
+  "fixesCameBack",
+  ...SIGNAL_KINDS,
 ] as const;
 export type RecordList = (typeof RECORD_LISTS)[number];
 
@@ -34,6 +40,8 @@ export const selectionSchema = z.object({
   until: ifReadable(dateField),
   category: ifReadable(z.enum(CATEGORIES)),
   item: ifReadable(idField),
+  /** By name. */
+  equipment: ifReadable(z.string().check(z.minLength(1))),
   lane: ifReadable(z.enum(LANES)),
   part: ifReadable(z.enum(DAY_PARTS)),
   person: ifReadable(idField),
@@ -51,11 +59,11 @@ export interface SelectedDay extends DayCount {
 const dayId = ({ storeId, date }: Omit<DayCount, "count">) => `${storeId} ${date}`;
 
 function daysHolding(report: Report, selection: Selection): SelectedDay[] {
-  const { show, at: storeId, category, item: failedItemId, lane, part } = selection;
+  const { show, at: storeId, category, item, equipment, lane, part } = selection;
   if (show === "openActions" || show === "overdueActions") return [];
   if (show === "inspections" || show === "criticalFails") {
     const criticalOnly = show === "criticalFails";
-    const filter = { storeId, category, failedItemId, criticalOnly };
+    const filter = { storeId, category, failedItemId: item, criticalOnly };
     const byDay = groupBy(inspectionsBehind(report, filter), dayId);
     return Object.entries(byDay).flatMap(([id, found]) =>
       found.slice(0, 1).map((first) => ({
@@ -67,7 +75,15 @@ function daysHolding(report: Report, selection: Selection): SelectedDay[] {
       })),
     );
   }
-  const days = daysBehind(report, { kind: show, storeId, lane, part, userId: selection.person });
+  const days = daysBehind(report, {
+    kind: show,
+    storeId,
+    lane,
+    part,
+    item,
+    equipment,
+    userId: selection.person,
+  });
   if (show !== "logsDue") return days.map((day) => ({ ...day, id: dayId(day) }));
   const notOnTime = keyBy(daysBehind(report, { kind: "logsNotOnTime", storeId }), dayId);
   return days.map((day) => {
@@ -92,6 +108,12 @@ export function selectedActions(report: Report, { show, at, person }: Selection)
   return report[show].filter(
     (action) => (!at || action.storeId === at) && (!person || action.assigneeId === person),
   );
+}
+
+/** Those of the actions judged on a day that the selection counts. */
+export function selectedFixes(actions: readonly Action[], { show, item, equipment }: Selection) {
+  const kind = show === "fixesCameBack" ? show : "fixes";
+  return actions.filter((each) => countFixes(tallyFixes([each]), { kind, item, equipment }) > 0);
 }
 
 /** Those of a day's timings that the selection counts. Newest first. */

@@ -1,5 +1,6 @@
 import type { ReportFilter } from "./reportFilter";
 import { failedItemsOf } from "./reports/failedItems";
+import type { FixSubject } from "./reports/fixTally";
 import type { Compared } from "./reports/period";
 import { rankStores, type RankedStore } from "./reports/ranking";
 import type { Report } from "./reports/report";
@@ -14,6 +15,12 @@ export interface ReportNames {
 }
 
 export const UNKNOWN_ITEM = "An item no longer on the checklist";
+
+export function fixSubjectName({ kind, subject }: FixSubject, names: ReportNames): string {
+  return kind === "equipment" ? subject : (names.item(subject)?.text ?? UNKNOWN_ITEM);
+}
+
+export const namesItems = (view: ReportFilter["view"]) => view === "items" || view === "fixItems";
 
 /** The ranking in the chosen direction. Stores without the figure come last either way. */
 export function sortedRanking(

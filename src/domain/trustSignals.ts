@@ -49,7 +49,7 @@ function runsByPiece(logs: readonly TempLog[], range: DateRange): Run[][] {
   const readings = standingReadings(logs.filter((log) => isWithin(log.date, range)));
   return Object.values(groupBy(readings, (log) => log.equipmentId)).map((ofPiece) => {
     const runs: Run[] = [];
-    for (const reading of ofPiece) {
+    for (const reading of sortBy(ofPiece, ["date"])) {
       const run = runs.at(-1);
       if (reading.readingC !== null && run?.[0].readingC === reading.readingC) run.push(reading);
       else runs.push([reading]);

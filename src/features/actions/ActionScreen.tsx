@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import Pencil from "lucide-react-native/icons/pencil";
 import { canTake } from "@/domain/actionSteps";
+import { isFix } from "@/domain/fixHold";
 import { PhotoStrip } from "@/features/photos/components/PhotoStrip";
 import { SyncNotice } from "@/features/sync/components/SyncNotice";
 import { usePlanRefusal } from "@/stores/plan";
@@ -12,6 +13,7 @@ import { Unavailable } from "@/ui/Unavailable";
 import { ActionHistory } from "./components/ActionHistory";
 import { ActionSource } from "./components/ActionSource";
 import { ActionSummary } from "./components/ActionSummary";
+import { FixVerdict } from "./components/FixVerdict";
 import { NextSteps } from "./components/NextSteps";
 import { useRouteAction, type ActionInStore } from "./hooks/useRouteAction";
 
@@ -33,6 +35,7 @@ function ActionDetail({ action, store }: ActionInStore) {
     >
       {unsent && <SyncNotice workId={unsent.id} />}
       <ActionSummary action={action} store={store} />
+      {isFix(action) && <FixVerdict fix={action} zone={store.timezone} />}
       <PhotoStrip
         storeId={store.id}
         ownerType="action"

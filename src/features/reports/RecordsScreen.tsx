@@ -47,6 +47,7 @@ function SelectedRecords({ selection }: SelectedRecordsProps) {
   const actions = selectedActions(report, selection).flatMap(({ id }) => unresolved[id] ?? []);
   const facts = [
     item && names.ready && `Failed: ${names.item(item)?.text ?? UNKNOWN_ITEM}`,
+    selection.equipment,
     person && names.person(person),
     category && CATEGORY_NAMES[category].full,
     lane && LANE_NAMES[lane],

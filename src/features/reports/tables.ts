@@ -33,6 +33,13 @@ interface ViewWords {
 }
 
 const LONGER = "Try a longer range.";
+const FIX_WORDS = {
+  note: "A verified fix is judged by the next inspection, or by a week of readings. It counts on the day of its verdict.",
+  empty: {
+    title: "No fix has a verdict",
+    message: `A verified action gets one from the next inspection or a week of readings. ${LONGER}`,
+  },
+};
 export const VIEWS: Record<ReportView, ViewWords> = {
   ranking: {
     name: "Ranking",
@@ -62,6 +69,18 @@ export const VIEWS: Record<ReportView, ViewWords> = {
     empty: {
       title: "No item failed",
       message: `No inspection in these days has a fail. ${LONGER}`,
+    },
+  },
+  fixes: { name: "Fixes by store", subject: "Store", ...FIX_WORDS },
+  fixItems: { name: "Fixes by item", subject: "Item or equipment", ...FIX_WORDS },
+  signals: {
+    name: "Record signals",
+    subject: "Store",
+    note: "These are facts about the records, and each can have an ordinary cause. Syncing late is never one.",
+    empty: {
+      title: "Nothing stands out",
+      message:
+        "A long run of identical readings, very fast work or a device clock that is ahead would show here.",
     },
   },
   speed: {

@@ -10,7 +10,8 @@ import { useNow } from "@/stores/useDeviceStore";
 import { useMe } from "@/stores/useSessionStore";
 import { Hint } from "@/ui/Hint";
 import { ListCard } from "@/ui/ListCard";
-import { StatusPill } from "./StatusPill";
+import { Pill } from "@/ui/Pill";
+import { HOLD_PILLS, StatusPill } from "./StatusPill";
 
 function timingText(action: Action, now: number, dayText: (at: number) => string): string {
   const { status, dueAt, doneAt, verifiedAt, updatedAt } = action;
@@ -45,7 +46,13 @@ export function ActionCard({ action, inStore }: ActionCardProps) {
       title={action.title}
       detail={details.filter(Boolean).join(" · ")}
       tone={isOverdue(action, now) ? "bad" : "neutral"}
-      trailing={<StatusPill status={action.status} />}
+      trailing={
+        action.hold ? (
+          <Pill {...HOLD_PILLS[action.hold.verdict]} />
+        ) : (
+          <StatusPill status={action.status} />
+        )
+      }
       onPress={() => router.navigate(`/actions/${action.id}`)}
     >
       {unsent && <Hint>{unsent.failure ? "Could not be sent" : "Not sent yet"}</Hint>}

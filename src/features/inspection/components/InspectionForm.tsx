@@ -8,6 +8,7 @@ import { useStoreById } from "@/stores/chain";
 import { draftById } from "@/stores/useDraftsStore";
 import { CardList } from "@/ui/CardList";
 import { PushedScreen } from "@/ui/PushedScreen";
+import { useLastFails } from "../hooks/useLastFails";
 import { CategoryTabs } from "./CategoryTabs";
 import { ItemRow } from "./ItemRow";
 import { RunFooter } from "./RunFooter";
@@ -25,6 +26,7 @@ type InspectionFormProps = { draftId: string; storeId: string; template: Templat
 export function InspectionForm({ draftId, storeId, template }: InspectionFormProps) {
   const store = useStoreById(storeId);
   const { zone } = useStoreClock(storeId);
+  const lastFails = useLastFails(storeId, zone);
   const list = useRef<FlashListRef<Question>>(null);
   const run = { draftId, items: template.items };
   const itemsIn = (category: Category) =>
@@ -82,7 +84,12 @@ export function InspectionForm({ draftId, storeId, template }: InspectionFormPro
           ) : null
         }
         renderItem={({ item }) => (
-          <ItemRow draftId={draftId} item={item} pointedAt={item.id === place.pointedId} />
+          <ItemRow
+            draftId={draftId}
+            item={item}
+            lastFail={lastFails.get(item.id)}
+            pointedAt={item.id === place.pointedId}
+          />
         )}
       />
     </PushedScreen>

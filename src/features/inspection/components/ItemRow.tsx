@@ -1,11 +1,13 @@
 import { useRecyclingState } from "@shopify/flash-list";
 import MessageSquarePlus from "lucide-react-native/icons/message-square-plus";
 import { Text, View } from "react-native";
+import type { LastFail } from "@/domain/lastFail";
 import { RESULTS } from "@/domain/scoring";
 import type { Question } from "@/domain/template";
 import { useDraftsStore } from "@/stores/useDraftsStore";
 import { useAnswerHasPhoto } from "@/stores/usePhotosStore";
 import { FieldError } from "@/ui/FieldError";
+import { Hint } from "@/ui/Hint";
 import { IconButton } from "@/ui/IconButton";
 import { Pill } from "@/ui/Pill";
 import { AnswerButton } from "./AnswerButton";
@@ -14,11 +16,12 @@ import { ItemEvidence } from "./ItemEvidence";
 type ItemRowProps = {
   draftId: string;
   item: Question;
+  lastFail?: LastFail;
   /** Submit sent the person here, so the row says what it lacks. */
   pointedAt: boolean;
 };
 
-export function ItemRow({ draftId, item, pointedAt }: ItemRowProps) {
+export function ItemRow({ draftId, item, lastFail, pointedAt }: ItemRowProps) {
   // None of these changes on a plain Pass, so that tap renders only its button and the score.
   const failed = useDraftsStore(
     ({ drafts }) => drafts[draftId]?.answers[item.id]?.result === "fail",
@@ -32,6 +35,11 @@ export function ItemRow({ draftId, item, pointedAt }: ItemRowProps) {
   const pictured = useAnswerHasPhoto(draftId, item.id);
   const [opened, setOpened] = useRecyclingState(false, [item.id]);
   const showsEvidence = failed || noted || pictured || opened;
+  const weight = item.critical ? (
+    <Pill label="Critical" tone="bad" />
+  ) : (
+    !item.required && <Pill label="Optional" />
+  );
   // Unless rows are clipped, the first tap after a scroll has a browser paint far more of a long list.
   return (
     <View
@@ -41,10 +49,13 @@ export function ItemRow({ draftId, item, pointedAt }: ItemRowProps) {
     >
       <View className="flex-row items-center gap-2">
         <Text className="flex-1 text-base font-semibold text-gray-900">{item.text}</Text>
-        {item.critical ? (
-          <Pill label="Critical" tone="bad" />
+        {lastFail ? (
+          <View className="max-w-[45%] items-end gap-1">
+            {weight}
+            <Pill label={lastFail.label} tone="warn" />
+          </View>
         ) : (
-          !item.required && <Pill label="Optional" />
+          weight
         )}
         {!showsEvidence && (
           <View className="-m-2">
@@ -56,6 +67,7 @@ export function ItemRow({ draftId, item, pointedAt }: ItemRowProps) {
           </View>
         )}
       </View>
+      {lastFail && <Hint>{lastFail.lines.join("\n")}</Hint>}
       <View role="radiogroup" aria-label="Answer" className="flex-row gap-2">
         {RESULTS.map((result) => (
           <AnswerButton key={result} draftId={draftId} itemId={item.id} result={result} />

@@ -3,9 +3,17 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { dateText } from "@/domain/calendar";
 import type { Records } from "@/domain/collections";
-import { selectedTimings, type SelectedDay, type Selection } from "@/domain/reportRecords";
+import { isFoodFlag } from "@/domain/food/foodLog";
+import {
+  selectedFixes,
+  selectedTimings,
+  type SelectedDay,
+  type Selection,
+} from "@/domain/reportRecords";
 import { standingReadings } from "@/domain/tempLog";
+import { isSignalKind } from "@/domain/trustSignals";
 import { ActionCard } from "@/features/actions/components/ActionCard";
+import { FoodLogCard } from "@/features/food/components/FoodLogCard";
 import { InspectionCard } from "@/features/inspection/components/InspectionCard";
 import { ReadingCard } from "@/features/logs/components/ReadingCard";
 import { TimingCard } from "@/features/timers/components/TimingCard";
@@ -18,23 +26,30 @@ import { ListCard } from "@/ui/ListCard";
 import { Notice } from "@/ui/Notice";
 import { Section } from "@/ui/Section";
 import { countText } from "../recordLists";
+import { DaySignals } from "./DaySignals";
 
 const CARD_HEIGHT = 68;
 
-type DatedCollection = "inspections" | "tempLogs" | "timerSessions" | "actions";
+type DatedCollection = "inspections" | "tempLogs" | "timerSessions" | "actions" | "foodLogs";
 
 type CardsProps<Name extends DatedCollection> = {
   collection: Name;
   day: SelectedDay;
+  dateField?: keyof Records[Name] & string;
   children: (records: Records[Name][]) => ReactNode;
 };
 
-function Cards<Name extends DatedCollection>({ collection, day, children }: CardsProps<Name>) {
+function Cards<Name extends DatedCollection>({
+  collection,
+  day,
+  dateField = "date",
+  children,
+}: CardsProps<Name>) {
   const { records, error } = useLiveRecords<Name>({
     collection,
     orgId: useMe().orgId,
     storeIds: [day.storeId],
-    where: [["date", "==", day.date]],
+    where: [[dateField, "==", day.date]],
     limit: PAGE,
   });
   if (records) return children(records);
@@ -85,6 +100,22 @@ export function DayRecords({ day, selection }: DayRecordsProps) {
             }
           </Cards>
         )}
+        {show === "flags" && (
+          // The readings above already hold the place for all of the day's flags.
+          <Cards collection="foodLogs" day={{ ...day, count: 0 }}>
+            {(logs) => logs.filter(isFoodFlag).map((log) => <FoodLogCard key={log.id} log={log} />)}
+          </Cards>
+        )}
+        {(show === "fixes" || show === "fixesCameBack") && (
+          <Cards collection="actions" day={day} dateField="holdDate">
+            {(actions) =>
+              selectedFixes(actions, selection).map((action) => (
+                <ActionCard key={action.id} action={action} inStore />
+              ))
+            }
+          </Cards>
+        )}
+        {isSignalKind(show) && <DaySignals store={store} date={day.date} kind={show} />}
         {show === "timings" && (
           <Cards collection="timerSessions" day={day}>
             {(timings) =>

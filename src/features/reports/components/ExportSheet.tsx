@@ -2,6 +2,7 @@ import Download from "lucide-react-native/icons/download";
 import { ScrollView, View } from "react-native";
 import { REPORT_CSV } from "@/domain/reportCsv";
 import { rangeText, REPORT_VIEWS, type ReportView } from "@/domain/reportFilter";
+import { namesItems } from "@/domain/reportRows";
 import { RecordsExport } from "@/features/exports/components/RecordsExport";
 import { useTask } from "@/hooks/useTask";
 import { shareCsv } from "@/services/spreadsheets";
@@ -41,7 +42,7 @@ export function ExportSheet({ load, scope, onClose }: ExportSheetProps) {
                   className="grow basis-40"
                   icon={Download}
                   label={VIEWS[view].name}
-                  disabled={view === "items" && !names.ready}
+                  disabled={namesItems(view) && !names.ready}
                   onPress={() => exporting.run(view)}
                 />
               ))}

@@ -11,15 +11,17 @@ const byId = (items: readonly Question[] | null | undefined) =>
 
 /**
  * Names for people and items. The device has the current checklist, so the server is asked only
- * when an item that failed in the given report is no longer on it.
+ * when an item that failed or was fixed in the given report is no longer on it.
  */
 export function useReportNames(report: Report | null): ReportNames & { ready: boolean } {
   const { orgId } = useMe();
   const person = useNames();
   const versionId = useOrganisation()?.templateVersionId ?? "";
   const current = byId(useTemplatesStore(({ versions }) => versions[versionId]?.items));
-  const lacking = !!report?.days.current.some((day) =>
-    day.inspections.some((each) => each.failedItemIds.some((id) => !current.has(id))),
+  const lacking = !!report?.days.current.some(
+    (day) =>
+      day.inspections.some((each) => each.failedItemIds.some((id) => !current.has(id))) ||
+      day.fixes.some(({ kind, subject }) => kind === "item" && !current.has(subject)),
   );
   const { records } = useLiveRecords(
     lacking ? { collection: "templateItems", orgId, limit: MOST_TEMPLATE_ITEMS } : null,
