@@ -95,6 +95,7 @@ const SKIPS_CLOSING: StoreStory = {
   score: [76, 78],
   weakItems: ["restrooms", "waste", "hoods"],
   slackness: [0.05, 0.05],
+  raisesSignals: true,
   skippedClosingsDaysAgo: [2, 3, 5, 6, 12, 19],
   pace: [0.88, 0.88],
 };

@@ -9,6 +9,7 @@ import type { Scope } from "./shiftPart";
 import { SHIFT_PARTS } from "./shiftParts";
 import { useDeviceStore } from "./useDeviceStore";
 import { useEchoStore } from "./useEchoStore";
+import { useInspectionsStore } from "./useInspectionsStore";
 import { sendNow } from "./useOutboxStore";
 import { usePreferencesStore } from "./usePreferencesStore";
 import { currentUser, useSessionStore } from "./useSessionStore";
@@ -65,6 +66,7 @@ export async function openShift(me: User, services: OperatorServices): Promise<v
       usePreferencesStore,
       useDeviceStore,
       useEchoStore,
+      useInspectionsStore,
     ].map((store) => store.subscribe(followSoon)),
     useDeviceStore.subscribe((device, before) => device.online && !before.online && reconnect()),
     watchForeground((awayMs) => (awayMs > LONG_SLEEP ? reconnect() : void sendNow())),

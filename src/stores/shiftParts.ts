@@ -8,6 +8,7 @@ import {
   useTimerTargetsStore,
 } from "./chainMirrors";
 import { draftSyncPart } from "./draftSync";
+import { useFailedAnswersStore, useItemFixesStore } from "./lastFailMirrors";
 import { billingPart } from "./purchasing";
 import { photoSyncPart } from "./photoSync";
 import { remindersPart } from "./reminding";
@@ -48,6 +49,8 @@ export const SHIFT_PARTS: ShiftPart[] = [
   photosPart,
   photoSyncPart,
   useInspectionsStore.part,
+  useFailedAnswersStore.part,
+  useItemFixesStore.part,
   useTempLogsStore.part,
   useChecklistLogsStore.part,
   useFoodLimitsStore.part,

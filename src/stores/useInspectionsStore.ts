@@ -22,7 +22,7 @@ export function submittedInspectionsIn(place: Place, limit: number): RecordQuery
 /** The current store's latest submitted inspections. */
 export const useInspectionsStore = createMirror<"inspections">({
   name: "inspections",
-  budgetKB: 100,
+  budgetKB: 52,
   queries: ({ me, storeIds }) => [submittedInspectionsIn({ orgId: me.orgId, storeIds }, 5)],
 });
 

@@ -1,6 +1,8 @@
 // Every report figure, counted from what phones sent as docs/reports.md and docs/logs.md describe
 // it. It imports nothing of the app's, so that it shares none of the app's mistakes.
 
+import { countFixes, countSignals } from "./fixAndSignalCount";
+
 const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;
 const DAY = 24 * HOUR;
@@ -97,7 +99,7 @@ function marked(inspection, answers, questions) {
   const critical = failed.some((item) => item.critical);
   const earned = howMany([90, 80, 70, 60], (least) => score() < least);
   const grade = "ABCDF"[critical ? Math.max(earned, 3) : earned];
-  return { ...inspection, score, grade, critical, failed: ids(failed) };
+  return { ...inspection, score, grade, critical, failed: ids(failed), passed: ids(passed) };
 }
 
 function followed(raise, events) {
@@ -106,6 +108,7 @@ function followed(raise, events) {
     if (type === "edited") Object.assign(action, terms);
     if (type === "acknowledged" || type === "done") action.takenUp = true;
     if (type === "done" || type === "reopened") action.doneAt = type === "done" ? at : undefined;
+    if (type === "verified") action.verifiedAt = at;
   }
   return action;
 }
@@ -116,23 +119,24 @@ function worldOf(history, questions, now) {
   const [logs, events, answers] = ["tempLogs", "actionEvents", "inspectionAnswers"].map(sent);
   const isWarm = (log) => log.enteredValue > 41;
   const fromFlags = logs.filter(isWarm).map((log) => ({
-    ...{ ...log, id: `${log.orgId}_${log.storeId}_templog_${log.id}`, at: log.loggedAt },
+    ...{ ...log, log, actionId: `${log.orgId}_${log.storeId}_templog_${log.id}`, at: log.loggedAt },
     ...{ assigneeId: history.manager.id, dueAt: log.loggedAt + 2 * HOUR },
   }));
-  const byHand = events.filter(({ type }) => type === "raised");
+  const raises = events.filter(({ type }) => type === "raised");
   return {
     ...{ ...history, now, ticks: sent("checklistTicks") },
     readings: logs
       .filter((log) => !log.correctsId)
       .map((log) => {
         const standing = logs.findLast(({ correctsId }) => correctsId === log.id) ?? log;
-        return { ...log, flagged: isWarm(standing) };
+        return { ...log, flagged: isWarm(standing), standingId: standing.id };
       }),
     inspections: sent("inspections")
       .filter(({ status }) => status === "submitted")
       .map((inspection) => marked(inspection, answers, questions)),
+    allTimings: sent("timerSessions"),
     timings: sent("timerSessions").filter(({ estimated }) => !estimated),
-    actions: [...fromFlags, ...byHand.map((raise) => followed(raise, events))],
+    actions: [...fromFlags, ...raises].map((raise) => followed(raise, events)),
   };
 }
 
@@ -275,6 +279,8 @@ export function independentCount(history, questions, { from, to }, now) {
   const active = world.stores.filter(({ archived }) => !archived);
   return {
     chain: counts,
+    fixes: ["storeId", "subject"].map((by) => countFixes(world, periods.current, by)),
+    signals: countSignals(world, periods.current),
     stores: Object.fromEntries(active.map((each) => [each.id, countStore(world, each, periods)])),
     people: table(ids([world.manager, world.inspector]), (id) => countPerson(world, slices, id)),
     items: table(ids(questions), (id) => countItem(slices, id)),

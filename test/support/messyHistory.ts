@@ -1,5 +1,6 @@
 import { sortBy } from "es-toolkit/array";
 import { range } from "es-toolkit/math";
+import { actionIdFor } from "@/domain/action";
 import { DAY, HOUR, localDate, localInstant, MINUTE } from "@/domain/calendar";
 import { CHECKLIST_DEADLINES } from "@/domain/checklist";
 import { changeSettings, settingsAt } from "@/domain/dated";
@@ -17,6 +18,7 @@ import {
   submitted,
   timing,
 } from "./builders";
+import { fixEvents, itemRaise } from "./fixes";
 
 // Unlike the sample chain, these histories crowd the deadlines and keep changing their settings.
 
@@ -26,6 +28,7 @@ export const QUESTIONS = [
   { id: "floors", category: "cleanliness", weight: 3, critical: false },
   { id: "labels", category: "product", weight: 5, critical: false },
   { id: "sanitiser", category: "product", weight: 1, critical: true },
+  ...range(5).map((n) => ({ id: `task-${n}`, category: "operations", weight: 1, critical: false })),
 ];
 export const LINES = ["lock", "mop"].map((id) => ({ id, text: id }));
 
@@ -128,6 +131,22 @@ function actionFrom(dice, { manager, inspector }, store, at) {
   return [raise, ...events];
 }
 
+/** Some of the flags and failed items are fixed and verified. */
+function fixesOf(dice, { manager }, store, readings, inspections) {
+  const fix = (actionId, at) => fixEvents(manager, store, actionId, at + dice.whole(MINUTE, DAY));
+  const raises = inspections.flatMap(([[, inspection], ...answers]) =>
+    answers
+      .filter(([, { result }]) => result === "fail" && dice.chance(0.5))
+      .map(([, answer]) => itemRaise(manager, store, inspection, answer.templateItemId)),
+  );
+  return [
+    ...raises.flatMap((raise) => [raise, ...fix(raise.actionId, raise.at)]),
+    ...readings
+      .filter((log) => log.outOfRange && dice.chance(0.5))
+      .flatMap((log) => fix(actionIdFor(log, "templog", log.id), log.loggedAt)),
+  ];
+}
+
 /** One store's day, as batches of [collection, record] pairs. */
 function workOn(dice, chain, store, date) {
   const { inspector, org, equipment, templates } = chain;
@@ -141,21 +160,26 @@ function workOn(dice, chain, store, date) {
     const odds = ["pass", "pass", "pass", "pass", "fail", "na"];
     const results = Object.fromEntries(QUESTIONS.map(({ id }) => [id, dice.pick(odds)]));
     const scorable = { ...results, labels: dice.chance(0.9) ? "pass" : "fail" };
+    const startedAt = at - dice.pick([19_999, 20_000, HOUR, DAY]);
     return dice.chance(0.1)
       ? [["inspections", draft(inspector, store, org.templateVersionId, { at })]]
-      : submitted(inspector, store, org.templateVersionId, scorable, { at }).writes;
+      : submitted(inspector, store, org.templateVersionId, scorable, { at, startedAt }).writes;
   };
   const time = (at) => {
     const measure = { seconds: dice.whole(230, 250), estimated: dice.chance(0.2) };
-    return timing(inspector, store, { at, lane: dice.pick(LANES), ...measure });
+    const deviceAt = at + dice.pick([0, 0, 0, 5 * MINUTE, 5 * MINUTE + 1]);
+    return timing(inspector, store, { at, deviceAt, lane: dice.pick(LANES), ...measure });
   };
   const events = instants([0, 1, 1]).flatMap((at) => actionFrom(dice, chain, store, at));
+  const readings = readingsOn(dice, chain, store, pieces, date);
+  const inspections = instants([0, 0, 1, 2]).map(inspect);
   return [
-    ...alone("tempLogs", readingsOn(dice, chain, store, pieces, date)),
+    ...alone("tempLogs", readings),
     ...alone("checklistTicks", ticksOn(dice, chain, store, templates, date)),
     ...alone("timerSessions", instants([0, 2, 4]).map(time)),
     ...alone("actionEvents", events),
-    ...instants([0, 0, 1, 2]).map(inspect),
+    ...alone("actionEvents", fixesOf(dice, chain, store, readings, inspections)),
+    ...inspections,
   ];
 }
 

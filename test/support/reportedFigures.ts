@@ -1,6 +1,8 @@
 import { accountabilityOf } from "@/domain/reports/accountability";
 import { failedItemsOf } from "@/domain/reports/failedItems";
+import { holdRatesByStore, holdRatesBySubject } from "@/domain/reports/holdRates";
 import { risksOf } from "@/domain/reports/risk";
+import { signalsByStore } from "@/domain/reports/signalCounts";
 import { speedByLane } from "@/domain/reports/speed";
 import { trendOf } from "@/domain/reports/trend";
 
@@ -25,6 +27,13 @@ export function reportedFigures(report) {
   const active = report.stores.filter(({ store }) => !store.archived);
   return {
     chain: scope(report),
+    fixes: [holdRatesByStore(report), holdRatesBySubject(report)].map((rows) =>
+      keyed(rows, ({ store, subject, rate: { current } }) => [
+        subject ?? store.id,
+        [current.held, current.cameBack],
+      ]),
+    ),
+    signals: keyed(signalsByStore(report), (row) => [row.store.id, Object.values(row.signals)]),
     stores: keyed(active, (each) => {
       const { id } = each.store;
       const risk = keyed(reasons[id] ?? [], ({ kind, points }) => [kind, points]);

@@ -6,6 +6,7 @@ import { foldAction } from "@/domain/actionFold";
 import { addDays, DAY, HOUR, localDate } from "@/domain/calendar";
 import { checklistLogId } from "@/domain/checklist";
 import { foldChecklist } from "@/domain/checklistFold";
+import { judgeFix } from "@/domain/fixHold";
 import { answerId, inspectionOutcome } from "@/domain/inspection";
 import { daysBehind, inspectionsBehind } from "@/domain/reports/behind";
 import { dayEntry } from "@/domain/reports/dayEntry";
@@ -42,7 +43,7 @@ function serverInMemory({ org, stores, equipment, templates, manager }) {
         "actions",
         foldAction(all(name).filter(({ actionId }) => actionId === record.actionId)),
       );
-    } else mark({ orgId, storeId, date, reach: "day", dueAt: 0 });
+    } else mark({ orgId, storeId, date, reach: name === "tempLogs" ? "run" : "day", dueAt: 0 });
     if (name === "tempLogs") store("actionEvents", raiseForReading(record, manager.id));
   }
 
@@ -58,8 +59,19 @@ function serverInMemory({ org, stores, equipment, templates, manager }) {
     store(name, { ...record, ...inspectionOutcome(QUESTIONS, resultOf) });
   }
 
+  function judgeFixes(each, now) {
+    const evidence = { store: each, inspections: all("inspections"), tempLogs: all("tempLogs") };
+    for (const action of all("actions").filter(({ storeId }) => storeId === each.id)) {
+      const verdict = judgeFix(action, evidence, now);
+      table("actions").set(action.id, { ...action, ...verdict });
+      for (const date of [action.holdDate, verdict.holdDate].filter(Boolean))
+        mark({ orgId: each.orgId, storeId: each.id, date, reach: "day", dueAt: 0 });
+    }
+  }
+
   function runJob(now) {
     for (const each of all("stores")) {
+      judgeFixes(each, now);
       const marks = all("marks").filter(
         ({ storeId, dueAt }) => storeId === each.id && dueAt <= now,
       );

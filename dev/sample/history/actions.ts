@@ -9,6 +9,7 @@ import {
   type Raising,
 } from "@/domain/actionSteps";
 import { DAY, HOUR, localDate, MINUTE } from "@/domain/calendar";
+import { judgeFix } from "@/domain/fixHold";
 import { STARTER_QUESTIONS } from "@/domain/starterTemplate";
 import type { TempLog } from "@/domain/tempLog";
 import type { Dice } from "./dice";
@@ -134,8 +135,12 @@ export function actionsOf(scene: Scene, visits: readonly Visit[], logs: readonly
     ...afterFlags(scene, logs),
     ...(scene.story.tasks ?? []).map((task) => afterTask(scene, task)),
   ].map((events) => events.filter((event) => event.at <= scene.now));
+  const inspections = visits.map((visit) => visit.inspection);
+  const evidence = { store: scene.store, inspections, tempLogs: logs };
   return {
     actionEvents: histories.flat(),
-    actions: histories.flatMap((events) => foldAction(events) ?? []),
+    actions: histories
+      .flatMap((events) => foldAction(events) ?? [])
+      .map((action) => ({ ...action, ...judgeFix(action, evidence, scene.now) })),
   };
 }

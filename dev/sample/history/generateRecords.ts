@@ -6,12 +6,13 @@ import { visitsOf } from "./inspections";
 import { readingsOf } from "./readings";
 import { sceneOf, type Scene } from "./scene";
 import { settingOf, type Telling } from "./setting";
+import { withReadingSignals, withVisitSignal } from "./signals";
 import type { ChainStory } from "./story";
 import { timingsOf } from "./timings";
 
 function workOf(scene: Scene) {
-  const visits = visitsOf(scene);
-  const tempLogs = [...readingsOf(scene), ...episodeReadingsOf(scene)];
+  const visits = visitsOf(scene).map((visit) => withVisitSignal(scene, visit));
+  const tempLogs = [...withReadingSignals(scene, readingsOf(scene)), ...episodeReadingsOf(scene)];
   return {
     inspections: visits.map((visit) => visit.inspection),
     inspectionAnswers: visits.flatMap((visit) => visit.answers),

@@ -1,10 +1,11 @@
-import { groupBy } from "es-toolkit/array";
-import { localDate } from "@/domain/calendar";
+import { groupBy, union } from "es-toolkit/array";
+import { addDays, localDate } from "@/domain/calendar";
 import { dayEntry } from "@/domain/reports/dayEntry";
 import { datesIn, monthOf } from "@/domain/reports/period";
 import { withDays } from "@/domain/reports/rollup";
 import { nextDayMark } from "@/domain/reports/rollupMark";
 import type { Store } from "@/domain/store";
+import { daysBehindRuns } from "@/domain/trustSignals";
 import type { ChainRecords } from "./generateRecords";
 
 export type RolledUpRecords = Pick<
@@ -33,17 +34,22 @@ export function rollupsOf(chain: RolledUpRecords, now: number) {
   const timerSessions = byStoreDay(chain.timerSessions);
   const actions = byStoreDay(chain.actions);
   const equipment = groupBy(chain.equipment, (piece) => piece.storeId);
+  const judged = groupBy(chain.actions, ({ storeId, holdDate }) => storeId + holdDate);
+  function withRuns(storeId: string, date: string) {
+    const on = (dates: string[]) => dates.flatMap((each) => tempLogs(storeId, each));
+    return on(daysBehindRuns(date, on([addDays(date, -1), date])));
+  }
   const entryOn = (store: Store, date: string) =>
     dayEntry(date, {
       store,
       org: chain.organisations[0],
       templates: chain.checklistTemplates,
       equipment: equipment[store.id] ?? [],
-      tempLogs: tempLogs(store.id, date),
+      tempLogs: withRuns(store.id, date),
       checklistLogs: checklistLogs(store.id, date),
       inspections: inspections(store.id, date),
       timerSessions: timerSessions(store.id, date),
-      actions: actions(store.id, date),
+      actions: union(actions(store.id, date), judged[store.id + date] ?? []),
     });
   const rollups = chain.stores.flatMap((store) => {
     const { startsAt, timezone } = store;

@@ -43,6 +43,8 @@ export interface StoreStory {
   /** The odds that a round or a checklist is skipped, and again that it is late. */
   slackness: Drift;
   skippedClosingsDaysAgo?: number[];
+  /** Its recent records hold a case of each trust signal. */
+  raisesSignals?: boolean;
   /** When a lane is timed each day. */
   timings: [clock: string, lane: Lane][];
   /** A usual timing, as a share of its target. */
