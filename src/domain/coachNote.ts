@@ -1,4 +1,5 @@
 import * as z from "zod/mini";
+import { chatFields } from "./chat/chatCall";
 import { planStepSchema } from "./coach/planStep";
 import { dateField, idField, instantField, orgRecord } from "./fields";
 import { serverCall } from "./serverCall";
@@ -12,6 +13,7 @@ export const coachNoteSchema = z.object({
   storeId: z.nullable(idField),
   /** The only person who may read a chat note. */
   askerId: z.optional(idField),
+  ...chatFields,
   /** For a weekly summary, the Monday after its week. */
   date: dateField,
   /** Markdown. A person is a link to their id, never a name. */

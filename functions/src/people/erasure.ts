@@ -26,6 +26,7 @@ const ERASERS: ((person: User) => Promise<unknown>)[] = [
   ({ id }) => forgetAllowances(id),
   ({ email }) => forgetAddress(email),
   (person) => deleteAll(draftsOf(person)),
+  ({ id }) => deleteAll(records("coachNotes").where("askerId", "==", id)),
 ];
 
 async function erase(person: User) {

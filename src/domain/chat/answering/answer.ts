@@ -1,0 +1,40 @@
+import { compact } from "es-toolkit/array";
+import type { Fact, FactSection } from "../../coach/fact";
+import { say } from "../../coach/phrase";
+import type { DateRange } from "../../reports/period";
+import { grouped } from "../../wording";
+import type { Facets } from "../query";
+import { remark } from "./figureText";
+
+export const LONGEST_LIST = 20;
+
+export interface Answer {
+  sections: FactSection[];
+  /** The dates that it used. None, for things as they stand now. */
+  ranges: DateRange[];
+  /** What it singled out. */
+  focus?: Facets;
+}
+
+type Maybe = Fact | false | null | undefined;
+
+export const paragraph = (...facts: Maybe[]): FactSection => ({
+  layout: "paragraph",
+  facts: compact(facts),
+});
+
+/** The first of some things, and how many were left off. */
+export function listOfFirst<Thing>(
+  things: readonly Thing[],
+  toFact: (thing: Thing) => Fact,
+  {
+    most = LONGEST_LIST,
+    layout = "bullets",
+  }: { most?: number; layout?: FactSection["layout"] } = {},
+): FactSection[] {
+  const more = things.length - most;
+  return [
+    { layout, facts: things.slice(0, most).map(toFact) },
+    paragraph(more > 0 && remark(say`And ${grouped(more)} more.`)),
+  ];
+}

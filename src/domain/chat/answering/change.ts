@@ -1,0 +1,130 @@
+import { orderBy } from "es-toolkit/array";
+import { daysBetween } from "../../calendar";
+import { listed, say, strong } from "../../coach/phrase";
+import { rangeText } from "../../reportFilter";
+import { changeOf, type Compared, type DateRange } from "../../reports/period";
+import { degreesText, fromCelsius } from "../../temperature";
+import { counted, grouped } from "../../wording";
+import { betterEnd, type Measure, type MeasureQuery } from "../query";
+import { listOfFirst, paragraph, type Answer } from "./answer";
+import type { Desk } from "./desk";
+import { tallyOf, type Tally } from "./entry";
+import { factOf, figureName, linkedFigure, remark, valueText } from "./figureText";
+import { gather } from "./gather";
+import { groupFact, groupsOf, narrowedText, requireOneKind } from "./groups";
+import { GROUP_NOUNS, titleOf } from "./labels";
+
+type ChangeQuery = Extract<MeasureQuery, { form: "change" }>;
+
+const isDegrees = ({ subject, stat }: Measure) => subject === "readings" && stat === "mean";
+
+/** Between the figures as they are shown. Null if either period has none. */
+function stepOf({ current, before }: Compared<Tally>, measure: Measure, desk: Desk): number | null {
+  const shown = ({ value }: Tally) =>
+    value !== null && isDegrees(measure) ? fromCelsius(value, desk.sources.unit) : value;
+  return changeOf({ current: shown(current), before: shown(before) });
+}
+
+function stepText(step: number | null, measure: Measure, desk: Desk): string {
+  if (!step) return step === null ? "nothing to compare" : "no change";
+  const size = Math.abs(step);
+  const shown = isDegrees(measure)
+    ? degreesText(size, desk.sources.unit)
+    : valueText(size, measure, desk).replace("%", " points");
+  const better = betterEnd(measure);
+  // More records is not in itself better or worse.
+  const isJudged = better && (measure.stat !== "count" || measure.conditions.length > 0);
+  const verdict = (step > 0 ? "highest" : "lowest") === better ? "better" : "worse";
+  return `${step > 0 ? "up" : "down"} ${shown}${isJudged ? `, which is ${verdict}` : ""}`;
+}
+
+export async function changeAnswer(query: ChangeQuery, desk: Desk): Promise<Answer> {
+  const { by, way, range, against, series } = query;
+  const earlier = { ...query, range: against };
+  const entries = {
+    current: (await gather(query, desk)).entries,
+    before: (await gather(earlier, desk)).entries,
+  };
+  requireOneKind(entries.current, query, by);
+  const dates = (each: DateRange) => rangeText(each, desk.today);
+  const total = {
+    current: tallyOf(entries.current, query),
+    before: tallyOf(entries.before, query),
+  };
+  const overall = factOf(
+    say`${strong(titleOf(query, desk))}: ${linkedFigure(total.current, query, desk)} in ${dates(range)}, against ${linkedFigure(total.before, earlier, desk)} in ${dates(against)}: ${strong(stepText(stepOf(total, query, desk), query, desk))}.`,
+    query,
+    total.current,
+  );
+  const [days = 0, daysBefore = 0] = [range, against].map(
+    ({ from, to }) => daysBetween(from > desk.firstDay ? from : desk.firstDay, to) + 1,
+  );
+  const caveat =
+    query.stat === "count" &&
+    days !== daysBefore &&
+    daysBefore > 0 &&
+    remark(say`The periods differ in length: ${counted(days, "day")} against ${daysBefore}.`);
+  const ranges = [range, against];
+
+  if (!by) {
+    const both = { ...query, range: { from: against.from, to: range.to } };
+    const points = series
+      ? groupsOf([...entries.before, ...entries.current], both, { by: series }, desk)
+      : [];
+    const figured = points.filter(({ tally }) => tally.value !== null);
+    return {
+      ranges,
+      sections: [
+        paragraph(overall, caveat),
+        ...listOfFirst(figured, (point) => groupFact(point, both, desk)),
+      ],
+    };
+  }
+
+  const wanted = way ?? betterEnd(query) ?? "highest";
+  const isCurrent = new Set(entries.current);
+  const moves = groupsOf([...entries.before, ...entries.current], query, { by }, desk).map(
+    (group) => {
+      const of = (current: boolean) =>
+        tallyOf(
+          group.tally.entries.filter((entry) => isCurrent.has(entry) === current),
+          query,
+        );
+      const tallies = { current: of(true), before: of(false) };
+      return { ...group, tallies, step: stepOf(tallies, query, desk) };
+    },
+  );
+  const moved = orderBy(
+    moves.filter(
+      ({ step }) => step !== null && (!way || (way === "highest" ? step > 0 : step < 0)),
+    ),
+    ["step"],
+    [wanted === "highest" ? "desc" : "asc"],
+  );
+  const [furthest] = moved;
+  const leaders = moved.filter(({ step }) => step === furthest?.step).slice(0, 6);
+  const name = say`${figureName(query, desk)}${narrowedText(query, by, desk)}`;
+  const most =
+    way && furthest
+      ? say` ${listed(leaders.map(({ label }) => strong(label)))} moved most: ${stepText(furthest.step, query, desk)}.`
+      : "";
+  const headline = way
+    ? say`The ${name} went ${way === "highest" ? "up" : "down"} for ${grouped(moved.length)} of ${counted(moves.length, ...GROUP_NOUNS[by])}.${most}`
+    : say`The change in ${name}:`;
+  const lineOf = ({ label, tallies, measure, step }: (typeof moves)[number]) =>
+    factOf(
+      say`${label}: ${stepText(step, query, desk)}; ${linkedFigure(tallies.current, query, desk, measure)}, from ${linkedFigure(tallies.before, earlier, desk, { ...measure, range: against })}`,
+      query,
+      tallies.current,
+    );
+  const hasTotal = by !== "category" && !isDegrees(query);
+  return {
+    ranges,
+    focus: way && furthest ? { [by]: [furthest.keys] } : {},
+    sections: [
+      paragraph(factOf(headline, query, total.current)),
+      ...listOfFirst(moved.slice(0, query.most), lineOf, { most: query.most ?? 10 }),
+      paragraph(hasTotal && overall, caveat),
+    ],
+  };
+}

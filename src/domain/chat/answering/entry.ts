@@ -1,0 +1,117 @@
+import { sumBy } from "es-toolkit/math";
+import { weekdayOf } from "../../calendar";
+import type { Phrase } from "../../coach/phrase";
+import type { ScoredInspection } from "../../reports/dayEntry";
+import { meanScore, shareOf } from "../../reports/figures";
+import { monthOf } from "../../reports/period";
+import { figuresOfTotals } from "../../timing";
+import {
+  dimensionsOf,
+  type Comparison,
+  type Dimension,
+  type Measure,
+  type Scope,
+  type State,
+} from "../query";
+import { whole } from "../reading/periods";
+
+/** One record, or a day's tally of them from a rollup. */
+export interface Entry {
+  /** Of the record or the rollup. */
+  id: string;
+  storeId: string;
+  date: string;
+  keys: Partial<Record<Dimension, string>>;
+  count: number;
+  /** How many of them are in each state. */
+  states: Partial<Record<State, number | boolean>>;
+  /** Their score, seconds, °C or milliseconds, summed. */
+  amount?: number;
+  scored?: ScoredInspection;
+  /** Only one record has these. */
+  record?: { at: number; path: string; line: () => Phrase };
+}
+
+export function keyOf(entry: Entry, dimension: Dimension): string | undefined {
+  if (dimension === "store") return entry.storeId;
+  if (dimension === "day") return entry.date;
+  if (dimension === "week") return whole("week", entry.date).from;
+  if (dimension === "month") return `${monthOf(entry.date)}-01`;
+  return dimension === "weekday" ? String(weekdayOf(entry.date)) : entry.keys[dimension];
+}
+
+export function inScope(entries: Entry[], { facets, except }: Scope): Entry[] {
+  const isAmong = (entry: Entry, dimension: Dimension, named: string[][] = []) => {
+    const key = keyOf(entry, dimension) ?? "";
+    return named.some((values) => values.includes(key));
+  };
+  return entries.filter(
+    (entry) =>
+      dimensionsOf(facets).every((each) => isAmong(entry, each, facets[each])) &&
+      !dimensionsOf(except).some((each) => isAmong(entry, each, except[each])),
+  );
+}
+
+export const COMPARE: Record<Comparison, (figure: number, bound: number) => boolean> = {
+  above: (figure, bound) => figure > bound,
+  "at least": (figure, bound) => figure >= bound,
+  below: (figure, bound) => figure < bound,
+  "at most": (figure, bound) => figure <= bound,
+  exactly: (figure, bound) => figure === bound,
+};
+
+export const countIn = (entries: readonly Entry[], state: State) =>
+  sumBy(entries, ({ states }) => Number(states[state] ?? 0));
+
+/** How many of an entry's records pass the measure's tests. A tally is given one test at most. */
+export function hitsOf(
+  { count, states, amount, keys }: Entry,
+  { conditions, bounds, grades }: Measure,
+) {
+  const isWithin = bounds.every(
+    ({ is, value }) => amount !== undefined && COMPARE[is](amount, Number(value)),
+  );
+  if (!isWithin || (grades && !grades.includes(keys.grade ?? ""))) return 0;
+  const passing = conditions.map(({ state, negated }) => {
+    const inState = Number(states[state] ?? 0);
+    return negated ? count - inState : inState;
+  });
+  return Math.min(count, ...passing);
+}
+
+function meanOf(entries: readonly Entry[], { subject }: Measure): number | null {
+  if (subject === "inspections") return meanScore(entries.flatMap(({ scored }) => scored ?? []));
+  const measured = entries.filter(({ amount }) => amount !== undefined);
+  const count = sumBy(measured, (entry) => entry.count);
+  const total = sumBy(measured, ({ amount = 0 }) => amount);
+  if (subject !== "timings") return count === 0 ? null : total / count;
+  return figuresOfTotals({ count, seconds: total, withinTarget: 0 })?.averageSeconds ?? null;
+}
+
+export interface Tally {
+  entries: Entry[];
+  /** The entries that hold a hit. */
+  matching: Entry[];
+  all: number;
+  hits: number;
+  rate: number | null;
+  mean: number | null;
+  /** Whichever of them was asked for. */
+  value: number | null;
+}
+
+export function tallyOf(entries: Entry[], measure: Measure): Tally {
+  const matching = entries.filter((entry) => hitsOf(entry, measure) > 0);
+  const all = sumBy(entries, ({ count }) => count);
+  const hits = sumBy(matching, (entry) => hitsOf(entry, measure));
+  const figures = { count: hits, rate: shareOf(hits, all), mean: meanOf(matching, measure) };
+  return {
+    entries,
+    matching,
+    all,
+    hits,
+    rate: figures.rate,
+    mean: figures.mean,
+    value: figures[measure.stat],
+  };
+}

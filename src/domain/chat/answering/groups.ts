@@ -1,0 +1,281 @@
+import { groupBy, orderBy, uniq } from "es-toolkit/array";
+import { round } from "es-toolkit/math";
+import { listed, say, strong, type Phrase } from "../../coach/phrase";
+import { shareOf } from "../../reports/figures";
+import { counted, grouped, percentText } from "../../wording";
+import { askBack } from "../declined";
+import {
+  standsNow,
+  type Dimension,
+  type Grouping,
+  type Measure,
+  type MeasureQuery,
+} from "../query";
+import { whole } from "../reading/periods";
+import { listOfFirst, paragraph, type Answer } from "./answer";
+import type { Desk } from "./desk";
+import { COMPARE, keyOf, tallyOf, type Entry, type Tally } from "./entry";
+import { factOf, figureName, fullFigure, linkedFigure, remark, valueText } from "./figureText";
+import { gather } from "./gather";
+import { GROUP_NOUNS, namesOf, narrowings, possibleKeys, titleOf, withCommas } from "./labels";
+
+const RANKED = 10;
+const NAMED_IN_A_TIE = 6;
+const DAYS_LISTED = 31;
+
+export interface Group {
+  keys: string[];
+  label: Phrase;
+  /** The measure, narrowed to this group. */
+  measure: Measure;
+  tally: Tally;
+}
+
+type GroupsQuery = Extract<MeasureQuery, { form: "groups" }>;
+
+export const rangesOf = (measure: Measure) => (standsNow(measure) ? [] : [measure.range]);
+export const mixesEquipment = (entries: Entry[], { subject, stat }: Measure) =>
+  subject === "readings" &&
+  stat === "mean" &&
+  uniq(entries.map(({ keys }) => keys.equipment)).length > 1;
+
+/** An average of freezers and hot holding means nothing. */
+export function requireOneKind(entries: Entry[], measure: Measure, by?: Dimension): void {
+  if (
+    by === "piece" ||
+    by === "equipment" ||
+    measure.facets.equipment?.length === 1 ||
+    !mixesEquipment(entries, measure)
+  )
+    return;
+  askBack(
+    "Which equipment do you mean?",
+    uniq(entries.flatMap(({ keys }) => keys.equipment ?? [])).slice(0, NAMED_IN_A_TIE),
+  );
+}
+
+function narrowedTo(measure: Measure, by: Dimension, keys: string[]): Measure {
+  const [key = ""] = keys;
+  if (by !== "day" && by !== "week" && by !== "month")
+    return { ...measure, facets: { ...measure.facets, [by]: [keys] } };
+  const [{ from, to }, { range }] = [whole(by, key), measure];
+  return {
+    ...measure,
+    range: { from: from > range.from ? from : range.from, to: to < range.to ? to : range.to },
+  };
+}
+
+/** The things that the question named or, failing that, every one that there is. */
+export function groupsOf(
+  entries: Entry[],
+  measure: Measure,
+  { by, role, having }: Grouping,
+  desk: Desk,
+): Group[] {
+  const found = new Map(Object.entries(groupBy(entries, (entry) => keyOf(entry, by) ?? "")));
+  found.delete("");
+  // Most people never inspect or hold an action, so they count only when the question is who has none.
+  const countsEmpty = by !== "person" || role || having?.some(({ is }) => is === "exactly");
+  const isWanted = (key: string) =>
+    !measure.except[by]?.flat().includes(key) &&
+    (!role || desk.sources.people.some((each) => each.id === key && each.role === role));
+  const all = uniq([...(countsEmpty ? possibleKeys(by, measure, desk) : []), ...found.keys()]);
+  const named = measure.facets[by] ?? [];
+  const keyLists =
+    named.length > 1 ? named : (named[0] ?? all).filter(isWanted).map((key) => [key]);
+  return keyLists.map((keys) => ({
+    keys,
+    label: namesOf(by, keys, measure, desk),
+    measure: narrowedTo(measure, by, keys),
+    tally: tallyOf(
+      keys.flatMap((key) => found.get(key) ?? []),
+      measure,
+    ),
+  }));
+}
+
+export function narrowedText(measure: Measure, by: Dimension, desk: Desk): Phrase {
+  const parts = narrowings(measure, desk, by);
+  return parts.length > 0 ? say` (${withCommas(parts)})` : [];
+}
+
+async function passing(groups: Group[], query: GroupsQuery, total: Tally, desk: Desk) {
+  const { having = [], stat } = query;
+  const targets = having.some(({ value }) => value === "target")
+    ? await desk.sources.targets()
+    : [];
+  const average = stat === "count" ? round(total.hits / groups.length, 1) : (total.value ?? 0);
+  const targetOf = ({ facets }: Measure) =>
+    targets.find(({ lane }) => lane === facets.lane?.[0]?.[0])?.targetSeconds;
+  const tests = having.map(({ is, value }) => {
+    const shown = value === "target" ? targetOf(query) : (value ?? average);
+    const name = value === "target" ? "the target" : value === null ? "the average" : "";
+    return [
+      is,
+      name,
+      name && shown !== undefined && "of",
+      shown !== undefined && valueText(shown, query, desk),
+    ]
+      .filter(Boolean)
+      .join(" ");
+  });
+  const kept = groups.filter(({ tally, measure }) =>
+    having.every(({ is, value }) => {
+      const bound = value === "target" ? targetOf(measure) : (value ?? average);
+      return tally.value !== null && bound !== undefined && COMPARE[is](tally.value, bound);
+    }),
+  );
+  const name = figureName(query, desk);
+  const plain = { "above 0": "", "exactly 0": "no " }[tests.join()];
+  const test =
+    plain === undefined
+      ? `${stat === "mean" ? "an" : "a"} ${name} ${tests.join(" and ")}`
+      : name.replace("number of ", plain);
+  return { kept, test };
+}
+
+function leaderText(ranked: Group[], query: GroupsQuery, desk: Desk): Phrase | null {
+  const [leader] = ranked;
+  const { first, by, spotlight } = query;
+  if (!leader || !first || leader.tally.value === null) return null;
+  const name = say`${figureName(query, desk)}${narrowedText(query, by, desk)}`;
+  const shown = (group: Group) => fullFigure(group.tally, query, desk, group.measure);
+  if (spotlight) {
+    return ranked
+      .filter(({ keys }) => keys.some((key) => spotlight.includes(key)))
+      .flatMap((group) => {
+        const place = ranked.findIndex(({ tally }) => tally.value === group.tally.value) + 1;
+        const standing =
+          group.tally.value === null
+            ? "has no place"
+            : `is number ${place} of ${grouped(ranked.length)}`;
+        return say`${strong(group.label)} ${standing} by ${name}, ${first} first: ${shown(group)}. `;
+      });
+  }
+  const tied = ranked.filter(({ tally }) => tally.value === leader.tally.value);
+  if (tied.length === 1)
+    return say`${strong(leader.label)} has the ${first} ${name}: ${shown(leader)}.`;
+  const who =
+    tied.length > NAMED_IN_A_TIE
+      ? counted(tied.length, ...GROUP_NOUNS[by])
+      : listed(tied.map(({ label }) => strong(label)));
+  return say`${who} tie for the ${first} ${name}: ${valueText(leader.tally.value, query, desk)} each.`;
+}
+
+/** "Who had the lowest score" may mean one inspection, so that is given beside the averages. */
+function extremeRecord(
+  { matching }: Tally,
+  { stat, first, by, spotlight, latestEach, subject }: GroupsQuery,
+) {
+  if (
+    stat !== "mean" ||
+    !first ||
+    spotlight ||
+    latestEach ||
+    subject === "actions" ||
+    (by !== "store" && by !== "piece")
+  )
+    return null;
+  const measured = matching.filter(({ record, amount }) => record && amount !== undefined);
+  const [extreme] = orderBy(measured, ["amount"], [first === "highest" ? "desc" : "asc"]);
+  return (
+    extreme?.record && remark(say`The ${first} single one: ${extreme.record.line()}.`, [extreme.id])
+  );
+}
+
+export async function rankedGroups(asked: GroupsQuery, desk: Desk) {
+  const { query, entries } = await gather(asked, desk);
+  requireOneKind(entries, query, query.by);
+  const total = tallyOf(entries, query);
+  const groups = groupsOf(entries, query, query, desk);
+  const { kept, test } = await passing(groups, query, total, desk);
+  const keepsOrder = [
+    "day",
+    "week",
+    "month",
+    "weekday",
+    "part",
+    "lane",
+    "grade",
+    "status",
+    "equipment",
+  ].includes(query.by);
+  const first = query.first ?? (keepsOrder ? undefined : "highest");
+  const figured = kept.filter(({ tally }) => tally.value !== null);
+  const sorted = first
+    ? orderBy(figured, [({ tally }) => tally.value], [first === "highest" ? "desc" : "asc"])
+    : figured;
+  const blank = kept.filter(
+    ({ tally }) => tally.value === null && (query.by === "store" || query.facets[query.by]),
+  );
+  return { query, total, groups, test, ranked: [...sorted, ...blank] };
+}
+
+export function groupFact({ label, tally, measure }: Group, query: Measure, desk: Desk) {
+  const shown = query.subject === "timings" && query.stat === "mean" ? fullFigure : linkedFigure;
+  return factOf(say`${label}: ${shown(tally, query, desk, measure)}`, query, tally);
+}
+
+export async function groupsAnswer(asked: GroupsQuery, desk: Desk): Promise<Answer> {
+  const { query, total, groups, test, ranked } = await rankedGroups(asked, desk);
+  const { by, first, most, having = [], stat, spotlight } = query;
+  const isEmpty = total.hits === 0 && stat === "count" && first === "highest";
+  const leader = isEmpty ? null : leaderText(ranked, query, desk);
+  const among =
+    by === "person"
+      ? counted(ranked.length, ...GROUP_NOUNS[by])
+      : `${grouped(ranked.length)} of ${counted(groups.length, ...GROUP_NOUNS[by])}`;
+  const share =
+    by === "store" ? ` (${percentText(shareOf(ranked.length, groups.length) ?? 0)})` : "";
+  const matched =
+    having.length > 0 && say`${strong(among)}${share} had ${test}${narrowedText(query, by, desk)}.`;
+
+  const hasTotal =
+    !(query.subject === "inspections" && by === "category") &&
+    !mixesEquipment(total.entries, query);
+  const each =
+    stat === "count" && !first && having.length === 0 && groups.length > 1 && by !== "lane";
+  const average = each
+    ? ` That is ${round(total.hits / groups.length, 1)} for each ${GROUP_NOUNS[by][0]} on average.`
+    : "";
+  const overall =
+    hasTotal &&
+    factOf(
+      say`${titleOf(query, desk)}: ${fullFigure(total, query, desk)}.${average}`,
+      query,
+      total,
+    );
+  const headlines = [matched, leader].flatMap((says) => (says ? factOf(says, query, total) : []));
+
+  const isLong = groups.length > RANKED && stat === "count" && first === "highest";
+  const worthListing = isEmpty
+    ? []
+    : ranked.filter(({ tally }) => !isLong || tally.hits > 0).slice(0, most);
+  const [winner, runnerUp] = ranked;
+  const isSingledOut =
+    winner && (runnerUp ? first && winner.tally.value !== runnerUp.tally.value : true);
+  const piece = by === "piece" && isSingledOut ? desk.pieces.get(winner.keys[0] ?? "") : undefined;
+  const focus = spotlight ?? (isSingledOut && !most ? winner.keys : undefined);
+  const several =
+    (matched || most) && by === "store" && worthListing.length > 0
+      ? { store: worthListing.map(({ keys }) => keys) }
+      : {};
+  return {
+    ranges: rangesOf(query),
+    focus: piece
+      ? { store: [[piece.storeId]], equipment: [[piece.name]] }
+      : focus
+        ? { [by]: [focus] }
+        : several,
+    sections: [
+      headlines.length > 0
+        ? paragraph(...headlines)
+        : paragraph(overall || remark(say`${titleOf(query, desk)}:`)),
+      ...listOfFirst(worthListing, (group) => groupFact(group, query, desk), {
+        most: most ?? (first ? RANKED : DAYS_LISTED),
+        layout: first ? "numbered" : "bullets",
+      }),
+      paragraph(headlines.length > 0 && overall, extremeRecord(total, query)),
+    ],
+  };
+}

@@ -1,0 +1,155 @@
+import { groupBy } from "es-toolkit/array";
+import { dateText, localClock, localDate } from "../../calendar";
+import { CHECKLIST_NAMES } from "../../checklist";
+import { data, link, person, say, type Phrase } from "../../coach/phrase";
+import { dueOn, dutyStatus, type Duty } from "../../dueLogs";
+import { dayPartOf } from "../../reports/dayParts";
+import { countDuties, tallyDuties, type DutyCounts } from "../../reports/dutyTally";
+import { datesIn } from "../../reports/period";
+import type { Store } from "../../store";
+import { degreesText, fromCelsius } from "../../temperature";
+import { standingReadings } from "../../tempLog";
+import { LANE_NAMES, secondsText } from "../../timing";
+import { MOST_RECORDS } from "../chatSources";
+import { tooManyRecords } from "../declined";
+import type { Measure } from "../query";
+import type { Desk } from "./desk";
+import type { Entry } from "./entry";
+
+/** A store-day holds about ten duties. */
+const MOST_STORE_DAYS = MOST_RECORDS / 10;
+
+const OUTCOMES = { done: "on time", doneLate: "done late", late: "overdue", missed: "missed" };
+
+const partAt = (startedAt: number, store: Store) => dayPartOf({ startedAt }, store);
+const whereAndWhen = (store: Store, date: string, at: number) =>
+  say`${data(store.name)}, ${dateText(date)} at ${localClock(at, store.timezone)}`;
+
+export async function readingEntries(measure: Measure, desk: Desk): Promise<Entry[]> {
+  const [logs] = await Promise.all([desk.dated("tempLogs", measure), desk.equipment(measure)]);
+  const { unit } = desk.sources;
+  return standingReadings(logs).flatMap((reading): Entry | [] => {
+    const { id, storeId, date, takenAt: at, readingC, outOfRange, userId, equipmentId } = reading;
+    const store = desk.stores.get(storeId);
+    if (!store) return [];
+    const equipment = desk.pieces.get(equipmentId)?.name ?? reading.equipmentName;
+    const tooWarm = outOfRange && (readingC ?? 0) > reading.maxC;
+    const path = `/readings/${id}`;
+    function line() {
+      const shown =
+        readingC === null ? "not in use" : degreesText(fromCelsius(readingC, unit), unit);
+      const verdict = outOfRange
+        ? `, out of range (too ${tooWarm ? "warm" : "cold"})`
+        : ", in range";
+      return say`${store ? whereAndWhen(store, date, at) : ""}: ${data(equipment)} ${link(shown, path)}${readingC === null ? "" : verdict}, by ${person(userId)}`;
+    }
+    return {
+      ...{ id, storeId, date, count: 1, amount: readingC ?? undefined, record: { at, path, line } },
+      keys: { equipment, piece: equipmentId, person: userId, part: partAt(at, store) },
+      states: { flagged: outOfRange, tooWarm, tooCold: outOfRange && !tooWarm },
+    };
+  });
+}
+
+export async function timingEntries(measure: Measure, desk: Desk): Promise<Entry[]> {
+  return (await desk.dated("timerSessions", measure)).flatMap((timing): Entry | [] => {
+    const { id, storeId, date, startedAt: at, seconds, lane, overTarget, userId } = timing;
+    const store = desk.stores.get(storeId);
+    if (!store || timing.estimated) return [];
+    const path = `/timings/${id}`;
+    const line = () =>
+      say`${whereAndWhen(store, date, at)}: ${LANE_NAMES[lane]} ${link(secondsText(seconds), path)}, ${overTarget ? "over" : "within"} target, timed by ${person(userId)}`;
+    return {
+      ...{ id, storeId, date, count: 1, amount: seconds, states: { overTarget } },
+      keys: { lane, person: userId, part: partAt(at, store) },
+      record: { at, path, line },
+    };
+  });
+}
+
+export function ofDuties({ due, onTime, doneLate, late, missed }: DutyCounts) {
+  return {
+    count: due,
+    states: { onTime, doneLate, missed, overdue: late, done: onTime + doneLate },
+  };
+}
+
+type DutyDetails = Pick<Entry, "id" | "date" | "keys"> & {
+  store: Store;
+  title: Phrase;
+  path: string;
+};
+
+function dutyEntry(
+  duty: Duty,
+  { store, title, path, ...details }: DutyDetails,
+  now: number,
+): Entry[] {
+  const status = dutyStatus(duty, now);
+  if (status === "upcoming" || status === "due") return [];
+  const { date, keys } = details;
+  const outcome = OUTCOMES[status];
+  function line() {
+    const done =
+      duty.doneAt && keys.person
+        ? say` at ${localClock(duty.doneAt, store.timezone)}, by ${person(keys.person)}`
+        : "";
+    return say`${data(store.name)}, ${dateText(date)}: ${title}, ${link(outcome, path)}${done}`;
+  }
+  const counts = ofDuties(countDuties([tallyDuties([duty])], now));
+  return [
+    {
+      ...details,
+      ...counts,
+      storeId: store.id,
+      record: { at: duty.doneAt ?? duty.dueAt, path, line },
+    },
+  ];
+}
+
+/** Every check and checklist that has fallen due, as the Logs tab works them out. */
+export async function dutyEntries(measure: Measure, desk: Desk): Promise<Entry[]> {
+  const { org, now } = desk.sources;
+  const stores = desk.storesIn(measure);
+  const dates = datesIn(measure.range).filter((date) => date >= desk.firstDay);
+  if (stores.length * dates.length > MOST_STORE_DAYS) tooManyRecords();
+  const [hasChecks, hasLists] = [measure.subject !== "checklists", measure.subject !== "checks"];
+  const [equipment, readings, templates, lists] = await Promise.all([
+    hasChecks ? desk.equipment(measure) : [],
+    hasChecks ? desk.dated("tempLogs", measure) : [],
+    hasLists ? desk.sources.checklistTemplates() : [],
+    hasLists ? desk.dated("checklistLogs", measure) : [],
+  ]);
+  const dayOf = ({ storeId, date }: Pick<Entry, "storeId" | "date">) => `${storeId} ${date}`;
+  const [readingsOn, listsOn] = [groupBy(readings, dayOf), groupBy(lists, dayOf)];
+
+  function entriesOn(store: Store, date: string): Entry[] {
+    const day = dayOf({ storeId: store.id, date });
+    const logs = { tempLogs: readingsOn[day] ?? [], checklistLogs: listsOn[day] ?? [] };
+    const { checks, checklists } = dueOn(date, { org, store, equipment, templates, ...logs });
+    const ofChecks = checks.flatMap(({ equipment: piece, reading, time, ...duty }) => {
+      const part = partAt((duty.opensAt + duty.dueAt) / 2, store);
+      const keys = {
+        equipment: piece.name,
+        piece: piece.id,
+        round: time,
+        part,
+        person: reading?.userId,
+      };
+      const path = reading ? `/readings/${reading.id}` : `/replay?store=${store.id}&date=${date}`;
+      const title = say`${data(piece.name)} check of ${time}`;
+      return dutyEntry(duty, { id: (reading ?? piece).id, store, date, keys, path, title }, now);
+    });
+    const ofLists = checklists.flatMap(({ log, required, ...duty }) => {
+      const keys = { checklist: log.kind, person: log.completedBy ?? undefined };
+      const path = `/stores/${store.id}/checklists/${date}/${log.kind}`;
+      const title = say`${CHECKLIST_NAMES[log.kind]} checklist`;
+      return required ? dutyEntry(duty, { id: log.id, store, date, keys, path, title }, now) : [];
+    });
+    return [...ofChecks, ...ofLists];
+  }
+  return stores.flatMap((store) => {
+    const today = localDate(now, store.timezone);
+    return dates.filter((date) => date <= today).flatMap((date) => entriesOn(store, date));
+  });
+}

@@ -1,0 +1,91 @@
+import type { FactSection } from "../../coach/fact";
+import { say, strong } from "../../coach/phrase";
+import { counted } from "../../wording";
+import { standsNow, type Measure, type Scope, type StoreQuery } from "../query";
+import { paragraph, type Answer } from "./answer";
+import type { Desk } from "./desk";
+import { tallyOf } from "./entry";
+import { factOf, fullFigure, linkedFigure, remark, valueText } from "./figureText";
+import { gather } from "./gather";
+import { storesText } from "./labels";
+import { plainMeasure } from "./reasons";
+import { inspectionEntries } from "./visitEntries";
+
+const STORES_SIDE_BY_SIDE = 6;
+
+type Overview = Extract<StoreQuery, { form: "overview" }>;
+
+function measuresOf(scope: Scope, safetyOnly: boolean): [string, Measure][] {
+  const safety: [string, Measure][] = [
+    ["Critical", plainMeasure(scope, "inspections", "critical")],
+    ["Temperatures", plainMeasure(scope, "readings", "flagged")],
+    ["Checks", plainMeasure(scope, "checks", "missed")],
+    ["Logs", { ...plainMeasure(scope, "logs", "onTime"), stat: "rate" }],
+  ];
+  if (safetyOnly) return safety;
+  return [
+    ["Inspections", plainMeasure(scope, "inspections")],
+    ...safety,
+    [
+      "Speed",
+      {
+        ...plainMeasure(scope, "timings"),
+        conditions: [{ state: "overTarget", negated: true }],
+        stat: "rate",
+      },
+    ],
+    ["Now", { ...plainMeasure(scope, "actions"), frame: "open", stat: "count" }],
+  ];
+}
+
+async function summaryOf(
+  scope: Scope,
+  { against, safetyOnly }: Overview,
+  desk: Desk,
+): Promise<FactSection[]> {
+  const tally = async (measure: Measure) =>
+    tallyOf((await gather({ ...measure, form: "figure" }, desk)).entries, measure);
+  const facts = await Promise.all(
+    measuresOf(scope, safetyOnly).map(async ([title, measure]) => {
+      const current = await tally(measure);
+      if (standsNow(measure))
+        return factOf(say`${title}: ${fullFigure(current, measure, desk)}`, measure, current);
+      const before = await tally({ ...measure, range: against });
+      const was =
+        before.value === null || before.all === 0
+          ? ""
+          : `, from ${valueText(before.value, measure, desk)}`;
+      return factOf(say`${title}: ${linkedFigure(current, measure, desk)}${was}`, measure, current);
+    }),
+  );
+  const visits =
+    desk.storesIn(scope).length === 1
+      ? (await desk.days(scope)).flatMap((day) => day.inspections)
+      : [];
+  const latest = inspectionEntries(visits.slice(-1), desk, false).map(({ id, record }) =>
+    remark(say`Last inspection: ${record?.line() ?? ""}`, [id]),
+  );
+  return [
+    paragraph(remark(strong(storesText(scope, desk)))),
+    { layout: "bullets", facts: [...facts, ...latest] },
+  ];
+}
+
+/** The headline figures of Reports, for the stores together or one after another. */
+export async function overviewAnswer(query: Overview, desk: Desk): Promise<Answer> {
+  // Every figure below is then taken from these reads.
+  await desk.days(query);
+  await desk.days({ ...query, range: query.against });
+  const stores = desk.storesIn(query).filter(({ archived }) => !archived || query.facets.store);
+  const scopes = query.eachStore
+    ? stores.map(({ id }) => ({ ...query, facets: { store: [[id]] } }))
+    : [query];
+  const summaries = await Promise.all(
+    scopes.slice(0, STORES_SIDE_BY_SIDE).map((scope) => summaryOf(scope, query, desk)),
+  );
+  const more = scopes.length - STORES_SIDE_BY_SIDE;
+  const rest =
+    more > 0 &&
+    remark(say`And ${counted(more, "more store")}. Ask for a ranking to see them together.`);
+  return { ranges: [query.range, query.against], sections: [...summaries.flat(), paragraph(rest)] };
+}

@@ -1,0 +1,125 @@
+import { orderBy, uniq, uniqBy } from "es-toolkit/array";
+import { omit } from "es-toolkit/object";
+import type { Fact } from "../../coach/fact";
+import { say, strong } from "../../coach/phrase";
+import { secondsText } from "../../timing";
+import { isTested, type Measure, type MeasureQuery } from "../query";
+import { listOfFirst, paragraph, type Answer } from "./answer";
+import type { Desk } from "./desk";
+import { keyOf, tallyOf, type Entry, type Tally } from "./entry";
+import { factOf, fullFigure, remark } from "./figureText";
+import { gather } from "./gather";
+import { groupsAnswer, mixesEquipment, rangesOf, requireOneKind } from "./groups";
+import { titleOf } from "./labels";
+
+const EXAMPLES = 5;
+
+const recordFact = ({ id, record }: Entry) => remark(record?.line() ?? [], [id]);
+const newestFirst = (entries: Entry[]) => orderBy(entries, [({ record }) => record?.at], ["desc"]);
+
+function headline(tally: Tally, measure: Measure, desk: Desk): Fact {
+  return factOf(
+    say`${strong(titleOf(measure, desk))}: ${fullFigure(tally, measure, desk)}.`,
+    measure,
+    tally,
+  );
+}
+
+async function figureFact(measure: Measure, desk: Desk): Promise<Fact> {
+  const { query, entries } = await gather({ ...measure, form: "figure" }, desk);
+  const tally = tallyOf(entries, query);
+  return factOf(say`${titleOf(query, desk)}: ${fullFigure(tally, query, desk)}.`, query, tally);
+}
+
+/** The other thing that the same words may have meant, or what the figure is judged by. */
+async function companion(measure: Measure, { entries }: Tally, desk: Desk): Promise<Fact | null> {
+  const { subject, facets, frame } = measure;
+  const isMine = facets.person?.flat().join() === desk.sources.askerId;
+  if (subject === "actions" && isMine)
+    return figureFact({ ...measure, facets: omit(facets, ["person"]) }, desk);
+  if (frame === "done" && !isTested(measure))
+    return figureFact({ ...measure, frame: "raised", conditions: [{ state: "done" }] }, desk);
+  if (subject !== "timings" || !facets.lane) return null;
+  const target = (await desk.sources.targets()).find(
+    ({ lane }) => lane === facets.lane?.flat().join(),
+  );
+  const { mean } = tallyOf(entries, { ...measure, conditions: [], bounds: [] });
+  if (!target || mean === null) return null;
+  const verdict = mean > target.targetSeconds ? "over" : "within";
+  return remark(
+    say`The average of ${secondsText(mean)} is ${verdict} the current target of ${secondsText(target.targetSeconds)}.`,
+    [target.id],
+  );
+}
+
+export async function figureAnswer(asked: Measure, desk: Desk): Promise<Answer> {
+  if (asked.subject === "timings" && !asked.facets.lane)
+    return groupsAnswer({ ...asked, form: "groups", by: "lane" }, desk);
+  const { query, entries } = await gather({ ...asked, form: "figure" }, desk);
+  if (mixesEquipment(entries, query))
+    return groupsAnswer({ ...query, form: "groups", by: "equipment" }, desk);
+  const tally = tallyOf(entries, query);
+  const { matching } = tally;
+  const isFew = matching.length <= EXAMPLES && matching.every(({ record }) => record);
+  return {
+    ranges: rangesOf(query),
+    sections: [
+      paragraph(headline(tally, query, desk), await companion(query, tally, desk)),
+      ...listOfFirst(isFew ? newestFirst(matching) : [], recordFact),
+    ],
+  };
+}
+
+const ENDS = {
+  at: { highest: "The latest", lowest: "The earliest" },
+  amount: { highest: "The highest", lowest: "The lowest" },
+};
+const DURATION_ENDS = { highest: "The longest", lowest: "The shortest" };
+
+export async function recordsAnswer(
+  asked: Extract<MeasureQuery, { form: "records" }>,
+  desk: Desk,
+): Promise<Answer> {
+  const { query, entries } = await gather(asked, desk);
+  const { sort, first, most, onePer, subject } = query;
+  if (sort === "amount") requireOneKind(entries, query);
+  const tally = tallyOf(entries, query);
+  const sortedBy = (entry: Entry) => (sort === "at" ? entry.record?.at : entry.amount);
+  const sortable = newestFirst(tally.matching).filter((entry) => sortedBy(entry) !== undefined);
+  const sorted = orderBy(sortable, [sortedBy], [first === "highest" ? "desc" : "asc"]);
+  const found = onePer ? uniqBy(sorted, (entry) => keyOf(entry, onePer)) : sorted;
+  const last = most === undefined ? undefined : found[most - 1];
+  // Whatever ties with the last one asked for has as good a claim.
+  const shown = last
+    ? found.slice(0, found.findLastIndex((entry) => sortedBy(entry) === sortedBy(last)) + 1)
+    : found;
+
+  const isPicked =
+    (most !== undefined || onePer !== undefined || query.latestEach !== undefined) &&
+    shown.length > 0;
+  const ends =
+    sort === "amount" && (subject === "timings" || subject === "actions")
+      ? DURATION_ENDS
+      : ENDS[sort];
+  const order = query.latestEach
+    ? shown.length > 1
+      ? `, ${ends[first].slice(4)} first:`
+      : ":"
+    : `. ${ends[first]}:`;
+  const summary: Measure = mixesEquipment(entries, query) ? { ...query, stat: "count" } : query;
+  const [storeId, otherStore] = uniq(shown.map((entry) => entry.storeId));
+  const [userId, otherPerson] = uniq(shown.map(({ keys }) => keys.person));
+  return {
+    ranges: rangesOf(query),
+    focus: {
+      ...(storeId && !otherStore && { store: [[storeId]] }),
+      ...(userId && !otherPerson && isPicked && subject === "actions" && { person: [[userId]] }),
+    },
+    sections: [
+      isPicked
+        ? paragraph(remark(say`${strong(titleOf(query, desk))}${order}`))
+        : paragraph(headline(tally, summary, desk), await companion(query, tally, desk)),
+      ...listOfFirst(shown, recordFact),
+    ],
+  };
+}

@@ -1,0 +1,42 @@
+import * as z from "zod/mini";
+import { idField, requiredText } from "../fields";
+import { serverCall } from "../serverCall";
+import { UNITS } from "../temperature";
+
+export const QUESTION_LENGTH = 300;
+export const QUESTIONS_AN_HOUR = 60;
+
+export const STARTER_PROMPTS = [
+  "What should I fix first?",
+  "Which items fail most often?",
+  "Who has the most overdue actions?",
+  "Which store improved the most?",
+  "Compare drive-thru times by store",
+];
+
+export const questionFormSchema = z.object({
+  question: requiredText("Type a question.", QUESTION_LENGTH),
+});
+
+const askingSchema = z.extend(questionFormSchema, {
+  /** Chosen by the caller, so that a repeat or a retry gives one answer. */
+  requestId: z.uuid(),
+  /** The note of the answer before, which a follow-up builds on. */
+  followsId: z.nullable(idField),
+  unit: z.enum(UNITS),
+});
+export type Asking = z.infer<typeof askingSchema>;
+
+export const askCoach = serverCall<{ noteId: string }>()("askCoach", "manager", askingSchema);
+
+/** What a chat note holds beside its answer. */
+export const chatFields = z.partial(
+  z.object({
+    asking: askingSchema,
+    /** What was understood, as JSON, for the next question. It holds ids, never people's names. */
+    thread: z.nullable(z.string()),
+    prompts: z.array(z.string()),
+    /** The question's words that meant nothing. They are never sent to a writer. */
+    strangeWords: z.array(z.string()),
+  }),
+).shape;

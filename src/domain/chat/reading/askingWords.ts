@@ -1,0 +1,253 @@
+import type { Entry } from "./topicWords";
+
+const STORE = "(store|location|restaurant|site|shop|branch)";
+const STORES = "(stores|locations|restaurants|sites|shops|branches)";
+const WE = "(i|we|they)";
+const GETTING = "(getting|got|gotten|get|gets|trending|become|becoming)";
+const MEND =
+  "(fix|do|tackle|address|prioritise|prioritize|improve|work on|focus on|focus|look at|start|worry about|be worried about|be focusing on|be working on|visit|go|pay attention to|deal with)";
+
+const ASKS: Entry[] = [
+  ["what, anything", "ask:what"],
+  [
+    "which( 1| ones|), what (is|are|was|were) (the|our), list, show, give, get me, pull( up|), display, find, name, see, tell",
+    "ask:which",
+  ],
+  ["what (inspection|inspections|audits)", "ask:which", "noun:inspection"],
+  ["are there, do we have", "weHave"],
+  ["did i do", "me", "iDid", "past"],
+  ["is there, (can you |please )check( if| whether| on|), check (if|whether|on)", "ask:whether"],
+  ["(was|were) there, (has|have) there been", "past"],
+  [
+    "how, how (well|good|bad|badly|much), overview, summary, summari(se|ze), sum up, recap, rundown, run down, snapshot, status, update, report, numbers, stats, figures, metrics, scorecard, what happened, what is (going on|happening|up), catch me up, brief me, ok, okay, alright, (look|looks|looking) like",
+    "ask:how",
+  ],
+  ["who, whom, whose, anyone, anybody, someone, everyone, everybody", "ask:who"],
+  [
+    "when, (what|which) date, date of, what time, how long (ago|since|has it been since), (how many |)days since",
+    "ask:when",
+  ],
+  [
+    "why, how come, explain, reason(s|), (root |)cause(s|d|), causing, (is|are) driving, what is behind, (what is|what went|went|is going) wrong, wrong with, hurting, (dragging|pulling|bringing|dragged)( down|)",
+    "ask:why",
+  ],
+  [
+    `(should|do|can|must) ${WE} (need to |have to |)${MEND}( first| next|), ${WE} (should|need to) ${MEND}( first| next|), (fix|tackle|address|improve|focus on|work on) (first|next), (to |)(focus|work) on, focus, (top |biggest |main |first |number 1 )priorit(y|ies), priorit(y|ies|ise|ize), recommend(ation|ations|), advice, suggest(ions|), (need|needs) (fixing|to be fixed), what to fix, things to fix, game plan`,
+    "ask:fix",
+  ],
+  ["fix, fixing", "ask:fix"],
+  [
+    `who (manages|runs|is running|is managing|is in charge( of|)), who (is|are) the (store |general |)(manager|managers|gm|gms)( of| at| for|), manage(s|), managed by, oversee(s|), look(s|) after`,
+    "ask:manager",
+  ],
+  ["who works, work(s|) (at|in), work, who is on the (team|crew|staff)", "ask:staff"],
+  [
+    "help, hello, what can (you do|i ask|i ask you|you tell me|you answer|you help with|you help me with), who are you, how does this work",
+    "ask:help",
+  ],
+  [
+    `(at |high |)risk(s|y|), riskiest, (need|needs|needing) (the most |most |more |my |some |)(attention|help|work|me|support), struggl(e|es|ing), in trouble, (worry|worried|worrying|concern|concerns|concerned|concerning), underperform(ing|s|), (problem|trouble) (${STORE}|${STORES}|child|spots)`,
+    "noun:risk",
+  ],
+  ["problem(s|), issue(s|), trouble, acting up", "noun:problem"],
+];
+
+const FIGURES: Entry[] = [
+  [
+    "how many( times|), how (often|frequently), number of( times|), count(s|), tally, total number of, total",
+    "stat:count",
+  ],
+  ["averag(e|es|ed|ing), mean, typical(ly|), usual(ly|)", "stat:mean"],
+  ["(what |)(percent|percentage|share|proportion|fraction), rate(s|), ratio", "stat:rate"],
+  [
+    "how long, how (fast|quick|quickly|slow), (does|did) it take, seconds, minutes, how many (seconds|minutes)",
+    "stat:duration",
+  ],
+  ["single, individual", "single"],
+  [
+    "repeat(s|ed|edly|ing|)( offender| offenders|), recurring, keep(s|), kept, again and again, over and over, chronic, consistently",
+    "repeat",
+  ],
+];
+
+const ORDERS: Entry[] = [
+  [
+    "best, strongest, top (performing|performer|performers|scoring|rated), lead(er|s|ing), winning, number 1, star",
+    "order:best",
+  ],
+  [
+    "worst( offender| offenders|), weakest, poorest, bottom, last place, dead last, lagging, (ranks|ranked|comes|came|is) last",
+    "order:worst",
+  ],
+  ["weak(ness|nesses| spot| spots| point| points)", "order:worst", "by:category"],
+  ["strength(s|)", "order:best", "by:category"],
+  ["top, main, biggest, largest, greatest, major", "order:top"],
+  [
+    "most( often| common| commonly| frequent| frequently| times|), common(est|ly|), frequent(ly|)",
+    "order:most",
+  ],
+  ["(least|fewest)( often| common| times|), rarest", "order:least"],
+  ["highest, max, maximum, peak", "order:highest"],
+  ["lowest, min, minimum, smallest", "order:lowest"],
+  ["fastest, quickest, speediest", "order:fastest"],
+  ["slowest, bottleneck", "order:slowest"],
+  ["longest, furthest", "order:longest"],
+  ["shortest", "order:shortest"],
+  ["warmest, hottest", "order:warmest"],
+  ["coldest, coolest", "order:coldest"],
+  ["last( time|), latest, most recent(ly|), newest", "order:latest"],
+  ["first( time|), earliest, oldest", "order:earliest"],
+  ["better, ahead, beat(s|ing|), outperform(s|ed|ing|), stronger", "order:best", "comparative"],
+  ["worse, weaker", "order:worst", "comparative"],
+  ["more( often|)", "order:most", "comparative"],
+  ["fewer, less( often|)", "order:least", "comparative"],
+  ["higher", "order:highest", "comparative"],
+  ["lower", "order:lowest", "comparative"],
+  ["faster, quicker", "order:fastest", "comparative"],
+  ["slower", "order:slowest", "comparative"],
+  ["longer", "order:longest", "comparative"],
+  ["warmer, hotter", "order:warmest", "comparative"],
+  ["colder", "order:coldest", "comparative"],
+  ["good, well, great, strong, (killing|crushing) it", "order:best", "vague"],
+  ["bad, badly, poor(ly|), weak, terrible, awful, suck(s|), slacking", "order:worst", "vague"],
+  ["high", "order:highest", "vague"],
+  ["low", "order:lowest", "vague"],
+  ["fast, quick(ly|)", "order:fastest", "vague"],
+  ["slow(ly|)", "order:slowest", "vague"],
+  ["so (many|much|often), a lot( of|), lots of", "order:most", "vague"],
+  [
+    "rank(s|ed|ing|ings|), leaderboard, league table, standings, stand(s|), sort(ed|), in order",
+    "rank",
+  ],
+];
+
+const CHANGES: Entry[] = [
+  ["chang(e|ed|es|ing), mov(ed|ement), better or worse, worse or better, up or down", "change:any"],
+  ["(faster or slower|slower or faster)", "change:any", "stat:duration"],
+  ["trend(s|ed|ing|), over time, progress(ing|), trajectory, direction, heading", "change:trend"],
+  [
+    `improv(e|ed|es|ing|ement|ements|er), ${GETTING} (any |)better, turn(ed|ing) around, recover(ed|ing)`,
+    "change:better",
+  ],
+  [
+    `${GETTING} (any |)worse, worsen(ed|ing), slip(s|ped|ping|), slid(e|ing|), declin(e|ed|es|ing), deteriorat(ed|ing), (going|gone|went) (downhill|backwards), tank(ed|ing), regress(ed|ing)`,
+    "change:worse",
+  ],
+  [`${GETTING} (any |)(faster|quicker), (sped|speeding) up`, "change:down", "stat:duration"],
+  [
+    `${GETTING} (any |)(slower|longer), (slowed|slowing)( down|), slow down`,
+    "change:up",
+    "stat:duration",
+  ],
+  [`${GETTING} (any |)(warmer|hotter), warming( up|)`, "change:up", "noun:temperature"],
+  [`${GETTING} (any |)colder`, "change:down", "noun:temperature"],
+  [
+    "(go |goes |going |gone |went |trending |creeping |)up, increas(e|ed|es|ing), ris(e|en|ing), rose, gain(ed|s|), climb(ed|ing), jump(ed|)",
+    "change:up",
+  ],
+  [
+    "(go |goes |going |gone |went |trending |)down, decreas(e|ed|es|ing), drop(s|ped|ping|), fall(en|ing|), fell, dip(ped|)",
+    "change:down",
+  ],
+  [
+    "compar(e|ed|es|ing|ison), vs, versus, v, against, than, difference, gap, stack(s|) up, side by side, relative to",
+    "compare",
+  ],
+  [
+    "(previous|prior|last) period, the (period|day|week|month|quarter|30 days|7 days) (before|prior)( that|), before( that|), previously",
+    "before",
+  ],
+  ["week (over|on) week, week (by|to) week, weekly", "by:week", "each"],
+  ["month (over|on) month, month (by|to) month, monthly", "by:month", "each"],
+  ["day (by|to) day, daily, by date", "by:day", "each"],
+];
+
+const GROUPS: Entry[] = [
+  [`${STORE}, ${STORES}, where, anywhere, performer(s|)`, "by:store"],
+  [
+    `(all|across|at|in|for) (all |)(of |)(the |my |our |)${STORES}, (my|our|the) ${STORES} (doing|performing), chain( wide|), chainwide, company( wide|), companywide, organi(s|z)ation, business, everywhere, across the board, everything, any ${STORE} at all`,
+    "chain",
+  ],
+  [
+    `(the |all |my |our |all the |)other ${STORES}, (the |)others, the rest( of the chain| of the ${STORES}|), every(one|body) else, peers, (vs|versus|against|to|with|than) (the |our |)(chain |company |)average, (vs|versus|against|to|with|than) the (chain|company)`,
+    "peers",
+  ],
+  [
+    "person, people, employee(s|), staff( member| members|), team member(s|), assignee(s|), user(s|), owner(s|)",
+    "by:person",
+  ],
+  ["(store |)manager(s|), gm(s|)", "by:person", "role:manager"],
+  ["inspector(s|), auditor(s|)", "by:person", "role:inspector"],
+  ["admin(s|)", "by:person", "role:admin"],
+  ["(inspection |)(category|categories), area(s|), section(s|)", "by:category"],
+  ["(piece of |pieces of |)equipment, unit(s|), appliance(s|)", "by:piece"],
+  ["(type|types|kind|kinds) of equipment, equipment type(s|)", "by:equipment"],
+  ["lane(s|), station(s|)", "by:lane"],
+  ["daypart(s|), day part(s|), (part|parts|time|times) of (the |)day, meal period(s|)", "by:part"],
+  ["(day|days) of (the |)week, weekday", "by:weekday"],
+  ["(which|what|by|per|each) (round|check time)", "by:round", "noun:check"],
+  ["day, days, dates", "by:day"],
+  ["week, weeks", "by:week"],
+  ["month, months", "by:month"],
+  ["(by|per|each) status, status breakdown", "by:status", "each"],
+  ["each, every, per, breakdown, (break|broken) (it |that |this |them |)(down|out), split", "each"],
+];
+
+const LINKS: Entry[] = [
+  ["not", "not"],
+  ["no, never, without, none, free of, nobody", "none"],
+  ["any", "any"],
+  ["or", "or"],
+  [
+    "except( for|), exclud(e|ing), (other than|apart from|aside from|besides), not (counting|including), leaving out, but not",
+    "except",
+  ],
+  ["i, my, mine, (to|by|on) me, myself", "me"],
+  ["now, right now, currently, current, at the moment, at present, as of (now|today), atm", "now"],
+  [
+    "ever, (of |)all time, in total, altogether, so far, to date, on record, history, historically, since (the |)(start|beginning), since we (started|began)",
+    "ever",
+  ],
+  [
+    "did, was, were, had, got, gotten, received, earned, happened, occurred, found, came, went",
+    "past",
+  ],
+  [
+    "log, logged, record(ed|), took, take(s|n|), taking, ran, run, conduct(ed|s|), performed, carried out, submit(ted|s|), entered, checked, made",
+    "did",
+  ],
+  ["(what|how) about, same( thing| question|)( for| but|), instead, also, as well, too", "also"],
+  [
+    `there, (that|this|the same) ${STORE}, (those|these|both) ${STORES}, they, their, its, that 1, the 2`,
+    "refer:place",
+  ],
+  ["he, she, him, his, her, that person", "refer:person"],
+  ["(of |)(those|these|them)", "refer:records"],
+  ["it, that item", "refer:thing"],
+];
+
+const FILLERS: Entry = [
+  `a, an, the, is, are, am, be, been, being, do, does, doing, has, have, having, get, gets, getting, of, at, in, on, for, to, from, by, with, and, but, as, about, across, over, during, among, between, within, into, out of, regarding, in terms of, when it comes to, based on, wise,
+  we, us, our, me, you, your, this, that, all, both, some, just, only, so, then, still, yet, already, really, actually, very, exactly, overall, in general, generally, combined, whole, entire, all day, recent, recently, lately, these days, ones,
+  can, could, would, should, will, may i, please, pls, plz, thanks, thank you, thx, hey, hi, yo, good morning, coach, um, hmm, quick question, (a |)quick (look|1), (i |)(want|need|would like|like) to (know|see), i (want|need|wonder), let me (know|see), do you know, remind me, curious, if, whether, need, needs,
+  go, going, goes, gone, come, look, looks, looking, perform, performs, performing, performance, running, sitting at, at all, thing, things, stuff, team, crew, guys, data, info, details, records, level, levels, number, receive, earn, happen, happening, occur, holding up, turn out, shaping up`,
+];
+
+/** Real words that the records know nothing of, listed so that none is taken for a typo. */
+const FOREIGN: Entry = [
+  `sale(s|), sell, sold, revenue, profit(s|), cost(s|), labor, labour, payroll, wage(s|), pay, paid, price(s|), money, budget, $, €, £, inventory, supplier(s|), schedule(s|d|), shift(s|), hire(d|), fire(d|), quit, turnover, train(ed|ing), overtime, weather, review(s|), customer(s|), guests, complaint(s|), satisfaction, traffic, busiest, busy, food waste, wasted, health (department|inspector|inspection),
+  predict(ion|), forecast, expect(ed|), likely, next, future, will (be|we|it|they), going to, may (be|have|need), median, percentile, deviation, variance, photo(s|), note(s|), comment(s|), password, email, phone, address, delete, send, assign, schedule, stole, lease, worth, state, plan, mark, stop, start(ed|), store hours`,
+  "foreign",
+];
+
+/** How questions are put. A later entry takes a phrase from an earlier one. */
+export const ASKING_WORDS = [
+  FILLERS,
+  FOREIGN,
+  ...LINKS,
+  ...GROUPS,
+  ...CHANGES,
+  ...ORDERS,
+  ...FIGURES,
+  ...ASKS,
+];

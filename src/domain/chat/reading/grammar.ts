@@ -1,0 +1,217 @@
+import { uniq, uniqWith } from "es-toolkit/array";
+import { isEqual } from "es-toolkit/predicate";
+import type { ChatSources } from "../chatSources";
+import { notFollowed, notRecorded } from "../declined";
+import type { Dimension } from "../query";
+import { isOf, type Mark, type Meaning, type Tag } from "./meaning";
+import type { Token } from "./tokens";
+
+const LONGEST_LIST = 25;
+
+/** A tag, with the words that it came from and those on either side of them. */
+interface Placed {
+  tag: Tag;
+  text: string;
+  before: string;
+  after: string;
+}
+
+type Holding<Key extends string> = Extract<Tag, Record<Key, unknown>>;
+
+export function holds<Key extends string>(tag: Tag | undefined, key: Key): tag is Holding<Key> {
+  return typeof tag === "object" && key in tag;
+}
+
+/** Gives what a tag becomes among its neighbours, or nothing to leave it be. */
+type Rule = (
+  here: Placed,
+  around: { last?: Placed; ahead: Placed[] },
+  sources: ChatSources,
+) => Tag[] | undefined;
+
+const touches = (first?: Placed, second?: Placed) => Boolean(first && first.after === second?.text);
+const isVisit = (tag?: Tag) =>
+  tag === "noun:inspection" || tag === "noun:score" || tag === "noun:grade";
+
+const RULES: Rule[] = [
+  // "Rick's store"
+  (here, { ahead: [next] }, { people, stores }) => {
+    const { tag } = here;
+    if (!holds(tag, "facet") || tag.facet !== "person") return;
+    if (next?.tag !== "by:store" || !touches(here, next)) return;
+    const theirs = people.find(({ id }) => id === tag.values[0])?.storeIds ?? [];
+    const values = stores.map(({ id }) => id).filter((id) => theirs.includes(id));
+    return values.length > 0 ? [{ facet: "store", values }] : notFollowed();
+  },
+  // "the Elm Street store", "the kitchen lane", "the freezer unit", "the sanitiser check"
+  (here, { last, ahead: [next] }) => {
+    const isNamedBy = (other?: Tag) =>
+      holds(other, "facet") &&
+      (here.tag === `by:${other.facet}` ||
+        (here.tag === "by:piece" && other.facet === "equipment") ||
+        (here.tag === "noun:check" && other.facet === "item"));
+    const isAsked =
+      /^(which|what|by|per|each|every)$/.test(here.before) || isOf(last?.tag, "order");
+    const follows = isNamedBy(last?.tag) && touches(last, here);
+    return follows || (isNamedBy(next?.tag) && touches(here, next) && !isAsked) ? [] : undefined;
+  },
+  // "by store", "flags a day"
+  ({ tag, before }) => (isOf(tag, "by") && /^(by|a)$/.test(before) ? [tag, "each"] : undefined),
+  // "how many stores" counts groups, not records.
+  (here, { ahead: [next, then] }) => {
+    const counted = next?.tag === "me" ? then : next;
+    const isCount = here.tag === "stat:count" || here.tag === "stat:rate";
+    const isOfGroups =
+      touches(here, counted) ||
+      (here.after === "of" && !/^(by|per|each)$/.test(counted?.before ?? ""));
+    return isCount && isOf(counted?.tag, "by") && isOfGroups && !/times|often/.test(here.text)
+      ? ["ask:which"]
+      : undefined;
+  },
+  // "which freezer", "how many coolers"
+  (here, { ahead: [next] }) => {
+    const { tag, before } = here;
+    if (!holds(tag, "facet") || tag.facet !== "equipment") return;
+    const describes =
+      touches(here, next) &&
+      (isOf(next?.tag, "noun") || /s$/.test(next?.text ?? "")) &&
+      next?.tag !== "past";
+    const isAsked =
+      /^(which|what|each|every|per)$/.test(before) ||
+      (/^(how many|any)$/.test(before) && here.text.endsWith("s"));
+    return isAsked && !describes ? [tag, "by:piece"] : undefined;
+  },
+  // "the last 3 inspections", but not "the last inspection with a critical fail"
+  ({ tag, text }, { ahead }) => {
+    if (tag !== "order:latest" || text === "last time") return;
+    const at = ahead.findIndex(
+      (each) =>
+        !holds(each.tag, "number") && !(holds(each.tag, "facet") && each.tag.facet !== "grade"),
+    );
+    const tests = ({ tag: later }: Placed) =>
+      holds(later, "state") ||
+      holds(later, "bound") ||
+      (holds(later, "facet") && later.facet === "grade");
+    const isNarrowed =
+      /^(with|that|where|which|to|without|below|under|above)\b/.test(ahead[at]?.after ?? "") &&
+      ahead.some(tests);
+    return isVisit(ahead[at]?.tag) && !isNarrowed ? ["lastVisit"] : undefined;
+  },
+  // "more than 3 flags"
+  (here, { ahead: [next] }) => {
+    const { tag } = here;
+    if (!holds(tag, "bound") || tag.bound.unit || tag.bound.value === null || !touches(here, next))
+      return;
+    if (isOf(next?.tag, "by")) notFollowed();
+    const counts =
+      holds(next?.tag, "state") || (isOf(next?.tag, "noun") && next?.tag !== "noun:score");
+    return counts ? [{ bound: { ...tag.bound, unit: "records" } }] : undefined;
+  },
+  // "better than last week", "compared with June", "up from May"
+  ({ tag, text }, { last }) => {
+    const isComparedWith = last?.tag === "compare" && last.text !== "compare";
+    const isComparedTo = last?.text === "compare" && /^(to|with)$/.test(last.after);
+    const isStart = isOf(last?.tag, "change") && text.startsWith("from");
+    return holds(tag, "period") && (isComparedWith || isComparedTo || isStart)
+      ? [tag, "yardstick"]
+      : undefined;
+  },
+  // "scores and speed" asks for two figures, which no query gives.
+  (here, { ahead: [next] }) => {
+    const isTwo = here.after === "and" && [here.tag, next?.tag].includes("noun:speed");
+    return isTwo && isOf(here.tag, "noun") && isOf(next?.tag, "noun")
+      ? [here.tag, "joined"]
+      : undefined;
+  },
+  // "0 flags"
+  ({ tag }, { ahead: [next] }) =>
+    holds(tag, "number") &&
+    tag.number === 0 &&
+    (holds(next?.tag, "state") || isOf(next?.tag, "noun"))
+      ? ["none"]
+      : undefined,
+  // "without Elm Street", "did not miss any", "has not been inspected"
+  (here, { ahead }) => {
+    const { tag, text } = here;
+    const [next] = ahead;
+    if (text === "without" && holds(next?.tag, "facet") && next.tag.facet === "store")
+      return ["except"];
+    if (tag !== "not") return;
+    const hasState = ahead.some((each) => holds(each.tag, "state"));
+    return !hasState || ahead.some((each) => each.tag === "any" || each.tag === "single")
+      ? ["none"]
+      : undefined;
+  },
+];
+
+function applied(placed: Placed[], rule: Rule, sources: ChatSources): Placed[] {
+  return placed.flatMap((here, at) => {
+    const tags = rule(here, { last: placed[at - 1], ahead: placed.slice(at + 1) }, sources);
+    return tags?.map((tag) => ({ ...here, tag })) ?? here;
+  });
+}
+
+/** A bare number can only be the length of a list: "worst 3", "3 slowest", "which 2 stores". */
+function listLength(number: number, here: Placed, last?: Placed, next?: Placed): number {
+  const orders = (other?: Placed) =>
+    isOf(other?.tag, "order") || other?.tag === "lastVisit" || other?.tag === "ask:fix";
+  const fits = Number.isInteger(number) && number >= 1 && number <= LONGEST_LIST;
+  const isLength = (orders(last) && touches(last, here)) || orders(next) || isOf(next?.tag, "by");
+  return fits && isLength && !/^(store|location|number)$/.test(here.before)
+    ? number
+    : notFollowed();
+}
+
+/** Settles what depends on the order of the words. A word that means nothing declines the question. */
+export function meaningOf(tokens: readonly Token[], sources: ChatSources): Meaning {
+  const strange = tokens.filter(({ tags }) => !tags || tags.includes("foreign"));
+  if (strange.length > 0) notRecorded(uniq(strange.map(({ text }) => text)));
+  const placed = RULES.reduce(
+    (all, rule) => applied(all, rule, sources),
+    tokens.flatMap(({ text, tags }, at) => {
+      const [before = "", after = ""] = [tokens[at - 1]?.text, tokens[at + 1]?.text];
+      return (tags ?? []).map((tag): Placed => ({ tag, text, before, after }));
+    }),
+  );
+
+  const opener = tokens.find(({ text }) => text !== "so")?.text ?? "";
+  const marks: Mark[] = [];
+  if (/^(and|but|just|only|then)$/.test(opener)) marks.push("also");
+  if (/^(is|are|was|were|do|does|did|has|have|any)\b/.test(opener)) marks.push("ask:whether");
+  const meaning: Meaning = {
+    marks,
+    conditions: [],
+    facets: {},
+    except: {},
+    periods: [],
+    bounds: [],
+  };
+  let negating = false;
+  let excepting: Dimension | "next" | null = null;
+
+  for (const [at, here] of placed.entries()) {
+    const { tag } = here;
+    if (holds(tag, "facet")) {
+      excepting = excepting === "next" || excepting === tag.facet ? tag.facet : null;
+      const into = excepting ? meaning.except : meaning.facets;
+      into[tag.facet] = uniqWith([...(into[tag.facet] ?? []), tag.values], isEqual);
+      continue;
+    }
+    if (excepting === "next") notFollowed();
+    excepting = tag === "except" ? "next" : null;
+    if (tag === "not") negating = true;
+    else if (holds(tag, "state")) {
+      if (placed[at - 1]?.tag === "or" && meaning.conditions.length > 0) marks.push("or");
+      meaning.conditions.push({ state: tag.state, negated: negating !== Boolean(tag.negated) });
+      negating = false;
+    } else if (holds(tag, "period")) meaning.periods.push(tag.period);
+    else if (holds(tag, "bound")) meaning.bounds.push(tag.bound);
+    else if (holds(tag, "number")) {
+      const isEveryStore = here.before === "all" && placed[at + 1]?.tag === "by:store";
+      if (!isEveryStore)
+        meaning.most = listLength(tag.number, here, placed[at - 1], placed[at + 1]);
+    } else if (typeof tag === "string" && tag !== "except" && tag !== "or") marks.push(tag);
+  }
+  if (excepting === "next") notFollowed();
+  return { ...meaning, marks: uniq(marks), conditions: uniqWith(meaning.conditions, isEqual) };
+}

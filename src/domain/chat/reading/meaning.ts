@@ -1,0 +1,152 @@
+import type { DateRange } from "../../reports/period";
+import type { Comparison, Condition, Dimension, Facets, State } from "../query";
+
+export type Noun =
+  | "inspection"
+  | "score"
+  | "grade"
+  | "item"
+  | "reading"
+  | "temperature"
+  | "check"
+  | "checklist"
+  | "log"
+  | "timing"
+  | "time"
+  | "speed"
+  | "target"
+  | "action"
+  | "age"
+  | "problem"
+  | "risk"
+  | "safety";
+
+export type Order =
+  | "best"
+  | "worst"
+  | "top"
+  | "most"
+  | "least"
+  | "highest"
+  | "lowest"
+  | "fastest"
+  | "slowest"
+  | "longest"
+  | "shortest"
+  | "warmest"
+  | "coldest"
+  | "latest"
+  | "earliest";
+
+/** The values of each family of marks. */
+export interface Families {
+  noun: Noun;
+  stat: "count" | "rate" | "mean" | "duration";
+  order: Order;
+  by: Dimension;
+  change: "any" | "trend" | "better" | "worse" | "up" | "down";
+  role: "manager" | "inspector" | "admin";
+  refer: "place" | "person" | "records" | "thing";
+  ask:
+    | "what"
+    | "which"
+    | "whether"
+    | "how"
+    | "who"
+    | "when"
+    | "why"
+    | "fix"
+    | "manager"
+    | "staff"
+    | "help";
+}
+
+type Flag =
+  // How a question is shaped.
+  | "comparative"
+  | "vague"
+  | "compare"
+  | "rank"
+  | "peers"
+  | "each"
+  | "single"
+  | "repeat"
+  | "quoted"
+  // Whose records, and when.
+  | "chain"
+  | "me"
+  | "now"
+  | "ever"
+  | "before"
+  | "lastVisit"
+  | "past"
+  | "did"
+  | "raised"
+  | "assigned"
+  | "due"
+  // How its words bear on each other.
+  | "not"
+  | "none"
+  | "any"
+  | "except"
+  | "or"
+  | "also"
+  | "foreign"
+  | "joined"
+  | "yardstick"
+  | "iDid"
+  | "weHave";
+
+export type Mark =
+  { [Family in keyof Families]: `${Family}:${Families[Family]}` }[keyof Families] | Flag;
+
+/** A state as people say it. What it means depends on the subject. */
+export type SaidState = State | "passed" | "late" | "open" | "compliant";
+
+export type CalendarUnit = "day" | "week" | "month" | "quarter" | "year";
+
+export interface Period extends DateRange {
+  /** Set when it is one whole day, week, month, quarter or year. */
+  unit?: CalendarUnit;
+  /** "From May to June" may be one period or two. */
+  ends?: [Period, Period];
+  /** A bare weekday, which may also be the one to come. */
+  recurs?: boolean;
+}
+
+export interface SaidBound {
+  is: Comparison;
+  /** Null for "the average". */
+  value: number | null;
+  unit?: "percent" | "seconds" | "ms" | "degrees" | "F" | "C" | "records";
+}
+
+export type Tag =
+  | Mark
+  | Condition<SaidState>
+  | { facet: Dimension; values: string[] }
+  | { unsure: Dimension; values: string[] }
+  | { period: Period }
+  | { bound: SaidBound }
+  | { number: number };
+
+/** What a run of words at the start of a text stands for. No tags: the words carry no meaning. */
+export interface Match {
+  length: number;
+  tags: Tag[];
+}
+
+/** Everything that a question says, whatever the order of its words. */
+export interface Meaning {
+  marks: Mark[];
+  conditions: Condition<SaidState>[];
+  facets: Facets;
+  except: Facets;
+  periods: Period[];
+  bounds: SaidBound[];
+  /** The 3 of "worst 3" or "last 3 inspections". */
+  most?: number;
+}
+
+export const isOf = (mark: Tag | undefined, family: keyof Families) =>
+  typeof mark === "string" && mark.startsWith(`${family}:`);

@@ -1,0 +1,124 @@
+import { groupBy, uniq } from "es-toolkit/array";
+import type { Equipment } from "../../equipment";
+import type { ChatSources } from "../chatSources";
+import type { Dimension } from "../query";
+import { COMMON_WORDS, LEXICON, type Phrases } from "./lexicon";
+import type { Match, Tag } from "./meaning";
+import { EQUIPMENT_NICKNAMES, ITEM_NICKNAMES, STREET_WORDS } from "./nicknames";
+import { phrasesOf, wordsOf } from "./words";
+
+type Naming = { phrase: string; facet: Dimension; id: string; inFull?: boolean };
+
+const isTelling = (word: string) =>
+  !LEXICON.has(word) && !STREET_WORDS.has(word) && /^\p{L}{3}/u.test(word);
+
+/** A name in full, and every run of its words that could stand for it. */
+function namings(facet: Dimension, id: string, name: string, tells = isTelling): Naming[] {
+  const words = wordsOf(name);
+  return words
+    .flatMap((_, from) => words.slice(from).map((__, more) => words.slice(from, from + more + 1)))
+    .filter((run) => run.length === words.length || run.some(tells))
+    .map((run) => ({ phrase: run.join(" "), facet, id, inFull: run.length === words.length }));
+}
+
+function tagOf(facet: Dimension, ids: string[]): Tag {
+  return ids.length === 1 ? { facet, values: ids } : { unsure: facet, values: ids };
+}
+
+function indexed(all: Naming[]): Phrases {
+  // The space keeps a name such as "constructor" clear of an object's own members.
+  const alike = Object.values(groupBy(all, ({ phrase }) => ` ${phrase}`));
+  return new Map(
+    alike.flatMap((found) => {
+      const meant = found.some(({ inFull }) => inFull)
+        ? found.filter(({ inFull }) => inFull)
+        : found;
+      return meant.slice(0, 1).map(({ phrase, facet }) => {
+        const ids = uniq(meant.filter((each) => each.facet === facet).map(({ id }) => id));
+        const isOneKind = meant.every((each) => each.facet === facet);
+        return [phrase, [isOneKind ? tagOf(facet, ids) : { unsure: facet, values: ids }]];
+      });
+    }),
+  );
+}
+
+export function storeAndPeopleNames({ org, stores, people }: ChatSources): Phrases {
+  const ofStores = stores.flatMap(({ id, name, code }) => {
+    const typed = wordsOf(code).join(" ");
+    const short = typed.replace(/^0+(?=.)/, "");
+    const bare = [typed, short].filter((each) => each.length > 2 && !COMMON_WORDS.has(each));
+    const codes = [
+      ...bare,
+      ...phrasesOf(`(store|location|number|store number) (${typed}|${short})`),
+    ];
+    return [
+      ...namings("store", id, name),
+      ...[...codes, wordsOf(name).join("")].map((phrase): Naming => ({
+        phrase,
+        facet: "store",
+        id,
+      })),
+    ];
+  });
+  const ofPeople = people.flatMap(({ id, displayName }) => {
+    const [firstName] = wordsOf(displayName);
+    return namings(
+      "person",
+      id,
+      displayName,
+      (word) => isTelling(word) || (word === firstName && word.length > 1 && word !== "the"),
+    );
+  });
+  const chainName = wordsOf(org.name);
+  const ofChain: [string, Tag[]][] = chainName.some(isTelling)
+    ? [[chainName.join(" "), ["chain"]]]
+    : [];
+  return new Map([...ofChain, ...indexed([...ofStores, ...ofPeople])]);
+}
+
+/** Equipment goes by its name, which stands for that piece in every store. */
+export function equipmentNames(equipment: readonly Equipment[]): Phrases {
+  const names = uniq(equipment.map(({ name }) => name));
+  const ofKinds = EQUIPMENT_NICKNAMES.flatMap(([nicknames, pattern]) => {
+    const values = names.filter((name) => pattern.test(name));
+    const tags: Tag[] = [values.length > 0 ? { facet: "equipment", values } : "foreign"];
+    return phrasesOf(nicknames).map((phrase) => [phrase, tags] as const);
+  });
+  const isOwnWord = (word: string) => isTelling(word) && !COMMON_WORDS.has(word);
+  const named = names.flatMap((name) => namings("equipment", name, name, isOwnWord));
+  return new Map([...indexed(named), ...ofKinds]);
+}
+
+export function itemNicknames({ items }: ChatSources): Phrases {
+  return indexed(
+    Object.entries(ITEM_NICKNAMES)
+      .filter(([id]) => items.some((item) => item.id === id))
+      .flatMap(([id, nicknames]) =>
+        phrasesOf(nicknames).map((phrase) => ({ phrase, facet: "item", id })),
+      ),
+  );
+}
+
+export type ItemWords = { id: string; words: string[] };
+
+/** So long a run is a quotation, even if each of its words is a common one. */
+const QUOTATION = 6;
+
+/** The item whose text these words quote. */
+export function quotedItemAt(words: readonly string[], items: readonly ItemWords[]): Match | null {
+  const stem = (word?: string) => word?.replace(/(?<=...)s$/, "");
+  const quoted = items.map(({ id, words: text }) => {
+    const lengths = text.map((_, from) => {
+      const differs = words.findIndex((word, at) => stem(word) !== stem(text[from + at]));
+      return differs < 0 ? words.length : differs;
+    });
+    return { id, length: Math.max(0, ...lengths) };
+  });
+  const length = Math.max(0, ...quoted.map((each) => each.length));
+  const hasOwnWord = words
+    .slice(0, length)
+    .some((word) => isTelling(word) && !COMMON_WORDS.has(word));
+  if (!hasOwnWord && length < QUOTATION) return null;
+  const ids = quoted.filter((each) => each.length === length).map(({ id }) => id);
+  return { length, tags: [tagOf("item", ids), "quoted"] };
+}

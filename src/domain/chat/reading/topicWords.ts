@@ -1,0 +1,254 @@
+import { GRADES } from "../../scoring";
+import type { Dimension } from "../query";
+import type { SaidState, Tag } from "./meaning";
+import { WEEKDAYS } from "./periods";
+
+/** Phrases, as phrasesOf reads them, then what they stand for. */
+export type Entry = [phrases: string, ...tags: Tag[]];
+
+const is = (state: SaidState): Tag => ({ state });
+const isNot = (state: SaidState): Tag => ({ state, negated: true });
+const of = (facet: Dimension, ...values: string[]): Tag => ({ facet, values });
+
+const VISIT = "(inspection|audit|visit|walkthrough|walk through|evaluation)(s|)";
+const TEMP = "(temp|temperature)";
+const FAIL = "(fail|fails|failure|failures|violation|violations|finding|findings)";
+const TARGET = "(the |their |its |our |)(target|targets|goal|goals)( time| times|)";
+const RANGE = "(the |their |its |)(safe |)(range|spec|temp|temperature|limit|limits|tolerance)";
+const ACTION = "(corrective |)(action|actions|action item|action items|task|tasks)";
+
+const INSPECTIONS: Entry[] = [
+  [`${VISIT}, (store|site) ${VISIT}, line walk(s|)`, "noun:inspection"],
+  ["inspect(ed|s|ing|), audit(ed|ing), visit(ed|ing), walked", "noun:inspection", "did"],
+  [
+    `(${VISIT} |)(score|scores|rating|ratings|result|results), scor(ed|ing), rated, points`,
+    "noun:score",
+  ],
+  [`(${VISIT} |letter |)(grade|grades), graded, a grade of`, "noun:grade"],
+  [
+    "(by|per|each) grade, grade (breakdown|distribution|mix), (breakdown|distribution) of grades",
+    "by:grade",
+    "each",
+    "stat:count",
+  ],
+  [
+    `(failed|failing|flunked) ${VISIT}, (a |)failing (grade|grades|score|scores)`,
+    is("failed"),
+    "noun:inspection",
+    "noun:grade",
+  ],
+  [
+    `(passed|passing) ${VISIT}, (a |)passing (grade|grades|score|scores)`,
+    is("passed"),
+    "noun:inspection",
+    "noun:grade",
+  ],
+  [
+    "fail(ed|ing|), flunk(ed|ing|), bomb(ed|), dinged, marked down, (lose|loses|losing|lost) points",
+    is("failed"),
+  ],
+  [
+    `(fails|failure|failures|violation|violations|finding|findings|deficiencies|dings)`,
+    is("failed"),
+    "noun:problem",
+  ],
+  ["pass(ed|es|ing|)", is("passed")],
+  ["(fail|failure) rate(s|)", is("failed"), "stat:rate"],
+  [
+    `critical(s|ly|), crit(s|), (critical|crit) (${FAIL}|issue|issues), (urgent|high priority)`,
+    is("critical"),
+  ],
+  [`(${VISIT} |line |)(item|items|question|questions)`, "noun:item"],
+  ["(failed|failing) checklist (item|items)", is("failed"), "noun:item"],
+  [
+    `(previous|prior) (${VISIT}|1), the (1|${VISIT}) before( that| it|)`,
+    "lastVisit",
+    "noun:inspection",
+    "change:any",
+  ],
+  [
+    `longest (without|since) (an |a |its last |their last |being |)(${VISIT}|inspected|visited), least recently (inspected|visited), (inspected|visited) least recently`,
+    "lastVisit",
+    "noun:inspection",
+    "order:earliest",
+  ],
+  [
+    "perfect( score| scores|)",
+    { bound: { is: "exactly", value: 100, unit: "percent" } },
+    "noun:score",
+    "single",
+  ],
+  ...GRADES.flatMap((grade, index): Entry[] => {
+    const letter = grade.toLowerCase();
+    const named = `(a |an |)(grade |)${letter}( grade| grades|)`;
+    const graded = (phrases: string, from: number, to?: number): Entry => [
+      phrases,
+      of("grade", ...GRADES.slice(from, to)),
+    ];
+    return [
+      graded(
+        grade === "A" ? "(an|grade|graded|an grade) a( grade| grades|), a grades" : named,
+        index,
+        index + 1,
+      ),
+      graded(`${named} (or|and) (better|above|higher|up), at least ${named}`, 0, index + 1),
+      graded(`${named} (or|and) (worse|below|lower|under)`, index),
+      graded(`(above|better than|higher than) (a|an|grade|an grade) ${letter}`, 0, index),
+      graded(
+        `(below|under|worse than|lower than|less than) (a|an|grade|an grade) ${letter}`,
+        index + 1,
+      ),
+    ];
+  }),
+  ["(low|bad|poor) grade(s|)", of("grade", "C", "D", "F")],
+  ["(guest|customer) (experience|service), guest, hospitality", of("category", "guest")],
+  ["speed( of service|) (score|scores|category|section)", of("category", "speed"), "noun:score"],
+  ["cleanliness, clean, cleaning, sanitation", of("category", "cleanliness")],
+  ["cleanest", of("category", "cleanliness"), "order:best"],
+  ["cleaner", of("category", "cleanliness"), "order:best", "comparative"],
+  ["dirtiest, filthiest, least clean", of("category", "cleanliness"), "order:worst"],
+  ["dirtier", of("category", "cleanliness"), "order:worst", "comparative"],
+  ["dirty", of("category", "cleanliness"), is("failed")],
+  ["brand( standard| standards|), branding", of("category", "brand")],
+  ["operations, ops, operational", of("category", "operations")],
+  ["(product|food) quality, product, quality", of("category", "product")],
+];
+
+const LOGS: Entry[] = [
+  [`(${TEMP} |)(reading|readings)`, "noun:reading"],
+  [`${TEMP}(s|), how (warm|cold|hot), degrees`, "noun:temperature"],
+  [
+    `(red |)flag(s|ged|ging|), (out of|outside|outside of) ${RANGE}, oor, excursion(s|), breach(es|), (bad|unsafe) (${TEMP}|${TEMP}s|reading|readings), ${TEMP} (alert|alerts|alarm|alarms|exception|exceptions|${FAIL})`,
+    is("flagged"),
+    "noun:temperature",
+  ],
+  [
+    `(in|within|inside) (the |their |its |)(safe |)(range|spec|limit|limits), (holding|keeping|hold) ${TEMP}`,
+    isNot("flagged"),
+  ],
+  [`too (warm|hot), (running|ran|run|runs) (warm|hot), (above|over) ${RANGE}`, is("tooWarm")],
+  [`too (cold|cool), (running|ran|run|runs) cold, (below|under) ${RANGE}`, is("tooCold")],
+  [`${TEMP} (check|checks|round|rounds)`, "noun:check", "noun:temperature"],
+  ["checks, check, round(s|), line check(s|)", "noun:check"],
+  ["checklist(s|), check list(s|), lists", "noun:checklist"],
+  ["(which|what|by|per|each) checklist( type|)", "noun:checklist", "by:checklist", "ask:which"],
+  ["opening(s|)( list| check| checks|), open checklist", of("checklist", "opening")],
+  [
+    "closing(s|)( list| check| checks|), close checklist(s|), closeout(s|)",
+    of("checklist", "closing"),
+  ],
+  [
+    "(food safety |daily |)(logs|logging), (food safety|daily|a|the) log, paperwork, record keeping",
+    "noun:log",
+  ],
+  [`${TEMP} (log|logs|logging)`, "noun:log", "noun:temperature"],
+  ["log (compliance|on time)", "noun:log", is("compliant")],
+  ["log completion", "noun:log", is("done"), "stat:rate"],
+  [
+    "miss(ed|es|ing|), skip(ped|s|ping|), forg(ot|et|ets|etting|otten), (blew|blowing|blown) off",
+    is("missed"),
+  ],
+  ["late, tardy", is("late")],
+  ["on time, ontime, timely, on schedule, punctual", is("onTime")],
+  ["(missed|skipped) (or|and) late, late (or|and) (missed|skipped)", isNot("onTime")],
+  ["complian(ce|t), timeliness, (keeping|keep|keeps) up( with| on|)", is("compliant")],
+  ["food safety", "noun:safety"],
+  ...[...Array(24).keys()].map((hour): Entry => {
+    const clock = `${String(hour).padStart(2, "0")}:00`;
+    const said = `${hour % 12 || 12}(:00|) ${hour < 12 ? "am" : "pm"}`;
+    return [
+      `(${said}|${clock}) (${TEMP} |)(check|checks|round|rounds)`,
+      of("round", clock),
+      "noun:check",
+    ];
+  }),
+];
+
+const TIMINGS: Entry[] = [
+  ["timing(s|), timer(s|)( session| sessions|), car(s|), ticket(s|), orders", "noun:timing"],
+  ["timed, clocked", "noun:timing", "did"],
+  ["time, times", "noun:time"],
+  ["speed(s|), speed of service, sos, service speed, service, pace", "noun:speed"],
+  ["(service|wait|waiting) time(s|), wait(s|)", "noun:speed", "noun:time"],
+  [
+    "drive through(s|), drive(thru|through|thrus), drive thrus, drive tru, dt",
+    of("lane", "drive_thru"),
+  ],
+  ["(drive through |pickup |pick up |)window", of("lane", "window")],
+  ["kitchen(s|), boh, back of house", of("lane", "kitchen")],
+  ["(kitchen |)ticket time(s|)", of("lane", "kitchen"), "noun:time"],
+  [
+    `(over|above|off|outside|past|beyond|slower than|longer than) ${TARGET}, too (slow|long)`,
+    is("overTarget"),
+  ],
+  [
+    "exceed(ed|s|ing|), (went|go|goes|going|ran|run|running|are|is|were|was) over",
+    is("overTarget"),
+  ],
+  [
+    `(within|under|on|inside|in|at|at or under|faster than) ${TARGET}, fast enough`,
+    isNot("overTarget"),
+  ],
+  ["hit(s|ting|), meet(s|ing|), met", isNot("overTarget")],
+  [
+    "(target|goal)(s|)( time| times|), limit(s|), (safe|allowed|acceptable) range(s|), threshold(s|), supposed to be",
+    "noun:target",
+  ],
+  ["breakfast( rush| time|)", of("part", "breakfast")],
+  ["morning(s|)", of("part", "breakfast")],
+  ["lunch( rush| time| hour| hours|), lunchtime, midday", of("part", "lunch")],
+  ["afternoon(s|)", of("part", "afternoon")],
+  ["dinner( rush| time|), dinnertime, supper, evening(s|)", of("part", "dinner")],
+  ["late night(s|), overnight", of("part", "night")],
+  ["night(s|)", of("part", "dinner", "night")],
+];
+
+const ACTIONS: Entry[] = [
+  [`${ACTION}, to dos, todo(s|), follow up(s|), followup(s|), fixes, correctives`, "noun:action"],
+  [`(closing|closing out) (their |his |her |its |)${ACTION}`, is("done"), "noun:action"],
+  ["(open|outstanding) ticket(s|), backlog, workload, plate", is("open"), "noun:action"],
+  ["open, outstanding, pending, unresolved, remaining, left, sitting, active", is("open")],
+  [
+    "overdue, over due, past due, past (the |their |its |)(deadline|due date), (falling |)behind",
+    is("overdue"),
+  ],
+  ["done, complet(e|ed|es|ing), finish(ed|es|ing|), (filled|fill|filling) (in|out)", is("done")],
+  [
+    "clos(e|ed|es)( out|), resolv(e|ed|es|ing), fixed, to fix (an |a |)(issue|issues|things|problem|problems)",
+    is("done"),
+  ],
+  ["completion, closure, resolution, close rate", is("done"), "stat:rate"],
+  ["follow through, accountability", is("done"), "stat:rate", "noun:action"],
+  ["incomplete, unfinished, undone, uncompleted", isNot("done")],
+  ["acknowledg(e|ed|es|ing), ack(ed|)", is("acknowledged")],
+  ["acknowledg(ement|ment)(s|)", is("acknowledged"), "stat:rate"],
+  ["unacknowledged, unacked, ignor(ed|es|ing), untouched", isNot("acknowledged")],
+  ["verified, signed off", is("verified")],
+  [
+    "unverified, (awaiting|waiting for|waiting on|pending|need|needs|needing) (my |)(verification|verifying|review|sign off), (waiting |need |needs |)to (be verified|verify)",
+    isNot("verified"),
+  ],
+  ["reopened, re opened, (sent|kicked) back", is("reopened")],
+  ["rais(e|ed|es), creat(e|ed), opened, new, generated, issued", "raised"],
+  ["(raised|created|opened) (for|against), assigned, given, own(s|), responsible for", "assigned"],
+  ["due, coming due", "due"],
+  [
+    "turnaround( time|), (resolution|completion|close|closing|fix) time(s|), (time|days|hours) to (close|complete|fix|resolve|done|finish|completion|resolution)( out|)",
+    "noun:action",
+    is("done"),
+    "stat:duration",
+  ],
+  ["age, old, how old", "noun:age"],
+];
+
+const DAYS: Entry[] = [
+  ...WEEKDAYS.map((name, day): Entry => [
+    `${name}s, (every|each|on a) ${name}`,
+    of("weekday", `${day}`),
+  ]),
+  ["weekend(s|)", of("weekday", "6", "0")],
+  ["weekdays, during the week", of("weekday", "1", "2", "3", "4", "5")],
+];
+
+/** What questions are about. */
+export const TOPIC_WORDS = [...INSPECTIONS, ...LOGS, ...TIMINGS, ...ACTIONS, ...DAYS];

@@ -1,0 +1,159 @@
+import { compact } from "es-toolkit/array";
+import { dateText } from "../calendar";
+import type { FactSection } from "../coach/fact";
+import { data, say, type Phrase } from "../coach/phrase";
+import { rangeText } from "../reportFilter";
+import { listOfFirst, paragraph, type Answer } from "./answering/answer";
+import { changeAnswer } from "./answering/change";
+import { deskOf, type Desk } from "./answering/desk";
+import { remark } from "./answering/figureText";
+import { groupsAnswer } from "./answering/groups";
+import { labelOf, storesText } from "./answering/labels";
+import { overviewAnswer } from "./answering/overview";
+import { prioritiesAnswer, riskAnswer, whyAnswer } from "./answering/reasons";
+import { figureAnswer, recordsAnswer } from "./answering/records";
+import { setUpSections } from "./answering/setUp";
+import { STARTER_PROMPTS } from "./chatCall";
+import type { ChatSources } from "./chatSources";
+import { Declined, notFollowed, notRecorded } from "./declined";
+import { promptsAfter } from "./prompts";
+import type { Dimension, Query } from "./query";
+import { holds, meaningOf } from "./reading/grammar";
+import type { Meaning } from "./reading/meaning";
+import { tokensOf } from "./reading/tokens";
+import { allTime, horizonOf } from "./understanding/dates";
+import { readingsOf, type Thread } from "./understanding/followUp";
+import { understand } from "./understanding/understand";
+
+const MOST_CHOICES = 6;
+const MOST_CLAUSES = 3;
+const CLAUSE_BREAK =
+  /\?+\s+(?=\w)|(?<=\w\s+\w+),?\s+(?=and (?:why|which|who|when|where|what|how)\b)/i;
+
+export interface Reply {
+  outcome: "answered" | "asked" | "declined";
+  sections: FactSection[];
+  /** The stores and dates that an answer used. */
+  footer?: Phrase;
+  prompts: string[];
+  strangeWords: string[];
+  thread: Thread | null;
+}
+
+async function answerOf(query: Query, desk: Desk): Promise<Answer> {
+  switch (query.form) {
+    case "figure":
+      return figureAnswer(query, desk);
+    case "groups":
+      return groupsAnswer(query, desk);
+    case "records":
+      return recordsAnswer(query, desk);
+    case "change":
+      return changeAnswer(query, desk);
+    case "why":
+      return whyAnswer(query, desk);
+    case "overview":
+      return overviewAnswer(query, desk);
+    case "risk":
+      return riskAnswer(query, desk);
+    case "priorities":
+      return prioritiesAnswer(query, desk);
+    default:
+      return { ranges: [], sections: await setUpSections(query, desk) };
+  }
+}
+
+/** The first reading that makes a whole query.  */
+function firstUnderstood(
+  [meaning, ...others]: Meaning[],
+  desk: Desk,
+): { meaning: Meaning; query: Query } {
+  if (!meaning) notFollowed();
+  try {
+    return { meaning, query: understand(meaning, desk.sources, desk) };
+  } catch (error) {
+    if (!(error instanceof Declined) || error.help.awaitsReply || others.length === 0) throw error;
+    return firstUnderstood(others, desk);
+  }
+}
+
+function whichOne(dimension: Dimension, keys: string[], meaning: Meaning, desk: Desk): Reply {
+  const codeOf = (key: string) => desk.stores.get(key)?.code;
+  const choice = (key: string) => {
+    const code = codeOf(key);
+    return remark(
+      say`${labelOf(dimension, key, { range: allTime(desk) }, desk)}${code ? say` (${data(code)})` : ""}`,
+    );
+  };
+  // A prompt is stored as text, so none is offered for a person.
+  const promptFor = (key: string) =>
+    ({ store: `Store ${codeOf(key)}`, item: desk.items.get(key)?.text, equipment: key })[
+      dimension as string
+    ];
+  return {
+    outcome: "asked",
+    sections: [
+      paragraph(remark(say`Which one do you mean?`)),
+      ...listOfFirst(keys, choice, { most: MOST_CHOICES }),
+    ],
+    prompts: compact(keys.slice(0, MOST_CHOICES).map(promptFor)),
+    strangeWords: [],
+    thread: { meaning, focus: {}, awaitsReply: true },
+  };
+}
+
+async function replyToClause(text: string, earlier: Thread | null, desk: Desk): Promise<Reply> {
+  let asked: Meaning | undefined;
+  try {
+    const tokens = await tokensOf(text, desk.sources, desk.today);
+    asked = meaningOf(tokens, desk.sources);
+    const [unsure, alsoUnsure] = tokens
+      .flatMap(({ tags }) => tags ?? [])
+      .filter((tag) => holds(tag, "unsure"));
+    if (alsoUnsure) notFollowed();
+    const readings = readingsOf(asked, earlier, desk.today);
+    asked = readings[0] ?? asked;
+    if (unsure) return whichOne(unsure.unsure, unsure.values, asked, desk);
+
+    const { meaning, query } = firstUnderstood(readings, desk);
+    asked = meaning;
+    // An earlier question may name a store that is no longer the asker's.
+    if (query.facets.store?.flat().some((id) => !desk.stores.has(id))) notRecorded();
+    const { sections, ranges, focus } = await answerOf(query, desk);
+    const dates = ranges.map((range) => rangeText(range, desk.today)).join(", against ");
+    return {
+      ...{ outcome: "answered", sections, strangeWords: [] },
+      footer: say`${storesText(query, desk)} · ${dates || `as of ${dateText(desk.today)}`}`,
+      prompts: promptsAfter(query, desk.stores.size > 1),
+      thread: { meaning, focus: focus ?? {} },
+    };
+  } catch (error) {
+    if (!(error instanceof Declined)) throw error;
+    const { prompts = STARTER_PROMPTS.slice(0, 3), strangeWords = [], awaitsReply } = error.help;
+    return {
+      ...{ outcome: awaitsReply ? "asked" : "declined", prompts, strangeWords },
+      sections: [paragraph(remark(error.says))],
+      thread: awaitsReply && asked ? { meaning: asked, focus: {}, awaitsReply } : null,
+    };
+  }
+}
+
+/** The facts that answer a question. "Which is worst, and why?" is a question and its follow-up. */
+export async function replyTo(
+  question: string,
+  earlier: Thread | null,
+  sources: ChatSources,
+): Promise<Reply> {
+  const desk = deskOf(sources, horizonOf(sources));
+  const clauses = question.split(CLAUSE_BREAK);
+  const [first = "", ...rest] = clauses.length > MOST_CLAUSES ? [question] : clauses;
+  let reply = await replyToClause(first, earlier, desk);
+  for (const clause of rest) {
+    if (reply.outcome !== "answered") break;
+    const next = await replyToClause(clause, reply.thread, desk);
+    const before =
+      next.outcome === "answered" ? [...reply.sections, paragraph(remark(reply.footer ?? []))] : [];
+    reply = { ...next, sections: [...before, ...next.sections] };
+  }
+  return reply;
+}

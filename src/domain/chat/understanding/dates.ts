@@ -1,0 +1,109 @@
+import { orderBy } from "es-toolkit/array";
+import { addDays, dateText, daysBetween, localDate } from "../../calendar";
+import { latestToday, LONGEST_RANGE } from "../../reportFilter";
+import { isWithin, periodBefore, type DateRange } from "../../reports/period";
+import type { ChatSources } from "../chatSources";
+import { Declined, notFollowed } from "../declined";
+import type { Period } from "../reading/meaning";
+import { lastDays, oneBefore, whole } from "../reading/periods";
+import type { Clues } from "./clues";
+
+/** As in Reports. */
+export const USUAL_DAYS = 30;
+
+export interface Horizon {
+  today: string;
+  /** The first day of the oldest store. */
+  firstDay: string;
+}
+
+export function horizonOf({ stores, now }: ChatSources): Horizon {
+  const today = latestToday(stores, now);
+  const [oldest] = orderBy(stores, ["startsAt"], ["asc"]);
+  return {
+    today,
+    firstDay: oldest ? localDate(Math.min(now, oldest.startsAt), oldest.timezone) : today,
+  };
+}
+
+export function allTime({ today, firstDay }: Horizon): DateRange {
+  return lastDays(Math.min(daysBetween(firstDay, today) + 1, LONGEST_RANGE), today);
+}
+
+/** The part of a period that can hold records. */
+function recorded({ from, to }: DateRange, { today, firstDay }: Horizon): DateRange {
+  if (from > to) notFollowed();
+  if (from > today) throw new Declined("I can’t answer for days that are still to come.");
+  if (to < firstDay) {
+    const began = dateText(firstDay, "MMM D, YYYY");
+    throw new Declined(`I can’t answer for those dates: your records begin on ${began}.`);
+  }
+  const last = to > today ? today : to;
+  const first = [from, firstDay].find(
+    (day) => day >= from && daysBetween(day, last) < LONGEST_RANGE,
+  );
+  if (!first) throw new Declined(`I can’t answer for more than ${LONGEST_RANGE} days at once.`);
+  return { from: first, to: last };
+}
+
+export interface Dates {
+  range: DateRange;
+  /** The question gave dates. */
+  given: boolean;
+  /** The earlier period, if the question sets two side by side. */
+  against?: DateRange;
+}
+
+function periodsAsked(clues: Clues, { today }: Horizon): Period[] {
+  const periods = clues.takePart("periods");
+  const [first, second] = periods;
+  const comparesOthers = clues.contrasts().length > 0 || clues.has("peers", "noun:target");
+  const compares = clues.has("compare") && !comparesOthers;
+  const moves = clues.all("change").some((way) => way !== "trend");
+  if (clues.take("before")) {
+    // "Before June" is not "the month before".
+    if (second || !(compares || moves)) notFollowed();
+    const period = first ?? lastDays(USUAL_DAYS, today);
+    return [period, oneBefore(period)];
+  }
+  if (!first) return [];
+  if (second)
+    return first.from === second.from && first.to === second.to
+      ? [first, oneBefore(first)]
+      : periods;
+  if (first.ends && (compares || moves)) {
+    const [from, to] = first.ends;
+    const areDays =
+      from.unit === "day" && from.from < to.from && daysBetween(from.from, to.from) > 1;
+    const comparesGroups = !moves && clues.all("by").length > 0 && from.from < to.from;
+    if (!areDays && !comparesGroups && from.from !== to.from) return first.ends;
+  }
+  // "Better than last week" sets this week beside it.
+  const isYardstick = clues.has("yardstick") && !isWithin(today, first);
+  return isYardstick && first.unit ? [whole(first.unit, today), first] : periods;
+}
+
+export function datesOf(clues: Clues, horizon: Horizon): Dates {
+  clues.take("yardstick");
+  const asked = orderBy(periodsAsked(clues, horizon), ["from"], ["desc"]);
+  const [range, against, third] = asked.map((period) => recorded(period, horizon));
+  const isEver = clues.take("ever") || clues.has("by:month", "order:earliest");
+  if (!range)
+    return {
+      range: isEver ? allTime(horizon) : lastDays(USUAL_DAYS, horizon.today),
+      given: clues.has("ever"),
+    };
+  const overlap = against && against.to >= range.from;
+  if (third || (overlap && !clues.has("compare"))) notFollowed();
+  return { range, against, given: true };
+}
+
+/** A range beside the period before it or, where records do not go back so far, its two halves. */
+export function sideBySide({ range, against }: Dates, { firstDay }: Horizon) {
+  if (against) return { range, against };
+  const from = range.from > firstDay ? range.from : firstDay;
+  const half = Math.floor((daysBetween(from, range.to) + 1) / 2);
+  const isCovered = periodBefore(range).from >= firstDay || half === 0;
+  const later = isCovered ? range : { from: addDays(range.to, 1 - half), to: range.to };
+  return { range: later, against: periodBefore(later) };
+}
