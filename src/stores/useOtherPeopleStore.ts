@@ -1,9 +1,10 @@
 import { chunk } from "es-toolkit/array";
 import { debounce } from "es-toolkit/function";
 import { create } from "zustand";
-import type { User } from "@/domain/people";
+import { nameOf, type User } from "@/domain/people";
 import { MAX_DISJUNCTIONS } from "@/services/recordQuery";
-import { watchRecords } from "@/services/recordReads";
+import { readRecords, watchRecords } from "@/services/recordReads";
+import { usePeopleStore } from "./chainMirrors";
 import { everyoneIn, peopleWithIds } from "./peopleQueries";
 import type { ShiftPart } from "./shiftPart";
 
@@ -61,6 +62,25 @@ export function followPerson(userId: string): void {
   if (!openOrgId || wanted.has(userId)) return;
   wanted.add(userId);
   followSoon();
+}
+
+/** For a file, where no name can arrive later. `build` runs twice: first to learn whom it names. */
+export async function withEveryName<Built>(
+  orgId: string,
+  build: (name: (userId: string) => string) => Built,
+): Promise<Built> {
+  const known = new Map([
+    ...useOtherPeopleStore.getState().byId,
+    ...usePeopleStore.getState().byId,
+  ]);
+  const lacking = new Set<string>();
+  build((userId) => {
+    if (!known.has(userId)) lacking.add(userId);
+    return "";
+  });
+  const found = await Promise.all(lookUps(orgId, lacking).map(({ query }) => readRecords(query)));
+  for (const person of found.flat()) known.set(person.id, person);
+  return build((userId) => nameOf(known.get(userId) ?? undefined));
 }
 
 export const otherPeoplePart: ShiftPart = {
