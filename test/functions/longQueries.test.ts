@@ -1,8 +1,9 @@
 import { range } from "es-toolkit/math";
+import { getFirestore } from "firebase-admin/firestore";
 import { expect, onTestFinished, test } from "vitest";
 import { attachBackend } from "@/lib/backend";
 import { PAGE, watchRecords } from "@/services/recordReads";
-import { eraseRecords, writeRecords } from "../../dev/sample/writeRecords";
+import { writeRecords } from "../../dev/sample/writeRecords";
 import { records, seedChain } from "../support/chain";
 import { clientFor } from "../support/client";
 
@@ -25,7 +26,9 @@ test("a listener of more than one page keeps every record, through changes at th
   );
   onTestFinished(() => {
     stop();
-    return eraseRecords(orgId);
+    const batch = getFirestore().batch();
+    for (const id of expected) batch.delete(records("templateVersions").doc(id));
+    return batch.commit();
   }, 120_000);
   const agrees = () =>
     expect

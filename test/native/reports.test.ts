@@ -1,10 +1,9 @@
 import { act, screen } from "@testing-library/react-native";
-import { File } from "expo-file-system";
 import { router } from "expo-router";
-import { shareAsync } from "expo-sharing";
 import { localDate } from "@/domain/calendar";
 import { rollUp } from "@/domain/reports/rollup";
 import { watchReportSources } from "@/services/reportSources";
+import { shareCsv } from "@/services/spreadsheets";
 import { useStoreListStore } from "@/stores/chainMirrors";
 import { useDeviceStore } from "@/stores/useDeviceStore";
 import { LINGER } from "@/stores/useReportStore";
@@ -14,7 +13,8 @@ import { organisation, person, store } from "./support/records";
 import { settle, startPhone } from "./support/startPhone";
 
 jest.mock("@/services/reportSources");
-jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+// Jest cannot run the import() that loads the CSV writer.
+jest.mock("@/services/spreadsheets");
 
 function failedInspectionToday() {
   const today = localDate(Date.now(), store.timezone);
@@ -56,9 +56,7 @@ test("a report needs a connection, loads once, shares its tables and rests out o
 
   await tap("Export");
   await tap("Failed items");
-  expect(await new File(shareAsync.mock.lastCall[0]).text()).toContain(
-    "Item 2,Guest Experience,1,,1",
-  );
+  expect(shareCsv.mock.lastCall[1][1]).toEqual(["Item 2", "Guest Experience", 1, null, 1]);
   await tap("Close");
 
   await settle(LINGER);
