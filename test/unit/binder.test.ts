@@ -85,6 +85,13 @@ test("a late reading and a unit not in use are no gaps, and a reading keeps its 
   ]);
 });
 
+test("a flag on the first day is timed from the evening before", () => {
+  const binder = binderOf({ tempLogs: [read("01 18:00", 37), read("02 10:00", 45)] });
+  expect(entriesIn(binder, "Readings").map((entry) => entry.notes[0])).toEqual([
+    "Last in range 16 h earlier, at 37 °F",
+  ]);
+});
+
 test("a flag shows each stage of its action, from the device's shortened copy too", () => {
   const flag = read("02 10:00", 45);
   const raise = raiseForReading(flag, "max");

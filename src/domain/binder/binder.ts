@@ -1,11 +1,14 @@
-import { groupBy, sortBy } from "es-toolkit/array";
+import { groupBy, sortBy, uniqBy } from "es-toolkit/array";
 import type { Action } from "../action";
-import { dueOn, type LogSources } from "../dueLogs";
+import { dateText } from "../calendar";
+import { CHECKLIST_NAMES } from "../checklist";
+import { dueOn, type DueDay, type LogSources } from "../dueLogs";
 import { episodesOf } from "../episodes";
 import { foodBinderEntries } from "../food/foodBinder";
 import type { FoodLog } from "../food/foodLog";
 import { datesIn, type DateRange } from "../reports/period";
 import type { Store } from "../store";
+import { standingReadings } from "../tempLog";
 import { dayEntries } from "./dayEntries";
 import type { BinderEntry } from "./entry";
 
@@ -35,6 +38,8 @@ export interface Binder {
   /** The latest day first, each in the order that it happened. */
   days: { date: string; entries: BinderEntry[] }[];
   actions: ReadonlyMap<string, Action>;
+  /** What the checklists asked: each wording once, oldest first. */
+  forms: { title: string; lines: string[] }[];
 }
 
 /** The parts of a binder that can be counted and read alone. */
@@ -60,6 +65,17 @@ function withRaisedOnly(entry: BinderEntry, actions: Binder["actions"]): BinderE
   return { ...entry, actionIds: lacking ? entry.actionIds.slice(0, 1) : raised };
 }
 
+function formsIn(days: readonly DueDay[]): Binder["forms"] {
+  const forms = days
+    .flatMap((day) => day.checklists)
+    .filter(({ log }) => log.startedAt !== null)
+    .map(({ log }) => ({
+      title: `${CHECKLIST_NAMES[log.kind]} checklist, as used from ${dateText(log.date)}`,
+      lines: log.items.map((item) => item.text),
+    }));
+  return uniqBy(forms, ({ lines }) => lines.join("\n"));
+}
+
 /** Days before the coverage are left out, and nothing after it is called a gap. */
 export function buildBinder(range: DateRange, sources: BinderSources, coverage: Coverage): Binder {
   const { store } = sources;
@@ -67,9 +83,10 @@ export function buildBinder(range: DateRange, sources: BinderSources, coverage: 
   const due = datesIn({ from: coverage.from, to: range.to }).map((date) =>
     dueOn(date, { ...sources, tempLogs: logsOn[date] ?? [] }),
   );
+  // Readings either side of the range count, since an episode can cross its edge.
   const episodeOf = new Map(
-    episodesOf(due.flatMap((day) => day.readings)).flatMap((episode) =>
-      episode.flags.map((flag) => [flag, episode]),
+    episodesOf(standingReadings(sources.tempLogs)).flatMap((episode) =>
+      episode.flags.map((flag) => [flag.id, episode]),
     ),
   );
   const actions = new Map(sources.actions.map((action) => [action.id, action]));
@@ -86,5 +103,5 @@ export function buildBinder(range: DateRange, sources: BinderSources, coverage: 
       ["at"],
     ),
   }));
-  return { store, range, coverage, days: days.reverse(), actions };
+  return { store, range, coverage, days: days.reverse(), actions, forms: formsIn(due) };
 }

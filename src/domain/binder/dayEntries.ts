@@ -88,7 +88,7 @@ function checklistEntries(checklist: DueChecklist, upTo: number): BinderEntry[] 
 export function dayEntries(
   day: DueDay,
   store: Store,
-  episodeOf: ReadonlyMap<StandingReading, Episode>,
+  episodeOf: ReadonlyMap<string, Episode>,
   upTo: number,
 ): BinderEntry[] {
   const late = day.checks.filter((check) => dutyStatus(check, upTo) === "doneLate");
@@ -97,7 +97,7 @@ export function dayEntries(
       readingEntry(
         reading,
         late.find((check) => check.reading === reading),
-        episodeOf.get(reading),
+        episodeOf.get(reading.id),
       ),
     ),
     ...day.checks

@@ -21,6 +21,9 @@ interface BinderFile {
   nameOf: NameOf;
 }
 
+/** Only a table's first column wraps, and a cooling batch's limit is a sentence. */
+const fitsColumn = ({ limit }: BinderEntry) => (limit?.length ?? 0) <= 24;
+
 /** The binder on paper: how complete it is, each flag with its follow-up, then every day. */
 export function binderPage({ binder, organisationName, nameOf }: BinderFile, now: number) {
   const { store, coverage, range } = binder;
@@ -52,14 +55,16 @@ export function binderPage({ binder, organisationName, nameOf }: BinderFile, now
 
   const row = (entry: BinderEntry) => [
     [
-      html`<p>${entry.title}</p>`,
+      html`<p>
+        ${entry.title} <span class="quiet">${entry.userId && `· ${author(entry)}`}</span>
+      </p>`,
+      !fitsColumn(entry) && quiet(`Limit ${entry.limit}`),
       corrections(entry),
       (entry.actionIds.length > 0 ? ["Its follow-up is under Flags."] : entry.notes).map(quiet),
     ],
     entryTime(binder, entry),
     html`<b>${entry.value ?? "—"}</b>`,
-    entry.limit,
-    author(entry),
+    fitsColumn(entry) && entry.limit,
     verdictOf(entry),
   ];
 
@@ -85,10 +90,11 @@ export function binderPage({ binder, organisationName, nameOf }: BinderFile, now
         section(
           dayHeading(date),
           entries.length > 0
-            ? table(["Record", "Time", "Value", "Limit", "By", "Result"], entries.map(row))
+            ? table(["Record", "Time", "Value", "Limit", "Result"], entries.map(row))
             : quiet(emptyDayText(binder, date)),
         ),
       ),
+      binder.forms.map(({ title, lines }) => section(title, lines.map(quiet))),
     ],
     footer: `Exported from Linewalk on ${moment(now)}. Times are the store’s (${zoneAt(store, now)}).`,
   });

@@ -13,6 +13,7 @@ import { grouped } from "@/domain/wording";
 import { CardList } from "@/ui/CardList";
 import { Chip, ChipRow } from "@/ui/Chip";
 import { Hint } from "@/ui/Hint";
+import { Section } from "@/ui/Section";
 import { TONES } from "@/ui/theme";
 import { BinderLine } from "./BinderLine";
 
@@ -49,6 +50,20 @@ export function BinderList({ binder, heading }: BinderListProps) {
         )
       }
       ListEmptyComponent={<Hint>There are none in these days.</Hint>}
+      ListFooterComponent={
+        <>
+          {(part === null || part === "Checklists") &&
+            binder.forms.map(({ title, lines }) => (
+              <View key={title} className="pt-4">
+                <Section title={title}>
+                  {lines.map((line, index) => (
+                    <Hint key={index}>{line}</Hint>
+                  ))}
+                </Section>
+              </View>
+            ))}
+        </>
+      }
       ListHeaderComponent={
         <View className="gap-3 pb-2">
           {heading}

@@ -7,20 +7,26 @@ import { useLiveRecords } from "@/hooks/useLiveRecords";
 import { datedWithin } from "@/services/dayFilters";
 import { ofFlags } from "@/stores/useFlagActionsStore";
 
+const MARGIN_DAYS = 3;
+
 /** A range's records from the server. `found` is null until every kind has arrived. */
 export function useServerRecords({ id, orgId }: Store, range: DateRange) {
   // Whatever arrives is at least this fresh, even if the connection drops again unnoticed.
   const [askedAt] = useState(Date.now);
   const place = { orgId, storeIds: [id] };
   const days = { ...place, ...range };
+  // An episode or a cooling batch can cross the edge of the range.
+  const andAround = {
+    ...place,
+    from: addDays(range.from, -MARGIN_DAYS),
+    to: addDays(range.to, MARGIN_DAYS),
+  };
   const pieces = useLiveRecords({ collection: "equipment", ...place, limit });
   const lines = useLiveRecords({ collection: "checklistTemplates", orgId, limit });
-  const readings = useLiveRecords({ ...datedWithin("tempLogs", days), limit });
+  const readings = useLiveRecords({ ...datedWithin("tempLogs", andAround), limit });
   const checklists = useLiveRecords({ ...datedWithin("checklistLogs", days), limit });
   const food = useLiveRecords({ ...datedWithin("foodLogs", days), limit });
-  // A batch that began to cool on the last day can be flagged on the next.
-  const flagDays = { ...days, to: addDays(range.to, 1) };
-  const flags = useLiveRecords({ ...ofFlags(datedWithin("actions", flagDays)), limit });
+  const flags = useLiveRecords({ ...ofFlags(datedWithin("actions", andAround)), limit });
 
   const parts = [pieces, lines, readings, checklists, food, flags];
   const error = parts.find((part) => part.error)?.error ?? null;
@@ -29,7 +35,7 @@ export function useServerRecords({ id, orgId }: Store, range: DateRange) {
 
   function wholeFrom(latestFirst: { date: string }[]) {
     const cutOn = latestFirst[limit - 1]?.date;
-    return cutOn ? addDays(cutOn, 1) : range.from;
+    return cutOn && cutOn >= range.from ? addDays(cutOn, 1) : range.from;
   }
   const coverage: Coverage = {
     ...{ from: wholeFrom(readings.records), foodFrom: wholeFrom(food.records) },
