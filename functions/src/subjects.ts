@@ -1,5 +1,6 @@
 import { accounts } from "./accounts";
 import { actions } from "./actions";
+import { chat } from "./chat";
 import { food } from "./food";
 import { imports } from "./imports";
 import { inspections } from "./inspections";
@@ -25,6 +26,7 @@ const SUBJECTS: Subject[] = [
   logs,
   food,
   timers,
+  chat,
   actions,
   reports,
 ];
