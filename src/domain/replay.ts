@@ -4,6 +4,7 @@ import { actionTrail, type TrailStep } from "./actionTrail";
 import { MINUTE } from "./calendar";
 import { dueOn, type DueCheck, type DueChecklist, type LogSources } from "./dueLogs";
 import { dateField } from "./fields";
+import type { FoodLog } from "./food/foodLog";
 import type { Inspection } from "./inspection";
 import { isBehind } from "./rounds";
 import type { Store } from "./store";
@@ -16,6 +17,7 @@ export const REPLAY_KINDS = [
   "missed",
   "inspections",
   "readings",
+  "food",
   "checklists",
   "actions",
   "timings",
@@ -34,6 +36,7 @@ export type ReplayEntry = Placed &
     | { kind: "inspections"; inspection: Inspection }
     | { kind: "timings"; timing: TimerSession }
     | { kind: "readings"; reading: StandingReading; check: DueCheck | undefined }
+    | { kind: "food"; log: FoodLog }
     | { kind: "checklists"; checklist: DueChecklist; behind: boolean }
     | { kind: "actions"; step: TrailStep }
     | { kind: "missed"; check: DueCheck }
@@ -48,6 +51,7 @@ export interface DaySources extends LogSources {
   timings: readonly TimerSession[];
   actionEvents: readonly ActionEvent[];
   actions: readonly Action[];
+  foodLogs?: readonly FoodLog[];
 }
 
 /** Why records cannot be shown for this date, or null if they can. */
@@ -73,6 +77,8 @@ export function replayDay(date: string, sources: DaySources, now: number): Repla
     const check = filledBy.get(reading);
     entries.push({ kind: "readings", id: reading.id, at: reading.takenAt, reading, check });
   }
+  for (const log of sources.foodLogs?.filter(ofDay) ?? [])
+    entries.push({ kind: "food", id: log.id, at: log.startedAt, log });
   for (const checklist of checklists) {
     const behind = checklist.required && isBehind(checklist, now);
     const at = checklist.doneAt ?? (behind ? checklist.dueAt : checklist.log.startedAt);

@@ -1,7 +1,6 @@
 import { groupBy, sortBy } from "es-toolkit/array";
 import { pick } from "es-toolkit/object";
 import { useShallow } from "zustand/react/shallow";
-import { addDays } from "@/domain/calendar";
 import { foldFoodLog, foodLogAt, hasRunOut } from "@/domain/food/foodFold";
 import { foodLimitsAt, type FoodLimits } from "@/domain/food/foodLimits";
 import { foodReadingText, isFoodFlag, type FoodLog, type FoodReading } from "@/domain/food/foodLog";
@@ -10,20 +9,13 @@ import { useWithOwn } from "./ownRecords";
 import { requirePlan } from "./plan";
 import { useDeviceStore } from "./useDeviceStore";
 import { saveWork, useOutboxStore } from "./useOutboxStore";
-import { KEPT_DAYS } from "./useTempLogsStore";
+import { recentLogsQuery } from "./useTempLogsStore";
 
 export const useFoodLogsStore = createMirror<"foodLogs">({
   name: "foodLogs",
   budgetKB: 68,
   keepFirst: ({ status }) => status === "cooling",
-  queries: ({ me: { orgId }, storeIds, today }) => [
-    {
-      ...{ orgId, storeIds, limit: 1500 },
-      collection: "foodLogs",
-      where: [["date", ">=", addDays(today, -KEPT_DAYS)]],
-      orderBy: ["date", "desc"],
-    },
-  ],
+  queries: (scope) => [recentLogsQuery("foodLogs", scope, 1500)],
 });
 
 export const useFoodLimitsStore = createMirror<"foodLimits">({

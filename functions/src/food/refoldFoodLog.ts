@@ -1,9 +1,9 @@
-import { compact, uniq } from "es-toolkit/array";
+import { compact, difference, uniq } from "es-toolkit/array";
 import { isEqual } from "es-toolkit/predicate";
 import type { Transaction } from "firebase-admin/firestore";
 import { foldAction } from "@/domain/actionFold";
 import { MINUTE } from "@/domain/calendar";
-import { explainFlag, foodActionId, raiseForFood } from "@/domain/food/foodFlag";
+import { explainFlag, flaggedStages, foodActionId, raiseForFood } from "@/domain/food/foodFlag";
 import { foldFoodLog } from "@/domain/food/foodFold";
 import { foodLimitsAt, stricterTerms } from "@/domain/food/foodLimits";
 import { isFoodFlag, type FoodLog } from "@/domain/food/foodLog";
@@ -72,6 +72,8 @@ export async function refoldFoodLog(
         ...(stillMissed || now >= reviewAt ? { status: "missed" } : { reviewAt }),
       };
     }
+    const withdrawn = difference(before ? flaggedStages(before) : [], flaggedStages(log));
+    if (withdrawn.length > 0) log = { ...log, withdrawn };
     if (isEqual(log, before)) return;
     await followFlag(transaction, store, log, before);
     transaction.set(reference, log);

@@ -1,7 +1,7 @@
 import type { BinderEntry } from "../binder/entry";
 import type { Store } from "../store";
 import { storeTimeText } from "../storeZone";
-import { foodActionId } from "./foodFlag";
+import { flaggedStages, foodActionId } from "./foodFlag";
 import { foodLogAt } from "./foodFold";
 import { FOOD_KIND_NAMES } from "./foodLimits";
 import {
@@ -19,7 +19,6 @@ const TONES = { cooling: "neutral", passed: "good", missed: "bad", ended: "neutr
 function entriesOf(log: FoodLog, store: Store): BinderEntry[] {
   const { date, food, kind, cooling, status, target } = log;
   const unit = log.readings[0].enteredUnit;
-  const stages = cooling ? (["first", "final"] as const) : (["check"] as const);
   const deadline = storeTimeText(store, target.at, "HH:mm");
   const aboutBatch = [
     cooling?.elapsedMinutes ? `Began to cool ${cooling.elapsedMinutes} min earlier` : [],
@@ -48,8 +47,7 @@ function entriesOf(log: FoodLog, store: Store): BinderEntry[] {
       limit: foodLimitText(log, unit),
       verdict: { label: FOOD_STATUS_NAMES[status], tone: TONES[status] },
       notes: [...aboutBatch, ...entry.notes],
-      // A flag that was withdrawn has left an action too.
-      actionIds: stages.map((stage) => foodActionId(log, stage)),
+      actionIds: flaggedStages(log).map((stage) => foodActionId(log, stage)),
     };
   });
 }

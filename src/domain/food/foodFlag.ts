@@ -1,3 +1,4 @@
+import { union } from "es-toolkit/array";
 import {
   actionIdFor,
   FLAG_DUE_AFTER,
@@ -19,6 +20,11 @@ const dayOf = (store: Store, at: number) => storeTimeText(store, at, "YYYY-MM-DD
 /** One for each limit, so that a withdrawn flag never stands in for a later miss. */
 export function foodActionId(log: FoodLog, stage = log.target.stage): string {
   return actionIdFor(log, "foodlog", `${log.id}_${stage}`);
+}
+
+/** Each limit that has an action, whether its flag stands or was withdrawn. */
+export function flaggedStages(log: FoodLog) {
+  return union(log.withdrawn ?? [], isFoodFlag(log) ? [log.target.stage] : []);
 }
 
 function missTitle({ food, kind, cooling, readings, target }: FoodLog): string {

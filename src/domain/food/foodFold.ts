@@ -73,6 +73,7 @@ export function foldFoodLog(received: readonly FoodReading[], stored?: FoodLog):
   const later = all.filter((each) => each.id !== id);
   const log: Unjudged = {
     ...{ id, orgId, storeId, date, food, kind, limitC, cooling },
+    ...(stored?.withdrawn && { withdrawn: stored.withdrawn }),
     userId: first.userId,
     startedAt: first.at,
     readings: [first, ...sortBy(later, ["at", "id"]).slice(0, MOST_READINGS - 1)],

@@ -57,6 +57,8 @@ export interface FoodLog extends FoodSubject {
   status: "cooling" | "passed" | "missed" | "ended";
   /** The limit that it is heading for, or that it met or missed. */
   target: FoodTarget;
+  /** The limits for which the server raised a flag that it has since withdrawn. */
+  withdrawn?: FoodTarget["stage"][];
   /** When the server will call it missed, if it is still cooling. */
   reviewAt?: number;
 }

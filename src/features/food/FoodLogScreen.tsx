@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { Text } from "react-native";
-import { foodActionId } from "@/domain/food/foodFlag";
+import { flaggedStages, foodActionId } from "@/domain/food/foodFlag";
 import { FOOD_KIND_NAMES } from "@/domain/food/foodLimits";
 import {
   awaitsReading,
@@ -87,13 +87,17 @@ export function FoodLogScreen() {
       {waiting && !online && (
         <Hint>You are offline, so a reading taken on another phone may not show yet.</Hint>
       )}
-      {isFoodFlag(log) && (
-        <Button
-          variant="secondary"
-          label="Open its action"
-          onPress={() => router.navigate(`/actions/${foodActionId(log)}`)}
-        />
-      )}
+      {flaggedStages(log).map((stage) => {
+        const stands = isFoodFlag(log) && stage === log.target.stage;
+        return (
+          <ListCard
+            key={stage}
+            title={stands ? "Open its action" : "A flag was withdrawn"}
+            detail={stands ? null : "Its action says why."}
+            onPress={() => router.navigate(`/actions/${foodActionId(log, stage)}`)}
+          />
+        );
+      })}
       <Section title="Readings">
         {standingFoodReadings(log.readings).map((reading) => (
           <ReadingRow key={reading.id} log={log} reading={reading} readOnly={readOnly} />

@@ -1,11 +1,14 @@
 import type { Href } from "expo-router";
 import { CHECKLIST_DEADLINES, CHECKLIST_NAMES } from "@/domain/checklist";
 import { dutyStatus } from "@/domain/dueLogs";
+import { FOOD_KIND_NAMES } from "@/domain/food/foodLimits";
+import { foodReadingText, standingFoodReadings } from "@/domain/food/foodLog";
 import type { ReplayRow } from "@/domain/replay";
 import { breachText } from "@/domain/temperature";
 import { readingText } from "@/domain/tempLog";
 import { LANE_NAMES, LANES, secondsText, timingFigures } from "@/domain/timing";
 import { counted, grouped, percentText } from "@/domain/wording";
+import { foodBadge, foodTitle, lastNote } from "@/features/food/foodWording";
 import { checklistBadge, dutyBadge, type Badge } from "@/features/logs/dutyBadge";
 import { paceOf } from "@/features/timers/pace";
 import { GRADE_TONES } from "@/ui/GradeBadge";
@@ -72,6 +75,20 @@ function readingCard({ reading, check }: Row<"readings">, nameOf: NameOf, now: n
   };
 }
 
+function foodCard({ log }: Row<"food">, nameOf: NameOf, now: number): RowCard {
+  return {
+    title: foodTitle(log),
+    facts: [
+      nameOf(log.userId),
+      FOOD_KIND_NAMES[log.kind],
+      log.cooling && standingFoodReadings(log.readings).map(foodReadingText).join(" → "),
+    ],
+    badge: foodBadge(log, now),
+    note: lastNote(log),
+    href: `/food/${log.id}`,
+  };
+}
+
 function checklistCard({ checklist }: Row<"checklists">, nameOf: NameOf, now: number): RowCard {
   const { storeId, date, kind, items, completedBy } = checklist.log;
   return {
@@ -120,6 +137,8 @@ export function rowCard(row: ReplayRow, nameOf: NameOf, now: number): RowCard {
       return hourCard(row);
     case "readings":
       return readingCard(row, nameOf, now);
+    case "food":
+      return foodCard(row, nameOf, now);
     case "checklists":
       return checklistCard(row, nameOf, now);
     case "actions":

@@ -1,6 +1,7 @@
 import { chunk, groupBy, uniq } from "es-toolkit/array";
 import { actionTrail } from "@/domain/actionTrail";
 import type { CollectionName, Records } from "@/domain/collections";
+import { FOOD_TABLE, foodRows } from "@/domain/exports/foodTable";
 import { cellsOf, headingsOf, type RecordTable } from "@/domain/exports/recordTable";
 import {
   ACTION_HISTORY_TABLE,
@@ -83,6 +84,7 @@ async function readAnswers(days: StoreDays, onPage: OnPage) {
 }
 
 const readings = (days: StoreDays) => datedWithin("tempLogs", days);
+const food = (days: StoreDays) => datedWithin("foodLogs", days);
 const checklists = (days: StoreDays) => datedWithin("checklistLogs", days);
 const timings = (days: StoreDays) => datedWithin("timerSessions", days);
 const actions = (days: StoreDays) => datedWithin("actions", days);
@@ -91,6 +93,9 @@ const actionEvents = (days: StoreDays) => datedWithin("actionEvents", days);
 export const RECORD_SOURCES: [RecordSource, ...RecordSource[]] = [
   source("Readings", READINGS_TABLE, readings, async (days, onPage) =>
     readingVersions(await readRecords(readings(days), onPage)),
+  ),
+  source("Food checks", FOOD_TABLE, food, async (days, onPage) =>
+    foodRows(await readRecords(food(days), onPage)),
   ),
   plainSource("Checklists", CHECKLISTS_TABLE, checklists),
   plainSource("Inspections", INSPECTIONS_TABLE, submittedWithin),

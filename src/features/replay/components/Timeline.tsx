@@ -21,6 +21,7 @@ const PEEK = 96;
 
 function emptyTitle(kind: ReplayKind | undefined): string {
   if (kind === "missed") return "Nothing missed";
+  if (kind === "food") return "No food checks";
   return kind ? `No ${kind}` : "Nothing recorded";
 }
 

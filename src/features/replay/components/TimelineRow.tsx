@@ -4,6 +4,7 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
 import ClockAlert from "lucide-react-native/icons/clock-alert";
+import CookingPot from "lucide-react-native/icons/cooking-pot";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import Thermometer from "lucide-react-native/icons/thermometer";
 import Timer from "lucide-react-native/icons/timer";
@@ -25,6 +26,7 @@ const ICONS: Record<ReplayRow["kind"], LucideIcon> = {
   timings: Timer,
   hour: Timer,
   readings: Thermometer,
+  food: CookingPot,
   checklists: ListChecks,
   actions: Wrench,
   missed: ClockAlert,

@@ -7,6 +7,7 @@ import { useOrganisation } from "@/stores/chain";
 import { useWithOwn } from "@/stores/ownRecords";
 import { useFoldedActions } from "@/stores/useActionsStore";
 import { useFoldedChecklists } from "@/stores/useChecklistLogsStore";
+import { useFoldedFoodLogs } from "@/stores/useFoodLogsStore";
 import { useScored } from "@/stores/useInspectionsStore";
 
 export const MOST_OF_A_KIND = 5000;
@@ -28,6 +29,7 @@ export function useReplayDay(store: Store, date: string, now: number) {
   const inspections = useLiveRecords({ ...submittedWithin(day), limit });
   const timings = useLiveRecords({ ...datedWithin("timerSessions", day), limit });
   const readings = useLiveRecords({ ...datedWithin("tempLogs", day), limit });
+  const food = useLiveRecords({ ...datedWithin("foodLogs", day), limit });
   const checklists = useLiveRecords({ ...datedWithin("checklistLogs", day), limit });
   const events = useLiveRecords({ ...datedWithin("actionEvents", day), limit });
   const actions = useLiveRecords({ ...actionsAliveWithin(day), limit });
@@ -40,11 +42,22 @@ export function useReplayDay(store: Store, date: string, now: number) {
     inspections: useScored(inspections.records ?? NONE),
     timings: useWithOwn("timerSessions", timings.records ?? NONE),
     tempLogs: useWithOwn("tempLogs", readings.records ?? NONE),
+    foodLogs: useFoldedFoodLogs(food.records ?? NONE),
     checklistLogs: useFoldedChecklists(checklists.records ?? NONE),
     actionEvents: useWithOwn("actionEvents", events.records ?? NONE),
     actions: useFoldedActions(actions.records ?? NONE),
   };
-  const parts = [equipment, templates, inspections, timings, readings, checklists, events, actions];
+  const parts = [
+    equipment,
+    templates,
+    inspections,
+    timings,
+    readings,
+    food,
+    checklists,
+    events,
+    actions,
+  ];
   const loaded = org !== null && parts.every(({ records }) => records !== null);
   return {
     entries: loaded ? replayDay(date, { ...sources, org }, now) : null,

@@ -1,0 +1,123 @@
+import { sumBy } from "es-toolkit/math";
+import { beforeEach, expect, test } from "vitest";
+import { foldAction } from "@/domain/actionFold";
+import { DAY, HOUR, MINUTE } from "@/domain/calendar";
+import { foodActionId, raiseForFood } from "@/domain/food/foodFlag";
+import { foldFoodLog, foodLogAt } from "@/domain/food/foodFold";
+import { editFoodLimits, FOOD_CODE_LIMITS } from "@/domain/food/foodLimits";
+import { unpackDays } from "@/domain/reports/packedDays";
+import { flagMissedCooling } from "../../functions/src/food";
+import { seedChain } from "../support/chain";
+import { clientFor } from "../support/client";
+import { edit } from "../support/edits";
+import { foodReading, laterReading } from "../support/food";
+import { settleRollups } from "../support/rollups";
+import { redeliver, stored } from "../support/server";
+
+let chain, client;
+beforeEach(async () => {
+  chain = await seedChain({ since: Date.now() - 2 * DAY, presets: [] });
+  client = await clientFor(chain.inspector);
+});
+
+const first = (options) => foodReading(chain.inspector, chain.store, options);
+const later = (...reading) => laterReading(chain.inspector, chain.store, ...reading);
+const runJob = () => flagMissedCooling.run(Date.now() + 2 * MINUTE, {});
+const shownOnPhone = (...readings) =>
+  raiseForFood(foodLogAt(foldFoodLog(readings), Date.now()), chain.store, chain.manager.id);
+
+/** Resolves with its log, once the server has folded it in. */
+async function send(reading, sender = client) {
+  await sender.write(["foodReadings", reading]);
+  const log = () => stored("foodLogs", reading.logId);
+  await expect
+    .poll(async () => (await log())?.readings.map(({ id }) => id) ?? [])
+    .toContain(reading.id);
+  return log();
+}
+
+async function reportedFlags() {
+  await settleRollups(chain.store.orgId);
+  return sumBy((await chain.all("rollups")).flatMap(unpackDays), (day) => day.flags);
+}
+
+test("undercooked chicken raises the one action that the phone showed, and counts in reports", async () => {
+  const chicken = first({ kind: "poultry", value: 158, note: "Kept cooking" });
+  await send(chicken);
+  await send(first({ kind: "poultry", value: 165 }));
+  await Promise.all([redeliver("foodReadings", chicken), redeliver("foodReadings", chicken)]);
+  expect(await chain.all("actionEvents")).toEqual([shownOnPhone(chicken)]);
+  expect(await chain.all("actions")).toMatchObject([foldAction([shownOnPhone(chicken)])]);
+  await expect.poll(reportedFlags).toBe(1);
+});
+
+test("a silent deadline is a miss, a late-synced reading withdraws it, and the next deadline still counts", async () => {
+  const start = first({ at: Date.now() - 7 * HOUR });
+  const log = await send(start);
+  await Promise.all([runJob(), runJob()]);
+  await redeliver("foodReadings", start);
+  expect(await stored("foodLogs", start.id)).toEqual(foodLogAt(foldFoodLog([start]), Date.now()));
+  expect(await chain.all("actionEvents")).toEqual([shownOnPhone(start)]);
+  await expect.poll(reportedFlags).toBe(1);
+
+  const inTime = laterReading(chain.manager, chain.store, start, 110, 68);
+  expect(await send(inTime, await clientFor(chain.manager))).toMatchObject({
+    status: "cooling",
+    withdrawn: ["first"],
+  });
+  await expect
+    .poll(() => stored("actions", foodActionId(log)))
+    .toMatchObject({
+      title: "Flag withdrawn: Chili",
+      history: [
+        { type: "raised" },
+        { applied: true, note: expect.stringContaining("taken in time") },
+      ],
+    });
+  await expect.poll(reportedFlags).toBe(0);
+
+  await runJob();
+  expect((await chain.all("actions")).map(({ title }) => title).sort()).toEqual([
+    "Chili not cooled to 41 °F in 6 h",
+    "Flag withdrawn: Chili",
+  ]);
+});
+
+test("a good batch that syncs late, a reading at a time, raises nothing", async () => {
+  const start = first({ at: Date.now() - DAY });
+  for (const reading of [start, later(start, 100, 66), later(start, 300, 40)]) {
+    const sentAt = Date.now();
+    await send(reading);
+    await flagMissedCooling.run(sentAt + MINUTE / 2, {});
+  }
+  expect((await stored("foodLogs", start.id)).status).toBe("passed");
+  expect(await chain.all("actionEvents")).toEqual([]);
+});
+
+test("a fast clock buys no time, and another organisation's reading changes nothing", async () => {
+  const start = first({ at: Date.now() + DAY });
+  const log = await send(start);
+  expect(log.target.at).toBeLessThanOrEqual(Date.now() + 2 * HOUR);
+  const rival = await seedChain({ presets: [] });
+  const stray = laterReading(rival.inspector, rival.store, start, 1, 40);
+  await (await clientFor(rival.inspector)).write(["foodReadings", stray]);
+  await redeliver("foodReadings", stray);
+  expect(await stored("foodLogs", start.id)).toEqual(log);
+});
+
+test("only an admin changes a limit, which binds a stale phone and leaves the past alone", async () => {
+  const [admin, manager] = await Promise.all([chain.admin, chain.manager].map(clientFor));
+  const change = (fields) => edit(FOOD_CODE_LIMITS, fields);
+  expect(await manager.refusal(editFoodLimits, change({ poultry: 60 }))).not.toBeNull();
+  expect(await admin.refusal(editFoodLimits, change({ coolFinal: 30 }))).toMatchObject({
+    field: "coolFinal",
+  });
+  await admin.call(editFoodLimits, change({ poultry: 75 }));
+  expect(await admin.refusal(editFoodLimits, change({ poultry: 80 }))).toMatchObject({
+    code: "conflict",
+  });
+
+  const cooked = (at) => send(first({ kind: "poultry", value: 165, at }));
+  expect(await cooked(Date.now() - HOUR)).toMatchObject({ status: "passed", limitC: 73.89 });
+  expect(await cooked(Date.now())).toMatchObject({ status: "missed", limitC: 75 });
+});
