@@ -20,6 +20,7 @@ export function say(words: TemplateStringsArray, ...parts: Part[]): Phrase {
 
 /** Anything that a user typed: a store's name, an item, a title, a note. */
 export const data = (text: string): Phrase => [{ data: text }];
+export const quoted = (text: string): Phrase => say`“${data(text)}”`;
 /** Shown by the name that the person has when the note is read. */
 export const person = (userId: string): Phrase => [{ userId }];
 export const strong = (part: Part): Phrase => [{ strong: piecesOf(part) }];

@@ -3,6 +3,7 @@ import CircleUser from "lucide-react-native/icons/circle-user-round";
 import { View } from "react-native";
 import { localText } from "@/domain/calendar";
 import { MyActions } from "@/features/actions/components/MyActions";
+import { GamePlan } from "@/features/coach/components/GamePlan";
 import { DraftsToResume } from "@/features/inspection/components/DraftsToResume";
 import { StartInspectionButton } from "@/features/inspection/components/StartInspectionButton";
 import { OverdueLogs } from "@/features/logs/components/OverdueLogs";
@@ -51,6 +52,7 @@ export function HomeScreen() {
           <LatestGradeCard store={store} onPress={() => router.navigate(`/stores/${store.id}`)} />
           <OverdueLogs store={store} />
           <DraftsToResume />
+          <GamePlan store={store} />
           <MyActions />
         </>
       ) : (

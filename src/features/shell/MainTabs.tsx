@@ -42,6 +42,10 @@ export function MainTabs() {
         name="reports"
         options={{ ...tab("Reports", "stats-chart-outline"), ...forManagers }}
       />
+      <Tabs.Screen
+        name="coach"
+        options={{ ...tab("Coach", "chatbubbles-outline"), ...forManagers }}
+      />
     </Tabs>
   );
 }

@@ -1,0 +1,1 @@
+export { WeeklyScreen as default } from "@/features/coach/WeeklyScreen";

@@ -1,0 +1,41 @@
+import { orderBy } from "es-toolkit/array";
+import type { Inspection, InspectionOutcome } from "../inspection";
+import type { Question } from "../template";
+
+/** How far back the coach looks for a repeat, the latest visit included. */
+export const VISITS_COMPARED = 4;
+
+export type Visit = Inspection & InspectionOutcome;
+
+/** A store's latest inspections. */
+export interface RecentVisits {
+  /** Newest first. */
+  visits: Visit[];
+  /** As the newest one asked them. */
+  items: readonly Question[];
+}
+
+export interface Failure {
+  item: Question;
+  /** Newest first. */
+  failedIn: Visit[];
+  risk: number;
+}
+
+/** What the latest visit failed: critical items first, then repeats, then by weight. */
+export function failuresOf({ visits, items }: RecentVisits): Failure[] {
+  const failures = items
+    .filter(({ id }) => visits[0]?.failedItemIds.includes(id))
+    .map((item) => {
+      const failedIn = visits.filter((visit) => visit.failedItemIds.includes(item.id));
+      const risk = (item.critical ? 60 : 0) + 10 * failedIn.length + item.weight;
+      return { item, failedIn, risk };
+    });
+  return orderBy(failures, ["risk"], ["desc"]);
+}
+
+/** "3 of the last 4 visits" */
+export function repeatText({ failedIn }: Failure, visits: readonly Visit[]): string {
+  const share = failedIn.length === visits.length ? "each" : failedIn.length;
+  return `${share} of the last ${visits.length} visits`;
+}
