@@ -7,55 +7,66 @@ import { CoachPage } from "./pages/CoachPage";
 import { InspectionPage } from "./pages/InspectionPage";
 import { expect, test } from "./support/fixtures";
 
-test("a summary follows an inspection, and a failed one is retried", { tag: "@acceptance-08" }, async ({ phone, chain }) => {
-  const typed = "Sauce *pumps* (C) ![x](/x.png) [y](/settings)";
-  await chain.setTemplate([{ weight: 3 }, { text: typed }]);
-  const home = await phone.signInAs(chain.inspector);
-  const coach = new CoachPage(phone.page);
-  async function walk(result, note?) {
-    const run = await new InspectionPage(phone.page).answer("Item 1", "Pass");
-    await (await run.answer(typed, result, note)).submit();
-  }
+test(
+  "a summary follows an inspection, and a failed one is retried",
+  { tag: "@acceptance-08" },
+  async ({ phone, chain }) => {
+    const typed = "Sauce *pumps* (C) ![x](/x.png) [y](/settings)";
+    await chain.setTemplate([{ weight: 3 }, { text: typed }]);
+    const home = await phone.signInAs(chain.inspector);
+    const coach = new CoachPage(phone.page);
+    async function walk(result, note?) {
+      const run = await new InspectionPage(phone.page).answer("Item 1", "Pass");
+      await (await run.answer(typed, result, note)).submit();
+    }
 
-  await expect(coach.steps).toHaveCount(3);
-  await coach.step("Walk the store for the first time").click();
-  await walk("Fail", "Sticky");
-  await expect(coach.summary).toContainText("75.0%, grade C");
-  await expect(coach.summary).toContainText(`Priority fixes1.“${typed}” failed.`);
-  await expect(coach.summary.locator("a, img")).toHaveCount(0);
-  await phone.tap("Done");
-  await expect(coach.step("Walk the store")).toContainText("Done");
+    await expect(coach.steps).toHaveCount(3);
+    await coach.step("Walk the store for the first time").click();
+    await walk("Fail", "Sticky");
+    await expect(coach.summary).toContainText("75.0%, grade C");
+    await expect(coach.summary).toContainText(`Priority fixes1.“${typed}” failed.`);
+    await expect(coach.summary.locator("a, img")).toHaveCount(0);
+    await phone.tap("Done");
+    await expect(coach.step("Walk the store")).toContainText("Done");
 
-  await chain.changeOrg({ name: "Slow coach, failing coach" });
-  await home.startInspection();
-  await walk("Pass");
-  await expect(coach.summary).toContainText("Generating…");
-  await expect(phone.button("Summary unavailable — retry")).toBeVisible({ timeout: 60_000 });
-  await chain.changeOrg({ name: "Test Grill" });
-  await phone.tap("Summary unavailable — retry");
-  await expect(coach.summary).toContainText("100.0%, grade A, up 25.0 points");
-  expect(await notesOf(chain, "inspection_summary")).toHaveLength(2);
+    await chain.changeOrg({ name: "Slow coach, failing coach" });
+    await home.startInspection();
+    await walk("Pass");
+    await expect(coach.summary).toContainText("Generating…");
+    await expect(phone.button("Summary unavailable — retry")).toBeVisible({ timeout: 60_000 });
+    await chain.changeOrg({ name: "Test Grill" });
+    await phone.tap("Summary unavailable — retry");
+    await expect(coach.summary).toContainText("100.0%, grade A, up 25.0 points");
+    expect(await notesOf(chain, "inspection_summary")).toHaveLength(2);
 
-  await coach.summary.getByRole("link", { name: /visit$/ }).click();
-  await expect(coach.summary).toContainText("75.0%, grade C");
-  await phone.tap("Back");
-  await phone.tap("Done");
-  await phone.goOffline();
-  await home.startInspection();
-  await walk("Pass");
-  await expect(coach.summary).toContainText("Needs connection");
-  await phone.goOnline();
-  await expect(coach.summary).toContainText("100.0%, grade A, level with");
-});
+    await coach.summary.getByRole("link", { name: /visit$/ }).click();
+    await expect(coach.summary).toContainText("75.0%, grade C");
+    await phone.tap("Back");
+    await phone.tap("Done");
+    await phone.goOffline();
+    await home.startInspection();
+    await walk("Pass");
+    await expect(coach.summary).toContainText("Needs connection");
+    await phone.goOnline();
+    await expect(coach.summary).toContainText("100.0%, grade A, level with");
+  },
+);
 
-test("each step of the game plan says why, opens its work and shows as done", async ({ phone, chain }) => {
+test("each step of the game plan says why, opens its work and shows as done", async ({
+  phone,
+  chain,
+}) => {
   const { manager, store, cooler } = chain;
   const flag = reading(manager, store, cooler, { value: 45, at: Date.now() - 2 * DAY });
   await records("tempLogs").doc(flag.id).set(flag);
   await expect.poll(() => chain.all("actions")).toHaveLength(1);
   const home = await phone.signInAs(manager);
   const coach = new CoachPage(phone.page);
-  await expect(coach.steps).toHaveText([/^1Close out/, /^2Walk the store/, /^3Recheck Walk-in coolerFlagged at 45 °F/]);
+  await expect(coach.steps).toHaveText([
+    /^1Close out/,
+    /^2Walk the store/,
+    /^3Recheck Walk-in coolerFlagged at 45 °F/,
+  ]);
 
   await coach.step("Close out").click();
   await (await new ActionPage(phone.page).acknowledge()).markDone("New seal");
@@ -72,7 +83,10 @@ test("each step of the game plan says why, opens its work and shows as done", as
   await expect(phone.heading("Needs connection")).toBeVisible();
 });
 
-test("the weekly archive leads to its records, keeps to one's stores, and needs Pro", async ({ phone, anotherPhone }) => {
+test("the weekly archive leads to its records, keeps to one's stores, and needs Pro", async ({
+  phone,
+  anotherPhone,
+}) => {
   const since = Date.now() - 9 * DAY;
   const chain = await seedChain({ since });
   await onPro(chain);

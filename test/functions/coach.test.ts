@@ -12,7 +12,8 @@ import { clientFor } from "../support/client";
 import { inspect, notesOf, onPro, runWeekly } from "../support/coach";
 import { loopbackModel } from "../support/loopbackModel";
 
-const statuses = async (chain) => (await notesOf(chain, "inspection_summary")).map(({ status }) => status);
+const statuses = async (chain) =>
+  (await notesOf(chain, "inspection_summary")).map(({ status }) => status);
 
 /** A chain on Pro, with the Monday and the instant of its first weekly summary. */
 async function weeklyChain(timezone = "Asia/Kolkata") {
@@ -34,8 +35,12 @@ test("a failed summary is retried into the same note, by the store's own people 
 
   for (const stranger of [rival.admin, await chain.addPerson("manager", [])]) {
     const client = await clientFor(stranger);
-    expect(await client.refusal(summariseInspection, { inspectionId })).toMatchObject({ code: "not-found" });
-    expect(await client.refusal(planToday, { storeId: chain.store.id })).toMatchObject({ code: "not-found" });
+    expect(await client.refusal(summariseInspection, { inspectionId })).toMatchObject({
+      code: "not-found",
+    });
+    expect(await client.refusal(planToday, { storeId: chain.store.id })).toMatchObject({
+      code: "not-found",
+    });
   }
   const client = await clientFor(chain.inspector);
   await Promise.all([1, 2].map(() => client.call(summariseInspection, { inspectionId })));
@@ -49,17 +54,29 @@ test("a new store gets one plan a day, of real first steps, even with no equipme
   const client = await clientFor(chain.inspector);
   await Promise.all([1, 2].map(() => client.call(planToday, { storeId: chain.store.id })));
   const plans = await notesOf(chain, "game_plan");
-  expect(plans.map(({ date }) => date)).toEqual(uniq(plans.map(({ createdAt }) => localDate(createdAt, "Pacific/Kiritimati"))));
-  expect(plans[0].steps.map(({ goal }) => goal.kind)).toEqual(["inspection", "checklist", "timings"]);
+  expect(plans.map(({ date }) => date)).toEqual(
+    uniq(plans.map(({ createdAt }) => localDate(createdAt, "Pacific/Kiritimati"))),
+  );
+  expect(plans[0].steps.map(({ goal }) => goal.kind)).toEqual([
+    "inspection",
+    "checklist",
+    "timings",
+  ]);
 });
 
 test("no note or model request holds a word from another store or organisation", async () => {
   const [chain, rival] = await Promise.all([weeklyChain(), seedChain()]);
   async function plant(owner, marker) {
     const store = await owner.addStore(marker);
-    await owner.setTemplate([{ id: "oil", text: "Oil" }, { id: "marked", text: marker }]);
+    await owner.setTemplate([
+      { id: "oil", text: "Oil" },
+      { id: "marked", text: marker },
+    ]);
     await inspect(owner, store, { oil: "fail", marked: "fail" }, chain.since);
-    const raise = manualRaise(owner.admin, store, owner.admin, { title: marker, at: Date.now() - DAY });
+    const raise = manualRaise(owner.admin, store, owner.admin, {
+      title: marker,
+      at: Date.now() - DAY,
+    });
     await records("actionEvents").doc(raise.id).set(raise);
     await expect.poll(() => owner.all("actions")).toHaveLength(1);
   }
@@ -75,7 +92,9 @@ test("no note or model request holds a word from another store or organisation",
   expect(ofStore.map(({ status }) => status)).toEqual(Array(4).fill("ready"));
   expect(JSON.stringify([notes, requests])).not.toContain("Rivalword");
   expect(JSON.stringify(ofStore)).not.toContain("Unassignedword");
-  const askedOfStore = requests.map((each) => JSON.stringify(each)).filter((each) => each.includes(`store=${chain.store.id}`));
+  const askedOfStore = requests
+    .map((each) => JSON.stringify(each))
+    .filter((each) => each.includes(`store=${chain.store.id}`));
   expect(askedOfStore).toEqual([expect.not.stringContaining("Unassignedword")]);
   expect(notes.find(({ storeId }) => storeId === null).body).toContain("Unassignedword");
 });
@@ -88,11 +107,14 @@ describe("the weekly summary", () => {
     const notes = await runWeekly(chain, dueAt);
     expect(new Set(notes.map(({ storeId }) => storeId))).toEqual(new Set([null, chain.store.id]));
     const { figures } = await loadReport({ orgId, storeIds: null }, weekBefore(monday), dueAt);
-    for (const { body } of notes) expect(body).toContain(`**${percentText(figures.current.scorePct)}**`);
+    for (const { body } of notes)
+      expect(body).toContain(`**${percentText(figures.current.scorePct)}**`);
     expect(await runWeekly(chain, dueAt + HOUR)).toEqual(notes);
 
     const later = await runWeekly(chain, dueAt + 16 * DAY);
-    expect(later.map(({ date }) => date).sort()).toEqual([0, 0, 7, 7, 14, 14].map((days) => addDays(monday, days)));
+    expect(later.map(({ date }) => date).sort()).toEqual(
+      [0, 0, 7, 7, 14, 14].map((days) => addDays(monday, days)),
+    );
   });
 
   test("follows the main timezone when it is edited, and does not repeat a week", async () => {
@@ -114,14 +136,21 @@ describe("the weekly summary", () => {
     const chain = await weeklyChain();
     const timeUp = new AbortController();
     const write = (briefing) => (timeUp.abort(), builtInWriter.write(briefing));
-    expect(await runWeekly(chain, chain.dueAt, { atOnce: 1, write }, timeUp.signal)).toHaveLength(1);
+    expect(await runWeekly(chain, chain.dueAt, { atOnce: 1, write }, timeUp.signal)).toHaveLength(
+      1,
+    );
     expect(await runWeekly(chain, chain.dueAt + HOUR)).toHaveLength(2);
   });
 
   test("is retried only by those who may read it, and is refused on Starter", async () => {
     const chain = await weeklyChain();
-    const failed = await runWeekly(chain, chain.dueAt, { atOnce: 1, write: () => Promise.reject(new Error("Down")) });
-    const [ofChain, ofStore] = [null, chain.store.id].map((id) => ({ noteId: failed.find(({ storeId }) => storeId === id).id }));
+    const failed = await runWeekly(chain, chain.dueAt, {
+      atOnce: 1,
+      write: () => Promise.reject(new Error("Down")),
+    });
+    const [ofChain, ofStore] = [null, chain.store.id].map((id) => ({
+      noteId: failed.find(({ storeId }) => storeId === id).id,
+    }));
     const [manager, admin] = await Promise.all([chain.manager, chain.admin].map(clientFor));
     expect(await manager.refusal(retryWeeklySummary, ofChain)).toMatchObject({ code: "not-found" });
     await manager.call(retryWeeklySummary, ofStore);

@@ -21,7 +21,10 @@ async function noteBy(writer, key = newKey(), timeToWrite?) {
 }
 
 test("without an address, the built-in writer is used", () => {
-  expect([{}, { COACH_MODEL_URL: " " }].map(configuredWriter)).toEqual([builtInWriter, builtInWriter]);
+  expect([{}, { COACH_MODEL_URL: " " }].map(configuredWriter)).toEqual([
+    builtInWriter,
+    builtInWriter,
+  ]);
 });
 
 test("a model gets users' text only as data, and its good reply is the note", async () => {
@@ -55,7 +58,10 @@ test.each([
   ["no evidence", replying(() => "All is well.")],
   ["an empty reply", replying(() => " ")],
   ["a reply cut short", replying((facts) => facts, "length")],
-  ["a malformed reply", (response) => response.setHeader("content-type", "application/json").end('{"choi')],
+  [
+    "a malformed reply",
+    (response) => response.setHeader("content-type", "application/json").end('{"choi'),
+  ],
   ["a web page", (response) => response.end("<html></html>")],
   ["an error", (response) => response.writeHead(500).end()],
   ["a redirect", (response) => response.writeHead(307, { location: "/moved" }).end()],
@@ -69,7 +75,10 @@ test("a hang fails the note, and a retry readies the same one", async () => {
   const key = newKey();
   const failed = await noteBy((await loopbackModel(() => {})).writer, key, 300);
   expect(failed.status).toBe("failed");
-  expect(await noteBy(builtInWriter, key)).toMatchObject({ status: "ready", createdAt: failed.createdAt });
+  expect(await noteBy(builtInWriter, key)).toMatchObject({
+    status: "ready",
+    createdAt: failed.createdAt,
+  });
 });
 
 test("runs side by side write a note once, and a ready note is never rewritten", async () => {
@@ -81,7 +90,11 @@ test("runs side by side write a note once, and a ready note is never rewritten",
 
 test("a note whose writer crashed ends as failed, and one being written is left alone", async () => {
   const now = Date.now();
-  const notes = [now - 1, now + 3_600_000].map((pendingUntil) => ({ ...newKey(), status: "pending", pendingUntil }));
+  const notes = [now - 1, now + 3_600_000].map((pendingUntil) => ({
+    ...newKey(),
+    status: "pending",
+    pendingUntil,
+  }));
   await Promise.all(notes.map((note) => records("coachNotes").doc(note.id).set(note)));
   await failAbandonedNotes.run(now);
   const after = await Promise.all(notes.map(({ id }) => stored("coachNotes", id)));

@@ -30,14 +30,20 @@ describe.each(NOTES)("a note with %j", (fields, readers, onStarter) => {
     ["starter", onStarter],
   ])("on %s is read by %j", async (plan, expected) => {
     await seed(["organisations", { ...org, plan }], ["coachNotes", note]);
-    expect(await whoMay((caller) => allowed(notesFor(caller).doc(note.id).get({ source: "server" })))).toEqual(expected);
-    expect(await whoMay((caller) => allowed(listFor(caller).get({ source: "server" })))).toEqual(expected);
+    expect(
+      await whoMay((caller) => allowed(notesFor(caller).doc(note.id).get({ source: "server" }))),
+    ).toEqual(expected);
+    expect(await whoMay((caller) => allowed(listFor(caller).get({ source: "server" })))).toEqual(
+      expected,
+    );
   });
 
   test("is written by nobody", async () => {
     await seed(["organisations", org], ["coachNotes", note]);
     for (const change of [{ id: "forged" }, { body: "Praise" }])
-      expect(await whoMay((caller) => canWrite(caller, ["coachNotes", { ...note, ...change }]))).toEqual([]);
+      expect(
+        await whoMay((caller) => canWrite(caller, ["coachNotes", { ...note, ...change }])),
+      ).toEqual([]);
     expect(await whoMay((caller) => allowed(notesFor(caller).doc(note.id).delete()))).toEqual([]);
   });
 });
@@ -45,5 +51,7 @@ describe.each(NOTES)("a note with %j", (fields, readers, onStarter) => {
 test("nobody lists notes of every kind, or everyone's chat", async () => {
   const ofOrg = (caller) => notesFor(caller).where("orgId", "==", org.id);
   expect(await whoMay((caller) => allowed(ofOrg(caller).get()))).toEqual([]);
-  expect(await whoMay((caller) => allowed(ofOrg(caller).where("kind", "==", "chat").get()))).toEqual([]);
+  expect(
+    await whoMay((caller) => allowed(ofOrg(caller).where("kind", "==", "chat").get())),
+  ).toEqual([]);
 });

@@ -25,4 +25,5 @@ export async function runWeekly(chain, now = Date.now(), writer = builtInWriter,
   return notesOf(chain, "weekly");
 }
 
-export const onPro = (chain) => chain.changeOrg({ plan: "pro", entitledUntil: Date.now() + 99 * DAY });
+export const onPro = (chain) =>
+  chain.changeOrg({ plan: "pro", entitledUntil: Date.now() + 99 * DAY });

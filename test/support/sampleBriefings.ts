@@ -20,15 +20,15 @@ export function sampleBriefings(now) {
     const store = chain.stores.find(({ id }) => id === only.store.id);
     const own = (records) => records.filter(({ storeId }) => storeId === store.id);
     const scored = own(chain.inspections).filter(({ grade }) => grade);
-    const recent = {
-      visits: orderBy(scored, ["submittedAt"], ["desc"]).slice(0, 4),
-      items: chain.templateItems,
-    };
+    const visits = orderBy(scored, ["submittedAt"], ["desc"]).slice(0, 4);
+    const cameBack = own(chain.actions).filter(
+      ({ hold }) => hold?.verdict === "cameBack" && hold.evidenceId === visits[0].id,
+    );
+    const recent = { visits, cameBack, items: chain.templateItems };
     const today = localDate(now, store.timezone);
     const lately = weekBefore(today);
     return {
       store,
-      visits: recent.visits,
       weekly: weeklyBriefing(weekOf(org.id, report, items, only)),
       summary: inspectionBriefing(recent),
       steps: planSteps({

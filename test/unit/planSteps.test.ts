@@ -14,7 +14,11 @@ const fix = { kind: "fix", actionId: "a", itemId: "oil" };
 
 test.each([
   [{ kind: "inspection" }, { inspections: [{ date: "2026-03-08" }] }, { inspections: [{ date }] }],
-  [{ kind: "round" }, { readings: [read("cooler")] }, { readings: [read("cooler"), read("freezer")] }],
+  [
+    { kind: "round" },
+    { readings: [read("cooler")] },
+    { readings: [read("cooler"), read("freezer")] },
+  ],
   [
     { kind: "everyCheck" },
     { readings: [read("cooler")], checks: [{ doneAt: 1 }, { doneAt: null }] },
@@ -36,5 +40,9 @@ test.each([
   [fix, {}, action("verified")],
   [fix, action("open"), { inspections: [{ passedItemIds: ["oil"] }] }],
 ])("%j is done only once the records say so", (goal, short, enough) => {
-  expect([{}, short, enough].map((records) => isMet(goal, progress(records)))).toEqual([false, false, true]);
+  expect([{}, short, enough].map((records) => isMet(goal, progress(records)))).toEqual([
+    false,
+    false,
+    true,
+  ]);
 });

@@ -1,5 +1,6 @@
 import { VISITS_COMPARED, type RecentVisits, type Visit } from "@/domain/coach/visits";
 import type { Inspection } from "@/domain/inspection";
+import { fixesThatCameBackIn } from "../actions/judgeFixes";
 import { getInOrg, list, recordsOfStore } from "../platform/database";
 
 export const isVisit = (inspection: Inspection): inspection is Visit =>
@@ -18,7 +19,11 @@ export async function recentVisits(
     ? [latest, ...(await list(newestFirst.startAfter(latest.submittedAt)))]
     : await list(newestFirst);
   const visits = found.filter(isVisit).slice(0, VISITS_COMPARED);
-  if (!visits[0]) return { visits, items: [] };
-  const { items } = await getInOrg("templateVersions", place.orgId, visits[0].templateVersionId);
-  return { visits, items };
+  const [visit] = visits;
+  if (!visit) return { visits, items: [], cameBack: [] };
+  const [{ items }, store] = await Promise.all([
+    getInOrg("templateVersions", place.orgId, visit.templateVersionId),
+    getInOrg("stores", place.orgId, place.storeId),
+  ]);
+  return { visits, items, cameBack: await fixesThatCameBackIn(visit, store) };
 }

@@ -11,6 +11,8 @@ export const RISK_ADVICE: Record<RiskKind, string> = {
   overdueChecklists: "Have the shift lead tick each line as it is done, and finish before leaving.",
 };
 
+export const CAME_BACK_ADVICE = "This time, find the cause and change the routine behind it.";
+
 export const LANE_ADVICE: Record<Lane, string> = {
   drive_thru: "Fill every position before the rush, and park long orders.",
   window: "Have drinks poured and bags checked before the car pulls up.",

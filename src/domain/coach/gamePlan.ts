@@ -64,7 +64,7 @@ function fixes(sources: PlanSources): Candidate[] {
   const [visit] = sources.visits;
   if (!visit) return [];
   return failuresOf(sources).flatMap((failure) => {
-    const { item, failedIn, risk } = failure;
+    const { item, failedIn, undoneFix, risk } = failure;
     const actionId = actionIdFor(visit, "answer", answerId(visit.id, item.id));
     const action = sources.actions.find(({ id }) => id === actionId);
     if (action && !isOutstanding(action)) return [];
@@ -72,7 +72,7 @@ function fixes(sources: PlanSources): Candidate[] {
       failedIn.length > 1 ? repeatText(failure, sources.visits) : `on ${dateText(visit.date)}`;
     return {
       title: `Put right “${item.text}”`,
-      why: `${item.critical ? "Critical, and failed" : "Failed"} ${when}.`,
+      why: `${undoneFix ? "It came back after a fix. " : ""}${item.critical ? "Critical, and failed" : "Failed"} ${when}.`,
       how: fixFor(item),
       opens: action ? actionPath(action) : inspectionPath(visit),
       evidence: inspectionPath(visit),

@@ -4,7 +4,8 @@ import { changeOf } from "../reports/period";
 import { gradeFor } from "../scoring";
 import { CATEGORIES, CATEGORY_NAMES } from "../template";
 import { counted, percentText } from "../wording";
-import { inspectionPath } from "./evidence";
+import { CAME_BACK_ADVICE } from "./advice";
+import { actionPath, inspectionPath } from "./evidence";
 import type { Briefing, Fact } from "./fact";
 import { fixFor } from "./fixes";
 import { movementText } from "./movement";
@@ -31,6 +32,14 @@ function standing(visit: Visit, previous: Visit | undefined): Fact {
     figures: { scorePct, change },
     recordIds: [visit.id, ...(previous ? [previous.id] : [])],
   };
+}
+
+function undoneFixes({ cameBack }: RecentVisits): Fact[] {
+  const count = cameBack.length;
+  if (count === 0) return [];
+  const says = strong(`${counted(count, "fix", "fixes")} did not hold.`);
+  const recordIds = cameBack.map(({ id }) => id);
+  return [{ kind: "cameBack", says, advice: [CAME_BACK_ADVICE], figures: { count }, recordIds }];
 }
 
 /** A category with a critical fail is no strength, whatever it scored. */
@@ -80,6 +89,8 @@ function mendedItems({ visits: [visit, previous], items }: RecentVisits): Fact[]
 function howItFailed(failure: Failure, visits: readonly Visit[]): Phrase {
   const [, earlier] = failure.failedIn;
   const [, previous] = visits;
+  if (failure.undoneFix)
+    return say`came back after ${link("its fix", actionPath(failure.undoneFix))}`;
   if (earlier) return say`failed ${link(repeatText(failure, visits), inspectionPath(earlier))}`;
   return previous?.passedItemIds.includes(failure.item.id)
     ? say`slipped since ${link("the last visit", inspectionPath(previous))}`
@@ -111,6 +122,7 @@ export function inspectionBriefing(recent: RecentVisits): Briefing {
   const failures = failuresOf(recent);
   return {
     sections: [
+      { layout: "paragraph", facts: undoneFixes(recent) },
       { layout: "paragraph", facts: [standing(visit, previous)] },
       {
         heading: "Strengths",

@@ -54,7 +54,9 @@ export function markdownOf(phrase: Phrase, ofUsers = usersMarkdown): string {
   const written = phrase.map((piece) => {
     if (typeof piece === "string") return escaped(piece);
     if ("strong" in piece) return `**${markdownOf(piece.strong, ofUsers)}**`;
-    return "path" in piece ? `[${markdownOf(piece.label, ofUsers)}](${piece.path})` : ofUsers(piece);
+    return "path" in piece
+      ? `[${markdownOf(piece.label, ofUsers)}](${piece.path})`
+      : ofUsers(piece);
   });
   return written.join("");
 }

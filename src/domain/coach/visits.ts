@@ -1,4 +1,5 @@
 import { orderBy } from "es-toolkit/array";
+import type { Action } from "../action";
 import type { Inspection, InspectionOutcome } from "../inspection";
 import type { Question } from "../template";
 
@@ -13,23 +14,29 @@ export interface RecentVisits {
   visits: Visit[];
   /** As the newest one asked them. */
   items: readonly Question[];
+  /** The fixes that the newest one found undone. */
+  cameBack: readonly Action[];
 }
 
 export interface Failure {
   item: Question;
   /** Newest first. */
   failedIn: Visit[];
+  /** The earlier fix, if this is one that did not hold. */
+  undoneFix: Action | undefined;
   risk: number;
 }
 
-/** What the latest visit failed: critical items first, then repeats, then by weight. */
-export function failuresOf({ visits, items }: RecentVisits): Failure[] {
+/** What the latest visit failed: critical items, fixes that came back, repeats, then by weight. */
+export function failuresOf({ visits, items, cameBack }: RecentVisits): Failure[] {
   const failures = items
     .filter(({ id }) => visits[0]?.failedItemIds.includes(id))
     .map((item) => {
       const failedIn = visits.filter((visit) => visit.failedItemIds.includes(item.id));
-      const risk = (item.critical ? 60 : 0) + 10 * failedIn.length + item.weight;
-      return { item, failedIn, risk };
+      const undoneFix = cameBack.find(({ subjectId }) => subjectId === item.id);
+      const risk =
+        (item.critical ? 100 : 0) + (undoneFix ? 50 : 0) + 10 * failedIn.length + item.weight;
+      return { item, failedIn, undoneFix, risk };
     });
   return orderBy(failures, ["risk"], ["desc"]);
 }

@@ -4,15 +4,17 @@ import type { Selection } from "../reportRecords";
 import { accountabilityOf } from "../reports/accountability";
 import { undoneCount } from "../reports/dutyTally";
 import { meanScore, shareOf } from "../reports/figures";
+import { cameBackIn } from "../reports/holdRates";
 import { changeOf, forBoth, type Compared } from "../reports/period";
 import { rankStores, type RankedStore } from "../reports/ranking";
 import { speedByLane } from "../reports/speed";
 import { CATEGORIES, CATEGORY_NAMES } from "../template";
 import { LANE_NAMES, secondsText } from "../timing";
 import { counted, grouped, percentText } from "../wording";
+import { CAME_BACK_ADVICE } from "./advice";
 import type { Briefing, Fact } from "./fact";
 import { movementText } from "./movement";
-import { data, listed, person, say, strong, type Phrase } from "./phrase";
+import { data, listed, person, quoted, say, strong, type Phrase } from "./phrase";
 import type { Week } from "./week";
 import { PRIORITIES, priorityFacts } from "./weeklyPriorities";
 
@@ -23,12 +25,26 @@ const STORES_AT_EACH_END = 3;
 const sinceLastWeek = (change: number | null) =>
   change === null ? "" : `, ${movementText(change)} the week before`;
 
+function undoneFixes({ report, items, behind, fact }: Week): Fact[] {
+  const found = cameBackIn(report);
+  const count = sumBy(found, (each) => each.cameBack);
+  const [latest] = found;
+  if (!latest) return [];
+  const text = latest.kind === "item" ? items.get(latest.subject)?.text : latest.subject;
+  const which = text ? say`${count > 1 ? ", most recently" : ":"} ${quoted(text)}` : "";
+  const says = say`${behind(counted(count, "fix", "fixes"), { show: "fixesCameBack" })} did not hold${which}.`;
+  return [fact("cameBack", { count }, says, { advice: [CAME_BACK_ADVICE] })];
+}
+
 function headline({ report, behind, fact }: Week): Fact[] {
   const { inspections, scorePct } = report.figures.current;
   if (scorePct === null)
     return [fact("score", { inspections }, say`No inspection was done this week.`)];
   const change = changeOf(forBoth(report.figures, (each) => each.scorePct));
-  const visits = behind(inspections === 1 ? "The week’s inspection" : counted(inspections, "inspection"), { show: "inspections" });
+  const visits = behind(
+    inspections === 1 ? "The week’s inspection" : counted(inspections, "inspection"),
+    { show: "inspections" },
+  );
   const says = say`${visits} ${inspections === 1 ? "scored" : "averaged"} ${strong(percentText(scorePct))}${sinceLastWeek(change)}.`;
   return [fact("score", { inspections, scorePct, change }, says)];
 }
@@ -181,6 +197,7 @@ function followThrough({ report, behind, fact }: Week): Fact[] {
 export function weeklyBriefing(week: Week): Briefing {
   return {
     sections: [
+      { layout: "paragraph", facts: undoneFixes(week) },
       { layout: "paragraph", facts: headline(week) },
       {
         heading: "Three priorities",

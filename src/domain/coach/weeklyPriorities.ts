@@ -44,7 +44,9 @@ function risksIn(week: Week, atRisk: StoreAtRisk): Fact[] {
 }
 
 function risks(week: Week): Fact[] {
-  return risksOf(week.report).slice(0, PRIORITIES).flatMap((atRisk) => risksIn(week, atRisk));
+  return risksOf(week.report)
+    .slice(0, PRIORITIES)
+    .flatMap((atRisk) => risksIn(week, atRisk));
 }
 
 function failsText({ fails, storeIds, inspections: [first] }: FailedItem): string {

@@ -2,6 +2,7 @@ import Lock from "lucide-react-native/icons/lock";
 import { AppError } from "@/domain/errors";
 import { hasRole } from "@/domain/people";
 import type { Store } from "@/domain/store";
+import { Chat } from "@/features/chat/components/Chat";
 import { NoStore } from "@/features/home/components/NoStore";
 import { StoreSwitcher } from "@/features/home/components/StoreSwitcher";
 import { PlanNotice } from "@/features/plans/components/PlanNotice";
@@ -36,6 +37,7 @@ function Coaching({ store }: CoachingProps) {
         <UpgradePrompt offer="Pro adds a chat with the coach about your records, and a summary every Monday." />
       ) : (
         <>
+          <Chat />
           <WeeklyArchive store={store} />
         </>
       )}

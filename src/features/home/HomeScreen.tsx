@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { localText } from "@/domain/calendar";
 import { MyActions } from "@/features/actions/components/MyActions";
 import { GamePlan } from "@/features/coach/components/GamePlan";
+import { CoolingNow } from "@/features/food/components/FoodSections";
 import { DraftsToResume } from "@/features/inspection/components/DraftsToResume";
 import { StartInspectionButton } from "@/features/inspection/components/StartInspectionButton";
 import { OverdueLogs } from "@/features/logs/components/OverdueLogs";
@@ -51,6 +52,7 @@ export function HomeScreen() {
         <>
           <LatestGradeCard store={store} onPress={() => router.navigate(`/stores/${store.id}`)} />
           <OverdueLogs store={store} />
+          <CoolingNow store={store} />
           <DraftsToResume />
           <GamePlan store={store} />
           <MyActions />
