@@ -1,4 +1,4 @@
-import { builtInWriter } from "../../functions/src/coach/coachWriter";
+import { configuredWriter } from "../../functions/src/coach/modelWriter";
 import type { ServerServices } from "../../functions/src/platform/serverServices";
 import { folderMessenger } from "./folderMessenger";
 import { localReceiptCheck } from "./localReceiptCheck";
@@ -8,7 +8,7 @@ import { troubledWriter } from "./troubledWriter";
 export function devServices(appUrl: string, mailFolder: string): ServerServices {
   return {
     appUrl: () => appUrl,
-    coachWriter: troubledWriter(builtInWriter),
+    coachWriter: troubledWriter(configuredWriter(process.env)),
     messenger: folderMessenger(mailFolder),
     receiptCheck: localReceiptCheck,
   };

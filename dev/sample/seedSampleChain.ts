@@ -2,6 +2,7 @@ import { records } from "../../functions/src/platform/database";
 import type { Ports } from "../ports";
 import { withTriggersOff } from "../runner/adminAccess";
 import { orgIdFor } from "./history/setting";
+import { oweWeeklySummaries } from "./owedWeeks";
 import { SAMPLE_PREFIX } from "./people";
 import { sampleChain } from "./sampleChain";
 import { writeChain } from "./writeRecords";
@@ -13,4 +14,5 @@ export async function seedSampleChain(ports: Ports, now = Date.now()): Promise<v
   console.log("Seeding the sample chain…");
   const chain = sampleChain({ prefix: SAMPLE_PREFIX, now });
   await withTriggersOff(ports, () => writeChain(chain));
+  await oweWeeklySummaries(chain.organisations[0], now);
 }

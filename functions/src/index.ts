@@ -1,7 +1,7 @@
 import { initializeApp } from "firebase-admin/app";
 import { setGlobalOptions } from "firebase-functions/options";
 import { defineSecret, defineString } from "firebase-functions/params";
-import { builtInWriter } from "./coach/coachWriter";
+import { configuredWriter } from "./coach/modelWriter";
 import { createFunctions } from "./createFunctions";
 import { smtpMessenger } from "./mail/smtpMessenger";
 
@@ -15,6 +15,6 @@ setGlobalOptions({ secrets: [smtpUrl] });
 // Firebase names each function after its top-level export.
 module.exports = createFunctions({
   appUrl: () => appUrl.value(),
-  coachWriter: builtInWriter,
+  coachWriter: configuredWriter(process.env),
   messenger: smtpMessenger(() => ({ smtpUrl: smtpUrl.value(), from: mailFrom.value() })),
 });

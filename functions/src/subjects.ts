@@ -1,6 +1,7 @@
 import { accounts } from "./accounts";
 import { actions } from "./actions";
 import { chat } from "./chat";
+import { coach } from "./coach";
 import { food } from "./food";
 import { imports } from "./imports";
 import { inspections } from "./inspections";
@@ -29,6 +30,7 @@ const SUBJECTS: Subject[] = [
   chat,
   actions,
   reports,
+  coach,
 ];
 
 export const OPERATIONS = SUBJECTS.flatMap((subject) => subject.operations ?? []);

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import type { AppError } from "@/domain/errors";
 import type { Store } from "@/domain/store";
 import { counted } from "@/domain/wording";
+import { InspectionSummary } from "@/features/coach/components/InspectionSummary";
 import { InspectionPdfButton } from "@/features/exports/components/InspectionPdfButton";
 import { SyncNotice } from "@/features/sync/components/SyncNotice";
 import { InspectionTimings } from "@/features/timers/components/InspectionTimings";
@@ -68,6 +69,7 @@ export function ResultList({ inspection, store, rows, rowsError }: ResultListPro
           <View className="gap-4 pb-2">
             <SyncNotice workId={inspection.id} />
             <ScoreSummary inspection={inspection} />
+            <InspectionSummary inspection={inspection} />
             {store && rows && (
               <InspectionPdfButton store={store} inspection={inspection} rows={rows} />
             )}

@@ -1,23 +1,14 @@
-import { router } from "expo-router";
 import type { Store } from "@/domain/store";
-import { useTask } from "@/hooks/useTask";
-import { startInspection } from "@/stores/inspecting";
-import { useDraftsStore } from "@/stores/useDraftsStore";
 import { Button } from "@/ui/Button";
+import { useStartInspection } from "../hooks/useStartInspection";
 
 type StartInspectionButtonProps = { store: Store; className?: string };
 
-/** A person has one inspection under way in a store, so this resumes it if there is one. */
 export function StartInspectionButton({ store, className }: StartInspectionButtonProps) {
-  const draftId = useDraftsStore(
-    ({ drafts }) => Object.values(drafts).find((draft) => draft.storeId === store.id)?.id,
-  );
-  const start = useTask(async () =>
-    router.navigate(`/inspections/${draftId ?? (await startInspection(store))}/run`),
-  );
+  const { start, resumes } = useStartInspection(store);
   return (
     <Button
-      label={draftId ? "Resume inspection" : "Start inspection"}
+      label={resumes ? "Resume inspection" : "Start inspection"}
       busy={start.busy}
       onPress={start.run}
       className={className}
