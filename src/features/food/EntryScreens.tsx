@@ -20,7 +20,7 @@ export function FoodCheckScreen() {
   if (!store) return <Awaiting title="Food check" error={error} />;
   return (
     <FoodForm title="Food check" saveLabel="Save" store={store} purpose={{ kind, limits }}>
-      <ChipRow scrolls label="Kind of check">
+      <ChipRow label="Kind of check">
         {CHECK_KINDS.map((each) => (
           <Chip
             key={each}

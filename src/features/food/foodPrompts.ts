@@ -17,7 +17,7 @@ export function notePrompt({ reading: { kind, correctsId }, needsRemedy }: FoodR
       question: correctsId ? "Why the correction, and what did you do?" : "What did you do?",
       fieldLabel: "Corrective note",
       choices: [...(correctsId ? CORRECTIONS : []), ...remedies(kind)],
-      hint: "The store’s manager gets an action, due 2 hours after the miss.",
+      hint: "The store’s manager gets an action.",
     };
   }
   return correctsId

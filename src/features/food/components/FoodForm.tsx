@@ -1,9 +1,9 @@
 import { useRef, useState, type ReactNode } from "react";
-import { View, type ScrollView } from "react-native";
+import { useWindowDimensions, View, type ScrollView } from "react-native";
 import { errorMessage } from "@/domain/errors";
 import { plausibleRange, reviewFoodEntry, type FoodPurpose } from "@/domain/food/foodEntry";
 import { foodReadingText, type FoodReading } from "@/domain/food/foodLog";
-import { afterKey } from "@/domain/keypad";
+import { afterKey, type Key } from "@/domain/keypad";
 import type { Store } from "@/domain/store";
 import { checkReading } from "@/domain/temperature";
 import { KeypadLayout } from "@/features/logs/components/KeypadLayout";
@@ -28,6 +28,8 @@ import { entryVerdict } from "../foodWording";
 import { ElapsedField } from "./ElapsedField";
 import { FoodNameField } from "./FoodNameField";
 
+const ROOM_FOR_ALL = 820;
+
 async function isMeant(reading: FoodReading, purpose: FoodPurpose): Promise<boolean> {
   const { enteredValue: value, enteredUnit: unit } = reading;
   if (value === null || !checkReading(value, unit, plausibleRange(purpose)).outOfRange) return true;
@@ -50,6 +52,7 @@ type FoodFormProps = {
 
 export function FoodForm({ title, saveLabel, store, purpose, children }: FoodFormProps) {
   const now = useNow();
+  const { height } = useWindowDimensions();
   const userId = useMe().id;
   const unit = usePreferencesStore((preferences) => preferences.unit);
   const refusal = usePlanRefusal("write");
@@ -62,7 +65,7 @@ export function FoodForm({ title, saveLabel, store, purpose, children }: FoodFor
   const [note, setNote] = useState(NO_NOTE);
   const [tried, setTried] = useState(false);
   const scroller = useRef<ScrollView>(null);
-  const noteTop = useRef(0);
+  const tops = useRef({ number: 0, note: 0 });
 
   const entry = { food, typed: ending ? null : typed, unit, elapsedMinutes, note: "" };
   const stamp = { ...opened, userId, deviceAt: Math.max(now, opened.deviceAt) };
@@ -74,6 +77,12 @@ export function FoodForm({ title, saveLabel, store, purpose, children }: FoodFor
   const { kind, cooling, correctsId } = review.reading;
   const errors = tried ? review.problems : null;
 
+  function press(key: Key) {
+    setTyped((before) => afterKey(before, key));
+    // On a small phone the fields above leave no room for the number.
+    if (height < ROOM_FOR_ALL) scroller.current?.scrollTo({ y: tops.current.number });
+  }
+
   const leave = useLeaveGuard([food, typed, noted.note].some(Boolean));
   const save = useTask(async () => {
     setTried(true);
@@ -84,7 +93,7 @@ export function FoodForm({ title, saveLabel, store, purpose, children }: FoodFor
     if (!final.valid) {
       warningBuzz();
       if (problems.food ?? problems.typed) scroller.current?.scrollTo({ y: 0 });
-      else if (problems.note) scroller.current?.scrollTo({ y: noteTop.current });
+      else if (problems.note) scroller.current?.scrollTo({ y: tops.current.note });
       else scroller.current?.scrollToEnd();
     } else if (await isMeant(reading, purpose)) {
       await saveFoodReading(reading);
@@ -111,7 +120,7 @@ export function FoodForm({ title, saveLabel, store, purpose, children }: FoodFor
       }
     >
       <KeypadLayout
-        onKey={ending ? null : (key) => setTyped((before) => afterKey(before, key))}
+        onKey={ending ? null : press}
         failure={refusal ? errorMessage(refusal) : (errors?.log ?? save.error?.message)}
         scrollRef={scroller}
       >
@@ -126,13 +135,15 @@ export function FoodForm({ title, saveLabel, store, purpose, children }: FoodFor
           />
         )}
         {!ending && (
-          <DegreesDisplay
-            {...entryVerdict(review, purpose.log, store.timezone)}
-            typed={typed}
-            unit={unit}
-            onUnit={(next) => prefer({ unit: next })}
-            error={errors?.typed}
-          />
+          <View onLayout={({ nativeEvent }) => (tops.current.number = nativeEvent.layout.y)}>
+            <DegreesDisplay
+              {...entryVerdict(review, purpose.log, store.timezone)}
+              typed={typed}
+              unit={unit}
+              onUnit={(next) => prefer({ unit: next })}
+              error={errors?.typed}
+            />
+          </View>
         )}
         {review.begunEarlier && cooling && (
           <ElapsedField
@@ -149,7 +160,7 @@ export function FoodForm({ title, saveLabel, store, purpose, children }: FoodFor
             value={note}
             onChange={setNote}
             error={errors?.note}
-            onLayout={({ nativeEvent }) => (noteTop.current = nativeEvent.layout.y)}
+            onLayout={({ nativeEvent }) => (tops.current.note = nativeEvent.layout.y)}
           />
         )}
       </KeypadLayout>
