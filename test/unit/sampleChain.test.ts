@@ -87,6 +87,15 @@ describe.each([
     expect(worst.followThrough.current.acknowledgedPct).toBeLessThan(30);
   });
 
+  test("has a batch cooling, and a cooling miss and a cooking miss with their actions", () => {
+    expect(chain.foodLogs.find(({ food }) => food === "Chili, 2 pans").status).toBe("cooling");
+    const raised = chain.actions.filter(({ sourceType }) => sourceType === "foodlog");
+    expect(raised.map(({ title }) => title)).toEqual([
+      "Fried chicken cooked to 158 °F",
+      "Sausage gravy not cooled to 70 °F in 2 h",
+    ]);
+  });
+
   test("gives each test login something to do, and applies every action event", () => {
     const waitingOn = chain.actions.filter(isOutstanding).map((action) => action.assigneeId);
     for (const { key } of SAMPLE_LOGINS) expect(waitingOn).toContain(userIdFor(prefix, key));

@@ -10,9 +10,12 @@ import {
 } from "@/domain/actionSteps";
 import { DAY, HOUR, localDate, MINUTE } from "@/domain/calendar";
 import { judgeFix } from "@/domain/fixHold";
+import { raiseForFood } from "@/domain/food/foodFlag";
+import type { FoodLog } from "@/domain/food/foodLog";
 import { STARTER_QUESTIONS } from "@/domain/starterTemplate";
 import type { TempLog } from "@/domain/tempLog";
 import type { Dice } from "./dice";
+import { foodFix } from "./food";
 import type { Visit } from "./inspections";
 import { FINDINGS } from "./notes";
 import { isFailing, mishapOf } from "./readings";
@@ -119,6 +122,11 @@ function afterFlags(scene: Scene, logs: readonly TempLog[]): ActionEvent[][] {
   );
 }
 
+function afterFood(scene: Scene, log: FoodLog): ActionEvent[] {
+  const raise = raiseForFood(log, scene.store, scene.idOf(scene.story.manager));
+  return raise ? followUp(scene, scene.dice("food flag", log.food), raise, foodFix(log)) : [];
+}
+
 function afterTask(scene: Scene, task: TaskStory): ActionEvent[] {
   const { idOf, now } = scene;
   const assigneeId = idOf(task.assignee);
@@ -129,10 +137,16 @@ function afterTask(scene: Scene, task: TaskStory): ActionEvent[] {
   return [raise, stepOf(scene, raise, task.status, assigneeId, raise.at + 35 * MINUTE)];
 }
 
-export function actionsOf(scene: Scene, visits: readonly Visit[], logs: readonly TempLog[]) {
+export function actionsOf(
+  scene: Scene,
+  visits: readonly Visit[],
+  logs: readonly TempLog[],
+  food: readonly FoodLog[],
+) {
   const histories = [
     ...visits.flatMap((visit) => afterVisit(scene, visit)),
     ...afterFlags(scene, logs),
+    ...food.map((log) => afterFood(scene, log)),
     ...(scene.story.tasks ?? []).map((task) => afterTask(scene, task)),
   ].map((events) => events.filter((event) => event.at <= scene.now));
   const inspections = visits.map((visit) => visit.inspection);

@@ -2,6 +2,7 @@ import { mergeWith } from "es-toolkit/object";
 import { actionsOf } from "./actions";
 import { checklistsOf } from "./checklists";
 import { episodeReadingsOf } from "./episodes";
+import { foodOf } from "./food";
 import { visitsOf } from "./inspections";
 import { readingsOf } from "./readings";
 import { sceneOf, type Scene } from "./scene";
@@ -13,13 +14,15 @@ import { timingsOf } from "./timings";
 function workOf(scene: Scene) {
   const visits = visitsOf(scene).map((visit) => withVisitSignal(scene, visit));
   const tempLogs = [...withReadingSignals(scene, readingsOf(scene)), ...episodeReadingsOf(scene)];
+  const food = foodOf(scene);
   return {
+    ...food,
     inspections: visits.map((visit) => visit.inspection),
     inspectionAnswers: visits.flatMap((visit) => visit.answers),
     tempLogs,
     timerSessions: timingsOf(scene),
     ...checklistsOf(scene),
-    ...actionsOf(scene, visits, tempLogs),
+    ...actionsOf(scene, visits, tempLogs, food.foodLogs),
   };
 }
 

@@ -19,7 +19,8 @@ export type RolledUpRecords = Pick<
   | "inspections"
   | "timerSessions"
   | "actions"
->;
+> &
+  Partial<Pick<ChainRecords, "foodLogs">>;
 
 function byStoreDay<Record extends { storeId: string; date: string }>(records: readonly Record[]) {
   const groups = groupBy(records, ({ storeId, date }) => storeId + date);
@@ -29,6 +30,7 @@ function byStoreDay<Record extends { storeId: string; date: string }>(records: r
 /** What the rollup job would have left, with the marks that keep it going from tomorrow. */
 export function rollupsOf(chain: RolledUpRecords, now: number) {
   const tempLogs = byStoreDay(chain.tempLogs);
+  const foodLogs = byStoreDay(chain.foodLogs ?? []);
   const checklistLogs = byStoreDay(chain.checklistLogs);
   const inspections = byStoreDay(chain.inspections);
   const timerSessions = byStoreDay(chain.timerSessions);
@@ -46,6 +48,7 @@ export function rollupsOf(chain: RolledUpRecords, now: number) {
       templates: chain.checklistTemplates,
       equipment: equipment[store.id] ?? [],
       tempLogs: withRuns(store.id, date),
+      foodLogs: foodLogs(store.id, date),
       checklistLogs: checklistLogs(store.id, date),
       inspections: inspections(store.id, date),
       timerSessions: timerSessions(store.id, date),
