@@ -32,7 +32,7 @@ function sourcesFor(me, chain, unit) {
         actions: chain.actions.filter(({ status }) => OUTSTANDING.includes(status)),
       }),
     dated: async (collection, storeIds, range) =>
-      at(storeIds, chain[collection]).filter(({ date }) => isWithin(date, range)),
+      at(storeIds, chain[collection] ?? []).filter(({ date }) => isWithin(date, range)),
     actions: async (storeIds, { status, changedSince }) =>
       at(storeIds, chain.actions).filter(
         (action) => action.status === status || action.updatedAt >= changedSince,
@@ -59,7 +59,13 @@ export function conversation({ as = "admin", unit = "F", chain = SAMPLE } = {}) 
     thread = JSON.parse(JSON.stringify(reply.thread));
     const markdown = `${composeNote(reply)}\n\n${markdownOf(reply.footer ?? [])}`.trim();
     const text = noteParagraphs(markdown, (userId) => userOf(userId).displayName).join("\n");
-    return { outcome: reply.outcome, prompts: reply.prompts, markdown, text };
+    return {
+      outcome: reply.outcome,
+      prompts: reply.prompts,
+      strangeWords: reply.strangeWords,
+      markdown,
+      text,
+    };
   };
 }
 

@@ -15,7 +15,7 @@ import type { TimerTarget } from "../timing";
 export const MOST_RECORDS = 20_000;
 
 export type DatedCollection =
-  "inspections" | "tempLogs" | "checklistLogs" | "timerSessions" | "actions";
+  "inspections" | "tempLogs" | "foodLogs" | "checklistLogs" | "timerSessions" | "actions";
 
 /** All that an answer can draw on. It holds the asker's stores and no other. */
 export interface ChatSources {

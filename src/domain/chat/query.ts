@@ -91,6 +91,8 @@ export interface Grouping {
   /** On each group's figure. */
   having?: Bound[];
   role?: Role;
+  /** The second is asked for. */
+  runnerUp?: boolean;
   /** Stores whose place among the others is asked for. */
   spotlight?: string[];
 }

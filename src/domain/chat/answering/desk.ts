@@ -2,6 +2,7 @@ import { isSubset } from "es-toolkit/array";
 import { data, type Phrase } from "../../coach/phrase";
 import type { Equipment } from "../../equipment";
 
+import { UNKNOWN_ITEM } from "../../reportRows";
 import type { DayEntry } from "../../reports/dayEntry";
 import { isWithin, periodBefore, type DateRange } from "../../reports/period";
 import type { Report } from "../../reports/report";
@@ -44,7 +45,7 @@ export function deskOf(sources: ChatSources, horizon: Horizon) {
   return {
     ...{ ...horizon, sources, stores, items, pieces, storesIn, idsIn, report },
     storeName: (id: string): Phrase => data(stores.get(id)?.name ?? ""),
-    itemText: (id: string): Phrase => data(items.get(id)?.text ?? "An earlier item"),
+    itemText: (id: string): Phrase => data(items.get(id)?.text ?? UNKNOWN_ITEM),
 
     /** A report also holds the period before it, so one often serves for two ranges. */
     async days(scope: Scope): Promise<DayEntry[]> {

@@ -153,6 +153,7 @@ export function detailText(
     mean !== null &&
     `averaging ${amountText(mean, measure, desk)}`;
   const withinTarget = percentText(shareOf(all - countIn(entries, "overTarget"), all) ?? 0);
+  const differentItems = uniq(matching.map(({ keys }) => keys.item)).length;
   const waiting = countIn(entries, "overdue");
   const duties = [
     inState("onTime"),
@@ -161,7 +162,8 @@ export function detailText(
     waiting > 0 && `${grouped(waiting)} overdue but still possible`,
   ];
   const details: Record<Subject, (string | false)[]> = {
-    ...{ checks: duties, checklists: duties, logs: duties, items: [] },
+    ...{ checks: duties, checklists: duties, logs: duties },
+    items: [differentItems > 1 && counted(differentItems, "different item")],
     inspections: [average, spread],
     readings: [spread, !isTested(measure) && inState("flagged")],
     timings:

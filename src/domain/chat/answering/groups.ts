@@ -7,6 +7,7 @@ import { askBack } from "../declined";
 import {
   standsNow,
   type Dimension,
+  type Direction,
   type Grouping,
   type Measure,
   type MeasureQuery,
@@ -126,17 +127,21 @@ async function passing(groups: Group[], query: GroupsQuery, total: Tally, desk: 
     }),
   );
   const name = figureName(query, desk);
-  const plain = { "above 0": "", "exactly 0": "no " }[tests.join()];
+  const said = tests.join(" and ");
+  const amount =
+    { "above 0": "", "exactly 0": "no " }[said] ??
+    `${said.replace("above", "more than").replace("below", "fewer than")} `;
   const test =
-    plain === undefined
-      ? `${stat === "mean" ? "an" : "a"} ${name} ${tests.join(" and ")}`
-      : name.replace("number of ", plain);
+    stat === "count"
+      ? name.replace("number of ", amount)
+      : `${stat === "mean" ? "an" : "a"} ${name} ${said}`;
   return { kept, test };
 }
 
 function leaderText(ranked: Group[], query: GroupsQuery, desk: Desk): Phrase | null {
-  const [leader] = ranked;
-  const { first, by, spotlight } = query;
+  const { by, spotlight, runnerUp } = query;
+  const leader = ranked[runnerUp ? 1 : 0];
+  const first = query.first && `${runnerUp ? "second " : ""}${query.first}`;
   if (!leader || !first || leader.tally.value === null) return null;
   const name = say`${figureName(query, desk)}${narrowedText(query, by, desk)}`;
   const shown = (group: Group) => fullFigure(group.tally, query, desk, group.measure);
@@ -211,6 +216,18 @@ export async function rankedGroups(asked: GroupsQuery, desk: Desk) {
   return { query, total, groups, test, ranked: [...sorted, ...blank] };
 }
 
+/** "The slowest drive-thru time" may mean a store's average, so that is given beside the record. */
+export async function leadingStore(measure: Measure, first: Direction, desk: Desk) {
+  if (measure.subject === "actions" || measure.latestEach || desk.storesIn(measure).length < 2)
+    return null;
+  const { query, ranked, total } = await rankedGroups(
+    { ...measure, form: "groups", by: "store", first },
+    desk,
+  );
+  const says = leaderText(ranked, query, desk);
+  return says && factOf(says, query, total);
+}
+
 export function groupFact({ label, tally, measure }: Group, query: Measure, desk: Desk) {
   const shown = query.subject === "timings" && query.stat === "mean" ? fullFigure : linkedFigure;
   return factOf(say`${label}: ${shown(tally, query, desk, measure)}`, query, tally);
@@ -234,7 +251,11 @@ export async function groupsAnswer(asked: GroupsQuery, desk: Desk): Promise<Answ
     !(query.subject === "inspections" && by === "category") &&
     !mixesEquipment(total.entries, query);
   const each =
-    stat === "count" && !first && having.length === 0 && groups.length > 1 && by !== "lane";
+    stat === "count" &&
+    !first &&
+    having.length === 0 &&
+    groups.length > 1 &&
+    (by === "store" || by === "day");
   const average = each
     ? ` That is ${round(total.hits / groups.length, 1)} for each ${GROUP_NOUNS[by][0]} on average.`
     : "";
@@ -251,9 +272,8 @@ export async function groupsAnswer(asked: GroupsQuery, desk: Desk): Promise<Answ
   const worthListing = isEmpty
     ? []
     : ranked.filter(({ tally }) => !isLong || tally.hits > 0).slice(0, most);
-  const [winner, runnerUp] = ranked;
-  const isSingledOut =
-    winner && (runnerUp ? first && winner.tally.value !== runnerUp.tally.value : true);
+  const [winner, next] = ranked.slice(query.runnerUp ? 1 : 0);
+  const isSingledOut = winner && (next ? first && winner.tally.value !== next.tally.value : true);
   const piece = by === "piece" && isSingledOut ? desk.pieces.get(winner.keys[0] ?? "") : undefined;
   const focus = spotlight ?? (isSingledOut && !most ? winner.keys : undefined);
   const several =

@@ -3,6 +3,8 @@ import { dateText, localClock, localDate } from "../../calendar";
 import { CHECKLIST_NAMES } from "../../checklist";
 import { data, link, person, say, type Phrase } from "../../coach/phrase";
 import { dueOn, dutyStatus, type Duty } from "../../dueLogs";
+import { FOOD_KIND_NAMES } from "../../food/foodLimits";
+import { FOOD_STATUS_NAMES, isFoodFlag } from "../../food/foodLog";
 import { dayPartOf } from "../../reports/dayParts";
 import { countDuties, tallyDuties, type DutyCounts } from "../../reports/dutyTally";
 import { datesIn } from "../../reports/period";
@@ -25,7 +27,7 @@ const partAt = (startedAt: number, store: Store) => dayPartOf({ startedAt }, sto
 const whereAndWhen = (store: Store, date: string, at: number) =>
   say`${data(store.name)}, ${dateText(date)} at ${localClock(at, store.timezone)}`;
 
-export async function readingEntries(measure: Measure, desk: Desk): Promise<Entry[]> {
+async function equipmentEntries(measure: Measure, desk: Desk): Promise<Entry[]> {
   const [logs] = await Promise.all([desk.dated("tempLogs", measure), desk.equipment(measure)]);
   const { unit } = desk.sources;
   return standingReadings(logs).flatMap((reading): Entry | [] => {
@@ -49,6 +51,32 @@ export async function readingEntries(measure: Measure, desk: Desk): Promise<Entr
       states: { flagged: outOfRange, tooWarm, tooCold: outOfRange && !tooWarm },
     };
   });
+}
+
+async function foodEntries(measure: Measure, desk: Desk): Promise<Entry[]> {
+  return (await desk.dated("foodLogs", measure)).flatMap((log): Entry | [] => {
+    const { id, storeId, date, startedAt: at, userId, food, kind, status } = log;
+    const store = desk.stores.get(storeId);
+    if (!store) return [];
+    const path = `/food/${id}`;
+    const line = () =>
+      say`${whereAndWhen(store, date, at)}: ${data(food)} (${FOOD_KIND_NAMES[kind]}), ${link(FOOD_STATUS_NAMES[status].toLowerCase(), path)}, by ${person(userId)}`;
+    return {
+      ...{ id, storeId, date, count: 1, record: { at, path, line } },
+      keys: { person: userId, part: partAt(at, store) },
+      states: { flagged: isFoodFlag(log) },
+    };
+  });
+}
+
+/** As in Reports, a check of food or a cooling batch counts as a reading, though in no average. */
+export async function readingEntries(measure: Measure, desk: Desk): Promise<Entry[]> {
+  const { facets, stat, latestEach, bounds, conditions } = measure;
+  const isOfDegrees =
+    stat === "mean" || bounds.length > 0 || conditions.some(({ state }) => state !== "flagged");
+  const isOfEquipment = facets.equipment || latestEach || isOfDegrees;
+  const parts = [equipmentEntries(measure, desk), isOfEquipment ? [] : foodEntries(measure, desk)];
+  return (await Promise.all(parts)).flat();
 }
 
 export async function timingEntries(measure: Measure, desk: Desk): Promise<Entry[]> {

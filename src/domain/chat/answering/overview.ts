@@ -54,7 +54,7 @@ async function summaryOf(
       const was =
         before.value === null || before.all === 0
           ? ""
-          : `, from ${valueText(before.value, measure, desk)}`;
+          : `; before, ${valueText(before.value, measure, desk)}`;
       return factOf(say`${title}: ${linkedFigure(current, measure, desk)}${was}`, measure, current);
     }),
   );

@@ -88,9 +88,10 @@ export async function whyAnswer(
   desk: Desk,
 ): Promise<Answer> {
   const { subject, facets, stat, conditions } = query;
-  const lead = standsNow(query)
-    ? await figureAnswer(query, desk)
-    : await changeAnswer({ ...query, form: "change" }, desk);
+  const lead =
+    standsNow(query) || query.latestEach
+      ? await figureAnswer(query, desk)
+      : await changeAnswer({ ...query, form: "change" }, desk);
   const splits = SPLITS[subject].filter(
     (by) => !facets[by] && !(by === "category" && stat !== "mean"),
   );
@@ -104,7 +105,8 @@ export async function whyAnswer(
   if (desk.storesIn(query).length > 1) splits.unshift("store");
   for (const by of splits) sections.push(await worstBy(split, by, desk));
   if (subject === "inspections") {
-    const fails = plainMeasure(query, "items", "failed");
+    const { latestEach, looksBack } = query;
+    const fails = { ...plainMeasure(query, "items", "failed"), latestEach, looksBack };
     fails.conditions.push(...conditions.filter(({ state }) => state === "critical"));
     sections.push(await worstBy(fails, "item", desk));
   }

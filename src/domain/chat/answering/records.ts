@@ -3,16 +3,17 @@ import { omit } from "es-toolkit/object";
 import type { Fact } from "../../coach/fact";
 import { say, strong } from "../../coach/phrase";
 import { secondsText } from "../../timing";
+import { counted } from "../../wording";
 import { isTested, type Measure, type MeasureQuery } from "../query";
 import { listOfFirst, paragraph, type Answer } from "./answer";
 import type { Desk } from "./desk";
 import { keyOf, tallyOf, type Entry, type Tally } from "./entry";
 import { factOf, fullFigure, remark } from "./figureText";
 import { gather } from "./gather";
-import { groupsAnswer, mixesEquipment, rangesOf, requireOneKind } from "./groups";
+import { groupsAnswer, leadingStore, mixesEquipment, rangesOf, requireOneKind } from "./groups";
 import { titleOf } from "./labels";
 
-const EXAMPLES = 5;
+const EXAMPLES = 8;
 
 const recordFact = ({ id, record }: Entry) => remark(record?.line() ?? [], [id]);
 const newestFirst = (entries: Entry[]) => orderBy(entries, [({ record }) => record?.at], ["desc"]);
@@ -39,13 +40,19 @@ async function companion(measure: Measure, { entries }: Tally, desk: Desk): Prom
     return figureFact({ ...measure, facets: omit(facets, ["person"]) }, desk);
   if (frame === "done" && !isTested(measure))
     return figureFact({ ...measure, frame: "raised", conditions: [{ state: "done" }] }, desk);
+  if (subject === "checks" && measure.stat === "rate" && !facets.round)
+    return figureFact(
+      { ...measure, subject: "readings", conditions: [{ state: "flagged", negated: true }] },
+      desk,
+    );
   if (subject !== "timings" || !facets.lane) return null;
   const target = (await desk.sources.targets()).find(
     ({ lane }) => lane === facets.lane?.flat().join(),
   );
   const { mean } = tallyOf(entries, { ...measure, conditions: [], bounds: [] });
   if (!target || mean === null) return null;
-  const verdict = mean > target.targetSeconds ? "over" : "within";
+  const gap = counted(Math.abs(mean - target.targetSeconds), "second");
+  const verdict = `${gap} ${mean > target.targetSeconds ? "over" : "inside"}`;
   return remark(
     say`The average of ${secondsText(mean)} is ${verdict} the current target of ${secondsText(target.targetSeconds)}.`,
     [target.id],
@@ -59,13 +66,14 @@ export async function figureAnswer(asked: Measure, desk: Desk): Promise<Answer> 
   if (mixesEquipment(entries, query))
     return groupsAnswer({ ...query, form: "groups", by: "equipment" }, desk);
   const tally = tallyOf(entries, query);
-  const { matching } = tally;
-  const isFew = matching.length <= EXAMPLES && matching.every(({ record }) => record);
+  // "Did they pass their last inspection?" is owed that inspection either way.
+  const examples = query.latestEach && query.subject !== "items" ? entries : tally.matching;
+  const isFew = examples.length <= EXAMPLES && examples.every(({ record }) => record);
   return {
     ranges: rangesOf(query),
     sections: [
       paragraph(headline(tally, query, desk), await companion(query, tally, desk)),
-      ...listOfFirst(isFew ? newestFirst(matching) : [], recordFact),
+      ...listOfFirst(isFew ? newestFirst(examples) : [], recordFact),
     ],
   };
 }
@@ -120,6 +128,7 @@ export async function recordsAnswer(
         ? paragraph(remark(say`${strong(titleOf(query, desk))}${order}`))
         : paragraph(headline(tally, summary, desk), await companion(query, tally, desk)),
       ...listOfFirst(shown, recordFact),
+      paragraph(sort === "amount" && !onePer && (await leadingStore(query, first, desk))),
     ],
   };
 }

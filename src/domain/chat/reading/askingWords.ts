@@ -5,27 +5,30 @@ const STORES = "(stores|locations|restaurants|sites|shops|branches)";
 const WE = "(i|we|they)";
 const GETTING = "(getting|got|gotten|get|gets|trending|become|becoming)";
 const MEND =
-  "(fix|do|tackle|address|prioritise|prioritize|improve|work on|focus on|focus|look at|start|worry about|be worried about|be focusing on|be working on|visit|go|pay attention to|deal with)";
+  "(fix|do|tackle|address|prioritise|prioritize|improve|work on|focus on|focus|look at|start|worry about|be worried about|be focusing on|be working on|visit|go|pay attention to|spend my time|spend time|concentrate on|deal with)";
 
 const ASKS: Entry[] = [
   ["what, anything", "ask:what"],
   [
-    "which( 1| ones|), what (is|are|was|were) (the|our), list, show, give, get me, pull( up|), display, find, name, see, tell",
+    "which( 1| ones|), what (is|are|was|were) (the|our), list, show, give, gimme, get me, look up, bring up, pull( up|), display, find, name, see, tell",
     "ask:which",
   ],
   ["what (inspection|inspections|audits)", "ask:which", "noun:inspection"],
   ["are there, do we have", "weHave"],
   ["did i do", "me", "iDid", "past"],
   ["is there, (can you |please )check( if| whether| on|), check (if|whether|on)", "ask:whether"],
-  ["(was|were) there, (has|have) there been", "past"],
+  ["(was|were) there, (has|have) there been", "past", "wereThere"],
   [
-    "how, how (well|good|bad|badly|much), overview, summary, summari(se|ze), sum up, recap, rundown, run down, snapshot, status, update, report, numbers, stats, figures, metrics, scorecard, what happened, what is (going on|happening|up), catch me up, brief me, ok, okay, alright, (look|looks|looking) like",
+    "picture, situation, how, how (well|good|bad|badly|much), overview, summary, summari(se|ze), sum up, recap, rundown, run down, snapshot, status, update, report, numbers, stats, figures, metrics, scorecard, what happened, what is (going on|happening|up|the deal|the story), catch me up, brief me, ok, okay, alright, (look|looks|looking) like",
     "ask:how",
   ],
-  ["who, whom, whose, anyone, anybody, someone, everyone, everybody", "ask:who"],
+  ["who, whom, whose, anyone, anybody, someone", "ask:who"],
+  ["everyone, everybody", "by:store", "each"],
+  ["when, (what|which) date, date of, what time", "ask:when"],
   [
-    "when, (what|which) date, date of, what time, how long (ago|since|has it been since), (how many |)days since",
+    "how long (ago|since|has it been since), (how many |)days (has it been |)since, how many days ago",
     "ask:when",
+    "order:latest",
   ],
   [
     "why, how come, explain, reason(s|), (root |)cause(s|d|), causing, (is|are) driving, what is behind, (what is|what went|went|is going) wrong, wrong with, hurting, (dragging|pulling|bringing|dragged)( down|)",
@@ -60,12 +63,12 @@ const FIGURES: Entry[] = [
   ["averag(e|es|ed|ing), mean, typical(ly|), usual(ly|)", "stat:mean"],
   ["(what |)(percent|percentage|share|proportion|fraction), rate(s|), ratio", "stat:rate"],
   [
-    "how long, how (fast|quick|quickly|slow), (does|did) it take, seconds, minutes, how many (seconds|minutes)",
+    "how long, how (fast|quick|quickly|slow), (does|did|is) it (take|taking), seconds, minutes, how many (seconds|minutes|hours)",
     "stat:duration",
   ],
   ["single, individual", "single"],
   [
-    "repeat(s|ed|edly|ing|)( offender| offenders|), recurring, keep(s|), kept, again and again, over and over, chronic, consistently",
+    "(keep|keeps) (coming|showing|popping) (up|back), repeat(s|ed|edly|ing|)( offender| offenders|), recurring, keep(s|), kept, again and again, over and over, chronic, consistently",
     "repeat",
   ],
 ];
@@ -116,7 +119,7 @@ const ORDERS: Entry[] = [
   ["slow(ly|)", "order:slowest", "vague"],
   ["so (many|much|often), a lot( of|), lots of", "order:most", "vague"],
   [
-    "rank(s|ed|ing|ings|), leaderboard, league table, standings, stand(s|), sort(ed|), in order",
+    "rank(s|ed|ing|ings|), order, ordered, leaderboard, league table, standings, stand(s|), sort(ed|), in order",
     "rank",
   ],
 ];
@@ -183,7 +186,10 @@ const GROUPS: Entry[] = [
   ["(piece of |pieces of |)equipment, unit(s|), appliance(s|)", "by:piece"],
   ["(type|types|kind|kinds) of equipment, equipment type(s|)", "by:equipment"],
   ["lane(s|), station(s|)", "by:lane"],
-  ["daypart(s|), day part(s|), (part|parts|time|times) of (the |)day, meal period(s|)", "by:part"],
+  [
+    "daypart(s|), day part(s|), (part|parts|time|times) of (the |)day, meal period(s|), what time of (the |)day",
+    "by:part",
+  ],
   ["(day|days) of (the |)week, weekday", "by:weekday"],
   ["(which|what|by|per|each) (round|check time)", "by:round", "noun:check"],
   ["day, days, dates", "by:day"],
@@ -195,7 +201,12 @@ const GROUPS: Entry[] = [
 
 const LINKS: Entry[] = [
   ["not", "not"],
-  ["no, never, without, none, free of, nobody", "none"],
+  ["no, without, none, free of, nobody, nothing", "none"],
+  ["never( 1 times|)", "none", "ever"],
+  ["always, every time, (did|do|does) all (of |)(their|its)", "always"],
+  ["both, in common", "both"],
+  ["(second|2nd)( place|), runner up", "second"],
+  ["should", "noun:target"],
   ["any", "any"],
   ["or", "or"],
   [
@@ -205,7 +216,7 @@ const LINKS: Entry[] = [
   ["i, my, mine, (to|by|on) me, myself", "me"],
   ["now, right now, currently, current, at the moment, at present, as of (now|today), atm", "now"],
   [
-    "ever, (of |)all time, in total, altogether, so far, to date, on record, history, historically, since (the |)(start|beginning), since we (started|began)",
+    "ever, (of |)all time, in total, altogether, so far, to date, on record, lifetime, history, historically, since (the |)(start|beginning), since we (started|began)",
     "ever",
   ],
   [
@@ -213,7 +224,7 @@ const LINKS: Entry[] = [
     "past",
   ],
   [
-    "log, logged, record(ed|), took, take(s|n|), taking, ran, run, conduct(ed|s|), performed, carried out, submit(ted|s|), entered, checked, made",
+    "log, logged, record(ed|), took, take(s|n|), taking, ran, run, conduct(ed|s|), performed, carried out, submit(ted|s|), entered, checked, made, gave, gives, measured, captured, temped, probed, put in, knocked out",
     "did",
   ],
   ["(what|how) about, same( thing| question|)( for| but|), instead, also, as well, too", "also"],
@@ -228,15 +239,16 @@ const LINKS: Entry[] = [
 
 const FILLERS: Entry = [
   `a, an, the, is, are, am, be, been, being, do, does, doing, has, have, having, get, gets, getting, of, at, in, on, for, to, from, by, with, and, but, as, about, across, over, during, among, between, within, into, out of, regarding, in terms of, when it comes to, based on, wise,
-  we, us, our, me, you, your, this, that, all, both, some, just, only, so, then, still, yet, already, really, actually, very, exactly, overall, in general, generally, combined, whole, entire, all day, recent, recently, lately, these days, ones,
-  can, could, would, should, will, may i, please, pls, plz, thanks, thank you, thx, hey, hi, yo, good morning, coach, um, hmm, quick question, (a |)quick (look|1), (i |)(want|need|would like|like) to (know|see), i (want|need|wonder), let me (know|see), do you know, remind me, curious, if, whether, need, needs,
+  we, us, our, me, you, your, this, that, all, some, just, only, so, then, still, yet, already, really, actually, very, exactly, overall, in general, generally, combined, whole, entire, all day, different, distinct, specific, specifically, particular, recent, recently, lately, these days, ones,
+  can, could, would, may i, please, pls, plz, thanks, thank you, thx, hey, hi, yo, good morning, coach, um, hmm, quick question, (a |)quick (look|1), (i |)(want|need|would like|like) to (know|see), i (want|need|wonder), let me (know|see), do you know, remind me, curious, if, whether, know, wondering, like, again, roughly, approximately, basically, even, either, quickly check, out, sorry, wait what, let us, lets,
+  there is, that is, make, makes, manage to, managed to, end(ed|) up( with|), come (in at|out|back)(| as| at), came (in at|out|back)(| as| at), show(s|ed|ing) up( in|), turn(s|ed) up, rack(ed|ing) up, showing, seeing, seen, saw, carrying, holding, holds, waiting on, system, the app, linewalk, line (of|on), side, front, mark, amount, value, figure, specific, period, stretch, calendar, actual, own, regards to, respect to, related to, throughout, amongst,
   go, going, goes, gone, come, look, looks, looking, perform, performs, performing, performance, running, sitting at, at all, thing, things, stuff, team, crew, guys, data, info, details, records, level, levels, number, receive, earn, happen, happening, occur, holding up, turn out, shaping up`,
 ];
 
 /** Real words that the records know nothing of, listed so that none is taken for a typo. */
 const FOREIGN: Entry = [
   `sale(s|), sell, sold, revenue, profit(s|), cost(s|), labor, labour, payroll, wage(s|), pay, paid, price(s|), money, budget, $, €, £, inventory, supplier(s|), schedule(s|d|), shift(s|), hire(d|), fire(d|), quit, turnover, train(ed|ing), overtime, weather, review(s|), customer(s|), guests, complaint(s|), satisfaction, traffic, busiest, busy, food waste, wasted, health (department|inspector|inspection),
-  predict(ion|), forecast, expect(ed|), likely, next, future, will (be|we|it|they), going to, may (be|have|need), median, percentile, deviation, variance, photo(s|), note(s|), comment(s|), password, email, phone, address, delete, send, assign, schedule, stole, lease, worth, state, plan, mark, stop, start(ed|), store hours`,
+  predict(ion|), forecast, expect(ed|), likely, next, future, will, as of, need(s|), going to, may (be|have|need), median, percentile, deviation, variance, photo(s|), note(s|), comment(s|), password, email, phone, address, delete, send, assign, schedule, stole, lease, worth, state, plan, stop, start(ed|), store hours`,
   "foreign",
 ];
 

@@ -7,6 +7,7 @@ import { isOf, type Mark, type Meaning, type Tag } from "./meaning";
 import type { Token } from "./tokens";
 
 const LONGEST_LIST = 25;
+const FAULTS = ["failed", "missed", "flagged", "late", "overdue", "critical"];
 
 /** A tag, with the words that it came from and those on either side of them. */
 interface Placed {
@@ -25,7 +26,7 @@ export function holds<Key extends string>(tag: Tag | undefined, key: Key): tag i
 /** Gives what a tag becomes among its neighbours, or nothing to leave it be. */
 type Rule = (
   here: Placed,
-  around: { last?: Placed; ahead: Placed[] },
+  around: { last?: Placed; behind: Placed[]; ahead: Placed[] },
   sources: ChatSources,
 ) => Tag[] | undefined;
 
@@ -108,9 +109,11 @@ const RULES: Rule[] = [
     return counts ? [{ bound: { ...tag.bound, unit: "records" } }] : undefined;
   },
   // "better than last week", "compared with June", "up from May"
-  ({ tag, text }, { last }) => {
-    const isComparedWith = last?.tag === "compare" && last.text !== "compare";
-    const isComparedTo = last?.text === "compare" && /^(to|with)$/.test(last.after);
+  ({ tag, text }, { last, behind }) => {
+    const isComparedWith = behind.some((each) => each.tag === "compare" && each.text !== "compare");
+    const isComparedTo = behind.some(
+      (each) => each.text === "compare" && /^(to|with)$/.test(each.after),
+    );
     const isStart = isOf(last?.tag, "change") && text.startsWith("from");
     return holds(tag, "period") && (isComparedWith || isComparedTo || isStart)
       ? [tag, "yardstick"]
@@ -123,6 +126,15 @@ const RULES: Rule[] = [
       ? [here.tag, "joined"]
       : undefined;
   },
+  // "Due by Friday" is not "due on Friday".
+  ({ tag, before }) => (holds(tag, "period") && before === "by" ? notFollowed() : undefined),
+  // "passed all", "missed every"
+  ({ tag, after }, { ahead }) =>
+    holds(tag, "state") &&
+    /^(all|every)$/.test(after) &&
+    !ahead.some((each) => isOf(each.tag, "by"))
+      ? [tag, "always"]
+      : undefined,
   // "0 flags"
   ({ tag }, { ahead: [next] }) =>
     holds(tag, "number") &&
@@ -131,22 +143,37 @@ const RULES: Rule[] = [
       ? ["none"]
       : undefined,
   // "without Elm Street", "did not miss any", "has not been inspected"
-  (here, { ahead }) => {
-    const { tag, text } = here;
+  (here, { last, ahead }) => {
+    const { tag, text, after } = here;
     const [next] = ahead;
     if (text === "without" && holds(next?.tag, "facet") && next.tag.facet === "store")
       return ["except"];
     if (tag !== "not") return;
-    const hasState = ahead.some((each) => holds(each.tag, "state"));
-    return !hasState || ahead.some((each) => each.tag === "any" || each.tag === "single")
-      ? ["none"]
-      : undefined;
+    if (holds(next?.tag, "facet") && /^(at|in|on|for|during|from|by)$/.test(after))
+      return ["except"];
+    if (holds(next?.tag, "bound") || isOf(next?.tag, "change") || isOf(next?.tag, "order"))
+      notFollowed();
+    const state = ahead.map((each) => each.tag).find((each) => holds(each, "state"));
+    // Stores that "did not fail" have no fails, but those that "did not finish" have something unfinished.
+    const isClearOf =
+      (isOf(last?.tag, "by") || last?.tag === "ask:who" || here.before === "did") &&
+      state &&
+      FAULTS.includes(state.state) &&
+      !state.negated;
+    const hasNone =
+      /^(have|had|get|got|gotten)$/.test(after) ||
+      ahead.some((each) => each.tag === "any" || each.tag === "single");
+    return !state || isClearOf || hasNone ? ["none"] : undefined;
   },
 ];
 
 function applied(placed: Placed[], rule: Rule, sources: ChatSources): Placed[] {
   return placed.flatMap((here, at) => {
-    const tags = rule(here, { last: placed[at - 1], ahead: placed.slice(at + 1) }, sources);
+    const tags = rule(
+      here,
+      { last: placed[at - 1], behind: placed.slice(0, at), ahead: placed.slice(at + 1) },
+      sources,
+    );
     return tags?.map((tag) => ({ ...here, tag })) ?? here;
   });
 }

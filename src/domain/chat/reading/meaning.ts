@@ -72,6 +72,9 @@ type Flag =
   | "single"
   | "repeat"
   | "quoted"
+  | "always"
+  | "both"
+  | "second"
   // Whose records, and when.
   | "chain"
   | "me"
@@ -95,7 +98,8 @@ type Flag =
   | "joined"
   | "yardstick"
   | "iDid"
-  | "weHave";
+  | "weHave"
+  | "wereThere";
 
 export type Mark =
   { [Family in keyof Families]: `${Family}:${Families[Family]}` }[keyof Families] | Flag;

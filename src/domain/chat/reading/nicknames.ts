@@ -33,7 +33,6 @@ export const ITEM_NICKNAMES: Record<string, string> = {
   thermometers: "(probe |)thermometer(s|)",
   exits: "(fire |)(exits|extinguishers)",
   "cold-holding": "cold (holding|hold)",
-  cooking: "(cooking|cook) (temp|temps|temperature|temperatures)",
   "raw-separation": "cross contamination, raw (meat|separation)",
   "allergen-contact": "allergy orders, allergen (contact|handling), allergen(s|)",
   "date-labels":

@@ -1,4 +1,4 @@
-import { casual } from "chrono-node/en";
+import { casual } from "chrono-node";
 import dayjs from "dayjs";
 import { addDays, daysBetween, weekdayOf } from "../../calendar";
 import { periodBefore } from "../../reports/period";
@@ -20,6 +20,7 @@ const UNIT = "(week|month|quarter|year)";
 const UNITS = "(days|day|d|weeks|week|months|month|years|year)";
 /** A date with no year that lies further ahead than this is last year's. */
 const DAYS_AHEAD = 60;
+const LONG_AGO = "2000-01-01";
 
 const DAYS_IN: Record<CalendarUnit, number> = {
   day: 1,
@@ -81,6 +82,15 @@ const READERS: [string, Reader][] = [
   ["today", (_, today) => whole("day", today)],
   ["(?:the )?day before yesterday", (_, today) => whole("day", today, 2)],
   ["yesterday", (_, today) => whole("day", today, 1)],
+  [
+    `(?:the )?(first|second|1st|2nd) half of (${MONTH})`,
+    ([, half = "", name], today) => {
+      const { from, to } = ofYear("month", placeIn(MONTHS, name), today);
+      return /^(f|1)/.test(half)
+        ? { from, to: addDays(from, 14) }
+        : { from: addDays(from, 15), to };
+    },
+  ],
   ["tomorrow", (_, today) => whole("day", today, -1)],
   [`(?:the )?${UNIT} before last(?! ${UNIT})`, ([, unit], today) => whole(unitOf(unit), today, 2)],
   [
@@ -172,7 +182,7 @@ const READERS: [string, Reader][] = [
 const POINTS = READERS.map(([pattern, read]) => ({ pattern: opening(pattern), read }));
 
 const LEAD = opening(
-  "since(?: the (?:start|beginning) of)?|after|from|between|(?:the )?week (?:of|starting)",
+  "since(?: the (?:start|beginning) of)?|after|before|prior to|from|between|(?:the )?week (?:of|starting)",
 );
 const JOIN = opening("to|through|until|till|and");
 
@@ -201,6 +211,8 @@ export function periodAt(words: readonly string[], today: string): Match | null 
 
   if (lead.includes("week"))
     return period.unit === "day" ? found(end, whole("week", period.from)) : null;
+  if (/^(before|prior)/.test(lead))
+    return found(end, { from: LONG_AGO, to: addDays(period.from, -1) });
   if (lead === "after") return found(end, { from: addDays(period.to, 1), to: today });
   if (lead.startsWith("since")) {
     const ends: Period["ends"] = period.unit && [period, whole(period.unit, today)];

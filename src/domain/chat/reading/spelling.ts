@@ -15,7 +15,7 @@ function slipsBetween(typed: string, meant: string, isName: boolean): number {
   if (typed[0] !== meant[0]) return Infinity;
   const edits = distance(typed, meant);
   if (edits === 2 && lettersOf(typed) === lettersOf(meant)) return 0.5;
-  if (edits === 2) return typed.length >= 8 ? 2 : Infinity;
+  if (edits === 2) return typed.length >= 8 && typed.at(-1) === meant.at(-1) ? 2 : Infinity;
   if (edits > 2) return Infinity;
   if (meant.length > typed.length || typed.replace(/(.)\1/, "$1") === meant) return 0.75;
   return typed.length >= (isName ? 5 : 6) ? 1 : Infinity;

@@ -49,6 +49,21 @@ const REPHRASINGS: [RegExp, string][] = [
     "$1 $2 of the $3",
   ],
   [/^will\b/, "predict"],
+  [
+    /^(what (?:did|was|were) .*)\b(find|found|turn up|catch|get wrong|miss(?=.* (?:inspection|audit)))\b/,
+    "$1 failed",
+  ],
+  [/\b(which|what) (stores?|locations?) (is|are) hurting\b/, "which $2 worst"],
+  [/\b(got|get|gets|made it|went|go|goes) through\b/g, "got"],
+  [/\bhow (hot|warm|high) (did|has) (.+) (get|gotten|go)\b/, "highest temperature $3"],
+  [/\bhow (cold|low) (did|has) (.+) (get|gotten|go)\b/, "lowest temperature $3"],
+  [/\b(close|closed|closes|closing) (.+) out\b(?! of)/, "closed $2"],
+  [/\b(at|in) closing (?=things|issues)/, "$1 completing "],
+  [
+    /\b(beat|beats|beating) (the )?(drive through|window|kitchen) (target|goal)/,
+    "$3 within target",
+  ],
+  [/\b(last|latest|most recent|first|slowest|fastest|worst|best|oldest) 1\b/g, "$1"],
 ];
 
 const BEFORE_A_NAME = /^(does|has|did|is|by)$/;
@@ -87,7 +102,8 @@ export async function tokensOf(text: string, sources: ChatSources, today: string
     const name = phraseAt(rest, properNames);
     const isNumber = /^\d+(\.\d+)?$/.test(rest[0] ?? "");
     // Someone may be called Will, Max or June.
-    const nameFirst = common?.tags.length === 0 || BEFORE_A_NAME.test(words[at - 1] ?? "");
+    const nameFirst =
+      common?.tags.every((tag) => tag === "foreign") || BEFORE_A_NAME.test(words[at - 1] ?? "");
     const readings = compact([
       nameFirst && name,
       boundAt(rest, aboutActions),

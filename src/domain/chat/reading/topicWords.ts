@@ -44,7 +44,7 @@ const INSPECTIONS: Entry[] = [
     "noun:grade",
   ],
   [
-    "fail(ed|ing|), flunk(ed|ing|), bomb(ed|), dinged, marked down, (lose|loses|losing|lost) points",
+    "fail(ed|ing|), flunk(ed|ing|), bomb(ed|), marked (as |)(a |)(fail|failed), cited, written up, docked, dinged, marked down, (lose|loses|losing|lost) points",
     is("failed"),
   ],
   [
@@ -61,7 +61,7 @@ const INSPECTIONS: Entry[] = [
   [`(${VISIT} |line |)(item|items|question|questions)`, "noun:item"],
   ["(failed|failing) checklist (item|items)", is("failed"), "noun:item"],
   [
-    `(previous|prior) (${VISIT}|1), the (1|${VISIT}) before( that| it|)`,
+    `(previous|prior) (${VISIT}|1), (since|from) (the |their |its |)(last|previous) (${VISIT}|time),, the (1|${VISIT}) before( that| it|)`,
     "lastVisit",
     "noun:inspection",
     "change:any",
@@ -115,10 +115,10 @@ const INSPECTIONS: Entry[] = [
 ];
 
 const LOGS: Entry[] = [
-  [`(${TEMP} |)(reading|readings)`, "noun:reading"],
-  [`${TEMP}(s|), how (warm|cold|hot), degrees`, "noun:temperature"],
+  [`(${TEMP} |)(reading|readings), ${TEMP} (entries|entry|records)`, "noun:reading"],
+  [`${TEMP}(s|), how (warm|cold|hot), degrees, read(s|)`, "noun:temperature"],
   [
-    `(red |)flag(s|ged|ging|), (out of|outside|outside of) ${RANGE}, oor, excursion(s|), breach(es|), (bad|unsafe) (${TEMP}|${TEMP}s|reading|readings), ${TEMP} (alert|alerts|alarm|alarms|exception|exceptions|${FAIL})`,
+    `(red |)flag(s|ged|ging|), (out of|outside|outside of) ${RANGE}, oor, off temp, excursion(s|), breach(es|), (bad|unsafe) (${TEMP}|${TEMP}s|reading|readings), ${TEMP} (alert|alerts|alarm|alarms|exception|exceptions|${FAIL})`,
     is("flagged"),
     "noun:temperature",
   ],
@@ -148,8 +148,11 @@ const LOGS: Entry[] = [
     "miss(ed|es|ing|), skip(ped|s|ping|), forg(ot|et|ets|etting|otten), (blew|blowing|blown) off",
     is("missed"),
   ],
-  ["late, tardy", is("late")],
-  ["on time, ontime, timely, on schedule, punctual", is("onTime")],
+  ["late, tardy, after (the |their |its |)(deadline|due date)", is("late")],
+  [
+    "on time, ontime, timely, on schedule, punctual, (by|before) (the |their |its |)(deadline|due date), in time",
+    is("onTime"),
+  ],
   ["(missed|skipped) (or|and) late, late (or|and) (missed|skipped)", isNot("onTime")],
   ["complian(ce|t), timeliness, (keeping|keep|keeps) up( with| on|)", is("compliant")],
   ["food safety", "noun:safety"],
@@ -165,11 +168,14 @@ const LOGS: Entry[] = [
 ];
 
 const TIMINGS: Entry[] = [
-  ["timing(s|), timer(s|)( session| sessions|), car(s|), ticket(s|), orders", "noun:timing"],
+  [
+    "timing(s|), timer(s|)( session| sessions|), car(s|), ticket(s|), orders, vehicle(s|), (timer|timed) (run|runs|entries|readings)",
+    "noun:timing",
+  ],
   ["timed, clocked", "noun:timing", "did"],
   ["time, times", "noun:time"],
   ["speed(s|), speed of service, sos, service speed, service, pace", "noun:speed"],
-  ["(service|wait|waiting) time(s|), wait(s|)", "noun:speed", "noun:time"],
+  ["(service|wait|waiting) time(s|), wait(s|ed|ing|)", "noun:speed", "noun:time"],
   [
     "drive through(s|), drive(thru|through|thrus), drive thrus, drive tru, dt",
     of("lane", "drive_thru"),
@@ -189,7 +195,10 @@ const TIMINGS: Entry[] = [
     `(within|under|on|inside|in|at|at or under|faster than) ${TARGET}, fast enough`,
     isNot("overTarget"),
   ],
-  ["hit(s|ting|), meet(s|ing|), met", isNot("overTarget")],
+  [
+    "hit(s|ting|), meet(s|ing|), met, (beat|beats|beating|make|makes|made|making) (the |)(target|goal)",
+    isNot("overTarget"),
+  ],
   [
     "(target|goal)(s|)( time| times|), limit(s|), (safe|allowed|acceptable) range(s|), threshold(s|), supposed to be",
     "noun:target",
@@ -206,15 +215,22 @@ const TIMINGS: Entry[] = [
 const ACTIONS: Entry[] = [
   [`${ACTION}, to dos, todo(s|), follow up(s|), followup(s|), fixes, correctives`, "noun:action"],
   [`(closing|closing out) (their |his |her |its |)${ACTION}`, is("done"), "noun:action"],
-  ["(open|outstanding) ticket(s|), backlog, workload, plate", is("open"), "noun:action"],
-  ["open, outstanding, pending, unresolved, remaining, left, sitting, active", is("open")],
+  [
+    "(open|outstanding) ticket(s|), to do list, backlog, workload, plate",
+    is("open"),
+    "noun:action",
+  ],
+  [
+    "open, outstanding, pending, unresolved, remaining, remain(s|), left, sitting( on|), active",
+    is("open"),
+  ],
   [
     "overdue, over due, past due, past (the |their |its |)(deadline|due date), (falling |)behind",
     is("overdue"),
   ],
   ["done, complet(e|ed|es|ing), finish(ed|es|ing|), (filled|fill|filling) (in|out)", is("done")],
   [
-    "clos(e|ed|es)( out|), resolv(e|ed|es|ing), fixed, to fix (an |a |)(issue|issues|things|problem|problems)",
+    "clos(e|ed|es)( out|), resolv(e|ed|es|ing), wrapped up, cleared, fixed, to fix (an |a |)(issue|issues|things|problem|problems)",
     is("done"),
   ],
   ["completion, closure, resolution, close rate", is("done"), "stat:rate"],

@@ -16,6 +16,7 @@ const TONE: Mark[] = [
   "also",
   "each",
   "weHave",
+  "wereThere",
   "iDid",
   "refer:place",
   "refer:person",

@@ -52,6 +52,8 @@ export interface Dates {
   given: boolean;
   /** The earlier period, if the question sets two side by side. */
   against?: DateRange;
+  /** The whole month, quarter or year before, if the range is all of one. */
+  previous?: DateRange;
 }
 
 function periodsAsked(clues: Clues, { today }: Horizon): Period[] {
@@ -79,8 +81,12 @@ function periodsAsked(clues: Clues, { today }: Horizon): Period[] {
     if (!areDays && !comparesGroups && from.from !== to.from) return first.ends;
   }
   // "Better than last week" sets this week beside it.
-  const isYardstick = clues.has("yardstick") && !isWithin(today, first);
-  return isYardstick && first.unit ? [whole(first.unit, today), first] : periods;
+  const isYardstick =
+    (clues.has("yardstick") || (compares && clues.has("now"))) &&
+    !comparesOthers &&
+    !isWithin(today, first);
+  if (!isYardstick) return periods;
+  return [first.unit ? whole(first.unit, today) : notFollowed(), first];
 }
 
 export function datesOf(clues: Clues, horizon: Horizon): Dates {
@@ -95,12 +101,14 @@ export function datesOf(clues: Clues, horizon: Horizon): Dates {
     };
   const overlap = against && against.to >= range.from;
   if (third || (overlap && !clues.has("compare"))) notFollowed();
-  return { range, against, given: true };
+  const previous = asked[0]?.to === range.to ? oneBefore(asked[0]) : undefined;
+  return { range, against, previous, given: true };
 }
 
 /** A range beside the period before it or, where records do not go back so far, its two halves. */
-export function sideBySide({ range, against }: Dates, { firstDay }: Horizon) {
+export function sideBySide({ range, against, previous }: Dates, { firstDay }: Horizon) {
   if (against) return { range, against };
+  if (previous && previous.from >= firstDay) return { range, against: previous };
   const from = range.from > firstDay ? range.from : firstDay;
   const half = Math.floor((daysBetween(from, range.to) + 1) / 2);
   const isCovered = periodBefore(range).from >= firstDay || half === 0;

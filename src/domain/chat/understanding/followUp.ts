@@ -172,6 +172,9 @@ function followsOn(clues: Clues, thread: Thread): boolean {
   )
     return true;
   if (clues.has("refer:records") && !clues.touches("store", "person")) return true;
+  const isUnplaced =
+    !clues.touches("store", "person") && !clues.has("chain") && meaning.periods.length === 0;
+  if (clues.has("wereThere", "any") && isUnplaced) return true;
   if (namesTopic(meaning)) {
     // "How many are overdue?" and "at the window?" lack a noun of their own.
     const isPartial =
@@ -179,7 +182,8 @@ function followsOn(clues: Clues, thread: Thread): boolean {
     return (
       isPartial &&
       (meaning.conditions.length > 0
-        ? clues.has("stat:count", "stat:rate", "ask:which") &&
+        ? clues.has("stat:count", "stat:rate", "ask:which", "ask:what") &&
+          meaning.periods.length === 0 &&
           dimensionsOf(meaning.facets).length === 0
         : !asks)
     );
@@ -191,6 +195,9 @@ function followsOn(clues: Clues, thread: Thread): boolean {
       clues.touches("store") &&
       !isEqual(meaning.facets.store, thread.focus.store)) ||
     clues.contrasts().length > 0 ||
+    (clues.has("ask:who") &&
+      clues.has("order:best", "order:worst") &&
+      thread.meaning.facets.store) ||
     (clues.touches("store") && (clues.all("change").length > 0 || clues.has("rank"))) ||
     (clues.all("by").length > 0 &&
       clues.all("order").some((order) => order !== "most" && order !== "least")) ||

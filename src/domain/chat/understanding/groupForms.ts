@@ -1,0 +1,148 @@
+import { omit } from "es-toolkit/object";
+import { LANE_NAMES } from "../../timing";
+import { askBack, notFollowed } from "../declined";
+import {
+  betterEnd,
+  isGood,
+  isTested,
+  type Bound,
+  type Dimension,
+  type MeasureQuery,
+} from "../query";
+import type { Clues } from "./clues";
+import type { Asked } from "./measure";
+import { firstEnd } from "./ordering";
+
+const SOME: Bound = { is: "above", value: 0 };
+const NONE: Bound = { is: "exactly", value: 0 };
+const ALL: Bound = { is: "exactly", value: 100 };
+const REPEATED: Bound = { is: "at least", value: 2 };
+
+const askForLane = () => askBack("Which lane do you mean?", Object.values(LANE_NAMES));
+
+export const isTime = (by?: Dimension) => by === "day" || by === "week" || by === "month";
+
+/** What is ranked when the question does not say. */
+export function impliedGrouping({ measure, having }: Asked, clues: Clues): Dimension | undefined {
+  const { subject, facets } = measure;
+  const isOrdered = clues.all("order").length > 0;
+  if (isOrdered && clues.take("ask:when"))
+    return subject === "timings" && !clues.has("past") ? "part" : "day";
+  const isOneStore = facets.store?.flat().length === 1;
+  const isCompared = clues.has("compare") && !clues.has("noun:target");
+  if (
+    clues.has("peers") ||
+    (isOneStore && (isCompared || (clues.has("rank") && subject !== "items")))
+  )
+    return "store";
+  const isRanked =
+    (isOrdered && !clues.has("vague")) || clues.has("rank", "repeat") || having.length > 0;
+  if (
+    subject === "items" &&
+    !facets.item &&
+    (isRanked || clues.all("stat").length === 0) &&
+    !clues.has("ask:when")
+  )
+    return "item";
+  if (subject === "readings" && isRanked && (facets.equipment || isOneStore)) return "piece";
+  if (isOneStore && isOrdered && isRanked)
+    return clues.has("ask:whether") ? "store" : notFollowed();
+  return isRanked || isCompared ? "store" : undefined;
+}
+
+export function groupsForm(
+  { measure, having: said }: Asked,
+  by: Dimension,
+  clues: Clues,
+): MeasureQuery {
+  // Lanes are not timed evenly through the day, so their joint average would mislead.
+  if (
+    by === "part" &&
+    measure.subject === "timings" &&
+    measure.stat === "mean" &&
+    !measure.facets.lane
+  )
+    askForLane();
+  const [role] = clues.takeAll("role");
+  const isNamed = clues.contrasts().includes(by);
+  const isRanked = clues.take("rank", "compare", "peers");
+  if (
+    clues.has("compare") &&
+    clues.meaning.conditions.length + Number(clues.has("raised")) > 1 &&
+    !isNamed
+  )
+    notFollowed();
+  const first =
+    firstEnd(clues, measure) ??
+    (isRanked && !isTime(by)
+      ? measure.stat === "count"
+        ? "highest"
+        : (betterEnd(measure) ?? "highest")
+      : undefined);
+  const most = clues.takePart("most");
+  if (most && !first) notFollowed();
+
+  const having = [...said];
+  const isAlways = isTested(measure) && !clues.has("none") && clues.take("always");
+  if (isAlways) having.push(ALL);
+  else if (clues.take("none")) having.push(NONE);
+  else if (clues.take("repeat")) having.push(measure.stat === "count" ? REPEATED : notFollowed());
+  else if (
+    measure.stat === "count" &&
+    !first &&
+    !isNamed &&
+    !clues.has("each") &&
+    said.length === 0
+  )
+    having.push(SOME);
+  clues.take("single");
+  if (clues.has("single") && !clues.has("none")) notFollowed();
+
+  const query = {
+    ...measure,
+    stat: isAlways ? "rate" : measure.stat,
+    form: "groups",
+    by,
+    first,
+    most,
+    having,
+    runnerUp: Boolean(first) && clues.take("second"),
+  } as const;
+  // Anyone who inspects is "the inspector", whatever their role.
+  if (by === "person")
+    return {
+      ...query,
+      role: role === "inspector" && measure.subject !== "actions" ? undefined : role,
+    };
+  const named = measure.facets.store?.flat() ?? [];
+  const isPlaced =
+    by === "store" &&
+    (clues.has("peers")
+      ? named.length > 0
+      : named.length === 1 && (first || said.some(({ value }) => value === null)));
+  if (!isPlaced) return query;
+  const placed = clues.has("comparative") || !first ? (betterEnd(measure) ?? "highest") : first;
+  return {
+    ...query,
+    first: placed,
+    having: [],
+    facets: omit(measure.facets, ["store"]),
+    spotlight: named,
+  };
+}
+
+/** "Which stores miss the target" is about their averages, which only one lane's target can judge. */
+export function againstTarget(asked: Asked, by: Dimension, clues: Clues): MeasureQuery | null {
+  const { measure, having } = asked;
+  const [condition] = measure.conditions;
+  const isPlain = clues.all("stat").length + clues.all("order").length + having.length === 0;
+  if (measure.subject !== "timings" || !condition || !isPlain) return null;
+  if (
+    clues.has("noun:timing", "each", "always", "none", "rank", "compare", "repeat") ||
+    clues.contrasts().length > 0
+  )
+    return null;
+  if (!measure.facets.lane && by !== "lane") askForLane();
+  const bound: Bound = { is: isGood(condition) ? "at most" : "above", value: "target" };
+  return { ...measure, conditions: [], stat: "mean", form: "groups", by, having: [bound] };
+}
