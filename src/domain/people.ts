@@ -14,6 +14,11 @@ export const ROLE_NAMES: Record<Role, string> = {
 
 export const displayNameField = requiredText("Enter your name.");
 
+export const ALERT_KINDS = ["flag", "escalation", "digest", "weekly", "trial"] as const;
+export type AlertKind = (typeof ALERT_KINDS)[number];
+
+export const mutedAlertsField = z.array(z.enum(ALERT_KINDS)).check(z.maxLength(ALERT_KINDS.length));
+
 export const userSchema = z.object({
   ...orgRecord,
   email: z.string(),
@@ -25,6 +30,8 @@ export const userSchema = z.object({
   deletionRequestedAt: z.nullable(instantField),
   /** True from a deletion request until the personal fields are erased. */
   awaitsErasure: z.optional(z.boolean()),
+  /** The kinds of mail that this person has turned off. */
+  mutedAlerts: z.optional(mutedAlertsField),
   createdAt: instantField,
 });
 export type User = z.infer<typeof userSchema>;

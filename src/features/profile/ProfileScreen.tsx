@@ -58,6 +58,9 @@ export function ProfileScreen() {
           ))}
         </ChipRow>
       </Section>
+      <Section title="Email">
+        <ListCard title="Email alerts" onPress={() => router.navigate("/settings/alerts")} />
+      </Section>
       <Section title="Signing in">
         <ListCard title="Change password" onPress={() => router.navigate("/settings/password")} />
       </Section>
