@@ -9,7 +9,7 @@ import { chainSince, storeTime } from "./storeTime";
 
 /** Before anything is due that day. "7 days" is June 8 to 14, against June 1 to 7. */
 export const REPORT_MOMENT = "2025-06-14 06:00";
-const june = (moment) => storeTime(`2025-06-${moment}`);
+export const june = (moment) => storeTime(`2025-06-${moment}`);
 
 const put = (collection, record) => records(collection).doc(record.id).set(record);
 
