@@ -33,7 +33,7 @@ function printWelcome(phone: boolean) {
   console.log(
     `  Sign up, or use a test login with the password ${SAMPLE_PASSWORD}\n${logins.join("\n")}\n`,
   );
-  console.log("  Sign-in links and invitations are printed here, and never sent.");
+  console.log("  Sign-in links, invitations and alerts are printed here, and never sent.");
   console.log("  Ctrl-C stops everything and keeps the data.\n");
 }
 

@@ -4,6 +4,7 @@ import { withTriggersOff } from "../runner/adminAccess";
 import { orgIdFor } from "./history/setting";
 import { oweWeeklySummaries } from "./owedWeeks";
 import { SAMPLE_PREFIX } from "./people";
+import { cueOneAlert, withoutRegularMail } from "./sampleAlert";
 import { sampleChain } from "./sampleChain";
 import { writeChain } from "./writeRecords";
 
@@ -13,6 +14,8 @@ export async function seedSampleChain(ports: Ports, now = Date.now()): Promise<v
   if ((await records("organisations").doc(orgId).get()).exists) return;
   console.log("Seeding the sample chain…");
   const chain = sampleChain({ prefix: SAMPLE_PREFIX, now });
-  await withTriggersOff(ports, () => writeChain(chain));
+  const users = chain.users.map(withoutRegularMail);
+  await withTriggersOff(ports, () => writeChain({ ...chain, users }));
+  await cueOneAlert(chain.actions, now);
   await oweWeeklySummaries(chain.organisations[0], now);
 }

@@ -1,5 +1,6 @@
 import { accounts } from "./accounts";
 import { actions } from "./actions";
+import { alerts } from "./alerts";
 import { chat } from "./chat";
 import { coach } from "./coach";
 import { food } from "./food";
@@ -29,6 +30,7 @@ const SUBJECTS: Subject[] = [
   timers,
   chat,
   actions,
+  alerts,
   reports,
   coach,
 ];

@@ -26,6 +26,7 @@ test.each([
   { disabled: true },
   { email: "other@example.test" },
   { deletionRequestedAt: 1 },
+  { mutedAlerts: ["flag"] },
   { displayName: " " },
 ])("neither a person nor their admin can set %j", async (fields) => {
   for (const caller of [author, admin])

@@ -8,7 +8,7 @@ export const stored = async (collection, id) => (await records(collection).doc(i
 export async function footprint(orgId) {
   // These are left out, since triggers leave them some time after the write that they follow.
   const collections = (await getFirestore().listCollections()).filter(
-    ({ id }) => !["rollupMarks", "weeklyRuns"].includes(id),
+    ({ id }) => !["rollupMarks", "weeklyRuns", "alertCues", "alertMarks"].includes(id),
   );
   const snapshots = await Promise.all(
     collections.map((collection) => collection.where("orgId", "==", orgId).select().get()),

@@ -44,6 +44,8 @@ export const COLLECTIONS = {
   // Who reads a note depends on its kind: see coachNotes.test.ts.
   coachNotes: { readers: "nobody" },
   weeklyRuns: { readers: "nobody" },
+  alertCues: { readers: "nobody" },
+  alertMarks: { readers: "nobody" },
   unheardOf: { readers: "nobody" },
   inspections: {
     readers: "store",
