@@ -10,6 +10,7 @@ import { spendAllowance } from "../../functions/src/platform/rateLimit";
 import { manualRaise, reading, submitted, timing } from "../support/builders";
 import { records, seedChain } from "../support/chain";
 import { clientFor } from "../support/client";
+import { loopbackModel } from "../support/loopbackModel";
 import { rebuildRollupsOf } from "../support/rollups";
 import { stored } from "../support/server";
 
@@ -23,15 +24,11 @@ const chatOf = async (chain) =>
   (await chain.all("coachNotes")).filter(({ kind }) => kind === "chat");
 const noteFrom = async (reply) => stored("coachNotes", (await reply).noteId);
 
-/** Runs the operation here, so that the test can see all that its writer is told. */
-function askWatching(person, sent, briefings = []) {
-  const write = (briefing) => {
-    briefings.push(briefing);
-    return builtInWriter.write(briefing);
-  };
+/** Runs the operation here, so that the test can choose its writer. */
+function askHere(person, sent, coachWriter = builtInWriter) {
   const account = { uid: person.id, orgId: person.orgId };
   return noteFrom(
-    answerQuestion.run(sent, { account, services: { coachWriter: { write } }, now: Date.now() }),
+    answerQuestion.run(sent, { account, services: { coachWriter }, now: Date.now() }),
   );
 }
 
@@ -60,7 +57,7 @@ async function storeMarked(chain, word) {
   return { store, manager };
 }
 
-test("nothing of another organisation or an unassigned store reaches an answer or a writer", async () => {
+test("nothing of another organisation or an unassigned store reaches an answer or a model", async () => {
   const [chain, other] = await Promise.all([
     seedChain({ presets: [] }),
     seedChain({ presets: [] }),
@@ -70,7 +67,7 @@ test("nothing of another organisation or an unassigned store reaches an answer o
     storeMarked(chain, "Unassignedword"),
     storeMarked(other, "Foreignword"),
   ]);
-  const briefings = [];
+  const { writer, requests } = await loopbackModel();
   const answers = {
     "What should I fix first?": "Latest grade F",
     "How many flags do we have?": "1 of 1 reading out of range",
@@ -88,21 +85,21 @@ test("nothing of another organisation or an unassigned store reaches an answer o
   };
   const told = [];
   for (const [question, answer] of Object.entries(answers)) {
-    const { body, prompts, thread } = await askWatching(own.manager, asking(question), briefings);
+    const { body, prompts, thread } = await askHere(own.manager, asking(question), writer);
     expect(body).toContain(answer);
     told.push(body, prompts, thread);
   }
   const marks = hidden.flatMap(({ store, manager }) => [store.id, manager.id]);
-  expect(briefings).toHaveLength(Object.keys(answers).length);
-  expect(JSON.stringify([told, briefings])).not.toMatch(
+  expect(requests).toHaveLength(Object.keys(answers).length);
+  expect(JSON.stringify([told, requests])).not.toMatch(
     new RegExp(["unassignedword", "foreignword", own.manager.displayName, ...marks].join("|"), "i"),
   );
 
-  const before = await askWatching(own.manager, asking("How many flags at Ownword Corner?"));
+  const before = await askHere(own.manager, asking("How many flags at Ownword Corner?"));
   await records("users")
     .doc(own.manager.id)
     .update({ storeIds: [chain.store.id] });
-  const after = await askWatching(own.manager, asking("and today?", before.id));
+  const after = await askHere(own.manager, asking("and today?", before.id));
   expect([before.body, after.body]).toEqual([
     expect.stringContaining("1 of 1 reading"),
     expect.stringMatching(/^I can’t answer/),

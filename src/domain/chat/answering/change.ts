@@ -2,41 +2,19 @@ import { orderBy } from "es-toolkit/array";
 import { daysBetween } from "../../calendar";
 import { listed, say, strong } from "../../coach/phrase";
 import { rangeText } from "../../reportFilter";
-import { changeOf, type Compared, type DateRange } from "../../reports/period";
-import { degreesText, fromCelsius } from "../../temperature";
+import type { DateRange } from "../../reports/period";
 import { counted, grouped } from "../../wording";
-import { betterEnd, type Measure, type MeasureQuery } from "../query";
+import { betterEnd, type MeasureQuery } from "../query";
 import { listOfFirst, paragraph, type Answer } from "./answer";
 import type { Desk } from "./desk";
-import { tallyOf, type Tally } from "./entry";
-import { factOf, figureName, linkedFigure, remark, valueText } from "./figureText";
+import { tallyOf } from "./entry";
+import { factOf, figureName, linkedFigure, remark } from "./figureText";
 import { gather } from "./gather";
 import { groupFact, groupsOf, narrowedText, requireOneKind } from "./groups";
 import { GROUP_NOUNS, titleOf } from "./labels";
+import { isDegrees, stepOf, stepText } from "./steps";
 
 type ChangeQuery = Extract<MeasureQuery, { form: "change" }>;
-
-const isDegrees = ({ subject, stat }: Measure) => subject === "readings" && stat === "mean";
-
-/** Between the figures as they are shown. Null if either period has none. */
-function stepOf({ current, before }: Compared<Tally>, measure: Measure, desk: Desk): number | null {
-  const shown = ({ value }: Tally) =>
-    value !== null && isDegrees(measure) ? fromCelsius(value, desk.sources.unit) : value;
-  return changeOf({ current: shown(current), before: shown(before) });
-}
-
-function stepText(step: number | null, measure: Measure, desk: Desk): string {
-  if (!step) return step === null ? "nothing to compare" : "no change";
-  const size = Math.abs(step);
-  const shown = isDegrees(measure)
-    ? degreesText(size, desk.sources.unit)
-    : valueText(size, measure, desk).replace("%", " points");
-  const better = betterEnd(measure);
-  // More records is not in itself better or worse.
-  const isJudged = better && (measure.stat !== "count" || measure.conditions.length > 0);
-  const verdict = (step > 0 ? "highest" : "lowest") === better ? "better" : "worse";
-  return `${step > 0 ? "up" : "down"} ${shown}${isJudged ? `, which is ${verdict}` : ""}`;
-}
 
 export async function changeAnswer(query: ChangeQuery, desk: Desk): Promise<Answer> {
   const { by, way, range, against, series } = query;

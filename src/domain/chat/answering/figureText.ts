@@ -230,8 +230,11 @@ export function linkedFigure(
 ): Phrase {
   const text = leadText(tally, measure, desk);
   // The sentence above a group has already named its figure.
-  const label = narrowed === measure ? text : text.replace(`average ${meanName(measure)} `, "");
-  return link(label, pathOf(tally, narrowed, desk));
+  const brief =
+    measure.stat === "rate" && tally.rate !== null
+      ? `${percentText(tally.rate)} (${grouped(tally.hits)} of ${grouped(tally.all)})`
+      : text.replace(`average ${meanName(measure)} `, "");
+  return link(narrowed === measure ? text : brief, pathOf(tally, narrowed, desk));
 }
 
 export function fullFigure(tally: Tally, measure: Measure, desk: Desk, narrowed = measure): Phrase {

@@ -95,7 +95,13 @@ async function visitEntries(query: MeasureQuery, desk: Desk) {
     query.subject === "items"
       ? itemEntries(visits, desk, countsPasses(query))
       : inspectionEntries(visits, desk, dimensionsUsed(query).includes("category"));
-  return { held, entries: inScope(entries, query) };
+  // "Critical items" narrows what is looked at, so that shares are of those items alone.
+  const critical =
+    query.subject === "items" && query.conditions.find(({ state }) => state === "critical");
+  const wanted = entries.filter(
+    ({ states }) => !critical || Boolean(states.critical) !== Boolean(critical.negated),
+  );
+  return { held, entries: inScope(wanted, query) };
 }
 
 async function entriesIn(query: MeasureQuery, desk: Desk) {

@@ -18,6 +18,7 @@ import type { Desk } from "./desk";
 import { COMPARE, keyOf, tallyOf, type Entry, type Tally } from "./entry";
 import { factOf, figureName, fullFigure, linkedFigure, remark, valueText } from "./figureText";
 import { gather } from "./gather";
+import { stepOf, stepSize } from "./steps";
 import { GROUP_NOUNS, namesOf, narrowings, possibleKeys, titleOf, withCommas } from "./labels";
 
 const RANKED = 10;
@@ -158,8 +159,11 @@ function leaderText(ranked: Group[], query: GroupsQuery, desk: Desk): Phrase | n
       });
   }
   const tied = ranked.filter(({ tally }) => tally.value === leader.tally.value);
+  const other = ranked.length === 2 && !runnerUp ? ranked[1] : undefined;
+  const step = other && stepOf({ current: leader.tally, before: other.tally }, query, desk);
+  const gap = step ? ` The gap is ${stepSize(step, query, desk)}.` : "";
   if (tied.length === 1)
-    return say`${strong(leader.label)} has the ${first} ${name}: ${shown(leader)}.`;
+    return say`${strong(leader.label)} has the ${first} ${name}: ${shown(leader)}.${gap}`;
   const who =
     tied.length > NAMED_IN_A_TIE
       ? counted(tied.length, ...GROUP_NOUNS[by])

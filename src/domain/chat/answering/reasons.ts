@@ -23,7 +23,7 @@ import {
 import { listOfFirst, paragraph, type Answer } from "./answer";
 import { changeAnswer } from "./change";
 import type { Desk } from "./desk";
-import { remark } from "./figureText";
+import { figureName, remark } from "./figureText";
 import { groupFact, rankedGroups, type Group } from "./groups";
 import { figureAnswer } from "./records";
 
@@ -80,7 +80,8 @@ async function worstBy(measure: Measure, by: Dimension, desk: Desk): Promise<Fac
   const facts = telling
     .slice(0, SHOWN)
     .map((group) => ({ ...groupFact(group, query, desk), advice: adviceFor(group, by, desk) }));
-  return { heading: HEADINGS[by], layout: "bullets", facts };
+  const heading = `${HEADINGS[by]}${query.stat === "rate" ? `: ${figureName(query, desk)}` : ""}`;
+  return { heading, layout: "bullets", facts };
 }
 
 export async function whyAnswer(

@@ -24,7 +24,7 @@ const ASKS: Entry[] = [
   ],
   ["who, whom, whose, anyone, anybody, someone", "ask:who"],
   ["everyone, everybody", "by:store", "each"],
-  ["when, (what|which) date, date of, what time", "ask:when"],
+  ["when, (what |which |)date, what time", "ask:when"],
   [
     "how long (ago|since|has it been since), (how many |)days (has it been |)since, how many days ago",
     "ask:when",
@@ -75,7 +75,7 @@ const FIGURES: Entry[] = [
 
 const ORDERS: Entry[] = [
   [
-    "best, strongest, top (performing|performer|performers|scoring|rated), lead(er|s|ing), winning, number 1, star",
+    "best, first place, strongest, top (performing|performer|performers|scoring|rated), lead(er|s|ing), winning, number 1, star",
     "order:best",
   ],
   [
@@ -172,7 +172,7 @@ const GROUPS: Entry[] = [
     "chain",
   ],
   [
-    `(the |all |my |our |all the |)other ${STORES}, (the |)others, the rest( of the chain| of the ${STORES}|), every(one|body) else, peers, (vs|versus|against|to|with|than) (the |our |)(chain |company |)average, (vs|versus|against|to|with|than) the (chain|company)`,
+    `(the |all |my |our |all the |)other ${STORES}, (the |)others, the rest( of the chain| of the ${STORES}|), every(one|body) else, peers, (above or below|below or above) (the |our |)(chain |company |)average, (vs|versus|against|to|with|than) (the |our |)(chain |company |)average, (vs|versus|against|to|with|than) the (chain|company)`,
     "peers",
   ],
   [
@@ -205,7 +205,8 @@ const LINKS: Entry[] = [
   ["never( 1 times|)", "none", "ever"],
   ["always, every time, (did|do|does) all (of |)(their|its)", "always"],
   ["both, in common", "both"],
-  ["(second|2nd)( place|), runner up", "second"],
+  ["second, 2nd", "second"],
+  ["(second|2nd) place, runner up", "second", "rank"],
   ["should", "noun:target"],
   ["any", "any"],
   ["or", "or"],
@@ -224,7 +225,7 @@ const LINKS: Entry[] = [
     "past",
   ],
   [
-    "log, logged, record(ed|), took, take(s|n|), taking, ran, run, conduct(ed|s|), performed, carried out, submit(ted|s|), entered, checked, made, gave, gives, measured, captured, temped, probed, put in, knocked out",
+    "log, logged, record(ed|), took, take(s|n|), taking, ran, run(s|), conduct(ed|s|), performed, carried out, submit(ted|s|), entered, checked, made, gave, gives, measured, captured, temped, probed, put in, knocked out",
     "did",
   ],
   ["(what|how) about, same( thing| question|)( for| but|), instead, also, as well, too", "also"],
@@ -240,7 +241,7 @@ const LINKS: Entry[] = [
 const FILLERS: Entry = [
   `a, an, the, is, are, am, be, been, being, do, does, doing, has, have, having, get, gets, getting, of, at, in, on, for, to, from, by, with, and, but, as, about, across, over, during, among, between, within, into, out of, regarding, in terms of, when it comes to, based on, wise,
   we, us, our, me, you, your, this, that, all, some, just, only, so, then, still, yet, already, really, actually, very, exactly, overall, in general, generally, combined, whole, entire, all day, different, distinct, specific, specifically, particular, recent, recently, lately, these days, ones,
-  can, could, would, may i, please, pls, plz, thanks, thank you, thx, hey, hi, yo, good morning, coach, um, hmm, quick question, (a |)quick (look|1), (i |)(want|need|would like|like) to (know|see), i (want|need|wonder), let me (know|see), do you know, remind me, curious, if, whether, know, wondering, like, again, roughly, approximately, basically, even, either, quickly check, out, sorry, wait what, let us, lets,
+  can, could, would, may i, please, pls, plz, thanks, thank you, thx, hey, hi, yo, good morning, coach, um, hmm, quick question, (a |)quick (look|1), (i |)(want|need|would like|like) to (know|see), i (want|need|wonder), let me (know|see), do you know, remind me, (can|could) i (see|get|have), i (would like|am curious|am wondering|was wondering), my (team|crew|guys|district|region), curious, if, whether, know, wondering, like, again, roughly, approximately, basically, even, either, quickly check, out, sorry, wait what, let us, lets,
   there is, that is, make, makes, manage to, managed to, end(ed|) up( with|), come (in at|out|back)(| as| at), came (in at|out|back)(| as| at), show(s|ed|ing) up( in|), turn(s|ed) up, rack(ed|ing) up, showing, seeing, seen, saw, carrying, holding, holds, waiting on, system, the app, linewalk, line (of|on), side, front, mark, amount, value, figure, specific, period, stretch, calendar, actual, own, regards to, respect to, related to, throughout, amongst,
   go, going, goes, gone, come, look, looks, looking, perform, performs, performing, performance, running, sitting at, at all, thing, things, stuff, team, crew, guys, data, info, details, records, level, levels, number, receive, earn, happen, happening, occur, holding up, turn out, shaping up`,
 ];

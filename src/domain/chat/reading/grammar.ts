@@ -56,6 +56,14 @@ const RULES: Rule[] = [
     const follows = isNamedBy(last?.tag) && touches(last, here);
     return follows || (isNamedBy(next?.tag) && touches(here, next) && !isAsked) ? [] : undefined;
   },
+  // In "how many did my stores do?", neither the asker nor one store is singled out.
+  ({ tag, text, before }, { behind, ahead }) => {
+    if (tag === "me" && isOf(ahead[0]?.tag, "by") && text === "my") return [];
+    const isCounted = behind.some((each) => isOf(each.tag, "stat") && each.after !== "of");
+    const isPlain =
+      isCounted && !ahead.some((each) => isOf(each.tag, "order") || holds(each.tag, "bound"));
+    return tag === "by:store" && /^(my|our)$/.test(before) && isPlain ? ["chain"] : undefined;
+  },
   // "by store", "flags a day"
   ({ tag, before }) => (isOf(tag, "by") && /^(by|a)$/.test(before) ? [tag, "each"] : undefined),
   // "how many stores" counts groups, not records.
@@ -234,6 +242,7 @@ export function meaningOf(tokens: readonly Token[], sources: ChatSources): Meani
     } else if (holds(tag, "period")) meaning.periods.push(tag.period);
     else if (holds(tag, "bound")) meaning.bounds.push(tag.bound);
     else if (holds(tag, "number")) {
+      if (meaning.most !== undefined) notFollowed();
       const isEveryStore = here.before === "all" && placed[at + 1]?.tag === "by:store";
       if (!isEveryStore)
         meaning.most = listLength(tag.number, here, placed[at - 1], placed[at + 1]);

@@ -49,6 +49,7 @@ const REPHRASINGS: [RegExp, string][] = [
     "$1 $2 of the $3",
   ],
   [/^will\b/, "predict"],
+  [/\bwho (?:is|are) the (managers?|gms?) (with|who|that)\b/, "which $1"],
   [
     /^(what (?:did|was|were) .*)\b(find|found|turn up|catch|get wrong|miss(?=.* (?:inspection|audit)))\b/,
     "$1 failed",

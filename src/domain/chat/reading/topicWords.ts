@@ -21,7 +21,7 @@ const INSPECTIONS: Entry[] = [
   [`${VISIT}, (store|site) ${VISIT}, line walk(s|)`, "noun:inspection"],
   ["inspect(ed|s|ing|), audit(ed|ing), visit(ed|ing), walked", "noun:inspection", "did"],
   [
-    `(${VISIT} |)(score|scores|rating|ratings|result|results), scor(ed|ing), rated, points`,
+    `(${VISIT} |)(score|scores|rating|ratings|result|results), scor(ed|ing), rated, (how many |)points`,
     "noun:score",
   ],
   [`(${VISIT} |letter |)(grade|grades), graded, a grade of`, "noun:grade"],
@@ -116,7 +116,7 @@ const INSPECTIONS: Entry[] = [
 
 const LOGS: Entry[] = [
   [`(${TEMP} |)(reading|readings), ${TEMP} (entries|entry|records)`, "noun:reading"],
-  [`${TEMP}(s|), how (warm|cold|hot), degrees, read(s|)`, "noun:temperature"],
+  [`${TEMP}(s|), how (warm|cold|hot), (how many |)degrees, read(s|)`, "noun:temperature"],
   [
     `(red |)flag(s|ged|ging|), (out of|outside|outside of) ${RANGE}, oor, off temp, excursion(s|), breach(es|), (bad|unsafe) (${TEMP}|${TEMP}s|reading|readings), ${TEMP} (alert|alerts|alarm|alarms|exception|exceptions|${FAIL})`,
     is("flagged"),
@@ -216,7 +216,7 @@ const ACTIONS: Entry[] = [
   [`${ACTION}, to dos, todo(s|), follow up(s|), followup(s|), fixes, correctives`, "noun:action"],
   [`(closing|closing out) (their |his |her |its |)${ACTION}`, is("done"), "noun:action"],
   [
-    "(open|outstanding) ticket(s|), to do list, backlog, workload, plate",
+    "(open|outstanding) ticket(s|), to do list, working on, backlog, workload, plate",
     is("open"),
     "noun:action",
   ],
@@ -229,9 +229,11 @@ const ACTIONS: Entry[] = [
     is("overdue"),
   ],
   ["done, complet(e|ed|es|ing), finish(ed|es|ing|), (filled|fill|filling) (in|out)", is("done")],
+  ["clos(e|ed|es)( out|), resolv(e|ed|es|ing), wrapped up, cleared, fixed", is("done")],
   [
-    "clos(e|ed|es)( out|), resolv(e|ed|es|ing), wrapped up, cleared, fixed, to fix (an |a |)(issue|issues|things|problem|problems)",
+    "to (fix|close|resolve) (an |a |)(issue|issues|things|problem|problems|stuff)",
     is("done"),
+    "noun:action",
   ],
   ["completion, closure, resolution, close rate", is("done"), "stat:rate"],
   ["follow through, accountability", is("done"), "stat:rate", "noun:action"],

@@ -52,7 +52,7 @@ export interface Dates {
   given: boolean;
   /** The earlier period, if the question sets two side by side. */
   against?: DateRange;
-  /** The whole month, quarter or year before, if the range is all of one. */
+  /** The whole week or month before, if the question named one. */
   previous?: DateRange;
 }
 
@@ -101,7 +101,7 @@ export function datesOf(clues: Clues, horizon: Horizon): Dates {
     };
   const overlap = against && against.to >= range.from;
   if (third || (overlap && !clues.has("compare"))) notFollowed();
-  const previous = asked[0]?.to === range.to ? oneBefore(asked[0]) : undefined;
+  const previous = asked[0]?.unit ? oneBefore(asked[0]) : undefined;
   return { range, against, previous, given: true };
 }
 

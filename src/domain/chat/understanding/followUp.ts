@@ -86,12 +86,13 @@ function withoutTopic(meaning: Meaning, keepsShape: boolean, ...alsoKept: Dimens
 function referredTo(clues: Clues): Dimension[] {
   const isPlaced = clues.touches("store", "person") || clues.has("ask:who", "chain");
   const isCompared = clues.has("compare", "peers", "rank") && clues.contrasts().length === 0;
-  const isBareWhy = clues.has("ask:why", "ask:fix") && !namesTopic(clues.meaning);
+  const isBare = clues.has("ask:why", "ask:when") && !namesTopic(clues.meaning);
   if (clues.has("refer:person") && !clues.touches("person")) return ["person"];
   if (isPlaced && !isCompared) return [];
-  if (clues.has("refer:thing") || (isBareWhy && clues.has("ask:why")))
+  if (clues.has("refer:thing") || isBare)
     return ["store", "person", "item", "category", "equipment", "lane", "part"];
-  return clues.has("refer:place") ? ["store", "person"] : [];
+  const asksToSee = clues.has("refer:records") && clues.all("by").length === 0;
+  return clues.has("refer:place") || asksToSee ? ["store", "person"] : [];
 }
 
 /** The earlier question, less what the later one moves away from. */
@@ -199,8 +200,7 @@ function followsOn(clues: Clues, thread: Thread): boolean {
       clues.has("order:best", "order:worst") &&
       thread.meaning.facets.store) ||
     (clues.touches("store") && (clues.all("change").length > 0 || clues.has("rank"))) ||
-    (clues.all("by").length > 0 &&
-      clues.all("order").some((order) => order !== "most" && order !== "least")) ||
+    (clues.all("by").length > 0 && clues.all("order").length > 0 && !namesTopic(thread.meaning)) ||
     clues.has("weHave");
   return !standsAlone;
 }
@@ -249,7 +249,9 @@ export function readingsOf(meaning: Meaning, thread: Thread | null, today: strin
     over(withoutTopic(earlier, !hasOwnShape, ...alsoKept), later);
   if (clues.has("ask:fix", "ask:manager", "ask:staff") && !clues.has("refer:thing"))
     return [newTopic(), { ...newTopic(), periods: later.periods }];
-  if (!namesTopic(meaning)) return [sameTopic];
+  // "Which store is fastest?" makes sense by itself after a question about flags.
+  if (!namesTopic(meaning))
+    return clues.all("order").length > 0 && hasOwnShape ? [sameTopic, meaning] : [sameTopic];
 
   const undated = { ...newTopic(), periods: later.periods };
   const hasOwnNoun = clues.all("noun").length > 0 && !clues.has("refer:records");

@@ -54,7 +54,7 @@ function groupingOf(measure: Measure, clues: Clues): Dimension | undefined {
   if (clues.has("role:manager") && !personal) notFollowed();
   const by = others[0] ?? contrasts[0];
   // "Which items failed at both?" and "the top item of each store" would need two groupings.
-  if (said.length === 0 && measure.subject !== "items") clues.take("both");
+  if (said.length === 0 && contrasts.length > 0 && measure.subject !== "items") clues.take("both");
   const asksForItems =
     measure.subject === "items" && !measure.facets.item && clues.all("stat").length === 0;
   if (
@@ -157,7 +157,7 @@ function plainForm({ measure: asked }: Asked, clues: Clues): MeasureQuery {
     clues.takeAll("order");
   if (clues.has("noun:target")) clues.take("compare");
   // "3 of 4" answers "always?".
-  if (isTested(measure)) clues.take("always");
+  if (isTested(measure)) clues.take("always", "single");
 
   const namesRecords =
     clues.has("noun:inspection", "noun:grade", "noun:reading", "noun:temperature") ||
@@ -194,8 +194,13 @@ export function formOf(asked: Asked, clues: Clues, horizon: Horizon): MeasureQue
   const by = isLone ? "person" : said;
 
   const isAgainstBefore = clues.has("comparative") && !by && !clues.has("peers", "noun:target");
-  if (dates.against || clues.all("change").length > 0 || isAgainstBefore)
-    return changeForm(asked, by, clues, horizon);
+  if (dates.against || clues.all("change").length > 0 || isAgainstBefore) {
+    // "The biggest drop" is some store's.
+    const isRanked = !by && clues.has("order:most", "order:top") && !clues.has("comparative");
+    if (isRanked && measure.facets.store) notFollowed();
+    const ranked = measure.subject === "items" && !measure.facets.item ? "item" : "store";
+    return changeForm(asked, isRanked ? ranked : by, clues, horizon);
+  }
   const dated = datedForm(asked, by, clues);
   if (dated) return dated;
   if (ranksRecords(measure, by, clues)) return extremeForm(asked, by, clues);

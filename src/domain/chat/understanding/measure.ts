@@ -52,7 +52,18 @@ function withImplied(subject: Subject, said: Condition[], clues: Clues): Conditi
     return said.filter(({ state, negated }) => state !== "failed" || negated);
   if (!isDuty(subject)) return said;
 
-  if (clues.has("now") && clues.says("overdue", "late", "open")) return [{ state: "overdue" }];
+  const isPresent =
+    clues.has("now") ||
+    (clues.says("overdue") &&
+      !clues.has("past", "order:most") &&
+      clues.meaning.periods.length === 0);
+  if (
+    isPresent &&
+    said.length === 1 &&
+    clues.says("overdue", "late", "open") &&
+    !clues.meaning.conditions[0]?.negated
+  )
+    return [{ state: "overdue" }];
   if (said.length > 1) {
     // "Done late" is one state. No duty is in two.
     const narrower = said.filter(({ state, negated }) => state !== "done" || negated);

@@ -1,0 +1,36 @@
+import { changeOf, type Compared } from "../../reports/period";
+import { degreesText, fromCelsius } from "../../temperature";
+import { betterEnd, type Measure } from "../query";
+import type { Desk } from "./desk";
+import type { Tally } from "./entry";
+import { valueText } from "./figureText";
+
+export const isDegrees = ({ subject, stat }: Measure) => subject === "readings" && stat === "mean";
+
+/** Between the figures as they are shown. Null if either period has none. */
+export function stepOf(
+  { current, before }: Compared<Tally>,
+  measure: Measure,
+  desk: Desk,
+): number | null {
+  const shown = ({ value }: Tally) =>
+    value !== null && isDegrees(measure) ? fromCelsius(value, desk.sources.unit) : value;
+  return changeOf({ current: shown(current), before: shown(before) });
+}
+
+export function stepSize(step: number, measure: Measure, desk: Desk): string {
+  const size = Math.abs(step);
+  return isDegrees(measure)
+    ? degreesText(size, desk.sources.unit)
+    : valueText(size, measure, desk).replace("%", " points");
+}
+
+export function stepText(step: number | null, measure: Measure, desk: Desk): string {
+  if (!step) return step === null ? "nothing to compare" : "no change";
+  const shown = stepSize(step, measure, desk);
+  const better = betterEnd(measure);
+  // More records is not in itself better or worse.
+  const isJudged = better && (measure.stat !== "count" || measure.conditions.length > 0);
+  const verdict = (step > 0 ? "highest" : "lowest") === better ? "better" : "worse";
+  return `${step > 0 ? "up" : "down"} ${shown}${isJudged ? `, which is ${verdict}` : ""}`;
+}
