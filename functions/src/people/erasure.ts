@@ -2,6 +2,7 @@ import { getAuth } from "firebase-admin/auth";
 import { error as logError } from "firebase-functions/logger";
 import type { User } from "@/domain/people";
 import { forgetAddress } from "../accounts/forgetAddress";
+import { forgetAlerts } from "../alerts/marks";
 import { list, records, recordsOfOrg } from "../platform/database";
 import { deleteAll } from "../platform/expiringRecords";
 import type { Job } from "../platform/job";
@@ -23,6 +24,7 @@ const draftsOf = ({ id, orgId }: User) =>
 /** Each removes what one part of Linewalk holds about a person, and is safe to repeat. */
 const ERASERS: ((person: User) => Promise<unknown>)[] = [
   ({ id }) => getAuth().deleteUser(id).catch(unlessAlreadyErased),
+  ({ id }) => forgetAlerts(id),
   ({ id }) => forgetAllowances(id),
   ({ email }) => forgetAddress(email),
   (person) => deleteAll(draftsOf(person)),

@@ -1,5 +1,5 @@
 import Send from "lucide-react-native/icons/send";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { View } from "react-native";
 import { questionFormSchema, type Asking } from "@/domain/chat/chatCall";
 import { AppError, errorMessage } from "@/domain/errors";
@@ -25,6 +25,7 @@ const PAGE = 15;
 function OpenChat() {
   const me = useMe();
   const online = useOnline();
+  const [timesSent, setTimesSent] = useState(0);
   const [limit, setLimit] = useState(PAGE);
   const [unconfirmed, setUnconfirmed] = useState<Asking | null>(null);
   const { records: notes, error: unavailable } = useLiveRecords({
@@ -52,12 +53,14 @@ function OpenChat() {
   const form = useSchemaForm(
     questionFormSchema,
     { question: "" },
-    async ({ question }): Promise<void> => {
+    async ({ question }) => {
       await ask(question);
-      form.reset();
+      setTimesSent((count) => count + 1);
     },
     "guarded",
   );
+  const { reset } = form;
+  useEffect(() => reset(), [timesSent, reset]);
   const busy = form.busy || suggested.busy;
 
   const composer = (

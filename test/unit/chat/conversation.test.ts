@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { STARTER_PROMPTS } from "@/domain/chat/chatCall";
 import { LEXICON } from "@/domain/chat/reading/lexicon";
