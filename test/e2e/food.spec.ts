@@ -1,5 +1,6 @@
 import { MINUTE } from "@/domain/calendar";
 import { FoodPage } from "./pages/FoodPage";
+import { ReplayPage } from "./pages/ReplayPage";
 import { expect, test } from "./support/fixtures";
 import { chainSince, signInAt } from "./support/storeTime";
 
@@ -70,6 +71,13 @@ test(
     await second.page.goto(`/replay?store=${chain.store.id}&date=2025-06-02&kind=food`);
     await expect(night.text("135 °F → 70 °F → 41 °F")).toBeVisible();
     await expect(night.text(/^Flagged$/)).toHaveCount(2);
+    const { rows } = await (await new ReplayPage(second.page).openExport()).csv("Food checks");
+    expect(rows.filter(({ Food }) => Food === "Rice")).toMatchObject([
+      { Reading: "140", Result: "Flagged", "Logged by": chain.inspector.displayName },
+      { Note: "Discarded", "Logged by": chain.manager.displayName },
+    ]);
+    await second.page.goto(`/stores/${chain.store.id}/binder`);
+    await expect(night.text(/^Rice \(cooling\)/).first()).toBeVisible();
   },
 );
 

@@ -8,8 +8,8 @@ import { toCelsius } from "../temperature";
 export const CHECK_KINDS = [
   "poultry",
   "groundMeat",
-  "wholeCuts",
   "reheating",
+  "wholeCuts",
   "receiving",
 ] as const;
 export const FOOD_KINDS = [...CHECK_KINDS, "cooling"] as const;

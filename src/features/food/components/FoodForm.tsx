@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactNode } from "react";
-import { useWindowDimensions, View, type ScrollView } from "react-native";
+import { View, type ScrollView } from "react-native";
 import { errorMessage } from "@/domain/errors";
 import { plausibleRange, reviewFoodEntry, type FoodPurpose } from "@/domain/food/foodEntry";
 import { foodReadingText, type FoodReading } from "@/domain/food/foodLog";
@@ -28,8 +28,6 @@ import { entryVerdict } from "../foodWording";
 import { ElapsedField } from "./ElapsedField";
 import { FoodNameField } from "./FoodNameField";
 
-const ROOM_FOR_ALL = 820;
-
 async function isMeant(reading: FoodReading, purpose: FoodPurpose): Promise<boolean> {
   const { enteredValue: value, enteredUnit: unit } = reading;
   if (value === null || !checkReading(value, unit, plausibleRange(purpose)).outOfRange) return true;
@@ -52,7 +50,6 @@ type FoodFormProps = {
 
 export function FoodForm({ title, saveLabel, store, purpose, children }: FoodFormProps) {
   const now = useNow();
-  const { height } = useWindowDimensions();
   const userId = useMe().id;
   const unit = usePreferencesStore((preferences) => preferences.unit);
   const refusal = usePlanRefusal("write");
@@ -80,7 +77,7 @@ export function FoodForm({ title, saveLabel, store, purpose, children }: FoodFor
   function press(key: Key) {
     setTyped((before) => afterKey(before, key));
     // On a small phone the fields above leave no room for the number.
-    if (height < ROOM_FOR_ALL) scroller.current?.scrollTo({ y: tops.current.number });
+    scroller.current?.scrollTo({ y: tops.current.number });
   }
 
   const leave = useLeaveGuard([food, typed, noted.note].some(Boolean));
