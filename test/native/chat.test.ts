@@ -6,6 +6,11 @@ import { expectShown, fill, tap } from "./support/gestures";
 import { organisation } from "./support/records";
 import { settle, startPhone } from "./support/startPhone";
 
+// Jest cannot run the import() that loads the renderer, so it is given the renderer itself.
+jest.mock("@/features/coach/components/NoteText", () => ({
+  NoteText: jest.requireActual("@/features/coach/components/NoteMarkdown").NoteMarkdown,
+}));
+
 function serveNotes(notes) {
   const { watchRecords } = reads;
   jest.spyOn(reads, "watchRecords").mockImplementation((query, watcher) => {
