@@ -1,15 +1,32 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { orderBy } from "es-toolkit/array";
+import { attemptAsync } from "es-toolkit/util";
 import { AppError } from "@/domain/errors";
 import { inTurn } from "./inTurn";
 
 /** The version of everything stored on the device. A change needs a migration and a fixture. */
-const FORMAT = 1;
+export const FORMAT = 1;
 const ROOT = "linewalk";
 
 /** The owner of what belongs to no one person. */
 export const DEVICE = "device";
 /** The shelf for copies of server data, which give way when space runs out. */
 export const CACHE = "cache";
+
+export const SHELVES = [
+  CACHE,
+  "session",
+  "founding",
+  "reminders",
+  "preferences",
+  "billing",
+  "templates",
+  "drafts",
+  "timers",
+  "outbox",
+  "photos",
+  "picker",
+] as const;
 
 /** One person's values of one kind, each under a key of its own. */
 export interface Shelf<Value> {
@@ -49,6 +66,18 @@ async function removeWhere(matches: (entry: { owner?: string; shelf?: string }) 
 
 export const clearCaches = () => removeWhere(({ shelf }) => shelf === CACHE);
 
+/** The largest go first: they hold history, and the small ones the settings that new work needs. */
+async function storeInPlaceOfCaches(store: () => Promise<void>) {
+  const keys = (await storedKeys()).filter(({ shelf }) => shelf === CACHE).map(({ key }) => key);
+  const caches = orderBy(await AsyncStorage.multiGet(keys), [([, row]) => row?.length], ["desc"]);
+  for (const [key] of caches) {
+    await AsyncStorage.multiRemove([key]);
+    const [failure] = await attemptAsync(store);
+    if (failure === null) return;
+  }
+  await store();
+}
+
 export const wipeOwner = (userId: string) => removeWhere(({ owner }) => owner === userId);
 
 /** How many values other people keep on these shelves, without reading any. */
@@ -61,7 +90,7 @@ export async function countForOthers(
   ).length;
 }
 
-export function openShelf<Value>(owner: string, name: string): Shelf<Value> {
+export function openShelf<Value>(owner: string, name: (typeof SHELVES)[number]): Shelf<Value> {
   const prefix = `${ROOT}/${owner}/${name}/`;
   // A write that stops to make room must not land on top of a later one.
   const turn = inTurn();
@@ -79,7 +108,7 @@ export function openShelf<Value>(owner: string, name: string): Shelf<Value> {
   async function setRow(key: string, row: string) {
     const store = () => AsyncStorage.setItem(key, row);
     try {
-      await (name === CACHE ? store() : store().catch(() => clearCaches().then(store)));
+      await (name === CACHE ? store() : store().catch(() => storeInPlaceOfCaches(store)));
     } catch (cause) {
       throw new AppError("device-full", { cause });
     }

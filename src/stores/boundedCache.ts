@@ -1,10 +1,12 @@
 import { takeWhile } from "es-toolkit/array";
 import { CACHE, openShelf } from "@/lib/deviceStorage";
 
-/** The leading items that fit in about this many kilobytes. */
+const utf8 = new TextEncoder();
+
+/** The leading items that fit in this many kilobytes, as a JSON list. */
 export function withinBudget<Item>(items: readonly Item[], budgetKB: number): Item[] {
   let room = budgetKB * 1000;
-  return takeWhile(items, (item) => (room -= JSON.stringify(item).length) >= 0);
+  return takeWhile(items, (item) => (room -= utf8.encode(`${JSON.stringify(item)},`).length) >= 0);
 }
 
 /** A copy of what the server holds, so a failure to read or keep it loses nothing. */

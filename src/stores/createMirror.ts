@@ -89,6 +89,8 @@ export function createMirror<Name extends CollectionName>(plan: MirrorPlan<Name>
   }
 
   const part: ShiftPart = {
+    budgetKB,
+
     async open(me) {
       cache = cacheEntry(me.id, name);
       const kept = await cache.read();

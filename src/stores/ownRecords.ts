@@ -65,10 +65,19 @@ export function useWithOwn<Name extends AuthoredCollection>(
   return overlay(fromServer, delivered, unsent);
 }
 
+// Every row of a list asks after its own work, so the queue is indexed once for all of them.
+const indexes = new WeakMap<OutboxUnit[], Map<string, OutboxUnit>>();
+
+function indexOf(units: OutboxUnit[]) {
+  const index = indexes.get(units) ?? new Map(units.map((unit) => [unit.id, unit]));
+  indexes.set(units, index);
+  return index;
+}
+
 /** Where a piece of work stands, by the id that it was saved under. */
 export function useSyncState(workId: string): "waiting" | "failed" | "sent" {
   return useOutboxStore(({ units }) => {
-    const unit = units.find(({ id }) => id === workId);
+    const unit = indexOf(units).get(workId);
     if (!unit) return "sent";
     return unit.failure ? "failed" : "waiting";
   });

@@ -53,7 +53,11 @@ function startSync() {
   }
   stops = [
     onDeparture(async (units, how) => {
-      await Promise.all(units.map((unit) => afterDeparture(album, unit, how)));
+      const pictured = new Set(album.list().map(({ workId }) => workId));
+      const concerned = units.filter(
+        ({ id, writes }) => pictured.has(id) || writes[0].collection === "photos",
+      );
+      await Promise.all(concerned.map((unit) => afterDeparture(album, unit, how)));
     }),
     useOutboxStore.subscribe(advance),
     usePhotosStore.subscribe(advance),

@@ -31,6 +31,7 @@ export function forgetEchoes(settled: (echo: Echo) => boolean): void {
 }
 
 export const echoPart: ShiftPart = {
+  budgetKB: BUDGET_KB,
   async open(me) {
     cache = cacheEntry(me.id, "echoes");
     useEchoStore.setState({ echoes: (await cache.read()) ?? [] });

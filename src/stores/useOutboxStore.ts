@@ -1,3 +1,4 @@
+import { throttle } from "es-toolkit/function";
 import { create } from "zustand";
 import { AppError } from "@/domain/errors";
 import { openShelf } from "@/lib/deviceStorage";
@@ -13,6 +14,7 @@ import type { ShiftPart } from "./shiftPart";
 import { refreshNow } from "./useDeviceStore";
 
 export const OUTBOX_SHELF = "outbox";
+const RELOAD_EVERY = 250;
 
 export const useOutboxStore = create<QueueState>(() => ({ units: [], unreadable: 0 }));
 
@@ -64,13 +66,17 @@ export const outboxPart: ShiftPart = {
     const outbox: Outbox = createOutbox({
       shelf: openShelf(me.id, OUTBOX_SHELF),
       transport: withPreviews(firestoreTransport(backend(), me.id)),
-      newRevision: randomId,
+      newRevision: () => randomId().slice(-12),
       exclusively: (task) => siblingWindows.exclusively(`linewalk-outbox-${me.id}`, task),
       onChange: (state) => isCurrent() && useOutboxStore.setState(state),
       onDelivered: async (units) => (isCurrent() ? announce(units, "delivered") : undefined),
     });
+    // A tab that drains the queue tells of each unit, and a reload reads them all.
+    const reload = throttle(() => {
+      if (isCurrent()) outbox.load().then(outbox.flush, () => {});
+    }, RELOAD_EVERY);
     const stopWatching = siblingWindows.watchStorage((key) => {
-      if (key.includes(`/${OUTBOX_SHELF}/`)) outbox.load().then(outbox.flush, () => {});
+      if (key.includes(`/${OUTBOX_SHELF}/`)) reload();
     });
     current = { outbox, stopWatching };
     await outbox.load();

@@ -12,6 +12,7 @@ import { Notice } from "@/ui/Notice";
 import { PushedScreen } from "@/ui/PushedScreen";
 import { DeviceOnlyNotice } from "./components/DeviceOnlyNotice";
 import { OthersUnsentNotice } from "./components/OthersUnsentNotice";
+import { SendingProgress } from "./components/SendingProgress";
 import { UnsentCard } from "./components/UnsentCard";
 import { useUnsentWork } from "./hooks/useUnsentCounts";
 
@@ -40,6 +41,7 @@ export function SyncScreen() {
         renderItem={({ item }) => <UnsentCard item={item} />}
         ListHeaderComponent={
           <View className="gap-2 pb-2">
+            <SendingProgress items={items} />
             {!online && (
               <Notice
                 tone="warn"

@@ -1,3 +1,4 @@
+import { partition } from "es-toolkit/array";
 import { once } from "es-toolkit/function";
 import { allFinished } from "@/lib/allFinished";
 import { coalesced } from "@/lib/coalesced";
@@ -37,11 +38,20 @@ export function createOutbox({ transport, exclusively, onDelivered, ...queuePort
     await queue.remove(units);
   }
 
-  async function sendAlone(unit: OutboxUnit) {
-    // Sending a replaced unit again would undo its replacement.
-    if (closed || (await queue.unreplaced([unit])).length === 0) return;
-    const failure = (await transport.commit(unit.writes)) ? null : await transport.diagnose(unit);
-    if (!closed) await (failure ? queue.mark(unit, failure) : deliver([unit]));
+  async function sendEachAlone(units: OutboxUnit[]) {
+    const answered: OutboxUnit[] = [];
+    async function send(unit: OutboxUnit) {
+      // Sending a replaced unit again would undo its replacement.
+      if (closed || (await queue.unreplaced([unit])).length === 0) return;
+      const failure = (await transport.commit(unit.writes)) ? null : await transport.diagnose(unit);
+      answered.push({ ...unit, failure });
+    }
+    // Every change to the queue redraws the screens, so a batch's answers are stored together.
+    await allFinished(units.map(send)).finally(async () => {
+      const [refused, taken] = partition(answered, ({ failure }) => failure !== null);
+      await deliver(taken);
+      if (!closed && refused.length > 0) await queue.mark(refused);
+    });
   }
 
   function sendRound() {
@@ -50,7 +60,7 @@ export function createOutbox({ transport, exclusively, onDelivered, ...queuePort
       planBatches(queue.list()).map(async (units) => {
         if (await transport.commit(units.flatMap((unit) => unit.writes))) return deliver(units);
         if (!closed) await refreshToken();
-        await allFinished(units.map(sendAlone));
+        await sendEachAlone(units);
       }),
     );
   }
@@ -81,9 +91,6 @@ export function createOutbox({ transport, exclusively, onDelivered, ...queuePort
    */
   const flush = coalesced(run);
 
-  const failed = (ids: readonly string[]) =>
-    queue.list().filter((unit) => unit.failure && ids.includes(unit.id));
-
   return {
     load: queue.load,
     flush,
@@ -93,7 +100,9 @@ export function createOutbox({ transport, exclusively, onDelivered, ...queuePort
       void flush();
     },
     async retry(ids: readonly string[]) {
-      await Promise.all(failed(ids).map((unit) => queue.mark(unit, null)));
+      const chosen = new Set(ids);
+      const failed = queue.list().filter((unit) => unit.failure && chosen.has(unit.id));
+      await queue.mark(failed.map((unit) => ({ ...unit, failure: null })));
       void flush();
     },
     /**

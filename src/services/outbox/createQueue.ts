@@ -1,8 +1,8 @@
 import { filterAsync, sortBy } from "es-toolkit/array";
-import type { ErrorCode } from "@/domain/errors";
 import type { Shelf } from "@/lib/deviceStorage";
 import { inTurn } from "@/lib/inTurn";
 import type { OutboxUnit, Work } from "./outboxUnit";
+import { packUnit, unpackUnit, type StoredUnit } from "./storedUnit";
 
 export interface QueueState {
   /** Oldest first. */
@@ -11,7 +11,7 @@ export interface QueueState {
 }
 
 export interface QueuePorts {
-  shelf: Shelf<OutboxUnit>;
+  shelf: Shelf<StoredUnit>;
   newRevision(): string;
   onChange(state: QueueState): void;
 }
@@ -27,14 +27,16 @@ export function createQueue({ shelf, newRevision, onChange }: QueuePorts) {
 
   const change = <Value>(task: () => Promise<Value>) => turn(() => task().finally(report));
 
+  const read = (id: string) => shelf.read(id).then((stored) => stored && unpackUnit(stored));
+
   async function store(unit: OutboxUnit) {
-    await shelf.write(unit.id, unit);
+    await shelf.write(unit.id, packUnit(unit));
     units.set(unit.id, unit);
   }
 
   // Storage is asked, not memory, because another tab may have replaced the unit.
   async function isCurrent(unit: OutboxUnit): Promise<boolean> {
-    const stored = await shelf.read(unit.id);
+    const stored = await read(unit.id);
     if (stored?.revision === unit.revision) return true;
     if (stored) units.set(unit.id, stored);
     else units.delete(unit.id);
@@ -57,13 +59,15 @@ export function createQueue({ shelf, newRevision, onChange }: QueuePorts) {
     load: () =>
       turn(async () => {
         const stored = await shelf.readAll();
-        units = new Map(sortBy(stored.values, ["queuedAt"]).map((unit) => [unit.id, unit]));
+        units = new Map(
+          sortBy(stored.values.map(unpackUnit), ["queuedAt"]).map((unit) => [unit.id, unit]),
+        );
         unreadable = stored.unreadable;
         report();
       }),
     put: (work: Work) =>
       change(async () => {
-        const earlier = await shelf.read(work.id);
+        const earlier = await read(work.id);
         if (earlier && !earlier.replaceable) units.set(earlier.id, earlier);
         else
           await store({
@@ -73,9 +77,10 @@ export function createQueue({ shelf, newRevision, onChange }: QueuePorts) {
             failure: null,
           });
       }),
-    mark: (unit: OutboxUnit, failure: ErrorCode | null) =>
+    /** Stores these units' `failure`, unless they were replaced meanwhile. */
+    mark: (marked: readonly OutboxUnit[]) =>
       change(async () => {
-        if (await isCurrent(unit)) await store({ ...unit, failure });
+        for (const unit of marked) if (await isCurrent(unit)) await store(unit);
       }),
     remove: (done: readonly OutboxUnit[]) => change(() => removeCurrent(done)),
     discard: (ids: readonly string[]) =>

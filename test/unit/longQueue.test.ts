@@ -1,0 +1,32 @@
+import { range } from "es-toolkit/math";
+import { expect, test } from "vitest";
+import { outboxRig, pass, work } from "./outboxRig";
+
+test("a long queue is refused, retried and sent with one redraw a batch", async () => {
+  const { outbox, onChange, saveOffline, refuse, shown } = outboxRig();
+  const ids = range(500).map(String);
+  await saveOffline(...ids.map((id) => work(id)));
+
+  onChange.mockClear();
+  refuse(...ids);
+  await outbox.flush();
+  expect(shown()).toEqual(ids.map((id) => `${id}: store-unassigned`));
+  expect(onChange).toHaveBeenCalledTimes(5);
+
+  onChange.mockClear();
+  refuse();
+  await outbox.retry(ids);
+  await pass();
+  expect(onChange.mock.calls.map(([{ units }]) => units.length)).toEqual([
+    500, 400, 300, 200, 100, 0,
+  ]);
+});
+
+test("a full device gives up its largest cache, and keeps those that new work needs", async () => {
+  const { disk, saveOffline } = outboxRig();
+  disk.rows.set("linewalk/ada/cache/equipment", "x".repeat(400));
+  disk.rows.set("linewalk/ada/cache/tempLogs", "x".repeat(4000));
+  disk.capacity = disk.used();
+  await saveOffline(work("a"));
+  expect([...disk.rows.keys()]).toEqual(["linewalk/ada/cache/equipment", "linewalk/ada/outbox/a"]);
+});
