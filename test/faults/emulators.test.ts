@@ -20,6 +20,7 @@ async function emulatedServer() {
       records("users")
         .doc(person.id)
         .update({ storeIds: granted ? [chain.store.id] : [] }),
+    setPlan: (entitledUntil) => chain.changeOrg({ entitledUntil }),
     // The SDK needs real timers, so here time passes by itself.
     passTime: () => {},
     eventually: (check) => vi.waitFor(check, { timeout: 60_000, interval: 200 }),

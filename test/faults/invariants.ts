@@ -6,10 +6,15 @@ import { AUTHORED } from "./work";
 /** What the server may correct after a wrong clock. */
 const CORRECTED = ["date", "loggedAt", "startedAt", "submittedAt"];
 
-const isStored = (stored, { collection, record }) =>
-  stored[collection].some((copy) =>
-    Object.entries(omit(record, CORRECTED)).every(([field, value]) => isEqual(copy[field], value)),
-  );
+/** What a photo's upload changes. */
+const UPLOADED = ["uploadState", "storageKey", "deviceAt"];
+
+function isStored(stored, { collection, record, remove }) {
+  const copy = stored[collection].find(({ id }) => id === record.id);
+  if (remove || !copy) return Boolean(remove) && !copy;
+  const fixed = omit(record, [...CORRECTED, ...(record.uploadState === "pending" ? UPLOADED : [])]);
+  return Object.entries(fixed).every(([field, value]) => isEqual(copy[field], value));
+}
 
 /** What this person saved here is on the server as they wrote it, or on their list of unsent work. */
 export function checkNothingLost(world, session, stored) {

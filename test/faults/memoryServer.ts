@@ -18,14 +18,17 @@ export function memoryServer() {
   const tables = Object.fromEntries(AUTHORED.map((name) => [name, new Map()]));
   const hasAccess = (person) => person.storeIds.length > 0;
 
-  function allows(person, { collection, record }) {
+  function allows(person, { collection, record, remove }) {
     const before = tables[collection].get(record.id);
     if (!record.id.startsWith(`${person.id}_`)) return false;
+    if (remove) return !before || before.status === "draft";
     if (before && isEqual(toMerged(before, record), before)) return true;
-    return hasAccess(person) && (!before || before.status === "draft");
+    const open = !before || before.status === "draft" || before.uploadState === "pending";
+    return open && hasAccess(person) && Date.now() < org.entitledUntil;
   }
 
-  function apply({ collection, record }) {
+  function apply({ collection, record, remove }) {
+    if (remove) return tables[collection].delete(record.id);
     const merged = toMerged(tables[collection].get(record.id) ?? {}, record);
     // A corrected time makes the rules refuse a later repeat.
     for (const field of ["loggedAt", "submittedAt"])
@@ -51,6 +54,7 @@ export function memoryServer() {
       },
     }),
     setAccess: (person, granted) => (person.storeIds = granted ? [store.id] : []),
+    setPlan: (entitledUntil) => Object.assign(org, { entitledUntil }),
     passTime: (ms) => void vi.advanceTimersByTime(ms),
     eventually: (check) => check(),
     snapshot() {

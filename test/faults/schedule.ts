@@ -1,6 +1,6 @@
 import { setImmediate as microtasksDone } from "node:timers/promises";
 import { integer, noBias, sample } from "fast-check";
-import { HOUR } from "@/domain/calendar";
+import { DAY, HOUR } from "@/domain/calendar";
 import { createDevice, toldOfStorageFault } from "./device";
 import { checkAllArrived, checkNothingLost } from "./invariants";
 import { storageCopy } from "./storageCopy";
@@ -61,6 +61,7 @@ const FAULTS = {
   setClock: (world, device) => (device.clockError = world.pick([-30, -2, 2, 30]) * HOUR),
   changeAccess: (world, { session }) =>
     world.server.setAccess(session.person, world.below(2) === 0),
+  lapseOrRenew: (world) => world.server.setPlan(Date.now() + world.pick([-30, 30, 30]) * DAY),
   wait: (world) => world.server.passTime(world.pick([1000, 31_000])),
 };
 
@@ -85,7 +86,7 @@ async function move(world) {
   const tap = async () => {
     if (roll === 8 && failed.length > 0) return session.discard(world.pick(failed));
     if (roll === 9) return session.outbox.retry(idsOf(failed));
-    return roll < 13 ? kind.sync(session, visible) : kind.act(session);
+    return roll < 13 ? kind.sync?.(session, visible) : kind.act(session);
   };
   tap().catch(toldOfStorageFault);
 }
@@ -105,7 +106,7 @@ async function visitAll(world, visit) {
 /** Plays one seed's faults, heals them, and throws if a promise was broken. Returns the ledger. */
 export async function runSchedule(seed, server, sabotage = (_ports) => ({})) {
   const world = createWorld(seed, server, sabotage);
-  const sync = (...seen) => Promise.all(world.kinds.map((kind) => kind.sync(...seen)));
+  const sync = (...seen) => Promise.all(world.kinds.map((kind) => kind.sync?.(...seen)));
   try {
     world.devices.forEach((device) => device.launch(server.people[device.index % 2]));
     await settle(world);
@@ -122,6 +123,7 @@ export async function runSchedule(seed, server, sabotage = (_ports) => ({})) {
       if (session.open) checkNothingLost(world, session, await server.snapshot());
     await visitAll(world, (...seen) => checkNothingLost(world, ...seen));
 
+    await server.setPlan(Date.now() + 30 * DAY);
     for (const person of server.people) await server.setAccess(person, true);
     await visitAll(world, async (session, visible) => {
       await session.outbox.retry(idsOf(session.units));
@@ -129,12 +131,12 @@ export async function runSchedule(seed, server, sabotage = (_ports) => ({})) {
     });
     await server.eventually(async () => {
       const stored = await server.snapshot();
-      world.kinds.forEach((kind) => kind.checkServer(stored));
+      world.kinds.forEach((kind) => kind.checkServer?.(stored));
     });
     await visitAll(world, async (session, visible) => {
       checkAllArrived(world, session, visible);
       await sync(session, visible);
-      world.kinds.forEach((kind) => kind.checkDevice(session, visible));
+      world.kinds.forEach((kind) => kind.checkDevice?.(session, visible));
     });
     return world.ledger;
   } catch (error) {

@@ -1,22 +1,38 @@
 import { actionWork, foldActions } from "./actions";
 import { checklistWork, foldChecklists } from "./checklists";
+import { discardedDraftWork } from "./discardedDrafts";
+import { foldFoodLogs, foodWork } from "./food";
 import { inspectionWork } from "./inspections";
+import { photoWork } from "./photos";
 
 /**
- * A kind of work takes the world and returns:
+ * A kind of work takes the world and returns the first of these, and any of the rest:
  * - `act(session)`: one random thing that a person does
  * - `sync(session, stored)`: what the app does when it hears from the server
  * - `checkServer(stored)` and `checkDevice(session, stored)`: what must hold after healing
- * - optionally `open(session)` and `onDeparture(session, unit, how)`
+ * - `open(session)` and `onDeparture(session, unit, how)`
  *
  * A new kind also lists its collections here, with the in-memory form of its trigger.
  */
-export const WORK_KINDS = [actionWork, checklistWork, inspectionWork];
+export const WORK_KINDS = [
+  actionWork,
+  checklistWork,
+  inspectionWork,
+  discardedDraftWork,
+  foodWork,
+  photoWork,
+];
 export const AUTHORED = [
   "tempLogs",
   "actionEvents",
   "checklistTicks",
   "inspections",
   "inspectionAnswers",
+  "foodReadings",
+  "photos",
 ];
-export const FOLDED = { actions: foldActions, checklistLogs: foldChecklists };
+export const FOLDED = {
+  actions: foldActions,
+  checklistLogs: foldChecklists,
+  foodLogs: foldFoodLogs,
+};
