@@ -16,6 +16,8 @@ export interface Scope {
 
 /** State that belongs to whoever is signed in. shift.ts starts and stops every part. */
 export interface ShiftPart {
+  /** Its share of the 2 MB that the device keeps of the server's records. */
+  budgetKB?: number;
   /** Loads what the device holds. It never waits for the network. */
   open(me: User, services: OperatorServices): Promise<void>;
   /** Called once every part is open, and whenever the scope may have changed. */

@@ -25,6 +25,7 @@ import { outboxPart } from "./useOutboxStore";
 import { photosPart } from "./usePhotosStore";
 import { preferencesPart } from "./usePreferencesStore";
 import { reportPart } from "./useReportStore";
+import { sentPart } from "./useSentStore";
 import { useTempLogsStore } from "./useTempLogsStore";
 import { templatesPart } from "./useTemplatesStore";
 import { timersPart } from "./useTimersStore";
@@ -48,6 +49,7 @@ export const SHIFT_PARTS: ShiftPart[] = [
   draftSyncPart,
   photosPart,
   photoSyncPart,
+  sentPart,
   useInspectionsStore.part,
   useFailedAnswersStore.part,
   useItemFixesStore.part,
