@@ -1,6 +1,6 @@
 import { uniq } from "es-toolkit/array";
 import { sumBy } from "es-toolkit/math";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { composeNote } from "@/domain/coach/composeNote";
 import { rankedSections } from "@/domain/coach/fact";

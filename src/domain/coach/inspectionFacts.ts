@@ -50,7 +50,8 @@ function strongCategories(visit: Visit, failures: readonly Failure[]): Fact[] {
     return scorePct > 0 && !unsafe ? { name: CATEGORY_NAMES[category].full, scorePct } : [];
   });
   const [best] = orderBy(scores, ["scorePct"], ["desc"]);
-  if (!best) return [];
+  const standsAlone = Object.keys(visit.categoryPcts).length === 1 && failures.length > 0;
+  if (!best || standsAlone) return [];
   const { scorePct } = best;
   const names = listed(scores.filter((each) => each.scorePct === scorePct).map(({ name }) => name));
   const verdict = `${scorePct >= STRONG_FROM ? "led" : "held up best,"} at ${percentText(scorePct)}`;

@@ -32,14 +32,12 @@ function Coaching({ store }: CoachingProps) {
   return (
     <>
       <PlanNotice />
+      {!onStarter && <Chat />}
       <GamePlan store={store} inFull />
       {onStarter ? (
         <UpgradePrompt offer="Pro adds a chat with the coach about your records, and a summary every Monday." />
       ) : (
-        <>
-          <Chat />
-          <WeeklyArchive store={store} />
-        </>
+        <WeeklyArchive store={store} />
       )}
     </>
   );
