@@ -1,5 +1,6 @@
 import { getAuth } from "firebase-admin/auth";
 import { freshEmail, PASSWORD, records } from "../support/chain";
+import { CoachPage } from "./pages/CoachPage";
 import { SignInPage } from "./pages/SignInPage";
 import { expect, test } from "./support/fixtures";
 import { SERVICES } from "./support/Phone";
@@ -49,6 +50,9 @@ test("bad account details are explained, and what was typed stays", async ({ pho
 
 test("an expired token is refreshed once, and then the session ends", async ({ phone, chain }) => {
   const home = await phone.signInAs(chain.admin);
+  // Each store's game plan is a call too, which must not take a refusal meant for another.
+  const planned = () => expect(new CoachPage(phone.page).steps).toHaveCount(3);
+  await planned();
   let refreshes = 0;
   let refusals = 1;
   phone.page.on("request", (request) => {
@@ -61,6 +65,7 @@ test("an expired token is refreshed once, and then the session ends", async ({ p
   );
   await home.tap(/switch store$/);
   await home.addStore("Oak Avenue", "0102");
+  await planned();
   expect(refreshes).toBe(1);
 
   refusals = 2;

@@ -55,7 +55,8 @@ test("a result with 300 failures draws a screenful, and scrolls to the last", as
   await phone.signInAs(chain.inspector);
   await phone.open(`/inspections/${sent.inspection.id}`);
   const result = new Screen(phone.page);
-  await expect(result.button("Raise 300 actions")).toBeVisible();
+  await expect(result.text("That leaves 295 more failed items")).toBeVisible();
+  await result.button("Raise 300 actions").scrollIntoViewIfNeeded();
   await result.button("Raise action: Item 1").hover();
   expect(await result.button(/^Raise action:/).count()).toBeLessThan(30);
 
