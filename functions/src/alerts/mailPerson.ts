@@ -1,11 +1,11 @@
-import type { QueryDocumentSnapshot } from "firebase-admin/firestore";
+import { getFirestore, type QueryDocumentSnapshot } from "firebase-admin/firestore";
 import { error as logError } from "firebase-functions/logger";
 import { receivesAlert } from "@/domain/alerts";
 import { HOUR, MINUTE } from "@/domain/calendar";
 import type { AlertKind } from "@/domain/people";
 import { composeMail } from "../mail/composeMail";
 import { appAddress } from "../mail/mailSettings";
-import { findInOrg, transact } from "../platform/database";
+import { findInOrg } from "../platform/database";
 import type { ServerServices } from "../platform/serverServices";
 import { unlessOvertaken } from "../reports/marks";
 import type { Alert } from "./alert";
@@ -23,18 +23,19 @@ type Held = QueryDocumentSnapshot<Mark>;
 type Addressee = Pick<Mark, "orgId" | "userId">;
 
 /** Takes all of a person's due marks, or none while another run has some or more are arriving. */
-function holdMarks(userId: string, kind: AlertKind, now: number): Promise<Held[]> {
+async function holdMarks(userId: string, kind: AlertKind, now: number): Promise<Held[]> {
   const theirs = alertMarks().where("userId", "==", userId).where("kind", "==", kind);
-  return transact(async (transaction) => {
-    const { docs } = await transaction.get(theirs.where("told", "==", false));
-    if (docs.some((mark) => mark.data().heldUntil > now)) return [];
-    const due = docs.filter((mark) => (mark.data().dueAt ?? Infinity) <= now);
-    const ages = due.map((mark) => now - mark.data().leftAt);
-    if (Math.min(...ages) < QUIET_FOR && Math.max(...ages) < LONGEST_WAIT) return [];
-    const heldUntil = now + HOLD_FOR;
-    for (const { ref } of due) transaction.update(ref, { heldUntil, dueAt: heldUntil });
-    return due;
-  });
+  const { docs } = await theirs.where("told", "==", false).get();
+  if (docs.some((mark) => mark.data().heldUntil > now)) return [];
+  const due = docs.filter((mark) => (mark.data().dueAt ?? Infinity) <= now);
+  const ages = due.map((mark) => now - mark.data().leftAt);
+  const stillArriving = Math.min(...ages) < QUIET_FOR && Math.max(...ages) < LONGEST_WAIT;
+  if (due.length === 0 || stillArriving) return [];
+  const heldUntil = now + HOLD_FOR;
+  const batch = getFirestore().batch();
+  for (const { ref, updateTime } of due)
+    batch.update(ref, { heldUntil, dueAt: heldUntil }, { lastUpdateTime: updateTime });
+  return (await unlessOvertaken(batch.commit())) ? due : [];
 }
 
 /** Gives what needed no mail. */
