@@ -15,7 +15,7 @@ export function SendingProgress({ items }: SendingProgressProps) {
   if (items.every(({ problem }) => problem !== null) || (!online && sent === 0)) return null;
   const total = sent + items.length;
   return (
-    <View className="gap-2 rounded-xl bg-white p-4">
+    <View className="gap-2 pb-2">
       <Text className="text-base font-semibold text-gray-900">
         {`${grouped(sent)} of ${grouped(total)} sent`}
       </Text>
