@@ -1,5 +1,8 @@
-import type { ReactNode, Ref } from "react";
+import { createContext, use, useEffect, useRef, useState, type ReactNode } from "react";
 import { Pressable, ScrollView, Text, View, type LayoutChangeEvent } from "react-native";
+
+/** Asks a scrolling row to show the chip that starts here. */
+const Reveal = createContext<((x: number) => void) | null>(null);
 
 type ChipProps = {
   label: string;
@@ -7,22 +10,58 @@ type ChipProps = {
   onPress: () => void;
   /** One of several, one of several views, any number, or a way to a picker. */
   role?: "radio" | "tab" | "checkbox" | "button";
-  onLayout?: (event: LayoutChangeEvent) => void;
 };
 
-export function Chip({ label, selected, onPress, role = "radio", onLayout }: ChipProps) {
+export function Chip({ label, selected, onPress, role = "radio" }: ChipProps) {
+  const reveal = use(Reveal);
+  const left = useRef(0);
+  useEffect(() => {
+    if (selected) reveal?.(left.current);
+  }, [selected, reveal]);
+  function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    left.current = layout.x;
+    if (selected) reveal?.(left.current);
+  }
   return (
     <Pressable
       role={role}
       {...(role !== "button" && { [role === "tab" ? "aria-selected" : "aria-checked"]: selected })}
       onPress={() => onPress()}
-      onLayout={onLayout}
-      className={`min-h-12 min-w-12 max-w-full items-center justify-center rounded-full border px-4 active:opacity-70 ${selected ? "border-gray-800 bg-gray-800" : "border-gray-300 bg-white"}`}
+      onLayout={reveal ? onLayout : undefined}
+      className={`min-h-12 min-w-12 max-w-full items-center justify-center rounded-3xl border px-4 py-1.5 active:opacity-70 ${selected ? "border-gray-800 bg-gray-800" : "border-gray-300 bg-white"}`}
     >
-      <Text className={`text-sm font-medium ${selected ? "text-white" : "text-gray-800"}`}>
+      <Text
+        className={`max-w-full text-sm font-medium ${selected ? "text-white" : "text-gray-800"}`}
+      >
         {label}
       </Text>
     </Pressable>
+  );
+}
+
+type SidewaysProps = {
+  /** Keeps the one chosen chip in sight. */
+  follows: boolean;
+  children: ReactNode;
+};
+
+function Sideways({ follows, children }: SidewaysProps) {
+  const scroller = useRef<ScrollView>(null);
+  const [width, setWidth] = useState(Infinity);
+  const [chosenAt, setChosenAt] = useState(0);
+  const x = Math.max(0, chosenAt - width / 3);
+  useEffect(() => void scroller.current?.scrollTo({ x }), [x]);
+  return (
+    <View className="-mx-4" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <ScrollView
+        ref={scroller}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+      >
+        <Reveal value={follows ? setChosenAt : null}>{children}</Reveal>
+      </ScrollView>
+    </View>
   );
 }
 
@@ -31,17 +70,10 @@ type ChipRowProps = {
   role?: "radiogroup" | "tablist" | "group";
   /** One line that scrolls sideways from edge to edge, in place of wrapping. */
   scrolls?: boolean;
-  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 };
 
-export function ChipRow({
-  label,
-  role = "radiogroup",
-  scrolls,
-  scrollRef,
-  children,
-}: ChipRowProps) {
+export function ChipRow({ label, role = "radiogroup", scrolls, children }: ChipRowProps) {
   const row = (
     <View
       role={role}
@@ -51,17 +83,5 @@ export function ChipRow({
       {children}
     </View>
   );
-  if (!scrolls) return row;
-  return (
-    <View className="-mx-4">
-      <ScrollView
-        ref={scrollRef}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-      >
-        {row}
-      </ScrollView>
-    </View>
-  );
+  return scrolls ? <Sideways follows={role !== "group"}>{row}</Sideways> : row;
 }

@@ -1,5 +1,5 @@
-import { useEffect, useRef, useState } from "react";
-import { View, type ScrollView } from "react-native";
+import { useState } from "react";
+import { View } from "react-native";
 import { ACTION_VIEWS, type ActionFilter, type ActionView } from "@/domain/actionFilter";
 import { storeChoice } from "@/features/home/components/StoreSwitcher";
 import { useNames, useStoreById, useWorkableStores } from "@/stores/chain";
@@ -16,8 +16,6 @@ const VIEW_NAMES: Record<ActionView, string> = {
   done: "Done",
   verified: "Verified",
 };
-/** How much stays in sight to the left of the chosen chip. */
-const LEAD_IN = 120;
 const ANY_STORE = { id: "", label: "All" };
 const ANYONE = { id: "", label: "Anyone" };
 
@@ -37,25 +35,15 @@ export function ActionFilters({
   const [picking, setPicking] = useState<"store" | "assignee" | null>(null);
   const mine = assignee === me.id;
 
-  const statusRow = useRef<ScrollView>(null);
-  const [offsets, setOffsets] = useState<Partial<Record<ActionView, number>>>({});
-  const offset = offsets[status] ?? 0;
-  useEffect(() => {
-    statusRow.current?.scrollTo({ x: Math.max(0, offset - LEAD_IN) });
-  }, [offset]);
-
   return (
     <View className="gap-2 px-4 pb-1 pt-3">
-      <ChipRow label="Status" scrolls scrollRef={statusRow}>
+      <ChipRow label="Status" scrolls>
         {ACTION_VIEWS.map((view) => (
           <Chip
             key={view}
             label={VIEW_NAMES[view]}
             selected={view === status}
             onPress={() => onChange({ status: view })}
-            onLayout={({ nativeEvent: { layout } }) =>
-              setOffsets((known) => ({ ...known, [view]: layout.x }))
-            }
           />
         ))}
       </ChipRow>

@@ -1,11 +1,6 @@
-import { useEffect, useRef } from "react";
-import type { ScrollView } from "react-native";
 import { CATEGORY_NAMES, type Category, type Question } from "@/domain/template";
 import { Chip, ChipRow } from "@/ui/Chip";
 import { useRunCount, type Run } from "../hooks/useRunProgress";
-
-/** How much of the tab before stays in view. */
-const LEAD_IN = 64;
 
 export interface CategoryGroup {
   category: Category;
@@ -16,10 +11,9 @@ type CategoryTabProps = CategoryGroup & {
   run: Run;
   selected: boolean;
   onPress: () => void;
-  onPlaced: (x: number) => void;
 };
 
-function CategoryTab({ run, category, items, selected, onPress, onPlaced }: CategoryTabProps) {
+function CategoryTab({ run, category, items, selected, onPress }: CategoryTabProps) {
   const answered = useRunCount(run, ({ answeredIn }) => answeredIn[category] ?? 0);
   const progress = answered === items.length ? "✓" : `${answered}/${items.length}`;
   return (
@@ -28,7 +22,6 @@ function CategoryTab({ run, category, items, selected, onPress, onPlaced }: Cate
       label={`${CATEGORY_NAMES[category].short} ${progress}`}
       selected={selected}
       onPress={onPress}
-      onLayout={(event) => onPlaced(event.nativeEvent.layout.x)}
     />
   );
 }
@@ -41,13 +34,8 @@ type CategoryTabsProps = {
 };
 
 export function CategoryTabs({ run, groups, selected, onSelect }: CategoryTabsProps) {
-  const scroller = useRef<ScrollView>(null);
-  const places = useRef(new Map<Category, number>());
-  useEffect(() => {
-    scroller.current?.scrollTo({ x: Math.max(0, (places.current.get(selected) ?? 0) - LEAD_IN) });
-  }, [selected]);
   return (
-    <ChipRow label="Categories" role="tablist" scrolls scrollRef={scroller}>
+    <ChipRow label="Categories" role="tablist" scrolls>
       {groups.map((group) => (
         <CategoryTab
           key={group.category}
@@ -55,7 +43,6 @@ export function CategoryTabs({ run, groups, selected, onSelect }: CategoryTabsPr
           run={run}
           selected={group.category === selected}
           onPress={() => onSelect(group.category)}
-          onPlaced={(x) => places.current.set(group.category, x)}
         />
       ))}
     </ChipRow>

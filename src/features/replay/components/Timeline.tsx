@@ -1,8 +1,8 @@
 import { xor } from "es-toolkit/array";
 import { upperFirst } from "es-toolkit/string";
 import CalendarSearch from "lucide-react-native/icons/calendar-search";
-import { useRef, useState } from "react";
-import { View, type ScrollView } from "react-native";
+import { useState } from "react";
+import { View } from "react-native";
 import { entriesOfKind, foldBusyHours, REPLAY_KINDS, type ReplayKind } from "@/domain/replay";
 import type { Store } from "@/domain/store";
 import { grouped } from "@/domain/wording";
@@ -16,8 +16,6 @@ import { MOST_OF_A_KIND, useReplayDay } from "../hooks/useReplayDay";
 import { TimelineRow } from "./TimelineRow";
 
 const CUT_SHORT = `Replay shows up to ${grouped(MOST_OF_A_KIND)} records of a kind, so some may be left out. Export the day to see them all.`;
-/** How much of the chip before the chosen one stays in sight. */
-const PEEK = 96;
 
 function emptyTitle(kind: ReplayKind | undefined): string {
   if (kind === "missed") return "Nothing missed";
@@ -37,7 +35,6 @@ export function Timeline({ store, date, kind, onKind }: TimelineProps) {
   const now = useNow();
   const { entries, cutShort, error } = useReplayDay(store, date, now);
   const [openHours, setOpenHours] = useState<string[]>([]);
-  const chips = useRef<ScrollView>(null);
   const matching = (wanted?: ReplayKind) =>
     entries && (wanted ? entriesOfKind(entries, wanted) : entries);
   const shown = matching(kind);
@@ -45,7 +42,7 @@ export function Timeline({ store, date, kind, onKind }: TimelineProps) {
   return (
     <>
       <View className="border-b border-gray-200 px-4 pb-3">
-        <ChipRow scrolls scrollRef={chips} label="Kind">
+        <ChipRow scrolls label="Kind">
           {[undefined, ...REPLAY_KINDS].map((each) => {
             const name = upperFirst(each ?? "all");
             const count = matching(each)?.length;
@@ -55,10 +52,6 @@ export function Timeline({ store, date, kind, onKind }: TimelineProps) {
                 label={count === undefined ? name : `${name} · ${grouped(count)}`}
                 selected={each === kind}
                 onPress={() => onKind(each)}
-                onLayout={({ nativeEvent: { layout } }) => {
-                  if (each === kind)
-                    chips.current?.scrollTo({ x: Math.max(0, layout.x - PEEK), animated: false });
-                }}
               />
             );
           })}
