@@ -25,6 +25,13 @@
       #root {
         display: flex;
       }
+      /* As on a phone: text in a row breaks a long word, and an icon keeps its size. */
+      :where(.flex-1, .shrink) {
+        min-width: 0;
+      }
+      svg {
+        flex-shrink: 0;
+      }
     </style>
   </head>
   <body>

@@ -37,7 +37,7 @@ export const TONES = {
     pill: "bg-amber-100",
     border: "border-amber-400",
     text: "text-amber-800",
-    icon: "#92400e",
+    icon: "#b45309",
   },
   bad: {
     card: "bg-red-50",

@@ -13,7 +13,7 @@ function StorageState({ draftId }: { draftId: string }) {
   return (
     <QuickText
       widest={STORAGE_WORDS[state === "stored" ? "saving" : state]}
-      className={`min-w-12 text-right text-sm ${state === "failed" ? "font-semibold text-red-700" : "text-gray-600"}`}
+      className={`min-w-11 text-sm ${state === "failed" ? "font-semibold text-red-700" : "text-gray-600"}`}
     >
       {STORAGE_WORDS[state]}
     </QuickText>

@@ -20,13 +20,16 @@ type EquipmentTileProps = {
   reading: StandingReading | null;
   badge: Badge;
   opens: Href;
+  /** How many tiles there are. Two or four sit better in pairs. */
+  among: number;
 };
 
-export function EquipmentTile({ name, reading, badge, opens }: EquipmentTileProps) {
+export function EquipmentTile({ name, reading, badge, opens, among }: EquipmentTileProps) {
   const { width, fontScale } = useWindowDimensions();
   const tone = TONES[badge.tone];
+  const paired = among === 2 || among === 4 || width / fontScale < ROOM_FOR_THREE;
   return (
-    <View className={`p-1 ${width / fontScale < ROOM_FOR_THREE ? "w-1/2" : "w-1/3"}`}>
+    <View className={`p-1 ${paired ? "w-1/2" : "w-1/3"}`}>
       <Pressable
         role="button"
         onPress={() => router.navigate(opens)}

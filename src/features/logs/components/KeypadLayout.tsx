@@ -38,7 +38,9 @@ export function KeypadLayout({ onKey, failure, scrollRef, children }: KeypadLayo
         </View>
       </View>
       {onKey && !writing && (
-        <View className={`justify-end px-4 py-2 ${sideBySide ? "flex-1" : ""}`}>
+        <View
+          className={`justify-end px-4 py-2 ${sideBySide ? "flex-1" : "border-t border-gray-200"}`}
+        >
           <Keypad compact={short} onKey={onKey} />
         </View>
       )}

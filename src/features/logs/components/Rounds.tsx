@@ -32,6 +32,7 @@ export function Rounds({ days, equipment, zone }: RoundsProps) {
   const shown =
     chosenId === ANY_TIME ? undefined : (all.find(({ id }) => id === chosenId) ?? current);
   const offered = all.filter(({ date }) => date === days.today.date || date === shown?.date);
+  const among = (shown?.checks ?? equipment).length;
 
   function checkTile(check: DueCheck) {
     const { reading, equipment: piece } = check;
@@ -39,6 +40,7 @@ export function Rounds({ days, equipment, zone }: RoundsProps) {
     return (
       <EquipmentTile
         key={piece.id}
+        among={among}
         name={piece.name}
         reading={reading}
         badge={reading ? readingBadge(reading, zone, late) : dutyBadge(check, now, days.loaded)}
@@ -51,7 +53,12 @@ export function Rounds({ days, equipment, zone }: RoundsProps) {
     const latest = days.today.readings.findLast(({ equipmentId }) => equipmentId === id) ?? null;
     const badge = latest ? readingBadge(latest, zone) : NOT_LOGGED;
     return (
-      <EquipmentTile key={id} name={name} reading={latest} badge={badge} opens={`/reading/${id}`} />
+      <EquipmentTile
+        key={id}
+        {...{ name, badge, among }}
+        reading={latest}
+        opens={`/reading/${id}`}
+      />
     );
   }
 
