@@ -1,9 +1,9 @@
 import { Redirect, useLocalSearchParams } from "expo-router";
 import { useStoreById } from "@/stores/chain";
 import { useDraftsStore } from "@/stores/useDraftsStore";
-import { Button } from "@/ui/Button";
-import { goBack, PushedScreen } from "@/ui/PushedScreen";
+import { PushedScreen } from "@/ui/PushedScreen";
 import { Unavailable } from "@/ui/Unavailable";
+import { DoneButton } from "./components/DoneButton";
 import { ResultList } from "./components/ResultList";
 import { useInspectionResult } from "./hooks/useInspectionResult";
 
@@ -18,7 +18,7 @@ export function ResultScreen() {
     <PushedScreen
       title={store?.name ?? "Inspection"}
       scrolls={false}
-      footer={inspection && <Button label="Done" onPress={goBack} />}
+      footer={inspection && <DoneButton />}
     >
       {inspection ? (
         <ResultList inspection={inspection} store={store} rows={rows} rowsError={rowsError} />

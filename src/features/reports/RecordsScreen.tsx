@@ -26,7 +26,6 @@ import { Unavailable } from "@/ui/Unavailable";
 import { useMe } from "@/stores/useSessionStore";
 import { DayRecords } from "./components/DayRecords";
 import { ManagersOnly, NoReport } from "./components/NoReport";
-import { WhileInSight } from "./components/WhileInSight";
 import { useReport } from "./hooks/useReport";
 import { useReportNames } from "./hooks/useReportNames";
 import { countText, LISTS } from "./recordLists";
@@ -92,13 +91,7 @@ export function RecordsScreen() {
   const allowed = hasRole(useMe(), "manager");
   return (
     <PushedScreen title={LISTS[selection.show].title} scrolls={false}>
-      {allowed ? (
-        <WhileInSight>
-          <SelectedRecords selection={selection} />
-        </WhileInSight>
-      ) : (
-        <ManagersOnly />
-      )}
+      {allowed ? <SelectedRecords selection={selection} /> : <ManagersOnly />}
     </PushedScreen>
   );
 }

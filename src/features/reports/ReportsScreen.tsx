@@ -16,7 +16,6 @@ import { RangeChips, ScopeLine } from "./components/Filters";
 import { ManagersOnly, NoReport } from "./components/NoReport";
 import { ReportBody } from "./components/ReportBody";
 import { ReportSheet, type SheetName } from "./components/ReportSheet";
-import { WhileInSight } from "./components/WhileInSight";
 import { useReport } from "./hooks/useReport";
 
 /** Room for the trend beside a table of seven columns, at the usual text size. */
@@ -61,9 +60,7 @@ function Reports() {
         {wide && <View className="w-80">{scopeLine}</View>}
       </View>
       {report ? (
-        <WhileInSight>
-          <ReportBody {...{ report, filter, wide, scopeLine }} onOpen={setSheet} />
-        </WhileInSight>
+        <ReportBody {...{ report, filter, wide, scopeLine }} onOpen={setSheet} />
       ) : (
         <ScrollView contentContainerClassName="grow px-4">
           {!wide && scopeLine}

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { hasRole } from "@/domain/people";
 import { useMe } from "@/stores/useSessionStore";
 import { COLOURS } from "@/ui/theme";
+import { hideWhileCovered } from "./coveredScreens";
 
 function tab(title: string, icon: ComponentProps<typeof Ionicons>["name"]) {
   return {
@@ -22,6 +23,7 @@ export function MainTabs() {
   const forManagers = hasRole(useMe(), "manager") ? {} : { href: null };
   return (
     <Tabs
+      screenLayout={hideWhileCovered}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: COLOURS.accent,
