@@ -16,8 +16,7 @@ test(
     await settings.open("Ada Admin", "Email alerts");
     await expect(phone.page.getByRole("checkbox", { checked: true })).toHaveCount(5);
     await phone.check("Escalations");
-    await phone.tap("Save alerts");
-    await expect(phone.text("Email alerts saved")).toBeVisible();
+    await phone.expectToast("Email alerts saved", () => phone.tap("Save alerts"));
     await settings.open("Email alerts");
     await expect(choice("Escalations")).not.toBeChecked();
     await expect(choice("Morning digest")).toBeChecked();

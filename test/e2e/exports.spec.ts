@@ -240,8 +240,8 @@ test("work that has yet to sync prints too, with its full photos", async ({ phon
     [first.id]: "Nobody looked up.\nTwo guests left.",
     [other.id]: "Seen twice",
   });
-  await (await run.submit()).tap("Raise 2 actions");
-  await expect(phone.text("2 actions raised")).toBeVisible();
+  const result = await run.submit();
+  await result.expectToast("2 actions raised", () => result.tap("Raise 2 actions"));
 
   const paper = await new ExportPage(phone.page).printed();
   expect(

@@ -1,5 +1,8 @@
 import { freshEmail } from "../support/chain";
 import { expect, test } from "./support/fixtures";
+import { zoneFarFromMidnight } from "./support/storeTime";
+
+test.use({ timezoneId: zoneFarFromMidnight() });
 
 test("a new owner signs up, adds a store, flags a reading and grades the store", async ({
   phone,

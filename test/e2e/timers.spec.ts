@@ -3,12 +3,15 @@ import { manualRaise } from "../support/builders";
 import { records } from "../support/chain";
 import { TimersPage } from "./pages/TimersPage";
 import { expect, test } from "./support/fixtures";
+import { zoneFarFromMidnight } from "./support/storeTime";
 import { countTaps } from "./support/taps";
 
 const RED = "rgb(185, 28, 28)";
 
 /** Stops the page's clocks, so that only fastForward moves them. */
 const pause = async (page) => page.clock.pauseAt((await page.evaluate(() => Date.now())) + 20_000);
+
+test.use({ chainOptions: { timezone: zoneFarFromMidnight() } });
 
 test(
   "250 s against a target of 240 s is saved as over target, in red",
@@ -117,6 +120,5 @@ test("an action's due time raises a reminder", async ({ phone, chain, page }) =>
   await expect(home.section("My actions")).toContainText("Fix the gasket");
   await expect.poll(() => phone.storedRows("/reminders/")).toHaveLength(1);
 
-  await page.clock.fastForward(20 * MINUTE);
-  await expect(home.text("Due now: Fix the gasket")).toBeVisible();
+  await home.expectToast("Due now: Fix the gasket", () => page.clock.fastForward(20 * MINUTE));
 });

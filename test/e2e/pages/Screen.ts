@@ -1,3 +1,5 @@
+import { expect } from "@playwright/test";
+
 /** What every page object shares. Screens underneath stay mounted, so text is matched only where visible. */
 export class Screen {
   constructor(public page) {}
@@ -36,6 +38,20 @@ export class Screen {
 
   tap(name) {
     return this.button(name).click();
+  }
+
+  /** The page keeps the watch, since a toast can come and go between two looks from a slow machine. */
+  async expectToast(words, cause) {
+    const shown = await this.page.evaluateHandle(() => {
+      const texts = new Set();
+      new MutationObserver(() => {
+        for (const region of document.querySelectorAll("[aria-live]"))
+          if (region.checkVisibility()) texts.add(region.textContent);
+      }).observe(document.body, { subtree: true, childList: true, characterData: true });
+      return texts;
+    });
+    await cause();
+    await expect.poll(() => shown.evaluate((texts) => [...texts].join("\n"))).toContain(words);
   }
 
   /** Answers the open dialog or sheet. */

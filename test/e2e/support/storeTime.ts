@@ -1,8 +1,12 @@
-import { DAY, localInstant } from "@/domain/calendar";
+import { DAY, localClock, localInstant } from "@/domain/calendar";
 import { seedChain } from "../../support/chain";
 
 /** An instant on the seeded store's clock, from "2025-06-02 13:30". */
 export const storeTime = (moment) => localInstant(...moment.split(" "), "America/New_York");
+
+/** For a store on the real clock, whose day must outlast the test and any hour that it skips. */
+export const zoneFarFromMidnight = () =>
+  ["America/New_York", "Asia/Tokyo"].find((zone) => localClock(Date.now(), zone) < "22:00");
 
 /** A chain that began in the past, where the server leaves a phone's times alone. */
 export async function chainSince(moment, options = {}) {
