@@ -40,7 +40,9 @@ export async function storeDraft(id: string): Promise<void> {
     if (draftById(id) === draft)
       useDraftsStore.setState(({ unstored }) => ({ unstored: omit(unstored, [id]) }));
   } catch (error) {
-    useDraftsStore.setState(({ unstored }) => ({ unstored: { ...unstored, [id]: "failed" } }));
+    // It may have been submitted meanwhile, or its author may have signed out.
+    if (draftById(id))
+      useDraftsStore.setState(({ unstored }) => ({ unstored: { ...unstored, [id]: "failed" } }));
     throw error;
   }
 }

@@ -18,10 +18,14 @@ export const useTemplatesStore = create<{ versions: Record<string, TemplateVersi
 
 let shelf: Shelf<TemplateVersion> | null = null;
 const fetching = new Map<string, () => void>();
+/** Erased from the device, though still in memory. */
+const freed = new Set<string>();
 
 /** Brings a version to the device as soon as there is a connection. */
 export function needTemplate(orgId: string, id: string): void {
-  if (!shelf || useTemplatesStore.getState().versions[id] || fetching.has(id)) return;
+  const inMemory = useTemplatesStore.getState().versions[id];
+  if (inMemory && freed.delete(id)) keepTemplate(inMemory).catch(() => {});
+  if (!shelf || inMemory || fetching.has(id)) return;
   const stop = watchRecords(
     { collection: "templateVersions", orgId, where: [["id", "==", id]], limit: 1 },
     {
@@ -67,7 +71,9 @@ export async function keepOnlyTemplates(ids: readonly string[]): Promise<void> {
     0,
     -1,
   );
-  await shelf?.remove(older.map(({ id }) => id).filter((id) => !ids.includes(id)));
+  const unused = older.map(({ id }) => id).filter((id) => !ids.includes(id));
+  unused.forEach((id) => freed.add(id));
+  await shelf?.remove(unused);
 }
 
 export const templatesPart: ShiftPart = {
@@ -83,6 +89,7 @@ export const templatesPart: ShiftPart = {
   close() {
     fetching.forEach((stop) => stop());
     fetching.clear();
+    freed.clear();
     shelf = null;
     useTemplatesStore.setState({ versions: {} });
   },

@@ -70,8 +70,10 @@ export async function startTimer(
     ...{ id: newRecordId(), orgId: store.orgId, storeId: store.id, userId: currentUser().id },
     ...{ ...choice, zone: store.timezone, note: "", start, end: null, saved: false },
   };
-  await shelf?.write(timer.id, timer);
-  show(timer.id, timer);
+  const own = shelf;
+  await own?.write(timer.id, timer);
+  // Its owner may have signed out meanwhile, and the next person must not inherit it.
+  if (own && own === shelf) show(timer.id, timer);
 }
 
 function change(timer: RunningTimer) {
@@ -103,14 +105,15 @@ export async function stopTimer(timer: RunningTimer): Promise<void> {
     ...{ startedAt: end.wall - Math.round(elapsedMs), endedAt: end.wall },
     ...{ date: localDate(end.wall, zone), deviceAt: end.wall },
   };
+  const own = shelf;
   await saveWork({
     id: timer.id,
     label: `${LANE_NAMES[timer.lane]} timing of ${secondsText(verdict.seconds)}`,
     writes: [{ collection: "timerSessions", record }],
   });
-  show(timer.id, { ...timer, end, saved: true });
+  if (own === shelf) show(timer.id, { ...timer, end, saved: true });
   setTimeout(() => show(timer.id, null), LINGER);
-  await shelf?.remove([timer.id]);
+  await own?.remove([timer.id]);
 }
 
 export const timersPart: ShiftPart = {
