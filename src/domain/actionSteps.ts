@@ -8,7 +8,7 @@ import {
   type ActionTerms,
 } from "./action";
 import { DAY, localClock, localDate, localInstant } from "./calendar";
-import { AppError } from "./errors";
+import { fieldError } from "./errors";
 import { clockField, dateField, noteField, requiredText } from "./fields";
 import type { InspectionAnswer } from "./inspection";
 import { LIMITS } from "./limits";
@@ -114,13 +114,11 @@ export function formFor({ title, assigneeId, dueAt }: ActionTerms, zone: string)
 }
 
 export function chosenDueAt({ dueDate, dueTime }: ActionForm, zone: string, now: number): number {
-  const refusal = (field: keyof ActionForm, message: string) =>
-    new AppError("invalid-input", { field, message });
-  if (dueDate < localDate(now, zone)) throw refusal("dueDate", "That day has passed.");
+  if (dueDate < localDate(now, zone)) throw fieldError("dueDate", "That day has passed.");
   const dueAt = localInstant(dueDate, dueTime, zone);
-  if (dueAt <= now) throw refusal("dueTime", "That time has passed at the store.");
+  if (dueAt <= now) throw fieldError("dueTime", "That time has passed at the store.");
   if (dueAt > now + FURTHEST_DUE_YEARS * 366 * DAY)
-    throw refusal("dueDate", `Choose a day within ${FURTHEST_DUE_YEARS} years.`);
+    throw fieldError("dueDate", `Choose a day within ${FURTHEST_DUE_YEARS} years.`);
   return dueAt;
 }
 

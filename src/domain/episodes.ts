@@ -5,7 +5,7 @@ import type { StandingReading, TempLog } from "./tempLog";
 
 /** The US Food Code's limit on time without temperature control. */
 export const EXPOSURE_LIMIT = 4 * HOUR;
-export const RECHECK_AFTER = 30 * MINUTE;
+const RECHECK_AFTER = 30 * MINUTE;
 
 /** Flags in a row on one piece of equipment. */
 export interface Episode {

@@ -1,13 +1,12 @@
 import { sortBy } from "es-toolkit/array";
-import { range } from "es-toolkit/math";
-import { addDays, daysBetween } from "./calendar";
 import { dueOn, dutyStatus, type LogSources } from "./dueLogs";
 import type { Equipment } from "./equipment";
+import { datesIn, type DateRange } from "./reports/period";
 
 /** One piece of equipment over a run of days. Everything is oldest first. */
 export function equipmentHistory(
   piece: Equipment,
-  { from, to }: { from: string; to: string },
+  range: DateRange,
   { org, store, tempLogs }: Pick<LogSources, "org" | "store" | "tempLogs">,
   now: number,
 ) {
@@ -15,7 +14,7 @@ export function equipmentHistory(
     ...{ org, store, equipment: [piece], templates: [], checklistLogs: [] },
     tempLogs: tempLogs.filter((log) => log.equipmentId === piece.id),
   };
-  const days = range(daysBetween(from, to) + 1).map((day) => dueOn(addDays(from, day), sources));
+  const days = datesIn(range).map((date) => dueOn(date, sources));
   const readings = days.flatMap((day) => day.readings);
   const missed = days
     .flatMap((day) => day.checks)

@@ -78,6 +78,10 @@ export class AppError extends Error {
   }
 }
 
+export function fieldError(field: string, message: string): AppError {
+  return new AppError("invalid-input", { field, message });
+}
+
 export function toAppError(cause: unknown): AppError {
   return cause instanceof AppError ? cause : new AppError("unexpected", { cause });
 }

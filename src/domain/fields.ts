@@ -10,6 +10,9 @@ export const idField = z
 export const instantField = z.int().check(z.gte(0));
 /** A store-local day, YYYY-MM-DD. */
 export const dateField = z.iso.date("Enter a date.");
+/** A browser reports the years 0002, 0020 and 0202 while 2025 is being typed. */
+export const EARLIEST_DATE = "2000-01-01";
+
 export const clockField = z
   .string()
   .check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/, "Enter a time such as 14:00."));

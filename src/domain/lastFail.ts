@@ -1,5 +1,5 @@
 import { groupBy, orderBy, sortBy } from "es-toolkit/array";
-import { actionIdFor, type Action, type ActionEvent } from "./action";
+import { actionIdFor, isOutstanding, type Action, type ActionEvent } from "./action";
 import { withUnconfirmed } from "./actionFold";
 import { dateText, localText } from "./calendar";
 import { answerId, type Inspection, type InspectionAnswer } from "./inspection";
@@ -72,7 +72,7 @@ export function lastFails(sources: LastFailSources): Map<string, LastFail> {
     if (!action)
       return { label, lines: sources.allActions ? [failed, "No action was raised"] : [failed] };
     const { status, dueAt, doneAt, updatedAt, doneNote } = action;
-    if (status === "open" || status === "acknowledged")
+    if (isOutstanding(action))
       return { label, lines: [failed, `Not fixed yet: its action is due ${day(dueAt)}`] };
     const fix = status === "verified" ? "Fixed and verified" : "Fixed, not verified yet";
     return { label: `Fixed ${day(doneAt ?? updatedAt)}`, lines: [failed, withNote(fix, doneNote)] };

@@ -3,7 +3,7 @@ import type { Action, ActionEvent } from "./action";
 import { actionTrail, type TrailStep } from "./actionTrail";
 import { MINUTE } from "./calendar";
 import { dueOn, type DueCheck, type DueChecklist, type LogSources } from "./dueLogs";
-import { dateField } from "./fields";
+import { dateField, EARLIEST_DATE } from "./fields";
 import type { FoodLog } from "./food/foodLog";
 import type { Inspection } from "./inspection";
 import { isBehind } from "./rounds";
@@ -26,8 +26,6 @@ export type ReplayKind = (typeof REPLAY_KINDS)[number];
 
 /** An hour with more timings than this is one row, until it is opened. */
 const LOOSE_TIMINGS = 3;
-/** A browser reports the years 0002, 0020 and 0202 while 2025 is being typed. */
-const EARLIEST_DATE = "2000-01-01";
 
 type Placed = { id: string; at: number };
 

@@ -1,7 +1,7 @@
 import { uniq } from "es-toolkit/array";
 import * as z from "zod/mini";
 import { addDays, dateText, daysBetween, localDate } from "./calendar";
-import { dateField } from "./fields";
+import { dateField, EARLIEST_DATE } from "./fields";
 import { LIMITS } from "./limits";
 import { datesIn, monthOf, periodBefore, type DateRange } from "./reports/period";
 import { RANKINGS } from "./reports/ranking";
@@ -13,8 +13,6 @@ export const RANGE_PRESETS = ["7", "30", "90"] as const;
 export const LONGEST_RANGE = 366;
 /** What 90 days and the period before come to for the largest chain. */
 const MOST_STORE_MONTHS = 7 * LIMITS.stores;
-/** A year typed as "26" is the year 26. */
-const EARLIEST_DATE = "2000-01-01";
 
 export const REPORT_VIEWS = [
   "ranking",

@@ -28,7 +28,7 @@ export function roundsOf({ date, checks }: DueDay): Round[] {
 }
 
 /** Waiting to be done now, on time or late. */
-export function isAwaited(duty: Duty, now: number): boolean {
+function isAwaited(duty: Duty, now: number): boolean {
   return ["due", "late"].includes(dutyStatus(duty, now));
 }
 

@@ -4,7 +4,7 @@ import * as z from "zod/mini";
 import { localDate } from "./calendar";
 import { settingsAt } from "./dated";
 import { changesIn, editOf, type Edit } from "./edit";
-import { AppError } from "./errors";
+import { fieldError } from "./errors";
 import { dateField, idField } from "./fields";
 import { LIMITS } from "./limits";
 import { serverCall } from "./serverCall";
@@ -75,14 +75,12 @@ export function editedStore(store: Store, edit: Edit<StoreDetails>, now: number)
   const { startDate, closedDates, ...change } = changesIn(edit, storeDetails(store));
   const timezone = change.timezone ?? store.timezone;
   const today = localDate(now, timezone);
-  const refusal = (field: string, message: string) =>
-    new AppError("invalid-input", { field, message });
 
   if (startDate && startIsFixed(store, now))
-    throw refusal("startDate", "This store has already started. Add closed dates instead.");
-  if (startDate && startDate < today) throw refusal("startDate", PAST_DATE);
+    throw fieldError("startDate", "This store has already started. Add closed dates instead.");
+  if (startDate && startDate < today) throw fieldError("startDate", PAST_DATE);
   if (closedDates?.some((date) => date < today && !store.closedDates.includes(date)))
-    throw refusal("closedDates", PAST_DATE);
+    throw fieldError("closedDates", PAST_DATE);
 
   return changedStore(
     store,

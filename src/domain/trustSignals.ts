@@ -9,9 +9,9 @@ import type { TimerSession } from "./timing";
 import { counted, durationText } from "./wording";
 
 export const LONG_RUN = { readings: 10, days: 14 };
-export const FAST_ROUND = { readings: 3, msEach: 5000 };
-export const FAST_INSPECTION = { answers: 10, msEach: 2000 };
-export const CLOCK_TOLERANCE = 5 * MINUTE;
+const FAST_ROUND = { readings: 3, msEach: 5000 };
+const FAST_INSPECTION = { answers: 10, msEach: 2000 };
+const CLOCK_TOLERANCE = 5 * MINUTE;
 
 export const SIGNAL_KINDS = ["identicalReadings", "fastWork", "clockAhead"] as const;
 export type SignalKind = (typeof SIGNAL_KINDS)[number];
@@ -84,7 +84,7 @@ const spanText = (ms: number) =>
   ms < 2 * MINUTE ? counted(Math.max(1, Math.round(ms / 1000)), "second") : durationText(ms);
 
 /** Each person's share of a round is timed alone, since two people can work side by side. */
-export function fastRounds(day: DueDay): Signal[] {
+function fastRounds(day: DueDay): Signal[] {
   const originalOf = (reading: StandingReading) => reading.replaced[0] ?? reading;
   return roundsOf(day).flatMap(({ time, checks }) => {
     const taken = checks.flatMap(({ reading }) =>
@@ -102,7 +102,7 @@ export function fastRounds(day: DueDay): Signal[] {
   });
 }
 
-export function fastInspections(inspections: readonly Inspection[]): Signal[] {
+function fastInspections(inspections: readonly Inspection[]): Signal[] {
   return sortBy(inspections, ["startedAt", "id"]).flatMap((inspection) => {
     const { startedAt, submittedAt, itemIds } = inspection;
     if (submittedAt === null || itemIds.length < FAST_INSPECTION.answers) return [];
@@ -117,7 +117,7 @@ export function fastInspections(inspections: readonly Inspection[]): Signal[] {
  * The server moves a record's time only when it lies after the record's arrival, so `deviceAt` is
  * later than that time only if the clock was ahead. A late sync leaves the two alike.
  */
-export function clocksAhead({ tempLogs, inspections, timerSessions }: SignalRecords): Signal[] {
+function clocksAhead({ tempLogs, inspections, timerSessions }: SignalRecords): Signal[] {
   const leadOf = (record: { deviceAt: number }, userId: string, settledAt: number | null) => ({
     ...{ record, userId },
     ms: record.deviceAt - (settledAt ?? Infinity),

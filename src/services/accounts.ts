@@ -23,7 +23,7 @@ export interface Account {
 
 const accountOf = ({ uid, email }: AuthUser): Account => ({ uid, email: email ?? "" });
 
-export async function awaitSignIn(attempt: Promise<{ user: AuthUser }>): Promise<Account> {
+async function awaitSignIn(attempt: Promise<{ user: AuthUser }>): Promise<Account> {
   return accountOf((await within(AUTH_WAIT, attempt).catch(rethrowExplained)).user);
 }
 

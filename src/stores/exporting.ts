@@ -13,13 +13,14 @@ import { MAX_DISJUNCTIONS } from "@/services/recordQuery";
 import { readRecords } from "@/services/recordReads";
 import { useOrganisationStore } from "./chainMirrors";
 import { withOwn } from "./ownRecords";
+import { everyoneIn } from "./peopleQueries";
 import { requireConnection } from "./requireConnection";
 import { usePhotosStore } from "./usePhotosStore";
 import { currentUser } from "./useSessionStore";
 
 /** Everyone's name. The device may keep only some, and a file must not call the rest "Removed user". */
 export async function everyName(): Promise<(userId: string) => string> {
-  const people = await readRecords({ collection: "users", orgId: currentUser().orgId });
+  const people = await readRecords(everyoneIn(currentUser().orgId));
   const byId = new Map(people.map((person) => [person.id, person]));
   return (userId) => nameOf(byId.get(userId));
 }

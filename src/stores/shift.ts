@@ -1,5 +1,6 @@
 import { localDate, MINUTE } from "@/domain/calendar";
 import type { User } from "@/domain/people";
+import { allFinished } from "@/lib/allFinished";
 import { watchForeground } from "@/lib/deviceSignals";
 import { reopenStreams } from "@/services/keepListening";
 import type { OperatorServices } from "@/services/operatorServices";
@@ -42,8 +43,7 @@ const reconnect = () => void reopenStreams().then(sendNow);
 
 /** Loads one person's data from the device, then starts their listeners and their sync. */
 export async function openShift(me: User, services: OperatorServices): Promise<void> {
-  const opened = await Promise.allSettled(SHIFT_PARTS.map((part) => part.open(me, services)));
-  for (const outcome of opened) if (outcome.status === "rejected") throw outcome.reason;
+  await allFinished(SHIFT_PARTS.map((part) => part.open(me, services)));
 
   // Following the scope changes the stores that it is read from, so changes are gathered up.
   let state: "idle" | "due" | "closed" = "idle";

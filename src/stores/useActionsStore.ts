@@ -5,7 +5,7 @@ import { withUnconfirmed } from "@/domain/actionFold";
 import { raiseForFood } from "@/domain/food/foodFlag";
 import { hasRole, storeManager, type User } from "@/domain/people";
 import type { OutboxUnit, RecordWrite } from "@/services/outbox/outboxUnit";
-import { visibleTo, type RecordQuery } from "@/services/recordQuery";
+import { MAX_DISJUNCTIONS, visibleTo, type RecordQuery } from "@/services/recordQuery";
 import { usePeopleStore, useStoreListStore } from "./chainMirrors";
 import { createMirror } from "./createMirror";
 import { useWithOwn } from "./ownRecords";
@@ -16,7 +16,6 @@ import { useOutboxStore } from "./useOutboxStore";
 const NONE: never[] = [];
 const KEPT_ACTIVE = 200;
 const KEPT_DONE = 100;
-const IDS_A_QUERY = 30;
 
 export function actionsQuery(
   me: User,
@@ -61,7 +60,7 @@ export const useEchoedActionsStore = createMirror<"actions">({
   queries: ({ me }) =>
     Object.entries(groupBy(useEchoStore.getState().echoes, (echo) => echo.record.storeId)).flatMap(
       ([storeId, echoes]) =>
-        chunk(uniq(echoes.flatMap((echo) => actionIdOf(echo) ?? [])).sort(), IDS_A_QUERY).map(
+        chunk(uniq(echoes.flatMap((echo) => actionIdOf(echo) ?? [])).sort(), MAX_DISJUNCTIONS).map(
           (ids): RecordQuery<"actions"> => ({
             collection: "actions",
             orgId: me.orgId,
