@@ -54,6 +54,7 @@ const SAFE_F = {
   Freezer: [-22, 0],
   "Hot holding": [135, 194],
 };
+const foodReadings = SAMPLE.foodReadings.filter(({ correctsId }) => !correctsId);
 const readings = [
   ...SAMPLE.tempLogs
     .filter((log) => !log.correctsId)
@@ -64,9 +65,11 @@ const readings = [
       const flagged = degrees !== null && (degrees < low || degrees > high);
       return { ...placed(log, log.userId), equipment: log.equipmentName, degrees, flagged };
     }),
-  ...(SAMPLE.foodLogs ?? []).map((log) => ({
-    ...placed(log, log.userId),
-    flagged: log.status === "missed",
+  ...foodReadings.map((reading) => ({
+    ...placed(reading, reading.userId),
+    flagged:
+      byId(SAMPLE.foodLogs, reading.logId).status === "missed" &&
+      !foodReadings.some(({ logId, at }) => logId === reading.logId && at > reading.at),
   })),
 ];
 

@@ -13,6 +13,9 @@ test.each([
   "what was the score at Oak Street",
   "score at store 7",
   "what will Elm score next week",
+  "which store is at risk next week",
+  "I'm visiting Oak Street tomorrow, what should I focus on",
+  "I'm visiting Harbor tomorrow, how is Elm doing",
   "flags in January",
   "flags on February 30",
   "median drive thru time",
@@ -62,6 +65,12 @@ test.each([
 
 test.each([
   ["how many points did Harbor drop from May to July", "did Harbor's score fall from May to July"],
+  ["Heading to Harbor on Friday, what's overdue?", "what's overdue at Harbor"],
+  ["I'll be at Elm tmrw morning. Any flags this week?", "any flags at Elm this week"],
+  ["going to midway next week what should i look at", "what should I fix at Midway"],
+  ["what should I focus on when I visit Elm on July 20", "what should I fix at Elm"],
+  ["what should we work on next week", "what should I fix first"],
+  ["what should I focus on at Union on Monday", "what should I fix at Union"],
   ["biggest drop in score", "which store's score dropped the most"],
   ["how many inspections have my stores done", "number of inspections"],
   [

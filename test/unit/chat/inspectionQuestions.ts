@@ -22,18 +22,18 @@ import {
 } from "./expected";
 
 const { inspections, fails } = find;
-const score = (dates, where?, category?) =>
+export const score = (dates, where?, category?) =>
   percent(figure.score(inspections(dates, where), category));
-const scores = (dates, category?) =>
+export const scores = (dates, category?) =>
   ranking(inspections(dates), "store", (some) => figure.score(some, category));
-const last = (where) =>
+export const last = (where) =>
   inspections(EVER, where)
     .toSorted((a, b) => a.submittedAt - b.submittedAt)
     .at(-1);
-const visit = (one) =>
+export const visit = (one) =>
   `• ${one.store}, ${day(one)}: ${percent(one.tenths() / 10)}, grade ${one.grade}`;
-const BEFORE = between("05-18", "06-16");
-const gains = ranking(
+export const BEFORE = between("05-18", "06-16");
+export const gains = ranking(
   inspections(DAYS_30),
   "store",
   (some) => figure.score(some) - figure.score(inspections(BEFORE, { store: some[0].store })),
@@ -46,7 +46,7 @@ const CATEGORIES = {
   operations: "Operations",
   product: "Product",
 };
-const categories = (where) =>
+export const categories = (where) =>
   Object.entries(CATEGORIES)
     .map(([id, name]) => [name, figure.score(inspections(DAYS_30, where), id)])
     .sort((a, b) => b[1] - a[1]);

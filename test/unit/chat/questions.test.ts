@@ -2,17 +2,19 @@ import { expect, test } from "vitest";
 import { askSample } from "../../support/sampleChat";
 import { INSPECTION_QUESTIONS } from "./inspectionQuestions";
 import { ACTION_QUESTIONS, LOG_QUESTIONS, SPEED_QUESTIONS } from "./shiftQuestions";
+import { UNSEEN_QUESTIONS } from "./unseenQuestions";
 
 // Model-labelled questions, each with what its answer must say. " > " leads to a follow-up.
-const QUESTIONS = Object.entries({
-  ...INSPECTION_QUESTIONS,
-  ...LOG_QUESTIONS,
-  ...SPEED_QUESTIONS,
-  ...ACTION_QUESTIONS,
-});
+const QUESTIONS = [
+  INSPECTION_QUESTIONS,
+  LOG_QUESTIONS,
+  SPEED_QUESTIONS,
+  ACTION_QUESTIONS,
+  UNSEEN_QUESTIONS,
+].flatMap(Object.entries);
 
-test("there are a hundred, and each expects something", () => {
-  expect(QUESTIONS.filter(([, expected]) => expected.length > 0)).toHaveLength(100);
+test("there are 150, and each expects something", () => {
+  expect(QUESTIONS.filter(([, expected]) => expected.length > 0)).toHaveLength(150);
 });
 
 test.each(QUESTIONS)("%s", async (question, expected) => {

@@ -27,10 +27,11 @@ import {
 } from "./expected";
 
 const { readings, duties, timings, actions } = find;
-const flags = (dates, where?) => readings(dates, { ...where, flagged: true });
-const missed = (dates, where?) => duties(dates, { ...where, kind: "check", outcome: "missed" });
-const WALK_IN = { ...ELM, equipment: "Walk-in cooler" };
-const newest = (some) => some.toSorted((a, b) => a.loggedAt - b.loggedAt).at(-1);
+export const flags = (dates, where?) => readings(dates, { ...where, flagged: true });
+export const missed = (dates, where?) =>
+  duties(dates, { ...where, kind: "check", outcome: "missed" });
+export const WALK_IN = { ...ELM, equipment: "Walk-in cooler" };
+export const newest = (some) => some.toSorted((a, b) => a.loggedAt - b.loggedAt).at(-1);
 const EVERY_STORE = ranking(timings(EVER), "store");
 
 export const LOG_QUESTIONS = {
@@ -90,11 +91,13 @@ export const LOG_QUESTIONS = {
   ],
 };
 
-const [DRIVE_THRU, WINDOW, KITCHEN] = ["drive_thru", "window", "kitchen"].map((lane) => ({ lane }));
-const LUNCH = { hour: (hour) => hour >= 11 && hour < 14 };
-const time = (dates, ...where) =>
+export const [DRIVE_THRU, WINDOW, KITCHEN] = ["drive_thru", "window", "kitchen"].map((lane) => ({
+  lane,
+}));
+export const LUNCH = { hour: (hour) => hour >= 11 && hour < 14 };
+export const time = (dates, ...where) =>
   `time ${clock(figure.seconds(timings(dates, Object.assign({}, ...where))))}`;
-const times = (dates, where) => ranking(timings(dates, where), "store", figure.seconds);
+export const times = (dates, where) => ranking(timings(dates, where), "store", figure.seconds);
 
 export const SPEED_QUESTIONS = {
   "avg drive thru time at midway during lunch": [time(DAYS_30, MIDWAY, DRIVE_THRU, LUNCH)],
@@ -135,9 +138,14 @@ export const SPEED_QUESTIONS = {
   ],
 };
 
-const RICK = { person: "Rick Sandoval" };
-const open = (where?) => actions(EVER, { ...where, open: true });
-const overdue = (where?) => open({ ...where, overdue: true });
+export const RICK = { person: "Rick Sandoval" };
+export const open = (where?) => actions(EVER, { ...where, open: true });
+export const overdue = (where?) => open({ ...where, overdue: true });
+
+export function hoursToDone(done) {
+  const waits = done.map(({ doneAt, createdAt }) => ({ seconds: (doneAt - createdAt) / 1000 }));
+  return `(${Math.round(figure.seconds(waits) / 3600)} h)`;
+}
 
 export const ACTION_QUESTIONS = {
   "How many corrective actions are still open across all locations?": [
@@ -169,9 +177,7 @@ export const ACTION_QUESTIONS = {
     many(actions(MAY, LAKEVIEW), "actions raised"),
   ],
   "acknowledgement rate for Sandoval in June": [percent(figure.acknowledged(actions(JUNE, RICK)))],
-  "how long did it take Rick to close actions in May": [
-    `(${Math.round(figure.seconds(actions(MAY, RICK).map(({ doneAt, createdAt }) => ({ seconds: (doneAt - createdAt) / 1000 }))) / 3600)} h)`,
-  ],
+  "how long did it take Rick to close actions in May": [hoursToDone(actions(MAY, RICK))],
   "how many open actions at Harbor > how many are overdue?": [many(overdue(HARBOR))],
   "What should I fix first?": [
     "1. Harbor Road, high risk",

@@ -4,7 +4,7 @@ import { CHECKLIST_NAMES } from "../../checklist";
 import { data, link, person, say, type Phrase } from "../../coach/phrase";
 import { dueOn, dutyStatus, type Duty } from "../../dueLogs";
 import { FOOD_KIND_NAMES } from "../../food/foodLimits";
-import { FOOD_STATUS_NAMES, isFoodFlag } from "../../food/foodLog";
+import { FOOD_STATUS_NAMES, isFoodFlag, standingFoodReadings } from "../../food/foodLog";
 import { dayPartOf } from "../../reports/dayParts";
 import { countDuties, tallyDuties, type DutyCounts } from "../../reports/dutyTally";
 import { datesIn } from "../../reports/period";
@@ -54,22 +54,26 @@ async function equipmentEntries(measure: Measure, desk: Desk): Promise<Entry[]> 
 }
 
 async function foodEntries(measure: Measure, desk: Desk): Promise<Entry[]> {
-  return (await desk.dated("foodLogs", measure)).flatMap((log): Entry | [] => {
-    const { id, storeId, date, startedAt: at, userId, food, kind, status } = log;
+  return (await desk.dated("foodLogs", measure)).flatMap((log) => {
+    const { id, storeId, date, food, kind } = log;
     const store = desk.stores.get(storeId);
     if (!store) return [];
     const path = `/food/${id}`;
-    const line = () =>
-      say`${whereAndWhen(store, date, at)}: ${data(food)} (${FOOD_KIND_NAMES[kind]}), ${link(FOOD_STATUS_NAMES[status].toLowerCase(), path)}, by ${person(userId)}`;
-    return {
-      ...{ id, storeId, date, count: 1, record: { at, path, line } },
-      keys: { person: userId, part: partAt(at, store) },
-      states: { flagged: isFoodFlag(log) },
-    };
+    return standingFoodReadings(log.readings).map(({ original: { at, userId } }, index, all) => {
+      // A batch raises one flag, which goes with its last reading.
+      const status = index === all.length - 1 ? log.status : "cooling";
+      const line = () =>
+        say`${whereAndWhen(store, localDate(at, store.timezone), at)}: ${data(food)} (${FOOD_KIND_NAMES[kind]}), ${link(FOOD_STATUS_NAMES[status].toLowerCase(), path)}, by ${person(userId)}`;
+      return {
+        ...{ id, storeId, date, count: 1, record: { at, path, line } },
+        keys: { person: userId, part: partAt(at, store) },
+        states: { flagged: isFoodFlag({ status }) },
+      };
+    });
   });
 }
 
-/** As in Reports, a check of food or a cooling batch counts as a reading, though in no average. */
+/** As in Reports, each reading of food counts too, though in no average. */
 export async function readingEntries(measure: Measure, desk: Desk): Promise<Entry[]> {
   const { facets, stat, latestEach, bounds, conditions } = measure;
   const isOfDegrees =

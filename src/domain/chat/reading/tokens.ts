@@ -5,6 +5,7 @@ import { COMMON_WORDS, LEXICON, phraseAt, wordsOfPhrases } from "./lexicon";
 import type { Match, Tag } from "./meaning";
 import { equipmentNames, itemNicknames, quotedItemAt, storeAndPeopleNames } from "./names";
 import { periodAt } from "./periods";
+import { PLAN_WORDS, withoutPlannedVisit } from "./plannedVisit";
 import { respelt } from "./spelling";
 import { wordsOf } from "./words";
 
@@ -42,6 +43,7 @@ const REPHRASINGS: [RegExp, string][] = [
   ],
   [/\b(should|can) (i|we) do to (improve|fix)\b/g, "$1 $2 $3"],
   [/\b(start|beginning) of the (week|month|quarter|year)\b/g, "$1 of this $2"],
+  [/\bnext (week|month|quarter)\b/g, "for next $1"],
   [/\bchecklist (items?)\b(?=.* fail)/g, "$1"],
   [/\b(not|never) (?:been )?(?:do|doing)\b/g, "$1 done"],
   [
@@ -86,13 +88,15 @@ export async function tokensOf(text: string, sources: ChatSources, today: string
   const items = sources.items.map((item) => ({ id: item.id, words: wordsOf(item.text) }));
   const known = new Set([
     ...COMMON_WORDS,
+    ...PLAN_WORDS,
     ...properWords,
     ...wordsOfPhrases(things),
     ...items.flatMap((item) => item.words),
   ]);
-  const mended = respelt(typed, { known, names: properWords }).join(" ");
+  const mended = respelt(typed, { known, names: properWords });
+  const asked = withoutPlannedVisit(mended, properNames, today).join(" ");
   const words = compact(
-    REPHRASINGS.reduce((all, [from, to]) => all.replace(from, to), mended).split(" "),
+    REPHRASINGS.reduce((all, [from, to]) => all.replace(from, to), asked).split(" "),
   );
   const aboutActions = words.some((word) => ACTION_WORD.test(word));
 

@@ -76,11 +76,13 @@ function setUpQuery(clues: Clues, horizon: Horizon): StoreQuery | null {
 function concernQuery(clues: Clues, horizon: Horizon): StoreQuery {
   const { periods, facets } = clues.meaning;
   const scope = scopeOf(clues, horizon);
-  // "What should I fix today" is asked of the recent records, not only today's.
-  const isPresent = periods.every(
-    (each) => (each.unit === "day" || each.unit === "week") && isWithin(horizon.today, each),
+  // "What should I fix today", or tomorrow, is asked of the recent records.
+  const isOfRecent = periods.every(
+    (each) =>
+      ((each.unit === "day" || each.unit === "week") && isWithin(horizon.today, each)) ||
+      (clues.has("ask:fix") && (each.from > horizon.today || each.recurs)),
   );
-  const dates = isPresent && !clues.has("past", "noun:problem") ? null : datesOf(clues, horizon);
+  const dates = isOfRecent && !clues.has("past", "noun:problem") ? null : datesOf(clues, horizon);
   if (dates?.against) notFollowed();
   clues.takePart("periods");
   clues.take(

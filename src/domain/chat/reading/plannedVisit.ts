@@ -1,0 +1,45 @@
+import { holds } from "./grammar";
+import { phraseAt, type Phrases } from "./lexicon";
+import { periodAt } from "./periods";
+import { wordsIn } from "./words";
+
+const WE_WILL = "(?:so |hi |hey )?(?:(?:i|we) )?(?:am |are |will )?(?:be )?";
+const CALLING_AT =
+  "visiting|inspecting|(?:going|heading|headed|driving|off) (?:over |out )?to(?: visit| inspect| be at)?|(?:stopping|dropping|swinging) by|(?<=(?:i|we|am|are|be) )at";
+const QUESTION = "(?:what|which|where|who|how|why|any|anything|is|are|give|show|brief) .+";
+const ON_ARRIVAL =
+  "(?:when|before) (?:i|we) (?:visit|inspect|go to|get to)|(?:on|for|during|before) (?:my|our) (?:next )?(?:visit|trip) (?:to|at)";
+
+const PLANS = [
+  new RegExp(`^${WE_WILL}(?:${CALLING_AT}) (?<visit>.+?) (?<question>${QUESTION})$`),
+  new RegExp(`^(?<question>.+ should .+) (?:${ON_ARRIVAL}) (?<visit>.+)$`),
+];
+const VAGUE_TIME = /^(on|in|the|later|soon|morning|afternoon|evening|night|tonight)$/;
+
+export const PLAN_WORDS = wordsIn([...PLANS, VAGUE_TIME]);
+
+function undated(words: string[], today: string): string[] {
+  const [first] = words;
+  if (!first) return [];
+  const skipped = periodAt(words, today)?.length ?? Number(VAGUE_TIME.test(first));
+  return skipped
+    ? undated(words.slice(skipped), today)
+    : [first, ...undated(words.slice(1), today)];
+}
+
+function beginsWithStore(words: string[], names: Phrases): boolean {
+  const [tag] = phraseAt(words, names)?.tags ?? [];
+  return holds(tag, "facet")
+    ? tag.facet === "store"
+    : holds(tag, "unsure") && tag.unsure === "store";
+}
+
+/** In "I'm visiting Elm on Friday, what's overdue?", Friday dates the visit and not the records. */
+export function withoutPlannedVisit(words: string[], names: Phrases, today: string): string[] {
+  const text = words.join(" ");
+  const { visit, question } = PLANS.map((plan) => plan.exec(text)).find(Boolean)?.groups ?? {};
+  if (!visit || !question) return words;
+  const [place, asked] = [undated(visit.split(" "), today), question.split(" ")];
+  const namesAnother = asked.some((_, at) => beginsWithStore(asked.slice(at), names));
+  return beginsWithStore(place, names) && !namesAnother ? [...asked, "at", ...place] : words;
+}
