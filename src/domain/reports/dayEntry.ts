@@ -3,7 +3,7 @@ import { sumBy } from "es-toolkit/math";
 import { mapValues } from "es-toolkit/object";
 import type { Action } from "../action";
 import { dueOn, type LogSources } from "../dueLogs";
-import { isFoodFlag, type FoodLog } from "../food/foodLog";
+import { isFoodFlag, standingFoodReadings, type FoodLog } from "../food/foodLog";
 import type { Inspection, InspectionOutcome } from "../inspection";
 import type { Store } from "../store";
 import { LANES, timingTotals, type Lane, type TimerSession, type TimingTotals } from "../timing";
@@ -108,7 +108,7 @@ export function dayEntry(date: string, sources: DaySources): DayEntry {
     storeId,
     date,
     inspections: sortBy(inspections.flatMap(scored), ["submittedAt", "id"]),
-    readings: readings.length + food.length,
+    readings: readings.length + sumBy(food, (log) => standingFoodReadings(log.readings).length),
     flags: readings.filter((reading) => reading.outOfRange).length + food.filter(isFoodFlag).length,
     checks: tallyDuties(checks),
     checklists: tallyDuties(checklists.filter((checklist) => checklist.required)),
