@@ -58,7 +58,8 @@ export async function startPhone({
 } = {}) {
   async function launch(initialUrl) {
     // renderRouter does this too, but Firebase sets its first timers before then.
-    jest.useFakeTimers();
+    // Without `now`, the clock would jump by however long the machine has really taken.
+    jest.useFakeTimers({ now: Date.now() });
     attachUnreachableFirebase(replies);
     renderRouter("app", {
       initialUrl,
