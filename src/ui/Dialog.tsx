@@ -29,9 +29,11 @@ function reply(yes: boolean) {
   answer?.(yes);
 }
 
+export const dismissDialog = () => reply(false);
+
 /** Resolves true if the person confirms. */
 export function ask(prompt: Prompt): Promise<boolean> {
-  reply(false);
+  dismissDialog();
   return new Promise((answer) => usePrompt.setState({ prompt, answer }));
 }
 

@@ -1,9 +1,13 @@
 import { Stack } from "expo-router";
+import { useEffect } from "react";
 import { Reminders } from "@/features/reminders/Reminders";
+import { dismissDialog } from "@/ui/Dialog";
 import { hideWhileCovered, STACK_OPTIONS } from "./coveredScreens";
 import { CrashWithWayBack } from "./CrashScreen";
 
 export function MemberStack() {
+  // A question left open must not be answered by whoever signs in next.
+  useEffect(() => dismissDialog, []);
   return (
     <>
       <Stack
