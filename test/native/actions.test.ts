@@ -31,7 +31,7 @@ test("an action is taken through every step with no signal, and they go in order
   expectShown("“Taped it”", "Waiting for The inspector to acknowledge it.");
 
   const { units } = useOutboxStore.getState();
-  expect(units.map(({ writes: [{ record }], after }) => [record.type, after.length])).toEqual(
+  expect(units.map(({ writes: [{ record }], after = [] }) => [record.type, after.length])).toEqual(
     ["acknowledged", "done", "verified", "reopened", "edited"].map((type, turn) => [type, turn]),
   );
 });
