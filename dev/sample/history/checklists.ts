@@ -14,7 +14,8 @@ function ticksOn(scene: Scene, day: OpenDay, template: ChecklistTemplate, unfini
   const dice = scene.dice("checklist", day.daysAgo, kind);
   const slackness = day.level(scene.story.slackness);
   const skipped = kind === "closing" && scene.story.skippedClosingsDaysAgo?.includes(day.daysAgo);
-  if (skipped || dice.chance(slackness)) return [];
+  // Home shows two days, which are left to the story and not to chance.
+  if (skipped || (dice.chance(slackness) && day.daysAgo > 1)) return [];
   const userId = dice.pick(scene.crewIds);
   const minutesAhead = kind === "opening" ? dice.whole(120, 200) : dice.whole(60, 100);
   const dueAt = day.instantOf(CHECKLIST_DEADLINES[kind]);

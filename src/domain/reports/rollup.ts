@@ -19,8 +19,9 @@ export interface Rollup {
   revision: number;
 }
 
+/** What differs comes first: the web SDK sorts thousands of these, a character at a time. */
 export function rollupId(store: Pick<Store, "id" | "orgId">, month: string): string {
-  return `${store.orgId}_${store.id}_${month}`;
+  return `${store.id}_${month}_${store.orgId}`;
 }
 
 interface StoreMonth {
