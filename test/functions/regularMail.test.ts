@@ -72,6 +72,23 @@ describe("the morning digest", () => {
     expect(await digests(morning(1))).toHaveLength(1);
   });
 
+  test("follows its reader to another organisation, and tells nothing of the first", async () => {
+    const { chain, morning, digests } = await chainWithActions(-1);
+    const next = await seedChain({ presets: [] });
+    const moved = { ...chain.inspector, orgId: next.orgId, storeIds: [next.store.id] };
+    await change(moved, moved);
+    await expect.poll(() => cuesLeft(next, "digest")).toBe(4);
+    const terms = { title: "New job", dueAt: morning(-1) };
+    await sendEvents(manualRaise(next.admin, next.store, moved, terms));
+    await expect.poll(() => next.all("actions")).toHaveLength(1);
+
+    const theirs = (mails) => mails.filter(({ to }) => to === moved.email);
+    const [mail] = theirs(await digests(morning()));
+    expect(mail.text).toContain("New job");
+    expect(mail.text).not.toContain("Job -1");
+    expect(theirs(await mailedAt(next, morning(1), DIGEST))).toHaveLength(1);
+  });
+
   test("follows its reader's store west, without a second that day", async () => {
     const { chain, date, morning, digests } = await chainWithActions(-1);
     const timezone = "Pacific/Honolulu";

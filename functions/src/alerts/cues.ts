@@ -24,8 +24,8 @@ export const leaveCues = [
   }),
 
   reaction("users", async ({ record: person, before, receivedAt }) => {
-    if (receivesAlert(person, "digest") && !(before && receivesAlert(before, "digest")))
-      await cue("digest", person, receivedAt);
+    const hadDigests = before?.orgId === person.orgId && receivesAlert(before, "digest");
+    if (receivesAlert(person, "digest") && !hadDigests) await cue("digest", person, receivedAt);
   }),
 
   reaction("organisations", async ({ record: org, before, receivedAt }) => {

@@ -5,7 +5,7 @@ import { HOUR, MINUTE } from "@/domain/calendar";
 import type { AlertKind } from "@/domain/people";
 import { composeMail } from "../mail/composeMail";
 import { appAddress } from "../mail/mailSettings";
-import { findInOrg } from "../platform/database";
+import { findInOrg, records } from "../platform/database";
 import type { ServerServices } from "../platform/serverServices";
 import { unlessOvertaken } from "../reports/marks";
 import type { Alert } from "./alert";
@@ -20,7 +20,6 @@ const HOLD_FOR = 10 * MINUTE;
 const MOST_FAILURES = 30;
 
 type Held = QueryDocumentSnapshot<Mark>;
-type Addressee = Pick<Mark, "orgId" | "userId">;
 
 /** Takes all of a person's due marks, or none while another run has some or more are arriving. */
 async function holdMarks(userId: string, kind: AlertKind, now: number): Promise<Held[]> {
@@ -41,14 +40,14 @@ async function holdMarks(userId: string, kind: AlertKind, now: number): Promise<
 /** Gives what needed no mail. */
 async function send(
   alert: Alert,
-  { orgId, userId, refIds }: Addressee & { refIds: string[] },
+  userId: string,
+  refIds: string[],
   now: number,
   services: ServerServices,
 ): Promise<string[]> {
-  const [person, org] = await Promise.all([
-    findInOrg("users", orgId, userId),
-    findInOrg("organisations", orgId, orgId),
-  ]);
+  // Someone may have joined another organisation since the mark was left, and hears only of that one.
+  const person = (await records("users").doc(userId).get()).data();
+  const org = person && (await findInOrg("organisations", person.orgId, person.orgId));
   if (!person || !org || !receivesAlert(person, alert.kind)) return refIds;
   const { letter, moot = [] } = await alert.write({ person, org, refIds, now });
   if (!letter) return moot;
@@ -69,14 +68,14 @@ function putOff(mark: Held, now: number) {
 /** Sends one mail for all that a person is owed of one kind. */
 export async function mailPerson(
   alert: Alert,
-  { orgId, userId }: Addressee,
+  userId: string,
   now: number,
   services: ServerServices,
 ): Promise<void> {
   const marks = await holdMarks(userId, alert.kind, now);
   if (marks.length === 0) return;
   const refIds = marks.map((mark) => mark.data().refId);
-  const moot = await send(alert, { orgId, userId, refIds }, now, services).catch((error) =>
+  const moot = await send(alert, userId, refIds, now, services).catch((error) =>
     logError(`The ${alert.kind} mail for user ${userId} was not sent.`, error),
   );
   const settle = (mark: Held) => {

@@ -68,7 +68,7 @@ export async function sendDueAlerts(
         .limit(MOST_A_RUN);
     await inTime((await due(alertCues()).get()).docs, (cue) => followCue(alert, cue, now));
     const owed = uniqBy(await list(due(alertMarks())), ({ userId }) => userId);
-    await inTime(owed, (addressee) => mailPerson(alert, addressee, now, services));
+    await inTime(owed, ({ userId }) => mailPerson(alert, userId, now, services));
   });
 }
 
