@@ -1,5 +1,5 @@
-import { sumBy } from "es-toolkit/math";
-import { beforeEach, expect, test } from "vitest";
+import { range, sumBy } from "es-toolkit/math";
+import { beforeEach, expect, onTestFinished, test } from "vitest";
 import { foldAction } from "@/domain/actionFold";
 import { DAY, HOUR, MINUTE } from "@/domain/calendar";
 import { foodActionId, raiseForFood } from "@/domain/food/foodFlag";
@@ -7,7 +7,7 @@ import { foldFoodLog, foodLogAt } from "@/domain/food/foodFold";
 import { editFoodLimits, FOOD_CODE_LIMITS } from "@/domain/food/foodLimits";
 import { unpackDays } from "@/domain/reports/packedDays";
 import { flagMissedCooling } from "../../functions/src/food";
-import { seedChain } from "../support/chain";
+import { records, seedChain } from "../support/chain";
 import { clientFor } from "../support/client";
 import { edit } from "../support/edits";
 import { foodReading, laterReading } from "../support/food";
@@ -81,6 +81,18 @@ test("a silent deadline is a miss, a late-synced reading withdraws it, and the n
     "Chili not cooled to 41 °F in 6 h",
     "Flag withdrawn: Chili",
   ]);
+});
+
+test("batches that cannot be reviewed hold up no other", async () => {
+  const start = first({ at: Date.now() - 3 * HOUR });
+  await send(start);
+  // More than the job takes at once, due before it, and with no id to look up.
+  const broken = range(21).map(() => records("foodLogs").doc());
+  onTestFinished(() => Promise.all(broken.map((log) => log.delete())));
+  const place = { orgId: chain.orgId, storeId: chain.store.id, date: start.date };
+  await Promise.all(broken.map((log) => log.set({ ...place, id: "", reviewAt: 0 })));
+  await runJob();
+  expect((await stored("foodLogs", start.id)).status).toBe("missed");
 });
 
 test("a good batch that syncs late, a reading at a time, raises nothing", async () => {

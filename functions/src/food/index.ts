@@ -1,4 +1,5 @@
-import { chunk } from "es-toolkit/array";
+import { forEachAsync } from "es-toolkit/array";
+import { error as logError } from "firebase-functions/logger";
 import { changeSettings } from "@/domain/dated";
 import { changesIn } from "@/domain/edit";
 import { parseInput } from "@/domain/fields";
@@ -11,7 +12,7 @@ import { settingChange } from "../settings/settingChange";
 import { refoldFoodLog } from "./refoldFoodLog";
 
 const MOST_A_RUN = 2000;
-const AT_ONCE = 20;
+const AT_ONCE = { concurrency: 20 };
 
 const changeLimits = settingChange(editFoodLimits, async (edit, { transaction, orgId, now }) => {
   const stored = await findInOrg("foodLimits", orgId, orgId, transaction);
@@ -32,8 +33,15 @@ export const flagMissedCooling: Job = {
   schedule: "every 1 minutes",
   async run(now) {
     const due = await list(records("foodLogs").where("reviewAt", "<=", now).limit(MOST_A_RUN));
-    for (const some of chunk(due, AT_ONCE))
-      await Promise.all(some.map((log) => refoldFoodLog(log, log.id, now)));
+    // One that keeps failing stays first in the queue, so it must not end the run.
+    await forEachAsync(
+      due,
+      (log) =>
+        refoldFoodLog(log, log.id, now).catch((error: unknown) =>
+          logError(`The cooling batch ${log.id} could not be reviewed.`, error),
+        ),
+      AT_ONCE,
+    );
   },
 };
 
