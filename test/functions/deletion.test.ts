@@ -130,3 +130,12 @@ test("an admin deletes someone's data only after removing their access", async (
   await erasePeople.run();
   expect(await stored("users", ivy.userId)).toMatchObject({ email: "", displayName: "" });
 });
+
+test("erasure takes the drafts left in an earlier organisation", async () => {
+  const earlier = await seedChain({ presets: [] });
+  const left = { ...draft(chain.inspector, earlier.store, "version"), orgId: earlier.orgId };
+  await records("inspections").doc(left.id).set(left);
+  await (await clientFor(chain.inspector)).call(requestDeletion, PLAIN);
+  await erasePeople.run();
+  expect(await stored("inspections", left.id)).toBeUndefined();
+});

@@ -215,6 +215,8 @@ test("an invitee may found their own, and leave it for the invitation while it i
     expect(await tryToJoin(email)).toBe("already-member");
     await held.delete();
   }
+  for (const name of ["foodLimits", "coachNotes", "subscriptions"])
+    await getFirestore().collection(name).add({ orgId });
 
   const { joining } = await visitor.call(describeLink, { secret: latestSecret(email) });
   expect(joining).toMatchObject({ closes: "Robin's Grill", displayName: "Robin" });

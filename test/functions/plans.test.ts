@@ -1,4 +1,5 @@
 import { beforeEach, expect, test, vi } from "vitest";
+import { removeAccess, requestDeletion } from "@/domain/access";
 import { DAY, HOUR } from "@/domain/calendar";
 import { organisationSchema } from "@/domain/organisation";
 import { redeemReceipt } from "@/domain/subscription";
@@ -55,6 +56,16 @@ test("a receipt binds to one organisation, even when two present it at once", as
   expect(codes.filter(Boolean)).toEqual(["purchase-elsewhere"]);
   const both = [await org(), await stored("organisations", rival.orgId)];
   expect(both.map(({ plan }) => plan)).toEqual(codes.map((code) => (code ? "trial" : "pro")));
+});
+
+test("a closed organisation frees its subscription for the buyer's next one", async () => {
+  const receipt = localReceipt("pro");
+  await redeem(receipt);
+  for (const { id: userId } of [chain.manager, chain.inspector])
+    await admin.call(removeAccess, { userId });
+  await admin.call(requestDeletion, { successorId: null, closeOrganisation: true });
+  const founder = await clientFor((await seedChain({ presets: [] })).admin);
+  expect(await founder.call(redeemReceipt, { receipt })).toEqual({ plan: "pro", inForce: true });
 });
 
 test.each([

@@ -5,6 +5,7 @@ import { AppError } from "@/domain/errors";
 import { isOpen, type Invitation, type InvitationOffer } from "@/domain/invitation";
 import type { Organisation } from "@/domain/organisation";
 import type { User } from "@/domain/people";
+import { subscriptionsOf } from "../plans/subscriptions";
 import { findInOrg, getInOrg, list, records, recordsOfOrg, transact } from "../platform/database";
 import { writeClaims } from "./claims";
 import { newMember } from "./newMember";
@@ -19,6 +20,8 @@ const HELD_WITHOUT_STORES = [
   "templateVersions",
   "timerTargets",
   "checklistTemplates",
+  "foodLimits",
+  "coachNotes",
 ] as const;
 
 async function stillOpen(invitation: Invitation, now: number, transaction?: Transaction) {
@@ -80,9 +83,11 @@ export async function organisationLeftBy(
 }
 
 async function closeOrganisation(transaction: Transaction, orgId: string) {
-  const held = await Promise.all(
-    HELD_WITHOUT_STORES.map((name) => transaction.get(recordsOfOrg(name, orgId).select())),
-  );
+  const queries = [
+    ...HELD_WITHOUT_STORES.map((name) => recordsOfOrg(name, orgId)),
+    subscriptionsOf(orgId),
+  ];
+  const held = await Promise.all(queries.map((query) => transaction.get(query.select())));
   for (const { ref } of held.flatMap(({ docs }) => docs)) transaction.delete(ref);
 }
 

@@ -5,6 +5,7 @@ import { AppError } from "@/domain/errors";
 import type { User } from "@/domain/people";
 import { writeClaims } from "../accounts/claims";
 import { grantPlan } from "../plans/grantPlan";
+import { subscriptionsOf } from "../plans/subscriptions";
 import { getInOrg, list, records, recordsOfOrg, transact } from "../platform/database";
 import { activeMembers, twoActiveAdmins } from "./changeMember";
 import { deletionMarks, unlessAlreadyErased } from "./erasure";
@@ -29,10 +30,11 @@ async function closeOrganisation(transaction: Transaction, orgId: string, now: n
     recordsOfOrg("users", orgId).where("deletionRequestedAt", "==", null),
   );
   const invitations = await transaction.get(recordsOfOrg("invitations", orgId));
+  const bought = await transaction.get(subscriptionsOf(orgId));
   const closed = { ...org, name: "Closed organisation", closedAt: now };
   await grantPlan(transaction, closed, { plan: "lapsed", at: now, until: now }, now);
   for (const { ref } of people.docs) transaction.update(ref, deletionMarks(now));
-  for (const { ref } of invitations.docs) transaction.delete(ref);
+  for (const { ref } of [...invitations.docs, ...bought.docs]) transaction.delete(ref);
 }
 
 /** Disables the account now, and leaves it marked for the erasure job. */

@@ -3,7 +3,7 @@ import { error as logError } from "firebase-functions/logger";
 import type { User } from "@/domain/people";
 import { forgetAddress } from "../accounts/forgetAddress";
 import { forgetAlerts } from "../alerts/marks";
-import { list, records, recordsOfOrg } from "../platform/database";
+import { list, records } from "../platform/database";
 import { deleteAll } from "../platform/expiringRecords";
 import type { Job } from "../platform/job";
 import { forgetAllowances } from "../platform/rateLimit";
@@ -18,8 +18,9 @@ export function unlessAlreadyErased(error: { code?: string }): void {
   if (error.code !== "auth/user-not-found") throw error;
 }
 
-const draftsOf = ({ id, orgId }: User) =>
-  recordsOfOrg("inspections", orgId).where("inspectorId", "==", id).where("status", "==", "draft");
+/** In an organisation that they have since left, too. */
+const draftsOf = ({ id }: User) =>
+  records("inspections").where("inspectorId", "==", id).where("status", "==", "draft");
 
 /** Each removes what one part of Linewalk holds about a person, and is safe to repeat. */
 const ERASERS: ((person: User) => Promise<unknown>)[] = [

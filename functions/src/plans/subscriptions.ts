@@ -19,6 +19,9 @@ export interface Subscription {
 export const subscriptions = () =>
   getFirestore().collection("subscriptions") as CollectionReference<Subscription>;
 
+/** A closing organisation deletes these, so that their buyer can use them for another. */
+export const subscriptionsOf = (orgId: string) => subscriptions().where("orgId", "==", orgId);
+
 /** Records a checked purchase, and writes the plan if the purchase advances it. */
 export function applyPurchase(
   orgId: string,
