@@ -43,11 +43,21 @@ service cloud.firestore {
       return request.auth != null && id.split('_')[0] == request.auth.uid;
     }
 
+    function withinGrace(since) {
+      return request.time.toMillis() < since + 14 * 24 * 3600 * 1000;
+    }
+
     // Work begun before a lapse still syncs for 14 days, as in canStillSync.
     function entitled(orgId, beganAt) {
       let until = stored('organisations', orgId).entitledUntil;
-      let now = request.time.toMillis();
-      return now < until || (beganAt < until && now < until + 14 * 24 * 3600 * 1000);
+      return request.time.toMillis() < until || (beganAt < until && withinGrace(until));
+    }
+
+    // Starter counts only active stores, so an archived one takes logs only while devices catch up.
+    function storeOnPlan(record) {
+      let store = stored('stores', record.storeId);
+      return stored('organisations', record.orgId).plan != 'starter' || !store.archived
+        || withinGrace(store.history[store.history.size() - 1].from);
     }
 
     function isId(value) {
@@ -59,7 +69,8 @@ service cloud.firestore {
     }
 
     function isDate(value) {
-      return value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
+      return value.matches('[1-9][0-9]{3}-(0[1-9]|1[0-2])-[0-9]{2}')
+        && timestamp.date(int(value[0:4]), int(value[5:7]), int(value[8:10])).day() == int(value[8:10]);
     }
 
     function isText(value, most) {
@@ -141,7 +152,7 @@ service cloud.firestore {
         return authored(id, log, log.userId, log.loggedAt, ['userId', 'equipmentId', 'equipmentName',
             'minC', 'maxC', 'enteredValue', 'enteredUnit', 'readingC', 'outOfRange', 'correctiveNote',
             'correctsId', 'reason', 'loggedAt'])
-          && isId(log.equipmentId) && isText(log.equipmentName, 80)
+          && storeOnPlan(log) && isId(log.equipmentId) && isText(log.equipmentName, 80)
           && isDegrees(log.minC) && isDegrees(log.maxC) && log.enteredUnit in ['C', 'F']
           && log.outOfRange is bool && isNote(log.correctiveNote) && isNote(log.reason)
           && (log.enteredValue == null
@@ -167,7 +178,7 @@ service cloud.firestore {
       function valid(reading) {
         return authored(id, reading, reading.userId, reading.at, ['userId', 'logId', 'food', 'kind', 'limitC',
             'cooling', 'enteredValue', 'enteredUnit', 'note', 'correctsId', 'at'])
-          && isId(reading.logId) && isText(reading.food, 80) && isDegrees(reading.limitC)
+          && storeOnPlan(reading) && isId(reading.logId) && isText(reading.food, 80) && isDegrees(reading.limitC)
           && reading.enteredUnit in ['C', 'F'] && isNote(reading.note)
           && (reading.kind == 'cooling' ? validCooling(reading.cooling)
             : reading.kind in ['poultry', 'groundMeat', 'wholeCuts', 'reheating', 'receiving']
@@ -188,12 +199,14 @@ service cloud.firestore {
       function valid(inspection) {
         return authored(id, inspection, inspection.inspectorId, inspection.startedAt, ['inspectorId',
             'templateVersionId', 'status', 'startedAt', 'submittedAt', 'draft', 'itemIds'])
-          && isId(inspection.templateVersionId) && inspection.itemIds is list
+          && storeOnPlan(inspection) && isId(inspection.templateVersionId) && inspection.itemIds is list
           && (inspection.status == 'draft'
             ? inspection.submittedAt == null && inspection.itemIds.size() == 0
               && inspection.draft is map && inspection.draft.size() <= 1000
             : inspection.status == 'submitted' && isInstant(inspection.submittedAt) && inspection.draft == null
-              && inspection.itemIds.size() > 0 && inspection.itemIds.size() <= 1000);
+              && inspection.itemIds.size() > 0 && inspection.itemIds.size() <= 1000
+              // Without its template it could never be scored.
+              && stored('templateVersions', inspection.templateVersionId).orgId == inspection.orgId);
       }
       allow read: if readsStore();
       allow create: if valid(request.resource.data);
@@ -267,7 +280,7 @@ service cloud.firestore {
     match /checklistTicks/{id} {
       function valid(tick) {
         return authored(id, tick, tick.userId, tick.at, ['userId', 'kind', 'lineId', 'done', 'at'])
-          && tick.kind in ['opening', 'closing'] && isId(tick.lineId) && tick.done is bool;
+          && storeOnPlan(tick) && tick.kind in ['opening', 'closing'] && isId(tick.lineId) && tick.done is bool;
       }
       allow read: if readsStore();
       allow create: if valid(request.resource.data);
@@ -281,7 +294,7 @@ service cloud.firestore {
       function valid(timing) {
         return authored(id, timing, timing.userId, timing.startedAt, ['userId', 'inspectionId', 'lane',
             'startedAt', 'endedAt', 'seconds', 'targetSeconds', 'overTarget', 'estimated', 'note'])
-          && timing.lane in ['drive_thru', 'window', 'kitchen']
+          && storeOnPlan(timing) && timing.lane in ['drive_thru', 'window', 'kitchen']
           && (timing.inspectionId == null || (isId(timing.inspectionId) && ownsId(timing.inspectionId)))
           && isInstant(timing.endedAt) && isSeconds(timing.seconds) && isSeconds(timing.targetSeconds)
           && timing.overTarget == (timing.seconds > timing.targetSeconds)

@@ -74,7 +74,7 @@ test("only listed answers to the template's items, from the same store, count", 
 test("another organisation's template gives no score", async () => {
   const foreign = await (await seedChain()).setTemplate([{ id: "a" }]);
   const { inspection, writes } = submitted(inspector, store, foreign, RESULTS);
-  await client.write(...writes);
+  await Promise.all(writes.map(([name, record]) => records(name).doc(record.id).set(record)));
   await redeliver("inspections", inspection);
   expect(await stored("inspections", inspection.id)).toEqual(inspection);
 });

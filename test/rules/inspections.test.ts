@@ -82,3 +82,11 @@ test("only one's own draft can be discarded before it arrives", async () => {
     false,
   ]);
 });
+
+test("a submit names one of its organisation's template versions", async () => {
+  await seed(["templateVersions", { id: "theirs", orgId: "rival" }]);
+  for (const version of ["unknown", "theirs", "v1"]) {
+    const { writes } = submitted(author, store, version, { sinks: "pass" });
+    expect(await canWrite(author, ...writes), version).toBe(version === "v1");
+  }
+});

@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 import { HOUR } from "@/domain/calendar";
 import { canStillSync, SYNC_GRACE } from "@/domain/entitlement";
 import { AUTHORED, creation } from "./support/collections";
-import { allowed, author, canWrite, databaseOf, org, seed } from "./support/world";
+import { allowed, author, canWrite, databaseOf, org, seed, store } from "./support/world";
 
 test.each([
   ["from a fast clock, before the lapse", -HOUR, HOUR, true],
@@ -28,4 +28,18 @@ test.each(AUTHORED)("long after a lapse, %s can still be read and repeated", asy
     ),
   ).toBe(true);
   expect(await canWrite(author, ...writes)).toBe(true);
+});
+
+test.each([
+  ["Starter's active store", "starter", false, SYNC_GRACE + HOUR, AUTHORED],
+  ["Starter's newly archived store", "starter", true, SYNC_GRACE - HOUR, AUTHORED],
+  ["Starter's long archived store", "starter", true, SYNC_GRACE + HOUR, ["actionEvents", "photos"]],
+  ["Pro's long archived store", "pro", true, SYNC_GRACE + HOUR, AUTHORED],
+])("what %s takes", async (_name, plan, archived, age, taken) => {
+  await seed(
+    ["organisations", { ...org, plan }],
+    ["stores", { ...store, archived, history: [{ from: 0 }, { from: Date.now() - age }] }],
+  );
+  for (const name of AUTHORED)
+    expect(await canWrite(author, ...creation(name)), name).toBe(taken.includes(name));
 });

@@ -91,3 +91,10 @@ test("a batch of 100 mixed records goes through, and again after a lost reply", 
     true,
   ]);
 });
+
+test.each(["1969-12-31", "2024-02-29", "2026-08-09", "2026-09-08"])(
+  "%s is a date",
+  async (date) => {
+    expect(await canWrite(author, ...withField("tempLogs", "date")(date))).toBe(true);
+  },
+);

@@ -39,7 +39,8 @@ describe.each(AUTHORED)("a record in %s", (name) => {
       expect(await accepts({ ...record, [field]: [true] }), `with a bad ${field}`).toBe(false);
     }
     expect(await accepts({ ...record, extra: 1 })).toBe(false);
-    expect(await accepts({ ...record, date: "2026-13-01" })).toBe(false);
+    for (const date of ["2026-13-01", "2026-02-29", "2026-04-31", "2026-04-00", "0000-01-01"])
+      expect(await accepts({ ...record, date }), date).toBe(false);
     expect(await accepts(record)).toBe(true);
   });
 

@@ -88,6 +88,7 @@ export const canWrite = (person, ...writes) => allowed(commit(databaseOf(person)
 await seed(
   ["organisations", org],
   ["organisations", { ...org, id: "rival", orgId: "rival" }],
+  ["templateVersions", { id: "v1", orgId: org.id }],
   ...[store, otherStore, rivalStore].map((each) => ["stores", each]),
   ...MEMBERS.map((each) => ["users", each]),
 );
