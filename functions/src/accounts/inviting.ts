@@ -14,7 +14,8 @@ import { durationText } from "@/domain/wording";
 import { composeMail } from "../mail/composeMail";
 import { requireStores } from "../people/requireStores";
 import { requirePlan } from "../plans/requirePlan";
-import { derivedId, getInOrg, list, records, recordsOfOrg, transact } from "../platform/database";
+import { derivedId, getInOrg, records, recordsOfOrg, transact } from "../platform/database";
+import { listWhereIn } from "../platform/listWhereIn";
 import type { CallContext } from "../platform/operation";
 import { spendAllowance } from "../platform/rateLimit";
 import { issueLink } from "./links";
@@ -23,7 +24,6 @@ export const INVITATIONS_PER_ORG = { what: "invitations in one day", most: 1000,
 export const INVITATIONS_PER_ADDRESS = { what: "invitations to this address", most: 5, per: HOUR };
 /** Mail servers allow a sender only a few connections. */
 const MAILS_AT_ONCE = 5;
-const MOST_ALTERNATIVES = 30;
 
 type AdminCall = CallContext & { me: User };
 
@@ -61,12 +61,8 @@ async function invite(
 }
 
 async function membersAmong(orgId: string, emails: string[]): Promise<string[]> {
-  const people = await Promise.all(
-    chunk(emails, MOST_ALTERNATIVES).map((some) =>
-      list(recordsOfOrg("users", orgId).where("email", "in", some)),
-    ),
-  );
-  return people.flat().flatMap(({ email, disabled }) => (disabled ? [] : email));
+  const people = await listWhereIn(recordsOfOrg("users", orgId), "email", emails);
+  return people.flatMap(({ email, disabled }) => (disabled ? [] : email));
 }
 
 export async function inviteAll(

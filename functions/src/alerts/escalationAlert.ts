@@ -51,7 +51,7 @@ export const escalationAlert: Alert = {
     // Without a plan nobody can acknowledge it.
     if (planAt(org, now) === "lapsed") return NOBODY;
     const store = await getInOrg("stores", org.id, action.storeId);
-    const around = await peopleAround(store);
+    const around = await peopleAround(org.id, [store.id]);
     const manager = storeManager(store, around);
     return { people: around.filter((person) => person !== manager || person.role === "admin") };
   },
