@@ -1,7 +1,7 @@
 import { chunk, sortBy } from "es-toolkit/array";
 import { getFirestore } from "firebase-admin/firestore";
 import { expect, test, vi } from "vitest";
-import { addDays, DAY, localDate } from "@/domain/calendar";
+import { addDays, localDate, localInstant } from "@/domain/calendar";
 import { firstSettings } from "@/domain/dated";
 import { diceFor } from "../../dev/sample/history/dice";
 import { loadReport } from "../../functions/src/reports/loadReport";
@@ -22,7 +22,10 @@ test.each(["America/New_York", "Asia/Kolkata", "Pacific/Auckland"])(
   "in %s, every figure equals a count of the raw records, whatever their order and repeats",
   async (timezone) => {
     const dice = diceFor("reports", timezone);
-    const since = Date.now() - 8 * DAY;
+    const to = localDate(Date.now(), timezone);
+    // Whole days, so that the seed gives the same history at any hour.
+    const since = localInstant(addDays(to, -8), "00:00", timezone);
+    const until = localInstant(to, "00:00", timezone);
     const chain = await seedChain({ timezone, since, presets: ["cooler"] });
     const { orgId } = chain;
     await chain.setTemplate(QUESTIONS);
@@ -35,7 +38,7 @@ test.each(["America/New_York", "Asia/Kolkata", "Pacific/Auckland"])(
       stores: [chain.store],
       templates,
     };
-    const history = messyHistory(dice, { ...chain, ...settings }, since, Date.now());
+    const history = messyHistory(dice, { ...chain, ...settings }, since, until);
 
     await commit(templates.map((template) => ["checklistTemplates", template]));
     for (const { collection, record } of history.changes) await commit([[collection, record]]);
@@ -49,7 +52,6 @@ test.each(["America/New_York", "Asia/Kolkata", "Pacific/Auckland"])(
       for (const [[name, record]] of batches.slice(0, 4)) await redeliver(name, record);
     }
 
-    const to = localDate(Date.now(), timezone);
     const range = { from: addDays(to, -4), to };
     await vi.waitFor(
       async () => {
