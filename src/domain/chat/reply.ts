@@ -1,4 +1,5 @@
 import { compact } from "es-toolkit/array";
+import { isEqual } from "es-toolkit/predicate";
 import { dateText } from "../calendar";
 import type { FactSection } from "../coach/fact";
 import { data, say, type Phrase } from "../coach/phrase";
@@ -138,6 +139,8 @@ async function replyToClause(text: string, earlier: Thread | null, desk: Desk): 
   }
 }
 
+const shown = ({ sections, footer }: Reply) => ({ sections, footer });
+
 /** The facts that answer a question. "Which is worst, and why?" is a question and its follow-up. */
 export async function replyTo(
   question: string,
@@ -151,8 +154,8 @@ export async function replyTo(
   for (const clause of rest) {
     if (reply.outcome !== "answered") break;
     const next = await replyToClause(clause, reply.thread, desk);
-    const before =
-      next.outcome === "answered" ? [...reply.sections, paragraph(remark(reply.footer ?? []))] : [];
+    const addsToIt = next.outcome === "answered" && !isEqual(shown(next), shown(reply));
+    const before = addsToIt ? [...reply.sections, paragraph(remark(reply.footer ?? []))] : [];
     reply = { ...next, sections: [...before, ...next.sections] };
   }
   return reply;

@@ -30,11 +30,12 @@ export function listOfFirst<Thing>(
   {
     most = LONGEST_LIST,
     layout = "bullets",
-  }: { most?: number; layout?: FactSection["layout"] } = {},
+    heading,
+  }: { most?: number; layout?: FactSection["layout"]; heading?: string } = {},
 ): FactSection[] {
   const more = things.length - most;
   return [
-    { layout, facts: things.slice(0, most).map(toFact) },
+    { heading, layout, facts: things.slice(0, most).map(toFact) },
     paragraph(more > 0 && remark(say`And ${grouped(more)} more.`)),
   ];
 }

@@ -128,7 +128,7 @@ function leadText(
     return `average ${meanName(measure)} ${amountText(mean, measure, desk)} over ${over} ${test}`.trim();
   }
   if (!isTested(measure)) return counted(all, one, many);
-  const verb = measure.subject === "actions" ? (hits === 1 ? "is " : "are ") : "";
+  const verb = measure.subject === "actions" ? (hits === 1 || all === 1 ? "is " : "are ") : "";
   return `${grouped(hits)} of ${counted(all, one, many)} ${verb}${test} (${percentText(rate ?? 0)})`;
 }
 

@@ -1,3 +1,5 @@
+import { orderBy } from "es-toolkit/array";
+import { sumBy } from "es-toolkit/math";
 import { LANE_ADVICE, RISK_ADVICE } from "../../coach/advice";
 import { inspectionPath, recordsPath, rollupIdsOf } from "../../coach/evidence";
 import type { Fact, FactSection } from "../../coach/fact";
@@ -23,6 +25,7 @@ import {
 import { listOfFirst, paragraph, type Answer } from "./answer";
 import { changeAnswer } from "./change";
 import type { Desk } from "./desk";
+import type { Tally } from "./entry";
 import { figureName, remark } from "./figureText";
 import { groupFact, rankedGroups, type Group } from "./groups";
 import { figureAnswer } from "./records";
@@ -70,10 +73,32 @@ function adviceFor({ keys: [key = ""] }: Group, by: Dimension, desk: Desk) {
   return by === "lane" ? [LANE_ADVICE[key as Lane]] : undefined;
 }
 
+/** The flags that a list of the worst equipment leaves out, so that the answer adds up. */
+function otherFlags({ matching }: Tally, unlisted: Group[]): FactSection[] {
+  const elsewhere = sumBy(unlisted, ({ tally }) => tally.hits);
+  const ofFood = matching.flatMap(({ id, keys, states, record }) =>
+    record && states.flagged && !keys.piece ? { id, ...record } : [],
+  );
+  const food = listOfFirst(
+    orderBy(ofFood, ["at"], ["desc"]),
+    ({ id, line }) => remark(line(), [id]),
+    { most: SHOWN, heading: "Food out of range" },
+  );
+  return [
+    paragraph(
+      elsewhere > 0 && remark(say`And ${counted(elsewhere, "more reading")} from other equipment.`),
+    ),
+    ...food,
+  ];
+}
+
 /** Where a figure is at its worst. */
-async function worstBy(measure: Measure, by: Dimension, desk: Desk): Promise<FactSection> {
+async function worstBy(measure: Measure, by: Dimension, desk: Desk): Promise<FactSection[]> {
   const first = opposite(betterEnd(measure) ?? "lowest");
-  const { query, ranked } = await rankedGroups({ ...measure, form: "groups", by, first }, desk);
+  const { query, total, ranked } = await rankedGroups(
+    { ...measure, form: "groups", by, first },
+    desk,
+  );
   const telling = ranked.filter(
     ({ tally }) => tally.value !== null && (first === "lowest" || tally.hits > 0),
   );
@@ -81,7 +106,11 @@ async function worstBy(measure: Measure, by: Dimension, desk: Desk): Promise<Fac
     .slice(0, SHOWN)
     .map((group) => ({ ...groupFact(group, query, desk), advice: adviceFor(group, by, desk) }));
   const heading = `${HEADINGS[by]}${query.stat === "rate" ? `: ${figureName(query, desk)}` : ""}`;
-  return { heading, layout: "bullets", facts };
+  const isOfFlags = by === "piece" && first === "highest" && query.stat !== "mean";
+  return [
+    { heading, layout: "bullets", facts },
+    ...(isOfFlags ? otherFlags(total, telling.slice(SHOWN)) : []),
+  ];
 }
 
 export async function whyAnswer(
@@ -104,12 +133,12 @@ export async function whyAnswer(
       ? { ...plainMeasure(query, subject, "overTarget"), stat: "rate" }
       : { ...query, stat: isMerit ? "rate" : stat };
   if (desk.storesIn(query).length > 1) splits.unshift("store");
-  for (const by of splits) sections.push(await worstBy(split, by, desk));
+  for (const by of splits) sections.push(...(await worstBy(split, by, desk)));
   if (subject === "inspections") {
     const { latestEach, looksBack } = query;
     const fails = { ...plainMeasure(query, "items", "failed"), latestEach, looksBack };
     fails.conditions.push(...conditions.filter(({ state }) => state === "critical"));
-    sections.push(await worstBy(fails, "item", desk));
+    sections.push(...(await worstBy(fails, "item", desk)));
   }
   const item = desk.items.get(facets.item?.flat().join() ?? "");
   const advice = item ? fixFor(item) : LANE_ADVICE[facets.lane?.flat().join() as Lane];
@@ -181,7 +210,7 @@ export async function riskAnswer(
   );
   const hasFlags = leader && leader.figures.current.flags > 0;
   const equipment = hasFlags
-    ? [await worstBy(plainMeasure(scope, "readings", "flagged"), "piece", desk)]
+    ? await worstBy(plainMeasure(scope, "readings", "flagged"), "piece", desk)
     : [];
   return {
     ranges: score.ranges,
@@ -211,10 +240,8 @@ export async function prioritiesAnswer(
     focus: focusOn(worst),
     sections: [
       worst ? { heading: "Fix first", layout: "numbered", facts } : paragraph(ALL_CLEAR),
-      ...(hasFlags
-        ? [await worstBy(plainMeasure(query, "readings", "flagged"), "piece", desk)]
-        : []),
-      await worstBy(plainMeasure(query, "items", "failed"), "item", desk),
+      ...(hasFlags ? await worstBy(plainMeasure(query, "readings", "flagged"), "piece", desk) : []),
+      ...(await worstBy(plainMeasure(query, "items", "failed"), "item", desk)),
     ],
   };
 }

@@ -236,6 +236,9 @@ const LINKS: Entry[] = [
   ["he, she, him, his, her, that person", "refer:person"],
   ["(of |)(those|these|them)", "refer:records"],
   ["it, that item", "refer:thing"],
+  ["(first|top)( 1| store|) (on|in|of) (the|that|this) list", "refer:thing", "firstListed"],
+  // A thread keeps only the head of a list.
+  ["(last|bottom)( 1| store|) (on|in|of) (the|that|this) list", "foreign"],
 ];
 
 const FILLERS: Entry = [

@@ -75,6 +75,7 @@ type Flag =
   | "always"
   | "both"
   | "second"
+  | "firstListed"
   // Whose records, and when.
   | "chain"
   | "me"

@@ -66,6 +66,10 @@ const REPHRASINGS: [RegExp, string][] = [
     /\b(beat|beats|beating) (the )?(drive through|window|kitchen) (target|goal)/,
     "$3 within target",
   ],
+  [
+    /\b(why is|how is|at|with) the (first|last) (?:1|store)\b(?: (?:on|in) \w+ list)?/,
+    "$1 the $2 on the list",
+  ],
   [/\b(last|latest|most recent|first|slowest|fastest|worst|best|oldest) 1\b/g, "$1"],
 ];
 

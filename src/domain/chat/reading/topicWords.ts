@@ -155,7 +155,7 @@ const LOGS: Entry[] = [
   ],
   ["(missed|skipped) (or|and) late, late (or|and) (missed|skipped)", isNot("onTime")],
   ["complian(ce|t), timeliness, (keeping|keep|keeps) up( with| on|)", is("compliant")],
-  ["food safety", "noun:safety"],
+  ["food safety( score| scores|)", "noun:safety"],
   ...[...Array(24).keys()].map((hour): Entry => {
     const clock = `${String(hour).padStart(2, "0")}:00`;
     const said = `${hour % 12 || 12}(:00|) ${hour < 12 ? "am" : "pm"}`;

@@ -1,4 +1,4 @@
-import { uniq, uniqWith } from "es-toolkit/array";
+import { uniq, uniqWith, without } from "es-toolkit/array";
 import { omit, pick } from "es-toolkit/object";
 import { isEqual } from "es-toolkit/predicate";
 import { askBack } from "../declined";
@@ -205,8 +205,17 @@ function followsOn(clues: Clues, thread: Thread): boolean {
   return !standsAlone;
 }
 
+/** "The first one" is what the last answer singled out. Failing that, its mark stays unused. */
+function withFirstListed(meaning: Meaning, thread: Thread | null): Meaning {
+  const isSingledOut = dimensionsOf(thread?.focus ?? {}).some(
+    (each) => thread?.focus[each]?.length === 1 && thread.meaning.facets[each]?.length !== 1,
+  );
+  return isSingledOut ? { ...meaning, marks: without(meaning.marks, "firstListed") } : meaning;
+}
+
 /** What a question may mean after the one before it, likeliest first. */
-export function readingsOf(meaning: Meaning, thread: Thread | null, today: string): Meaning[] {
+export function readingsOf(said: Meaning, thread: Thread | null, today: string): Meaning[] {
+  const meaning = withFirstListed(said, thread);
   const clues = new Clues(meaning);
   if (!thread) {
     if (clues.has("refer:person") && !clues.touches("person")) askBack("Who do you mean?");

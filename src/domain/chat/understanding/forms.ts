@@ -91,6 +91,9 @@ function whyForm({ measure, dates }: Asked, clues: Clues): MeasureQuery {
       first: "highest",
       most: 1,
     };
+  // A whole period's figures do not explain the first or the last of anything.
+  const isOfOne = clues.has("order:earliest", "order:latest") && !clues.has("ask:fix");
+  if (isOfOne && !measure.latestEach) notFollowed();
   return {
     ...measure,
     form: "why",

@@ -1,5 +1,6 @@
-import { uniqBy } from "es-toolkit/array";
+import { uniqBy, uniqWith } from "es-toolkit/array";
 import { omit } from "es-toolkit/object";
+import { isEqual } from "es-toolkit/predicate";
 import { toCelsius, type Unit } from "../../temperature";
 import type { ChatSources } from "../chatSources";
 import { notFollowed, notRecorded } from "../declined";
@@ -217,7 +218,8 @@ export function measureOf(
 ): Asked {
   const named = conditionsOf(subject, clues);
   // "Passed or failed" is answered by either.
-  const said = subject === "actions" ? named : uniqBy(named, ({ state }) => state);
+  const said =
+    subject === "actions" ? uniqWith(named, isEqual) : uniqBy(named, ({ state }) => state);
   if (said.length === 1) clues.take("or");
   const { dates, ...framing } =
     subject === "actions"
