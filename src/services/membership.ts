@@ -1,4 +1,4 @@
-import { doc, getDocFromServer, onSnapshot } from "firebase/firestore";
+import { doc, onSnapshot } from "firebase/firestore";
 import { restoreClaims } from "@/domain/account";
 import type { User } from "@/domain/people";
 import { backend } from "@/lib/backend";
@@ -12,11 +12,11 @@ import { READ_WAIT } from "./recordReads";
 const profileOf = (userId: string) => doc(backend().db, "users", userId);
 
 /** Null if the account belongs to no organisation. */
-export async function readProfile(userId: string): Promise<User | null> {
-  const snapshot = await within(READ_WAIT, getDocFromServer(profileOf(userId))).catch(
-    rethrowExplained,
-  );
-  return (snapshot.data() as User | undefined) ?? null;
+export function readProfile(userId: string): Promise<User | null> {
+  // A single read gives up at the first dropped or slow connection, where a listener tries again.
+  let stop = () => {};
+  const first = new Promise<User | null>((resolve) => (stop = watchProfile(userId, resolve)));
+  return within(READ_WAIT, first).finally(stop);
 }
 
 export function watchProfile(userId: string, onChange: (profile: User | null) => void): () => void {
