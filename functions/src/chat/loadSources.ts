@@ -8,6 +8,7 @@ import type { Unit } from "@/domain/temperature";
 import { list, recordsOfOrg } from "../platform/database";
 import { listWhereIn, MOST_IN_A_QUERY } from "../platform/listWhereIn";
 import { loadReport } from "../reports/loadReport";
+import { peopleAround } from "../stores/findStoreManager";
 
 const QUERIES_AT_ONCE = 4;
 
@@ -36,15 +37,14 @@ export async function loadSources(
     isAdmin ? list(query) : listWhereIn(query, field, me.storeIds);
   const [stores, users, items] = await Promise.all([
     inMyStores(recordsOfOrg("stores", orgId), "id"),
-    list(recordsOfOrg("users", orgId).limit(MOST_RECORDS)),
+    isAdmin
+      ? list(recordsOfOrg("users", orgId).limit(MOST_RECORDS))
+      : peopleAround(orgId, me.storeIds),
     list(recordsOfOrg("templateItems", orgId)),
   ]);
   const myStoreIds = new Set(stores.map(({ id }) => id));
   const mine = (storeIds: string[]) => storeIds.filter((id) => myStoreIds.has(id));
-  const people = users.filter(
-    ({ role, storeIds, deletionRequestedAt }) =>
-      deletionRequestedAt === null && (isAdmin || role === "admin" || mine(storeIds).length > 0),
-  );
+  const people = users.filter(({ deletionRequestedAt }) => deletionRequestedAt === null);
 
   return {
     ...{ org, askerId: me.id, now, unit, stores, people, items },
