@@ -14,5 +14,5 @@ export function useStoreClock(storeId: string) {
   const dayText = (at: number) => relativeDayText(localDate(at, zoneThen(at)), today);
   /** "Yesterday 14:05" */
   const momentText = (at: number) => `${upperFirst(dayText(at))} ${localClock(at, zoneThen(at))}`;
-  return { zone, today, dayText, momentText };
+  return { zone, zoneThen, today, dayText, momentText };
 }

@@ -1,8 +1,9 @@
+import Lock from "lucide-react-native/icons/lock";
 import Send from "lucide-react-native/icons/send";
 import { useEffect, useState } from "react";
 import { View } from "react-native";
 import { questionFormSchema, type Asking } from "@/domain/chat/chatCall";
-import { AppError, errorMessage } from "@/domain/errors";
+import { errorMessage } from "@/domain/errors";
 import { hasRole } from "@/domain/people";
 import { UpgradePrompt } from "@/features/coach/components/UpgradePrompt";
 import { useLiveRecords } from "@/hooks/useLiveRecords";
@@ -12,6 +13,7 @@ import { newQuestion, sendQuestion } from "@/stores/askingCoach";
 import { useOrganisation } from "@/stores/chain";
 import { useOnline } from "@/stores/useDeviceStore";
 import { useMe } from "@/stores/useSessionStore";
+import { EmptyState } from "@/ui/EmptyState";
 import { FormField } from "@/ui/FormField";
 import { IconButton } from "@/ui/IconButton";
 import { Notice } from "@/ui/Notice";
@@ -110,7 +112,11 @@ export function ChatScreen() {
       {isManager ? (
         <UpgradePrompt offer="On Pro, the coach answers questions about your stores, and links every figure to its records." />
       ) : (
-        <Unavailable error={new AppError("managers-only")} />
+        <EmptyState
+          icon={Lock}
+          title="Managers only"
+          message="The coach’s chat is for managers and admins."
+        />
       )}
     </PushedScreen>
   );

@@ -16,14 +16,14 @@ export function FoodLogCard({ log }: FoodLogCardProps) {
   const now = useNow();
   const nameOf = useNames();
   const unit = usePreferencesStore((preferences) => preferences.unit);
-  const { zone, momentText } = useStoreClock(log.storeId);
+  const { zoneThen, momentText } = useStoreClock(log.storeId);
   const note = lastNote(log);
   return (
     <ListCard
       title={foodTitle(log)}
       detail={
         log.cooling
-          ? batchText(log, unit, zone)
+          ? batchText(log, unit, zoneThen(log.startedAt))
           : `${FOOD_KIND_NAMES[log.kind]} · ${momentText(log.startedAt)} · ${nameOf(log.userId)}`
       }
       tone={isFoodFlag(log) ? "bad" : "neutral"}
