@@ -8,9 +8,9 @@ import { devServices } from "./devServices";
 
 initializeApp();
 
-const { LINEWALK_TRAFFIC_FILE, FUNCTION_TARGET } = process.env;
-if (LINEWALK_TRAFFIC_FILE)
-  setLogFunction((line) => appendFileSync(LINEWALK_TRAFFIC_FILE, `${FUNCTION_TARGET} ${line}\n`));
+const trafficFile = process.env.LINEWALK_TRAFFIC_FILE;
+if (trafficFile)
+  setLogFunction((line) => appendFileSync(trafficFile, `${process.env.FUNCTION_TARGET} ${line}\n`));
 
 const services = devServices(
   process.env.LINEWALK_APP_URL ?? "",

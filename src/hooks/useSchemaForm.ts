@@ -18,7 +18,7 @@ import { useTask } from "./useTask";
 export function useSchemaForm<Values extends FieldValues, Parsed>(
   schema: z.ZodMiniType<Parsed, Values>,
   defaultValues: DefaultValues<Values>,
-  onValid: (values: Parsed, leave: () => void) => Promise<unknown>,
+  onValid: (values: Parsed, leave: () => void, clear: () => void) => Promise<unknown>,
   leaving?: "guarded",
   /** Something beside the fields, such as a photo, would be lost too. */
   holdsMore = false,
@@ -32,7 +32,7 @@ export function useSchemaForm<Values extends FieldValues, Parsed>(
   const { run, busy, error } = useTask(
     () =>
       form
-        .handleSubmit((values) => onValid(values, leave))()
+        .handleSubmit((values) => onValid(values, leave, () => form.reset()))()
         .catch((cause: unknown) => {
           const { field, message } = toAppError(cause);
           if (!field || !(field in form.getValues())) throw cause;

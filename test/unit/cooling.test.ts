@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { expect, test } from "vitest";
 import { foldAction } from "@/domain/actionFold";
 import { HOUR, localInstant, MINUTE } from "@/domain/calendar";

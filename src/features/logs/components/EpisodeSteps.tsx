@@ -37,10 +37,7 @@ export function EpisodeSteps({ store, actions }: EpisodeStepsProps) {
   const form = useSchemaForm(
     STEP_NOTES.done,
     { note: "" },
-    async ({ note }): Promise<void> => {
-      await takeAll("done", { note });
-      form.reset();
-    },
+    ({ note }, _leave, clear) => takeAll("done", { note }).then(clear),
     "guarded",
   );
   const disabled = take.busy || form.busy;

@@ -2,7 +2,6 @@ import { router } from "expo-router";
 import { readingText, type StandingReading, type TempLog } from "@/domain/tempLog";
 import { useStoreClock } from "@/hooks/useStoreClock";
 import { useNames } from "@/stores/chain";
-import { Hint } from "@/ui/Hint";
 import { ListCard } from "@/ui/ListCard";
 import { ReadingNotes } from "./ReadingNotes";
 import { VerdictPill } from "./VerdictPill";
