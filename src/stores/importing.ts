@@ -4,7 +4,10 @@ import { AppError, toAppError } from "@/domain/errors";
 import { importStores, STORES_PER_CALL } from "@/domain/imports/storeImport";
 import { storeCodeKey } from "@/domain/store";
 import { grouped } from "@/domain/wording";
+import { compareNames } from "@/domain/wording";
 import { callServer } from "@/services/callServer";
+import { readRecords } from "@/services/recordReads";
+import { currentUser } from "./useSessionStore";
 
 /** Sends any number of stores, a call at a time. Each call is saved whole or not at all. */
 export async function sendStores(
@@ -24,4 +27,10 @@ export async function sendStores(
     saved += batch.length;
     onProgress(saved);
   }
+}
+
+/** Every store by name, from the server: the device's copy may be stale, and an export must not be. */
+export async function readStores() {
+  const stores = await readRecords({ collection: "stores", orgId: currentUser().orgId });
+  return stores.sort((a, b) => compareNames(a.name, b.name));
 }

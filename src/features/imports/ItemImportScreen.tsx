@@ -69,7 +69,7 @@ function ItemImport() {
       words={WORDS}
       source={source}
       awaiting={!items && <AwaitingScreen title={WORDS.title} error={error} />}
-      exported={() => itemsTable(items ?? [])}
+      exported={async () => itemsTable(items ?? [])}
       plan={plan}
       hindrance={templateSizeProblem(plan.activeItems)?.message}
       confirm={confirm}

@@ -13,7 +13,7 @@ import { announceFailure } from "@/hooks/announceFailure";
 import { deviceZone } from "@/lib/deviceLocale";
 import { useOrganisation } from "@/stores/chain";
 import { useStoreListStore } from "@/stores/chainMirrors";
-import { sendStores } from "@/stores/importing";
+import { readStores, sendStores } from "@/stores/importing";
 import { usePlanRefusal } from "@/stores/plan";
 import { DateTimeField } from "@/ui/DateTimeField";
 import { Hint } from "@/ui/Hint";
@@ -69,7 +69,7 @@ function StoreImport() {
       words={WORDS}
       source={source}
       awaiting={!(known && (whole || live)) && <AwaitingScreen title={WORDS.title} />}
-      exported={() => storesTable(stores)}
+      exported={async () => storesTable(await readStores())}
       plan={plan}
       hindrance={live ? null : errorMessage("offline")}
       confirm={fitsPlan}

@@ -22,7 +22,7 @@ type ImportFlowProps<Row> = {
   source: ImportSource<Row>;
   /** Stands in until what the rows are compared with has arrived. */
   awaiting: ReactNode;
-  exported: () => CsvCell[][];
+  exported: () => Promise<CsvCell[][]>;
   plan: { entries: PreviewEntry[]; reorders?: boolean };
   /** Why the import cannot start. */
   hindrance?: string | null;

@@ -25,13 +25,13 @@ const PASTE_BOX = { height: 140, textAlignVertical: "top" } as const;
 type SourceFormProps<Row> = {
   words: ImportWords;
   source: ImportSource<Row>;
-  exported: () => CsvCell[][];
+  exported: () => Promise<CsvCell[][]>;
 };
 
 export function SourceForm<Row>({ words, source, exported }: SourceFormProps<Row>) {
   const { pasted, setPasted, picking, pasting } = source;
   const plural = `${words.noun}s`;
-  const exporting = useTask(() => shareCsv(plural, exported()));
+  const exporting = useTask(async () => shareCsv(plural, await exported()));
   const hasPasted = pasted.trim() !== "";
   return (
     <PushedScreen
