@@ -7,7 +7,7 @@ import { foodReading } from "./food";
 
 const DAYS = 7;
 const TIMES_USUAL = 10;
-const USUAL_PHOTOS_A_WEEK = 14;
+export const USUAL_PHOTOS_A_WEEK = 14;
 export const PHOTOS_IN_WEEK = TIMES_USUAL * USUAL_PHOTOS_A_WEEK;
 
 function workOf(label, writes, after = []) {
