@@ -1,5 +1,5 @@
 import * as z from "zod/mini";
-import { localText } from "./calendar";
+import { DAY, localText } from "./calendar";
 import { planAt, trialDaysLeft } from "./entitlement";
 import { LIMITS } from "./limits";
 import type { Organisation, PaidPlan, Plan } from "./organisation";
@@ -7,7 +7,8 @@ import { serverCall } from "./serverCall";
 import { counted, grouped } from "./wording";
 
 const RECEIPT_LENGTH = 100_000;
-const WARNING_DAYS = 7;
+/** Admins are warned this long before the trial ends. */
+export const TRIAL_WARNING = 7 * DAY;
 
 export const PLAN_NAMES: Record<Plan, string> = {
   trial: "Free trial",
@@ -58,5 +59,5 @@ export function planSummary(org: Organisation, now: number): string {
 }
 
 export function trialIsEnding(org: Organisation, now: number): boolean {
-  return planAt(org, now) === "trial" && trialDaysLeft(org, now) <= WARNING_DAYS;
+  return planAt(org, now) === "trial" && org.entitledUntil - now <= TRIAL_WARNING;
 }
