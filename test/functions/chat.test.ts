@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { collection, doc, getDoc, getDocs, orderBy, query, where } from "firebase/firestore";
+import { collection, doc, getDoc, getDocs, orderBy, query, where } from "firebase/firestore/lite";
 import { expect, test } from "vitest";
 import { requestDeletion } from "@/domain/access";
 import { askCoach, QUESTION_LENGTH } from "@/domain/chat/chatCall";
@@ -118,17 +118,17 @@ test("a chat is its asker's alone, is safe to repeat, and is erased with them", 
   expect(await chatOf(chain)).toMatchObject([{ id: noteId, status: "ready", asking: sent }]);
 
   const filters = Object.entries({ orgId: chain.orgId, kind: "chat", askerId: chain.manager.id });
-  const read = ({ db }) =>
+  const read = ({ reader }) =>
     getDocs(
       query(
-        collection(db, "coachNotes"),
+        collection(reader, "coachNotes"),
         ...filters.map(([field, value]) => where(field, "==", value)),
         orderBy("createdAt", "desc"),
       ),
     );
   expect((await read(manager)).size).toBe(1);
   await expect(read(admin)).rejects.toMatchObject({ code: "permission-denied" });
-  await expect(getDoc(doc(admin.db, "coachNotes", noteId))).rejects.toMatchObject({
+  await expect(getDoc(doc(admin.reader, "coachNotes", noteId))).rejects.toMatchObject({
     code: "permission-denied",
   });
   const followUp = async (client) =>

@@ -1,5 +1,5 @@
 import { getAuth } from "firebase-admin/auth";
-import { doc, getDocFromServer } from "firebase/firestore";
+import { doc, getDoc } from "firebase/firestore/lite";
 import { beforeEach, expect, test } from "vitest";
 import { changeAccess, deleteRemovedPerson, removeAccess, restoreAccess } from "@/domain/access";
 import { manualRaise } from "../support/builders";
@@ -19,7 +19,7 @@ const access = (person, role, ...stores) => ({
   storeIds: stores.map(({ id }) => id),
 });
 const sees = (client, store) =>
-  getDocFromServer(doc(client.db, "stores", store.id)).then(
+  getDoc(doc(client.reader, "stores", store.id)).then(
     () => true,
     ({ code }) => code,
   );

@@ -4,12 +4,14 @@ import { expect, test } from "vitest";
 import { stamp } from "../support/builders";
 import { COLLECTIONS, creation } from "./support/collections";
 import {
-  allowed,
   author,
   CALLERS,
+  canDelete,
+  canGet,
+  canList,
+  canUpdate,
   canWrite,
-  databaseOf,
-  org,
+  IN_ORG,
   RULES,
   seed,
   store,
@@ -46,20 +48,17 @@ test.each(Object.entries(COLLECTIONS))("who may do what in %s", async (name, row
 
   const outcomes = await Promise.all(
     CALLERS.map(async (caller, position) => {
-      const collection = databaseOf(caller).collection(name);
-      const document = collection.doc(targets[position].id);
-      const ofOrg = collection.where("orgId", "==", org.id);
-      const canRead = (source) => allowed(source.get({ source: "server" }));
+      const { id } = targets[position];
       return {
-        get: await canRead(document),
-        getMissing: await canRead(collection.doc("missing")),
-        list: await canRead(listBy ? ofOrg.where(...listBy) : ofOrg),
-        listEveryOrg: await canRead(collection),
+        get: await canGet(caller, name, id),
+        getMissing: await canGet(caller, name, "missing"),
+        list: await canList(caller, name, IN_ORG, ...(listBy ? [listBy] : [])),
+        listEveryOrg: await canList(caller, name),
         createOwn: await canWrite(caller, ...fresh(caller)),
         createAsAuthor: await canWrite(caller, ...fresh(author)),
         repeat: await canWrite(caller, [name, targets[position]]),
-        update: await allowed(document.update(row.edit ?? { deviceAt: 1 })),
-        delete: await allowed(document.delete()),
+        update: await canUpdate(caller, name, id, row.edit ?? { deviceAt: 1 }),
+        delete: await canDelete(caller, name, id),
       };
     }),
   );

@@ -1,6 +1,16 @@
 import { filterAsync } from "es-toolkit/array";
 import { describe, expect, test } from "vitest";
-import { allowed, CALLERS, canWrite, databaseOf, org, seed, store } from "./support/world";
+import {
+  CALLERS,
+  canDelete,
+  canGet,
+  canList,
+  canWrite,
+  IN_ORG,
+  org,
+  seed,
+  store,
+} from "./support/world";
 
 const IN_STORE = ["author", "inspector", "manager", "admin"];
 /** A note's fields, its readers, and its readers on Starter. */
@@ -14,15 +24,10 @@ const NOTES = [
 ];
 
 const whoMay = async (attempt) => (await filterAsync(CALLERS, attempt)).map(({ id }) => id);
-const notesFor = (caller) => databaseOf(caller).collection("coachNotes");
 
 describe.each(NOTES)("a note with %j", (fields, readers, onStarter) => {
   const note = { id: "note", orgId: org.id, body: "Words", ...fields };
-  const listFor = (caller) =>
-    Object.entries({ orgId: org.id, ...fields }).reduce(
-      (query, [field, value]) => query.where(field, "==", value),
-      notesFor(caller),
-    );
+  const filters = Object.entries(fields).map(([field, value]) => [field, "==", value]);
 
   test.each([
     ["pro", readers],
@@ -30,10 +35,8 @@ describe.each(NOTES)("a note with %j", (fields, readers, onStarter) => {
     ["starter", onStarter],
   ])("on %s is read by %j", async (plan, expected) => {
     await seed(["organisations", { ...org, plan }], ["coachNotes", note]);
-    expect(
-      await whoMay((caller) => allowed(notesFor(caller).doc(note.id).get({ source: "server" }))),
-    ).toEqual(expected);
-    expect(await whoMay((caller) => allowed(listFor(caller).get({ source: "server" })))).toEqual(
+    expect(await whoMay((caller) => canGet(caller, "coachNotes", note.id))).toEqual(expected);
+    expect(await whoMay((caller) => canList(caller, "coachNotes", IN_ORG, ...filters))).toEqual(
       expected,
     );
   });
@@ -44,14 +47,13 @@ describe.each(NOTES)("a note with %j", (fields, readers, onStarter) => {
       expect(
         await whoMay((caller) => canWrite(caller, ["coachNotes", { ...note, ...change }])),
       ).toEqual([]);
-    expect(await whoMay((caller) => allowed(notesFor(caller).doc(note.id).delete()))).toEqual([]);
+    expect(await whoMay((caller) => canDelete(caller, "coachNotes", note.id))).toEqual([]);
   });
 });
 
 test("nobody lists notes of every kind, or everyone's chat", async () => {
-  const ofOrg = (caller) => notesFor(caller).where("orgId", "==", org.id);
-  expect(await whoMay((caller) => allowed(ofOrg(caller).get()))).toEqual([]);
+  expect(await whoMay((caller) => canList(caller, "coachNotes", IN_ORG))).toEqual([]);
   expect(
-    await whoMay((caller) => allowed(ofOrg(caller).where("kind", "==", "chat").get())),
+    await whoMay((caller) => canList(caller, "coachNotes", IN_ORG, ["kind", "==", "chat"])),
   ).toEqual([]);
 });

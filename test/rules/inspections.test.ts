@@ -1,18 +1,9 @@
 import { expect, test } from "vitest";
 import { draft, submitted } from "../support/builders";
-import {
-  admin,
-  allowed,
-  author,
-  canWrite,
-  databaseOf,
-  otherStore,
-  seed,
-  store,
-} from "./support/world";
+import { admin, author, canDelete, canWrite, otherStore, seed, store } from "./support/world";
 
 const SCORE = { scorePct: 100, grade: "A", criticalFail: false };
-const canDiscard = (id) => allowed(databaseOf(author).doc(`inspections/${id}`).delete());
+const canDiscard = (id) => canDelete(author, "inspections", id);
 
 function visit(person = author) {
   const begun = draft(person, store, "v1", { draft: { sinks: { result: "fail" } } });

@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 import { HOUR } from "@/domain/calendar";
 import { canStillSync, SYNC_GRACE } from "@/domain/entitlement";
 import { AUTHORED, creation } from "./support/collections";
-import { allowed, author, canWrite, databaseOf, org, seed, store } from "./support/world";
+import { author, canGet, canWrite, org, seed, store } from "./support/world";
 
 test.each([
   ["from a fast clock, before the lapse", -HOUR, HOUR, true],
@@ -22,11 +22,7 @@ test.each([
 test.each(AUTHORED)("long after a lapse, %s can still be read and repeated", async (name) => {
   const writes = creation(name);
   await seed(["organisations", { ...org, plan: "lapsed", entitledUntil: 0 }], ...writes);
-  expect(
-    await allowed(
-      databaseOf(author).collection(name).doc(writes.at(-1)[1].id).get({ source: "server" }),
-    ),
-  ).toBe(true);
+  expect(await canGet(author, name, writes.at(-1)[1].id)).toBe(true);
   expect(await canWrite(author, ...writes)).toBe(true);
 });
 

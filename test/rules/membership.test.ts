@@ -3,10 +3,11 @@ import { expect, test } from "vitest";
 import { creation } from "./support/collections";
 import {
   admin,
-  allowed,
   author,
+  canGet,
+  canList,
   canWrite,
-  databaseOf,
+  IN_ORG,
   manager,
   member,
   newcomer,
@@ -15,9 +16,6 @@ import {
   seed,
   store,
 } from "./support/world";
-
-const canGet = (person, path) => allowed(databaseOf(person).doc(path).get({ source: "server" }));
-const ofOrg = (person, name) => databaseOf(person).collection(name).where("orgId", "==", org.id);
 
 test.each([
   { role: "admin" },
@@ -38,7 +36,7 @@ test.each([{ plan: "pro" }, { entitledUntil: 9e12 }])("an admin cannot set %j", 
 });
 
 test("a new account can learn that it has no user document, but cannot make one", async () => {
-  expect(await canGet(newcomer, `users/${newcomer.id}`)).toBe(true);
+  expect(await canGet(newcomer, "users", newcomer.id)).toBe(true);
   expect(await canWrite(newcomer, ["users", newcomer])).toBe(false);
 });
 
@@ -52,10 +50,10 @@ test.each([
   expect(await canWrite(person, write)).toBe(true);
 
   await seed(["users", { id, ...change }]);
-  expect(await canGet(person, `inspections/${write[1].id}`)).toBe(false);
+  expect(await canGet(person, "inspections", write[1].id)).toBe(false);
   expect(await canWrite(person, ["inspections", { ...write[1], deviceAt: 1 }])).toBe(false);
   expect(await canWrite(person, ["users", person])).toBe(false);
-  expect(await canGet(person, `users/${id}`)).toBe(true);
+  expect(await canGet(person, "users", id)).toBe(true);
 });
 
 test.each([
@@ -65,16 +63,15 @@ test.each([
   const storeIds = range(200).map((number) => `store${number}`);
   const district = member("district", "manager", { storeIds });
   await seed(["users", district]);
-  const canList = (ids) =>
-    allowed(ofOrg(district, name).where(field, "in", ids).get({ source: "server" }));
-  expect(await canList(storeIds.slice(-30))).toBe(true);
-  expect(await canList([storeIds[0], store.id])).toBe(false);
+  const canName = (ids) => canList(district, name, IN_ORG, [field, "in", ids]);
+  expect(await canName(storeIds.slice(-30))).toBe(true);
+  expect(await canName([storeIds[0], store.id])).toBe(false);
 });
 
 test.each(["stores", "actions", "inspections"])(
   "only an admin lists %s without naming stores",
   async (name) => {
-    const canList = (person) => allowed(ofOrg(person, name).get({ source: "server" }));
-    expect(await Promise.all([admin, manager].map(canList))).toEqual([true, false]);
+    const canListAll = (person) => canList(person, name, IN_ORG);
+    expect(await Promise.all([admin, manager].map(canListAll))).toEqual([true, false]);
   },
 );

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { deleteApp, getApps, initializeApp } from "firebase/app";
 import { getAuth, signInWithEmailAndPassword } from "firebase/auth";
 import { doc, getFirestore, setLogLevel, writeBatch } from "firebase/firestore";
+import * as lite from "firebase/firestore/lite";
 import { getFunctions, httpsCallable } from "firebase/functions";
 import { afterAll } from "vitest";
 import { EMULATOR_OPTIONS, pointAtEmulators } from "../../dev/emulatorClient";
@@ -20,12 +21,16 @@ export async function clientFor(person?) {
     HOST,
     TEST_PORTS,
   );
+  const reader = lite.getFirestore(app);
+  lite.connectFirestoreEmulator(reader, HOST, TEST_PORTS.firestore);
   if (person) await signInWithEmailAndPassword(client.auth, person.email, PASSWORD);
 
   const call = async ({ name }, input) =>
     (await httpsCallable(client.functions, "api")({ name, input })).data;
   return {
     ...client,
+    /** Reads over REST, since the emulator now and then garbles the full SDK's gRPC listen stream. */
+    reader,
     call,
     /** The coded error of a call, or null if it was not refused. */
     refusal: (contract, input) =>

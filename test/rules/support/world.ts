@@ -2,8 +2,21 @@ import { initializeTestEnvironment } from "@firebase/rules-unit-testing";
 import { randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { memoize } from "es-toolkit/function";
-import { setLogLevel } from "firebase/firestore";
-import { afterAll } from "vitest";
+import { initializeApp } from "firebase/app";
+import {
+  collection,
+  connectFirestoreEmulator,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  getFirestore,
+  query,
+  setLogLevel,
+  updateDoc,
+  where,
+  writeBatch,
+} from "firebase/firestore/lite";
 import { DAY } from "@/domain/calendar";
 import { HOST } from "../../../dev/ports";
 import { TEST_PORTS } from "../../../dev/runner/settings";
@@ -12,11 +25,11 @@ export const RULES = readFileSync("firestore.rules", "utf8");
 
 setLogLevel("silent");
 // In a project of its own, a test file fires no trigger and meets no other file's data.
-const environment = await initializeTestEnvironment({
-  projectId: `demo-rules-${randomUUID().slice(0, 8)}`,
+const projectId = `demo-rules-${randomUUID().slice(0, 8)}`;
+await initializeTestEnvironment({
+  projectId,
   firestore: { host: HOST, port: TEST_PORTS.firestore, rules: RULES },
 });
-afterAll(() => environment.cleanup());
 
 export const org = { id: "grill", orgId: "grill", plan: "trial", entitledUntil: Date.now() + DAY };
 export const store = { id: "elm", orgId: org.id, timezone: "UTC" };
@@ -55,28 +68,34 @@ export const newcomer = member("newcomer", "admin", { claims: {} });
 const signedOut = member("signedOut", "admin");
 export const CALLERS = [...MEMBERS, newcomer, signedOut];
 
-export const databaseOf = memoize((person) => {
+/**
+ * The full SDK reads through a gRPC listen stream, which the emulator garbles now and then
+ * (firebase-tools issue 8654). Lite asks the same rules over REST.
+ */
+function connect(mockUserToken?) {
+  const database = getFirestore(initializeApp({ projectId }, randomUUID()));
+  connectFirestoreEmulator(database, HOST, TEST_PORTS.firestore, { mockUserToken });
+  return database;
+}
+
+const withoutRules = connect("owner");
+const databaseOf = memoize((person) => {
   const { id, orgId, role, claims = { orgId, role } } = person;
-  return (
-    person === signedOut
-      ? environment.unauthenticatedContext()
-      : environment.authenticatedContext(id, claims)
-  ).firestore();
+  return person === signedOut ? connect() : connect({ sub: id, ...claims });
 });
 
 function commit(database, writes) {
-  const batch = database.batch();
-  for (const [collection, record] of writes)
-    batch.set(database.collection(collection).doc(record.id), record, { merge: true });
+  const batch = writeBatch(database);
+  for (const [name, record] of writes)
+    batch.set(doc(database, name, record.id), record, { merge: true });
   return batch.commit();
 }
 
 /** Stores [collection, record] pairs with the rules off. */
-export const seed = (...writes) =>
-  environment.withSecurityRulesDisabled((context) => commit(context.firestore(), writes));
+export const seed = (...writes) => commit(withoutRules, writes);
 
 /** False only for the rules' own denial. Any other failure fails the test. */
-export const allowed = (request) =>
+const allowed = (request) =>
   request.then(
     () => true,
     (error) => (error.code === "permission-denied" ? false : Promise.reject(error)),
@@ -84,6 +103,20 @@ export const allowed = (request) =>
 
 /** Sends [collection, record] pairs in one batch, as the outbox does. */
 export const canWrite = (person, ...writes) => allowed(commit(databaseOf(person), writes));
+export const canGet = (person, name, id) => allowed(getDoc(doc(databaseOf(person), name, id)));
+export const canUpdate = (person, name, id, fields) =>
+  allowed(updateDoc(doc(databaseOf(person), name, id), fields));
+export const canDelete = (person, name, id) =>
+  allowed(deleteDoc(doc(databaseOf(person), name, id)));
+
+/** Each filter is [field, operator, value]. */
+export const canList = (person, name, ...filters) =>
+  allowed(
+    getDocs(
+      query(collection(databaseOf(person), name), ...filters.map((filter) => where(...filter))),
+    ),
+  );
+export const IN_ORG = ["orgId", "==", org.id];
 
 await seed(
   ["organisations", org],
