@@ -6,9 +6,6 @@ import { ActionPage } from "./pages/ActionsPage";
 import { CoachPage } from "./pages/CoachPage";
 import { InspectionPage } from "./pages/InspectionPage";
 import { expect, test } from "./support/fixtures";
-import { zoneFarFromMidnight } from "./support/storeTime";
-
-test.use({ chainOptions: { timezone: zoneFarFromMidnight() } });
 
 test(
   "a summary follows an inspection, and a failed one is retried",

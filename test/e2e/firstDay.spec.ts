@@ -1,8 +1,8 @@
+import { AFTERNOON_ZONE } from "../support/afternoonZone";
 import { freshEmail } from "../support/chain";
 import { expect, test } from "./support/fixtures";
-import { zoneFarFromMidnight } from "./support/storeTime";
 
-test.use({ timezoneId: zoneFarFromMidnight() });
+test.use({ timezoneId: AFTERNOON_ZONE });
 
 test("a new owner signs up, adds a store, flags a reading and grades the store", async ({
   phone,

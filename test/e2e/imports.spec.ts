@@ -42,7 +42,7 @@ test("an owner imports a workbook of stores, and the export changes nothing", as
   const startsAt = Date.parse("2099-01-05T06:00Z");
   expect((await chain.all("stores")).sort((a, b) => a.code - b.code)).toMatchObject([
     { code: "0042", name: "=Café Niño", timezone: "America/Chicago", startsAt },
-    { code: "0101", name: "Elm Street North", timezone: "America/New_York" },
+    { code: "0101", name: "Elm Street North", timezone: chain.store.timezone },
   ]);
   expect(await chain.all("equipment")).toHaveLength(7);
 

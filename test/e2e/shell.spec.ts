@@ -1,4 +1,5 @@
 import { range } from "es-toolkit/math";
+import { localInstant } from "@/domain/calendar";
 import { changedStore } from "@/domain/store";
 import { writeRecords } from "../../dev/sample/writeRecords";
 import { timing } from "../support/builders";
@@ -37,7 +38,8 @@ test("a screen that crashes offers a way back, and unsent work is kept", async (
 });
 
 test("an old record keeps its time after the store changes timezone", async ({ phone, chain }) => {
-  const old = timing(chain.inspector, chain.store, { at: Date.parse("2025-06-02T16:10Z") });
+  const at = localInstant("2025-06-02", "12:10", chain.store.timezone);
+  const old = timing(chain.inspector, chain.store, { at });
   const moved = changedStore(chain.store, { timezone: "America/Denver" }, Date.now());
   await writeRecords({ timerSessions: [old], stores: [moved] });
   await phone.signInAs(chain.inspector);

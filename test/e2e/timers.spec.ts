@@ -3,15 +3,12 @@ import { manualRaise } from "../support/builders";
 import { records } from "../support/chain";
 import { TimersPage } from "./pages/TimersPage";
 import { expect, test } from "./support/fixtures";
-import { zoneFarFromMidnight } from "./support/storeTime";
 import { countTaps } from "./support/taps";
 
 const RED = "rgb(185, 28, 28)";
 
 /** Stops the page's clocks, so that only fastForward moves them. */
 const pause = async (page) => page.clock.pauseAt((await page.evaluate(() => Date.now())) + 20_000);
-
-test.use({ chainOptions: { timezone: zoneFarFromMidnight() } });
 
 test(
   "250 s against a target of 240 s is saved as over target, in red",

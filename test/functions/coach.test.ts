@@ -125,6 +125,8 @@ describe("the weekly summary", () => {
       await expect.poll(() => chain.all("weeklyRuns")).toMatchObject([{ monday, dueAt }]);
       return dueAt;
     }
+    // Until the first run is set, a move west on a Monday would name an earlier week.
+    await moveTo(chain.store.timezone, chain.monday);
     const dueAt = await moveTo("America/St_Johns", chain.monday);
     expect(await runWeekly(chain, dueAt - 1)).toEqual([]);
     expect(await runWeekly(chain, dueAt)).toHaveLength(2);

@@ -22,7 +22,7 @@ describe("the morning digest", () => {
 
   /** A chain whose people each await a digest, and the instant of its first and later mornings. */
   async function chainAtDawn(options) {
-    const chain = await seedChain({ presets: ["cooler"], ...options });
+    const chain = await seedChain({ timezone: ZONE, presets: ["cooler"], ...options });
     await expect.poll(() => cuesLeft(chain, "digest")).toBe(3);
     const date = nextDigestDate(Date.now() + HOUR, ZONE);
     const morning = (days = 0) => digestDueAt(addDays(date, days), ZONE);
@@ -74,7 +74,7 @@ describe("the morning digest", () => {
 
   test("follows its reader to another organisation, and tells nothing of the first", async () => {
     const { chain, morning, digests } = await chainWithActions(-1);
-    const next = await seedChain({ presets: [] });
+    const next = await seedChain({ timezone: ZONE, presets: [] });
     const moved = { ...chain.inspector, orgId: next.orgId, storeIds: [next.store.id] };
     await change(moved, moved);
     await expect.poll(() => cuesLeft(next, "digest")).toBe(4);
@@ -147,8 +147,9 @@ test("the latest weekly summary is one mail a person, however many stores they h
   const both = [chain.store, await chain.addStore("Oak Avenue")];
   const area = await chain.addPerson("manager", both);
   await change(await chain.addPerson("manager", both), { mutedAlerts: ["weekly"] });
-  const monday = mondayAfter(Date.now() + HOUR, ZONE);
-  const now = summaryDueAt(monday, ZONE);
+  const { timezone } = chain.store;
+  const monday = mondayAfter(Date.now(), timezone);
+  const now = summaryDueAt(monday, timezone);
   await expect.poll(async () => (await weeklyRuns().doc(chain.orgId).get()).exists).toBe(true);
   await rebuildRollupsOf(chain.orgId, undefined, now);
   await writeWeeksDue(now, builtInWriter, { orgId: chain.orgId });

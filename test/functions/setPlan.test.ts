@@ -13,7 +13,7 @@ const setPlan = (org, ...order) =>
   ]);
 
 test("the operator sets a plan to the end of a day in the chain's timezone, and ends it", async () => {
-  const { orgId, admin } = await seedChain({ presets: [] });
+  const { orgId, admin } = await seedChain({ timezone: "America/New_York", presets: [] });
   const { stdout } = await setPlan(admin.email.toUpperCase(), "--plan=pro", "--until=2999-12-31");
   expect(stdout).toBe(`Test Grill (${orgId}): Pro · Active until Dec 31, 2999\n`);
   expect(await stored("organisations", orgId)).toMatchObject({

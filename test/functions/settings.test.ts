@@ -27,12 +27,13 @@ import { DEFAULT_TARGETS } from "@/domain/timing";
 import { settings } from "../../functions/src/settings";
 import { stores } from "../../functions/src/stores";
 import { templates } from "../../functions/src/templates";
+import { AFTERNOON_ZONE } from "../support/afternoonZone";
 import { seedChain } from "../support/chain";
 import { clientFor } from "../support/client";
 import { edit } from "../support/edits";
 import { footprint, stored } from "../support/server";
 
-const FOUNDED = { name: "Test Grill", timezone: "America/New_York" };
+const FOUNDED = { name: "Test Grill", timezone: AFTERNOON_ZONE };
 const opening = (lines) => ({
   kind: "opening",
   ...edit({ lines: STARTER_LINES.opening }, { lines }),

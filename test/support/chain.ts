@@ -7,6 +7,7 @@ import { foundOrganisation } from "../../functions/src/accounts/foundOrganisatio
 import { list, records, recordsOfOrg, transact } from "../../functions/src/platform/database";
 import { createStore } from "../../functions/src/stores/createStore";
 import { publishTemplate } from "../../functions/src/templates/publishTemplate";
+import { AFTERNOON_ZONE } from "./afternoonZone";
 
 export { SAMPLE_PASSWORD as PASSWORD } from "../../dev/sample/people";
 export { records };
@@ -20,7 +21,7 @@ export const freshEmail = (name = "person") => `${name}-${randomUUID().slice(0, 
  * Each test seeds its own, so none needs to clear the emulators.
  */
 export async function seedChain({
-  timezone = "America/New_York",
+  timezone = AFTERNOON_ZONE,
   since = Date.now(),
   presets = [...PRESET_IDS],
 } = {}) {

@@ -12,6 +12,7 @@ import { writeAccounts, writeRecords } from "../../../dev/sample/writeRecords";
 import { builtInWriter } from "../../../functions/src/coach/coachWriter";
 import { writeWeeksDue } from "../../../functions/src/coach/weeklyRuns";
 import { list, recordsOfOrg } from "../../../functions/src/platform/database";
+import { AFTERNOON_ZONE } from "../../support/afternoonZone";
 
 /** Every screen in app/, as "/stores/[storeId]/edit". */
 export const ROUTES = readdirSync(path.join(ROOT, "app"), { recursive: true })
@@ -35,11 +36,13 @@ function actionsToOpen({ actions, users }) {
 function longNamedRecords(now) {
   const [first] = SAMPLE_STORY.stores;
   const name = "Llanfairpwllgwyngyllgogerychwyrndrobwll Retail Park, North Concourse";
+  const timezone = AFTERNOON_ZONE;
   const story = {
     ...SAMPLE_STORY,
     name: "Consolidated Quick-Service Restaurant Partners of the Greater Northwest",
     days: 4,
-    stores: [{ ...first, name, lastVisitDaysAgo: 1, timings: first.timings.slice(0, 1) }],
+    timezone,
+    stores: [{ ...first, name, timezone, lastVisitDaysAgo: 1, timings: first.timings.slice(0, 1) }],
     people: SAMPLE_STORY.people
       .filter(({ key }) => ["admin", first.manager, ...first.crew].includes(key))
       .map((person) => ({

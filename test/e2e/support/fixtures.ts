@@ -7,8 +7,7 @@ import { Phone } from "./Phone";
 export { expect };
 
 export const test = base.extend({
-  chainOptions: [{}, { option: true }],
-  chain: async ({ chainOptions }, provide) => provide(await seedChain(chainOptions)),
+  chain: async ({ baseURL: _baseURL }, provide) => provide(await seedChain()),
 
   /** Outlives the contexts, so that no page is left to reconnect. */
   watchStreams: [

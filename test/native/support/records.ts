@@ -4,11 +4,12 @@ import { equipmentSchema } from "@/domain/equipment";
 import { organisationSchema } from "@/domain/organisation";
 import { userSchema } from "@/domain/people";
 import { storeSchema } from "@/domain/store";
+import { AFTERNOON_ZONE } from "../../support/afternoonZone";
 
 // One small chain, as the server last described it to the phone.
 
 const orgId = "org";
-const timezone = "America/New_York";
+const timezone = AFTERNOON_ZONE;
 const createdAt = Date.now() - DAY;
 const trialEndsAt = createdAt + 14 * DAY;
 
