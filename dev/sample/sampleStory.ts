@@ -17,7 +17,11 @@ const CENTRAL = { timezone: "America/Chicago", visitor: "priya", timings: TIMING
 
 /** Every test login opens on this store. */
 const FAILING_COOLER: StoreStory = {
-  ...{ ...EAST, name: "Elm Street", code: "0101", manager: "manager", crew: ["inspector", "tom"] },
+  ...EAST,
+  name: "Elm Street",
+  code: "0101",
+  manager: "manager",
+  crew: ["inspector", "tom"],
   lastVisitDaysAgo: 3,
   score: [82, 86.5],
   weakItems: ["nozzles", "cooler-interior"],
@@ -30,28 +34,44 @@ const FAILING_COOLER: StoreStory = {
     {
       title: "Replace the torn door gasket",
       note: "Walk-in door, hinge side. The part is in the office.",
-      ...{ assignee: "manager", hoursAgo: 48, dueInHours: 48, status: "acknowledged" },
+      assignee: "manager",
+      hoursAgo: 48,
+      dueInHours: 48,
+      status: "acknowledged",
     },
     {
       title: "Approve the quote for a walk-in compressor",
       note: "The engineer says that it will not last the month.",
-      ...{ assignee: "admin", hoursAgo: 23, dueInHours: 24, status: "open" },
+      assignee: "admin",
+      hoursAgo: 23,
+      dueInHours: 24,
+      status: "open",
     },
     {
       title: "Move stock away from the walk-in fans",
       note: "Leave a hand's width on the top shelf.",
-      ...{ assignee: "inspector", hoursAgo: 1, dueInHours: 3, status: "open" },
+      assignee: "inspector",
+      hoursAgo: 1,
+      dueInHours: 3,
+      status: "open",
     },
     {
       title: "Calibrate the spare probe",
       note: "Use ice water, and write the date on its case.",
-      ...{ assignee: "inspector", hoursAgo: 25, dueInHours: 72, status: "acknowledged" },
+      assignee: "inspector",
+      hoursAgo: 25,
+      dueInHours: 72,
+      status: "acknowledged",
     },
   ],
 };
 
 const SLIPPING: StoreStory = {
-  ...{ ...EAST, name: "Harbor Road", code: "0102", manager: "rick", crew: ["jada", "owen"] },
+  ...EAST,
+  name: "Harbor Road",
+  code: "0102",
+  manager: "rick",
+  crew: ["jada", "owen"],
   lastVisitDaysAgo: 2,
   score: [91, 72],
   weakItems: ["nozzles", "date-labels", "floors"],
@@ -61,7 +81,11 @@ const SLIPPING: StoreStory = {
 };
 
 const WELL_RUN: StoreStory = {
-  ...{ ...EAST, name: "Riverside", code: "0103", manager: "grace", crew: ["mateo", "hana"] },
+  ...EAST,
+  name: "Riverside",
+  code: "0103",
+  manager: "grace",
+  crew: ["mateo", "hana"],
   lastVisitDaysAgo: 5,
   score: [95, 96.5],
   slackness: [0, 0],
@@ -69,7 +93,11 @@ const WELL_RUN: StoreStory = {
 };
 
 const IMPROVING: StoreStory = {
-  ...{ ...CENTRAL, name: "Lakeview", code: "0201", manager: "dante", crew: ["lucy", "amir"] },
+  ...CENTRAL,
+  name: "Lakeview",
+  code: "0201",
+  manager: "dante",
+  crew: ["lucy", "amir"],
   lastVisitDaysAgo: 1,
   score: [66, 93],
   weakItems: ["tables", "uniforms"],
@@ -79,7 +107,11 @@ const IMPROVING: StoreStory = {
 };
 
 const SLOW_AT_LUNCH: StoreStory = {
-  ...{ ...CENTRAL, name: "Midway Plaza", code: "0202", manager: "carla", crew: ["ben", "noor"] },
+  ...CENTRAL,
+  name: "Midway Plaza",
+  code: "0202",
+  manager: "carla",
+  crew: ["ben", "noor"],
   lastVisitDaysAgo: 4,
   score: [83, 85],
   weakItems: ["drive-thru-time", "positions", "nozzles"],
@@ -89,7 +121,11 @@ const SLOW_AT_LUNCH: StoreStory = {
 };
 
 const SKIPS_CLOSING: StoreStory = {
-  ...{ ...CENTRAL, name: "Union Square", code: "0203", manager: "felix", crew: ["zoe", "kofi"] },
+  ...CENTRAL,
+  name: "Union Square",
+  code: "0203",
+  manager: "felix",
+  crew: ["zoe", "kofi"],
   closedWeekdays: [0],
   lastVisitDaysAgo: 6,
   score: [76, 78],

@@ -21,9 +21,15 @@ export function linesAt(history: LineHistory, at: number): ChecklistLine[] {
 export function blankChecklist(key: ChecklistKey, lines: readonly ChecklistLine[]): ChecklistLog {
   const { orgId, storeId, date, kind } = key;
   return {
-    ...{ id: checklistLogId(key), orgId, storeId, date, kind },
+    id: checklistLogId(key),
+    orgId,
+    storeId,
+    date,
+    kind,
     items: lines.map(({ id, text }) => ({ id, text, done: false, tick: null })),
-    ...{ startedAt: null, completedBy: null, completedAt: null },
+    startedAt: null,
+    completedBy: null,
+    completedAt: null,
   };
 }
 

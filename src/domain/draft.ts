@@ -48,7 +48,13 @@ export function withServerCopy(local: Draft | undefined, copy: Inspection): Draf
   const { id, orgId, storeId, inspectorId, templateVersionId, startedAt, date, deviceAt } = copy;
   const unsent = local?.unsent ?? {};
   const merged = {
-    ...{ id, orgId, storeId, inspectorId, templateVersionId, startedAt, date },
+    id,
+    orgId,
+    storeId,
+    inspectorId,
+    templateVersionId,
+    startedAt,
+    date,
     answers: mergeAnswers(mergeAnswers(local?.answers ?? {}, copy.draft ?? {}), unsent),
     unsent,
     editedAt: Math.max(local?.editedAt ?? 0, deviceAt),
@@ -89,7 +95,11 @@ export function submission(draft: Draft, items: readonly Question[], at: number,
   });
   const inspection: Inspection = {
     ...draftWrite(draft),
-    ...{ date, deviceAt, status: "submitted", submittedAt: deviceAt, draft: null },
+    date,
+    deviceAt,
+    status: "submitted",
+    submittedAt: deviceAt,
+    draft: null,
     itemIds: answers.map((answer) => answer.templateItemId),
   };
   return { inspection, answers };

@@ -11,7 +11,11 @@ export function equipmentHistory(
   now: number,
 ) {
   const sources = {
-    ...{ org, store, equipment: [piece], templates: [], checklistLogs: [] },
+    org,
+    store,
+    equipment: [piece],
+    templates: [],
+    checklistLogs: [],
     tempLogs: tempLogs.filter((log) => log.equipmentId === piece.id),
   };
   const days = datesIn(range).map((date) => dueOn(date, sources));

@@ -22,7 +22,10 @@ export interface Round {
 export function roundsOf({ date, checks }: DueDay): Round[] {
   const byTime = groupBy(checks, (check) => check.time);
   return uniqBy(checks, (check) => check.time).map(({ time, dueAt }) => ({
-    ...{ id: `${date}-${time.replace(":", "")}`, date, time, dueAt },
+    id: `${date}-${time.replace(":", "")}`,
+    date,
+    time,
+    dueAt,
     checks: byTime[time] ?? [],
   }));
 }

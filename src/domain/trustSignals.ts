@@ -119,7 +119,8 @@ function fastInspections(inspections: readonly Inspection[]): Signal[] {
  */
 function clocksAhead({ tempLogs, inspections, timerSessions }: SignalRecords): Signal[] {
   const leadOf = (record: { deviceAt: number }, userId: string, settledAt: number | null) => ({
-    ...{ record, userId },
+    record,
+    userId,
     ms: record.deviceAt - (settledAt ?? Infinity),
   });
   const leads = [

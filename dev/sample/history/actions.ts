@@ -42,8 +42,14 @@ function stepOf(
 ): ActionEvent {
   return {
     ...scene.stamp(userId, localDate(at, scene.store.timezone), at, `${actionId} ${at}`),
-    ...{ actionId, type, role: ROLE_NEEDED[type], at },
-    ...{ reopenId: null, terms: {}, source: null, note: null },
+    actionId,
+    type,
+    role: ROLE_NEEDED[type],
+    at,
+    reopenId: null,
+    terms: {},
+    source: null,
+    note: null,
   };
 }
 

@@ -27,12 +27,15 @@ function probed(
     .map(([minutesIn, enteredValue, note = null], index) => {
       const at = from + minutesIn * MINUTE;
       return {
-        ...{
-          ...stampOf(index, at),
-          ...termsFor(kind, FOOD_CODE_LIMITS),
-          logId: stampOf(0, from).id,
-        },
-        ...{ food, at, enteredValue, enteredUnit: "F" as const, note, correctsId: null },
+        ...stampOf(index, at),
+        ...termsFor(kind, FOOD_CODE_LIMITS),
+        logId: stampOf(0, from).id,
+        food,
+        at,
+        enteredValue,
+        enteredUnit: "F" as const,
+        note,
+        correctsId: null,
       };
     })
     .filter(({ at }) => at <= now);

@@ -40,10 +40,17 @@ function visitOn(scene: Scene, day: OpenDay, visitsAgo: number) {
   const inspectorId = scene.idOf(scene.story.visitor);
   const { id, orgId, storeId, date } = scene.stamp(inspectorId, day.date, startedAt, "visit");
   const draft = {
-    ...{ id, orgId, storeId, date, inspectorId, startedAt },
+    id,
+    orgId,
+    storeId,
+    date,
+    inspectorId,
+    startedAt,
     templateVersionId: scene.setting.organisations[0].templateVersionId,
     answers: answersOn(scene, day, visitsAgo, dice),
-    ...{ unsent: {}, editedAt: startedAt, mergedAt: null },
+    unsent: {},
+    editedAt: startedAt,
+    mergedAt: null,
   };
   const { inspection, answers } = submission(draft, STARTER_QUESTIONS, submittedAt, date);
   const outcome = inspectionOutcome(STARTER_QUESTIONS, (itemId) => draft.answers[itemId]?.result);

@@ -47,9 +47,15 @@ export function sampleReading(
 ): TempLog {
   return {
     ...scene.stamp(userId, date, at, `reading ${at}`),
-    ...{ equipmentId: piece.id, equipmentName: piece.name, minC: piece.minC, maxC: piece.maxC },
+    equipmentId: piece.id,
+    equipmentName: piece.name,
+    minC: piece.minC,
+    maxC: piece.maxC,
     ...verdictOn(scene, piece, degreesF),
-    ...{ enteredUnit: "F", correctsId: null, reason: null, loggedAt: at },
+    enteredUnit: "F",
+    correctsId: null,
+    reason: null,
+    loggedAt: at,
   };
 }
 

@@ -18,7 +18,12 @@ export function sceneOf(chain: ChainStory, story: StoreStory, setting: Setting, 
   const today = localDate(now, store.timezone);
   const idOf = (personKey: string) => userIdFor(prefix, personKey);
   return {
-    ...{ chain, story, setting, store, now, idOf },
+    chain,
+    story,
+    setting,
+    store,
+    now,
+    idOf,
     crewIds: story.crew.map(idOf),
     equipment: setting.equipment.filter((piece) => piece.storeId === storeId),
     /** The days on which it was open, oldest first. */
@@ -33,7 +38,11 @@ export function sceneOf(chain: ChainStory, story: StoreStory, setting: Setting, 
     /** What a phone puts on every record. */
     stamp: (userId: string, date: string, at: number, key: string) => ({
       id: `${userId}_${derivedId(storeId, date, key)}`,
-      ...{ orgId: store.orgId, storeId, userId, date, deviceAt: at },
+      orgId: store.orgId,
+      storeId,
+      userId,
+      date,
+      deviceAt: at,
     }),
   };
 }

@@ -33,8 +33,15 @@ export function settingOf(story: ChainStory, { prefix, now }: Telling) {
   const createdAt = now - (story.days + 1) * DAY;
   const templateVersionId = derivedId(prefix, "template");
   const organisation: Organisation = {
-    ...{ id: orgId, orgId, name: story.name, timezone: story.timezone, templateVersionId },
-    ...{ plan: "pro", trialEndsAt: createdAt, entitledUntil: now + PAID_FOR, lapses: [] },
+    id: orgId,
+    orgId,
+    name: story.name,
+    timezone: story.timezone,
+    templateVersionId,
+    plan: "pro",
+    trialEndsAt: createdAt,
+    entitledUntil: now + PAID_FOR,
+    lapses: [],
     createdAt,
   };
   const stores = story.stores.map(({ name, code, timezone, manager, closedWeekdays = [] }) => {

@@ -20,8 +20,13 @@ export function timingsOf(scene: Scene): TimerSession[] {
         {
           ...scene.stamp(dice.pick(scene.crewIds), day.date, endedAt, `${lane} ${clock}`),
           ...verdict,
-          ...{ inspectionId: null, lane, startedAt, endedAt, targetSeconds },
-          ...{ estimated: false, note },
+          inspectionId: null,
+          lane,
+          startedAt,
+          endedAt,
+          targetSeconds,
+          estimated: false,
+          note,
         },
       ];
     }),

@@ -28,7 +28,10 @@ function readingEntry(
 ): BinderEntry {
   const inUse = reading.readingC !== null;
   return {
-    ...{ id: reading.id, kind: "reading", date: reading.date, at: reading.takenAt },
+    id: reading.id,
+    kind: "reading",
+    date: reading.date,
+    at: reading.takenAt,
     title: reading.equipmentName,
     value: inUse ? readingText(reading) : null,
     limit: inUse ? limitsText(reading, reading.enteredUnit) : null,
@@ -52,7 +55,10 @@ function readingEntry(
 function checkGap(check: DueCheck, store: Store, upTo: number): BinderEntry {
   const { equipment, date, time } = check;
   return {
-    ...{ ...BARE, id: `${equipment.id} ${date} ${time}`, kind: "gap", date },
+    ...BARE,
+    id: `${equipment.id} ${date} ${time}`,
+    kind: "gap",
+    date,
     at: storeInstant(store, date, time),
     title: equipment.name,
     verdict: gapVerdict(check, upTo),
@@ -73,7 +79,10 @@ function checklistEntries(checklist: DueChecklist, upTo: number): BinderEntry[] 
       : { label: late ? "Done late" : "Done", tone: late ? "neutral" : "good" };
   return [
     {
-      ...{ ...BARE, id: log.id, date: log.date, userId: log.completedBy },
+      ...BARE,
+      id: log.id,
+      date: log.date,
+      userId: log.completedBy,
       kind: gap ? "gap" : "checklist",
       at: gap ? dueAt : (doneAt ?? log.startedAt ?? dueAt),
       title: `${CHECKLIST_NAMES[log.kind]} checklist`,

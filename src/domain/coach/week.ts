@@ -39,7 +39,10 @@ export function weekOf(
     behind: (label: Phrase | string, selection: Selection) =>
       link(label, recordsPath(report.ranges.current, selection, only?.store.id)),
     fact: (kind: string, figures: Fact["figures"], says: Phrase, more?: Partial<Fact>): Fact => ({
-      ...{ kind, figures, says, recordIds },
+      kind,
+      figures,
+      says,
+      recordIds,
       ...more,
     }),
   };

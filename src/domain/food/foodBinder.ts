@@ -29,7 +29,11 @@ function entriesOf(log: FoodLog, store: Store): BinderEntry[] {
   return standingFoodReadings(log.readings).map((reading) => {
     const { original, replaced } = reading;
     const entry: BinderEntry = {
-      ...{ id: original.id, kind: "food", date, at: original.at, userId: original.userId },
+      id: original.id,
+      kind: "food",
+      date,
+      at: original.at,
+      userId: original.userId,
       title: `${food} (${FOOD_KIND_NAMES[kind].toLowerCase()})`,
       value: foodReadingText(reading),
       limit: null,

@@ -53,7 +53,12 @@ export function reviewFoodEntry(purpose: FoodPurpose, entry: FoodEntry, stamp: F
     value !== null &&
     checkReading(value, unit, atLeast(cooling.fromC)).outOfRange;
   const unnoted: FoodReading = {
-    ...{ ...stamp, kind, limitC, enteredValue: value, enteredUnit: unit, note: null },
+    ...stamp,
+    kind,
+    limitC,
+    enteredValue: value,
+    enteredUnit: unit,
+    note: null,
     logId: log?.id ?? stamp.id,
     food: log?.food ?? entry.food.trim(),
     cooling: begunEarlier ? { ...cooling, elapsedMinutes: elapsedMinutes ?? 0 } : cooling,

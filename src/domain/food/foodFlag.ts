@@ -44,7 +44,12 @@ export function raiseForFood(log: FoodLog, store: Store, assigneeId: string): Ac
   const { id, orgId, storeId, userId } = log;
   const { at, stage } = log.target;
   return {
-    ...{ id: `flag_${id}_${stage}`, orgId, storeId, userId, at, deviceAt: at },
+    id: `flag_${id}_${stage}`,
+    orgId,
+    storeId,
+    userId,
+    at,
+    deviceAt: at,
     date: dayOf(store, at),
     role: "inspector",
     actionId: foodActionId(log),
@@ -76,8 +81,19 @@ export function explainFlag(
   const at = nextEventTime(action, now);
   const event = (type: ActionEvent["type"], terms: ActionEvent["terms"], note: string | null) => ({
     id: `${type}_${actionId}_${log.readings.length}_${log.status}`,
-    ...{ orgId, storeId, actionId, reopenId, type, terms, note, at, deviceAt: at },
-    ...{ date: dayOf(store, at), userId: SERVER_AUTHOR, role: "admin" as const, source: null },
+    orgId,
+    storeId,
+    actionId,
+    reopenId,
+    type,
+    terms,
+    note,
+    at,
+    deviceAt: at,
+    date: dayOf(store, at),
+    userId: SERVER_AUTHOR,
+    role: "admin" as const,
+    source: null,
   });
   if (isFoodFlag(log) && foodActionId(log) === actionId) {
     const why = "The flag stands again: with every reading counted, the limit was missed.";

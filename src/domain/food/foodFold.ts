@@ -72,7 +72,14 @@ export function foldFoodLog(received: readonly FoodReading[], stored?: FoodLog):
 
   const later = all.filter((each) => each.id !== id);
   const log: Unjudged = {
-    ...{ id, orgId, storeId, date, food, kind, limitC, cooling },
+    id,
+    orgId,
+    storeId,
+    date,
+    food,
+    kind,
+    limitC,
+    cooling,
     ...(stored?.withdrawn && { withdrawn: stored.withdrawn }),
     userId: first.userId,
     startedAt: first.at,

@@ -40,7 +40,8 @@ export function holdRatesBySubject({ days }: Report) {
   const groups = forBoth(tallies, (each) => groupBy(each, subjectKey));
   return worstFirst(
     uniqBy(tallies.current, subjectKey).map(({ kind, subject }) => ({
-      ...{ kind, subject },
+      kind,
+      subject,
       rate: forBoth(groups, (each) => rateOf(each[subjectKey({ kind, subject })])),
     })),
   );
