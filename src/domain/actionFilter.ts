@@ -1,6 +1,7 @@
 import { orderBy } from "es-toolkit/array";
 import * as z from "zod/mini";
 import { isOverdue, OUTSTANDING, type Action, type ActionStatus } from "./action";
+import { ifReadable } from "./fields";
 
 export const ACTION_VIEWS = [
   "active",
@@ -12,13 +13,13 @@ export const ACTION_VIEWS = [
 ] as const;
 export type ActionView = (typeof ACTION_VIEWS)[number];
 
-const anyOrOne = z.catch(z.optional(z.string().check(z.minLength(1))), undefined);
+const anyOrOne = ifReadable(z.string().check(z.minLength(1)));
 
 /** As the list's address carries it. Whatever is missing or unreadable filters nothing out. */
 export const actionFilterSchema = z.object({
   status: z.catch(z.enum(ACTION_VIEWS), "active"),
-  store: z.optional(anyOrOne),
-  assignee: z.optional(anyOrOne),
+  store: anyOrOne,
+  assignee: anyOrOne,
 });
 export type ActionFilter = z.infer<typeof actionFilterSchema>;
 

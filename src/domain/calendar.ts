@@ -1,5 +1,6 @@
 import dayjs, { extend } from "dayjs";
 import utcPlugin from "dayjs/plugin/utc.js";
+import { uniq } from "es-toolkit/array";
 
 extend(utcPlugin);
 
@@ -37,6 +38,12 @@ function wallClock(epochMs: number, zone: string): number {
 
 export function localDate(epochMs: number, zone: string): string {
   return localText(epochMs, zone, DATE);
+}
+
+/** The date in whichever of these zones is furthest ahead. */
+export function latestDateIn(zones: readonly string[], epochMs: number): string {
+  const dates = uniq(zones).map((zone) => localDate(epochMs, zone));
+  return dates.sort().at(-1) ?? localDate(epochMs, "UTC");
 }
 
 export function localClock(epochMs: number, zone: string): string {

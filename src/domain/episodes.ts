@@ -1,7 +1,7 @@
 import { groupBy, sortBy } from "es-toolkit/array";
 import { actionIdFor } from "./action";
 import { HOUR, MINUTE } from "./calendar";
-import type { StandingReading, TempLog } from "./tempLog";
+import { originalId, type StandingReading, type TempLog } from "./tempLog";
 
 /** The US Food Code's limit on time without temperature control. */
 export const EXPOSURE_LIMIT = 4 * HOUR;
@@ -18,8 +18,6 @@ export interface Episode {
   /** The first good reading, or the entry that took the equipment out of use. Null while open. */
   end: StandingReading | null;
 }
-
-export const originalId = (log: Pick<TempLog, "id" | "correctsId">) => log.correctsId ?? log.id;
 
 function episodesOfPiece(readings: readonly StandingReading[]): Episode[] {
   const episodes: Episode[] = [];

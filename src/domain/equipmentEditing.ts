@@ -8,7 +8,7 @@ import { equipmentSchema, type Equipment } from "./equipment";
 import { clockField, idField } from "./fields";
 import { LIMITS } from "./limits";
 import { serverCall } from "./serverCall";
-import { toCelsius, type Unit } from "./temperature";
+import { toCelsius, unroundedIn, type Unit } from "./temperature";
 import { compareNames } from "./wording";
 
 const MOST_CHECK_TIMES = 12;
@@ -96,7 +96,7 @@ export function pieceNamed(name: string, pieces: readonly Equipment[]): Equipmen
 
 /** The shortest number that, typed in this unit, gives exactly this limit. */
 export function limitIn(unit: Unit, celsius: number): number {
-  const exact = unit === "F" ? (celsius * 9) / 5 + 32 : celsius;
+  const exact = unroundedIn(unit, celsius);
   const short = [round(exact), round(exact, 1)];
   return (short.find((value) => toCelsius(value, unit) === celsius) ?? round(exact, 2)) + 0;
 }

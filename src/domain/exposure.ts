@@ -1,16 +1,9 @@
 import { MINUTE } from "./calendar";
 import type { Duty } from "./dueLogs";
-import {
-  episodesOf,
-  EXPOSURE_LIMIT,
-  latestFlag,
-  originalId,
-  recheckDueAt,
-  type Episode,
-} from "./episodes";
+import { episodesOf, EXPOSURE_LIMIT, latestFlag, recheckDueAt, type Episode } from "./episodes";
 import type { Equipment } from "./equipment";
 import type { OpenDays } from "./rounds";
-import { readingText, type StandingReading } from "./tempLog";
+import { originalId, readingText, type StandingReading } from "./tempLog";
 import { durationText } from "./wording";
 
 /** How long a piece of equipment's food may have been out of range. */

@@ -36,6 +36,10 @@ export const emailField = z.pipe(
   z.email("Enter an email address such as name@example.com."),
 );
 
+/** A part of an address that is left out when it cannot be read. */
+export const ifReadable = <Schema extends z.ZodMiniType>(schema: Schema) =>
+  z.optional(z.catch(z.optional(schema), undefined));
+
 /** Every document names its organisation. */
 export const orgRecord = { id: idField, orgId: idField };
 export const storeRecord = { ...orgRecord, storeId: idField };
@@ -57,7 +61,9 @@ export function parseInput<Schema extends z.ZodMiniType>(
   throw new AppError("invalid-input", { message: issue?.message, field: issue?.path.join(".") });
 }
 
-/** Why a note cannot be saved, or null if it can. */
-export function noteProblem(note: string): string | null {
-  return noteField.safeParse(note).error?.issues[0]?.message ?? null;
+/** Why a value cannot be saved in a field, or null if it can. */
+export function fieldProblem(field: z.ZodMiniType, value: unknown): string | null {
+  return field.safeParse(value).error?.issues[0]?.message ?? null;
 }
+
+export const noteProblem = (note: string) => fieldProblem(noteField, note);

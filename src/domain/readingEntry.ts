@@ -1,6 +1,6 @@
 import { noteProblem } from "./fields";
 import { checkReading, parseReading, type Unit } from "./temperature";
-import type { StandingReading, TempLog } from "./tempLog";
+import { originalId, originalOf, type StandingReading, type TempLog } from "./tempLog";
 
 /** What a reading is of, and the limits that it is judged by. */
 export type ReadingSubject = Pick<
@@ -16,8 +16,8 @@ export type ReadingFields = ReadingSubject &
 
 /** A correction keeps its original's name and limits, whatever has changed since. */
 export function correctionOf(reading: StandingReading): ReadingSubject {
-  const { id, correctsId, equipmentId, equipmentName, minC, maxC } = reading.replaced[0] ?? reading;
-  return { equipmentId, equipmentName, minC, maxC, correctsId: correctsId ?? id };
+  const { equipmentId, equipmentName, minC, maxC } = originalOf(reading);
+  return { equipmentId, equipmentName, minC, maxC, correctsId: originalId(reading) };
 }
 
 interface Entry {

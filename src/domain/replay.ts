@@ -44,7 +44,7 @@ export type TimingHour = Placed & { kind: "hour"; timings: TimerSession[]; open:
 export type ReplayRow = ReplayEntry | TimingHour;
 
 /** Records of other stores and days are ignored. */
-export interface DaySources extends LogSources {
+export interface ReplaySources extends LogSources {
   inspections: readonly Inspection[];
   timings: readonly TimerSession[];
   actionEvents: readonly ActionEvent[];
@@ -59,7 +59,7 @@ export function pastDateProblem(date: string, today: string): string | null {
 }
 
 /** One store-local day, oldest first. What was not done in time stands where it was due. */
-export function replayDay(date: string, sources: DaySources, now: number): ReplayEntry[] {
+export function replayDay(date: string, sources: ReplaySources, now: number): ReplayEntry[] {
   const { store } = sources;
   const ofDay = (record: { storeId: string; date: string }) =>
     record.storeId === store.id && record.date === date;

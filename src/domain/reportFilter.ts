@@ -1,7 +1,7 @@
 import { uniq } from "es-toolkit/array";
 import * as z from "zod/mini";
-import { addDays, dateText, daysBetween, localDate } from "./calendar";
-import { dateField, EARLIEST_DATE } from "./fields";
+import { addDays, dateText, daysBetween, latestDateIn } from "./calendar";
+import { dateField, EARLIEST_DATE, ifReadable } from "./fields";
 import { LIMITS } from "./limits";
 import { datesIn, monthOf, periodBefore, type DateRange } from "./reports/period";
 import { RANKINGS } from "./reports/ranking";
@@ -26,10 +26,6 @@ export const REPORT_VIEWS = [
   "days",
 ] as const;
 export type ReportView = (typeof REPORT_VIEWS)[number];
-
-/** A part of an address that is left out when it cannot be read. */
-export const ifReadable = <Schema extends z.ZodMiniType>(schema: Schema) =>
-  z.optional(z.catch(z.optional(schema), undefined));
 
 /** As the address of Reports carries it. `from` and `to` come before `days`. */
 export const reportFilterSchema = z.object({
@@ -69,8 +65,8 @@ export function customRangeSchema(today: string) {
 
 /** Today where it is latest, so that no store's newest records fall outside a range. */
 export function latestToday(stores: readonly Pick<Store, "timezone">[], now: number): string {
-  const dates = uniq(stores.map((store) => store.timezone)).map((zone) => localDate(now, zone));
-  return dates.sort().at(-1) ?? localDate(now, "UTC");
+  const zones = stores.map((store) => store.timezone);
+  return latestDateIn(zones, now);
 }
 
 /** The months of a range and of the period before it, oldest first. */

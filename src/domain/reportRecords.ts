@@ -1,8 +1,7 @@
 import { groupBy, keyBy, orderBy } from "es-toolkit/array";
 import * as z from "zod/mini";
 import type { Action } from "./action";
-import { dateField, idField } from "./fields";
-import { ifReadable } from "./reportFilter";
+import { dateField, idField, ifReadable } from "./fields";
 import { daysBehind, inspectionsBehind, type DayCount } from "./reports/behind";
 import { DAY_PARTS, dayPartOf } from "./reports/dayParts";
 import { countFixes, tallyFixes } from "./reports/fixTally";

@@ -2,13 +2,13 @@ import { uniq } from "es-toolkit/array";
 import { pick } from "es-toolkit/object";
 import * as z from "zod/mini";
 import { localDate } from "./calendar";
-import { settingsAt } from "./dated";
 import { changesIn, editOf, type Edit } from "./edit";
 import { fieldError } from "./errors";
 import { dateField, idField } from "./fields";
 import { LIMITS } from "./limits";
 import { serverCall } from "./serverCall";
 import { changedStore, newStoreSchema, startOn, storeSchema, type Store } from "./store";
+import { zoneAt } from "./storeZone";
 
 const MOST_CLOSED_DATES = 120;
 
@@ -63,9 +63,9 @@ export function storeDetails(store: Store): StoreDetails {
 }
 
 /** Once its first day is over, moving a store's start would change what was due in the past. */
-export function startIsFixed({ startsAt, history, timezone }: Store, now: number): boolean {
-  const zone = settingsAt(history, startsAt)?.timezone ?? timezone;
-  return localDate(startsAt, zone) < localDate(now, zone);
+export function startIsFixed(store: Store, now: number): boolean {
+  const zone = zoneAt(store, store.startsAt);
+  return localDate(store.startsAt, zone) < localDate(now, zone);
 }
 
 export const PAST_DATE = "Choose today or a later date.";

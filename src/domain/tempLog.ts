@@ -58,11 +58,16 @@ export interface StandingReading extends TempLog {
   replaced: TempLog[];
 }
 
+export const originalId = (log: Pick<TempLog, "id" | "correctsId">) => log.correctsId ?? log.id;
+
+/** The version that says who took a reading. */
+export const originalOf = (reading: StandingReading): TempLog => reading.replaced[0] ?? reading;
+
 /** Puts each correction in its original's place and time. Oldest first. */
 export function standingReadings(logs: readonly TempLog[]): StandingReading[] {
   const versionsOfEach = groupBy(
     logs,
-    (log) => `${log.orgId} ${log.storeId} ${log.equipmentId} ${log.correctsId ?? log.id}`,
+    (log) => `${log.orgId} ${log.storeId} ${log.equipmentId} ${originalId(log)}`,
   );
   return Object.values(versionsOfEach)
     .flatMap((versions) => {

@@ -27,9 +27,13 @@ export function toCelsius(value: number, unit: Unit): number {
   return toHundredths(unit === "F" ? ((value - 32) * 5) / 9 : value);
 }
 
+export function unroundedIn(unit: Unit, celsius: number): number {
+  return unit === "F" ? (celsius * 9) / 5 + 32 : celsius;
+}
+
 /** For display, to one decimal. */
 export function fromCelsius(celsius: number, unit: Unit): number {
-  return Math.round((unit === "F" ? (celsius * 9) / 5 + 32 : celsius) * 10) / 10 + 0;
+  return Math.round(unroundedIn(unit, celsius) * 10) / 10 + 0;
 }
 
 /** Reading and limits are compared at 0.01 °C, so 41 °F passes 0–5 °C. */

@@ -2,7 +2,7 @@ import { sortBy, unionBy } from "es-toolkit/array";
 import { pick } from "es-toolkit/object";
 import * as z from "zod/mini";
 import { changesIn, editOf, type Edit } from "./edit";
-import { AppError } from "./errors";
+import { AppError, fieldError } from "./errors";
 import { idField } from "./fields";
 import { LIMITS } from "./limits";
 import { serverCall } from "./serverCall";
@@ -54,12 +54,12 @@ function requireOwnText({ id, text, category }: TemplateEntry, items: Items): vo
     (item) => item.id !== id && item.category === category && compareNames(item.text, text) === 0,
   );
   if (!twin) return;
-  throw new AppError("invalid-input", {
-    field: "text",
-    message: twin.active
+  throw fieldError(
+    "text",
+    twin.active
       ? "This category already has that item."
       : "This category has that item, inactive. Make it active instead.",
-  });
+  );
 }
 
 /** A request that is corrected and sent again, after a lost reply, corrects the item it added. */

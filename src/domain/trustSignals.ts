@@ -4,7 +4,13 @@ import type { DueDay } from "./dueLogs";
 import type { Inspection } from "./inspection";
 import { datesIn, isWithin, type DateRange } from "./reports/period";
 import { roundsOf } from "./rounds";
-import { readingText, standingReadings, type StandingReading, type TempLog } from "./tempLog";
+import {
+  originalOf,
+  readingText,
+  standingReadings,
+  type StandingReading,
+  type TempLog,
+} from "./tempLog";
 import type { TimerSession } from "./timing";
 import { counted, durationText } from "./wording";
 
@@ -85,7 +91,6 @@ const spanText = (ms: number) =>
 
 /** Each person's share of a round is timed alone, since two people can work side by side. */
 function fastRounds(day: DueDay): Signal[] {
-  const originalOf = (reading: StandingReading) => reading.replaced[0] ?? reading;
   return roundsOf(day).flatMap(({ time, checks }) => {
     const taken = checks.flatMap(({ reading }) =>
       reading && originalOf(reading).readingC !== null ? reading : [],

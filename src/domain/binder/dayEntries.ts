@@ -7,7 +7,7 @@ import { isBehind } from "../rounds";
 import type { Store } from "../store";
 import { storeInstant } from "../storeDay";
 import { breachText, limitsText } from "../temperature";
-import { readingText, type StandingReading } from "../tempLog";
+import { originalOf, readingText, type StandingReading } from "../tempLog";
 import type { BinderEntry } from "./entry";
 
 const BARE = { value: null, limit: null, userId: null, corrections: [], notes: [], actionIds: [] };
@@ -36,7 +36,7 @@ function readingEntry(
     value: inUse ? readingText(reading) : null,
     limit: inUse ? limitsText(reading, reading.enteredUnit) : null,
     verdict: readingVerdict(reading),
-    userId: (reading.replaced[0] ?? reading).userId,
+    userId: originalOf(reading).userId,
     corrections: reading.replaced.map((was, index) => {
       const { userId, loggedAt, reason } = reading.replaced[index + 1] ?? reading;
       return { was: readingText(was), userId, at: loggedAt, reason };

@@ -1,4 +1,4 @@
-import { noteProblem, requiredText } from "../fields";
+import { fieldProblem, noteProblem, requiredText } from "../fields";
 import { checkReading, parseReading, type TemperatureLimits, type Unit } from "../temperature";
 import { foldFoodLog } from "./foodFold";
 import { termsFor, type FoodKind, type FoodLimits } from "./foodLimits";
@@ -72,7 +72,7 @@ export function reviewFoodEntry(purpose: FoodPurpose, entry: FoodEntry, stamp: F
   const needsNote = needsRemedy || typed === null || unnoted.correctsId !== null;
   const note = needsNote ? entry.note.trim() : null;
   const problems = {
-    food: foodField.safeParse(unnoted.food).error?.issues[0]?.message ?? null,
+    food: fieldProblem(foodField, unnoted.food),
     typed: untyped ? "Enter the reading on the keypad." : null,
     elapsed: begunEarlier && elapsedMinutes === null ? "Choose when it began to cool." : null,
     note: note === "" ? "Choose an answer, or write a note." : noteProblem(note ?? ""),

@@ -1,6 +1,6 @@
 import { localClock } from "../calendar";
-import { settingsAt } from "../dated";
 import type { Store } from "../store";
+import { zoneAt } from "../storeZone";
 import type { TimerSession } from "../timing";
 
 export const DAY_PARTS = ["breakfast", "lunch", "afternoon", "dinner", "night"] as const;
@@ -16,6 +16,6 @@ export const DAY_PART_DETAILS: Record<DayPart, { name: string; from: string }> =
 };
 
 export function dayPartOf({ startedAt }: Pick<TimerSession, "startedAt">, store: Store): DayPart {
-  const clock = localClock(startedAt, (settingsAt(store.history, startedAt) ?? store).timezone);
+  const clock = localClock(startedAt, zoneAt(store, startedAt));
   return DAY_PARTS.findLast((part) => DAY_PART_DETAILS[part].from <= clock) ?? "night";
 }

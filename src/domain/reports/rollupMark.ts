@@ -1,5 +1,5 @@
 import { groupBy, uniq } from "es-toolkit/array";
-import { addDays, localDate } from "../calendar";
+import { addDays, latestDateIn, localDate } from "../calendar";
 import type { Store } from "../store";
 import { storeInstant, type PlanHistory } from "../storeDay";
 import { LONG_RUN } from "../trustSignals";
@@ -30,11 +30,9 @@ export function settingsMark(orgId: string, storeId: string | null, changedAt: n
 }
 
 /** The store's today. A move to a timezone further west takes back no day that had begun. */
-export function latestDay({ history, timezone }: Store, now: number): string {
-  const dates = uniq(history.map((settings) => settings.timezone)).map((zone) =>
-    localDate(now, zone),
-  );
-  return dates.sort().at(-1) ?? localDate(now, timezone);
+export function latestDay({ history }: Store, now: number): string {
+  const zones = history.map((settings) => settings.timezone);
+  return latestDateIn(zones, now);
 }
 
 /** Falls due as the store's next day begins, so that a day with no record still gets its entry. */
