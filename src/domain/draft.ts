@@ -1,3 +1,4 @@
+import { sumBy } from "es-toolkit/math";
 import { mapValues, omitBy, pickBy } from "es-toolkit/object";
 import { isEqual } from "es-toolkit/predicate";
 import { noteProblem } from "./fields";
@@ -64,9 +65,20 @@ export function withServerCopy(local: Draft | undefined, copy: Inspection): Draf
   return local && isEqual(local, merged) ? local : merged;
 }
 
+/** The trigger that scores a submit is sent the draft too, and is dropped if that is too large. */
+export const MOST_SYNCED_NOTES = 50_000;
+
+/** Notes that have outgrown the draft's document stay unsent, and go as answers with the submit. */
+function changesToSync(answers: DraftAnswers, unsent: DraftAnswers): DraftAnswers {
+  const noted = sumBy(Object.values(answers), ({ note = "" }) => note.length);
+  if (noted <= MOST_SYNCED_NOTES) return unsent;
+  // Each item keeps a field, because merging an empty map erases what the server holds.
+  return mapValues(unsent, (_fields, itemId) => ({ result: answers[itemId]?.result ?? null }));
+}
+
 /** The one write that a draft syncs as. It holds only what changed, so it merges per field. */
 export function draftWrite({
-  answers: _answers,
+  answers,
   mergedAt: _mergedAt,
   unsent,
   editedAt,
@@ -77,7 +89,7 @@ export function draftWrite({
     deviceAt: editedAt,
     status: "draft",
     submittedAt: null,
-    draft: unsent,
+    draft: changesToSync(answers, unsent),
     itemIds: [],
   };
 }

@@ -1,9 +1,11 @@
+import { range } from "es-toolkit/math";
 import { toMerged } from "es-toolkit/object";
 import * as fc from "fast-check";
 import { expect, test } from "vitest";
 import {
   draftWrite,
   gapIn,
+  MOST_SYNCED_NOTES,
   submission,
   withAnswer,
   withConfirmed,
@@ -26,6 +28,33 @@ test("a sync holds only the fields that the server has not confirmed", () => {
     a: { note: "Dirty floor" },
   });
   expect(withConfirmed(sent, sent.unsent).unsent).toEqual({});
+});
+
+test("notes too long for a draft's document wait on the device, and none is lost", () => {
+  const note = "x".repeat(LIMITS.noteLength);
+  const items = range(MOST_SYNCED_NOTES / note.length).map((n) => ({ id: `item${n}` }));
+  const full = items.reduce(
+    (sum, { id }) => withAnswer(sum, id, { result: "fail", note }, 200),
+    blank,
+  );
+  expect(draftWrite(full).draft).toEqual(full.answers);
+
+  const answered = withAnswer(
+    withConfirmed(full, full.unsent),
+    "a",
+    { result: "fail", note: "!" },
+    300,
+  );
+  const waiting = withConfirmed(answered, draftWrite(answered).draft);
+  expect(waiting.unsent).toEqual({ a: { note: "!" } });
+  expect(draftWrite(waiting).draft).toEqual({ a: { result: "fail" } });
+  expect(submission(waiting, [{ id: "a" }], 400, "2026-01-02").answers).toMatchObject([
+    { note: "!" },
+  ]);
+  expect(draftWrite(withAnswer(waiting, "item0", { note: "" }, 400)).draft).toEqual({
+    a: { note: "!" },
+    item0: { note: "" },
+  });
 });
 
 test("another device's changes merge per field, under this one's unsent changes", () => {
