@@ -108,6 +108,17 @@ describe("an entry", () => {
     expect(deadline("135")).toBe(at + 120 * MINUTE);
   });
 
+  test("of a batch found after its first deadline is a flag at once, however cold", () => {
+    const found = review(fresh("cooling"), { typed: "40", elapsedMinutes: 121 });
+    expect(lacking(found)).toEqual(["note"]);
+    expect(foodBinderEntries([found.outcome], store, at)).toMatchObject([
+      {
+        verdict: { label: "Flagged" },
+        notes: ["Began to cool over 2 h earlier", expect.stringContaining("No reading of 70 °F")],
+      },
+    ]);
+  });
+
   test("needs a note past a deadline, to end a batch and to correct one", () => {
     const log = foldFoodLog([first("cooling", 135)]);
     const next = { log, correctsId: null };

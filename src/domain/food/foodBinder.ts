@@ -1,9 +1,11 @@
 import type { BinderEntry } from "../binder/entry";
+import { MINUTE } from "../calendar";
 import type { Store } from "../store";
 import { storeTimeText } from "../storeZone";
+import { durationText } from "../wording";
 import { flaggedStages, foodActionId } from "./foodFlag";
 import { foodLogAt } from "./foodFold";
-import { FOOD_KIND_NAMES } from "./foodLimits";
+import { FOOD_KIND_NAMES, type CoolingTerms } from "./foodLimits";
 import {
   ceilingText,
   FOOD_STATUS_NAMES,
@@ -16,12 +18,17 @@ import {
 
 const TONES = { cooling: "neutral", passed: "good", missed: "bad", ended: "neutral" } as const;
 
+function headStartText({ elapsedMinutes, firstMinutes }: CoolingTerms): string {
+  const length = durationText(Math.min(elapsedMinutes, firstMinutes) * MINUTE);
+  return `Began to cool ${elapsedMinutes > firstMinutes ? "over " : ""}${length} earlier`;
+}
+
 function entriesOf(log: FoodLog, store: Store): BinderEntry[] {
   const { date, food, kind, cooling, status, target } = log;
   const unit = log.readings[0].enteredUnit;
   const deadline = storeTimeText(store, target.at, "HH:mm");
   const aboutBatch = [
-    cooling?.elapsedMinutes ? `Began to cool ${cooling.elapsedMinutes} min earlier` : [],
+    cooling?.elapsedMinutes ? headStartText(cooling) : [],
     cooling && isFoodFlag(log)
       ? `No reading of ${ceilingText(target.limitC, unit)} by ${deadline}`
       : [],
