@@ -135,8 +135,17 @@ function withLatest(action: Action, event: ActionEvent): Action {
   };
   if (!applied) return next;
   if (type === "edited") return { ...next, ...event.terms };
-  if (type === "reopened") return { ...next, ...NO_VERDICT, status: "open", reopenId: event.id };
-  return { ...next, status: type };
+  if (type === "reopened") {
+    const undone = { doneAt: null, doneNote: null, verifiedAt: null, ...NO_VERDICT };
+    return { ...next, ...undone, status: "open", reopenId: event.id };
+  }
+  return {
+    ...next,
+    status: type,
+    acknowledgedAt: action.acknowledgedAt ?? event.at,
+    ...(type === "done" && { doneAt: event.at, doneNote: event.note }),
+    ...(type === "verified" && { verifiedAt: event.at }),
+  };
 }
 
 /** The server's copy, if there is one, as it will stand once the server has these events too. */

@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { pick } from "es-toolkit/object";
+import { omit } from "es-toolkit/object";
 import { range } from "es-toolkit/math";
 import { expect, test } from "vitest";
 import { actionFilterSchema } from "@/domain/actionFilter";
@@ -34,7 +34,7 @@ test.each([
 
 test("every offered step counts, whatever the clock, and a cut history shows the same", () => {
   const turn = fc.tuple(fc.constantFrom(ivy, ian, max), fc.nat(), fc.nat(2000));
-  const shown = (action) => pick(action, ["status", "assigneeId", "reopenId", "eventCount"]);
+  const shown = (action) => omit(action, ["history"]);
   fc.assert(
     fc.property(fc.array(turn, { maxLength: 40, size: "max" }), (turns) => {
       let action = actionThatIs("open", cast, { at: 1000 });
