@@ -29,6 +29,7 @@ const FAILING_COOLER: StoreStory = {
   pace: [0.86, 0.84],
   coolerFailingFor: 24,
   dryWellDaysAgo: 3,
+  hasFoodTrouble: true,
   behindToday: true,
   tasks: [
     {

@@ -5,8 +5,6 @@ import type { FoodLog, FoodReading } from "@/domain/food/foodLog";
 import type { OpenDay, Scene } from "./scene";
 
 const DAYS = 7;
-/** It has a batch cooling now, and a first-stage miss and undercooked chicken in the last days. */
-const EVENTFUL_STORE = "0101";
 
 type Probe = [minutesIn: number, fahrenheit: number | null, note?: string];
 
@@ -44,8 +42,7 @@ function probed(
 function foodOn(scene: Scene, day: OpenDay): FoodReading[][] {
   const { whole } = scene.dice("food", day.daysAgo);
   const around = (clock: string) => day.instantOf(clock) + whole(0, 20) * MINUTE;
-  const goesWrong = (daysAgo: number) =>
-    scene.story.code === EVENTFUL_STORE && day.daysAgo === daysAgo;
+  const goesWrong = (daysAgo: number) => scene.story.hasFoodTrouble && day.daysAgo === daysAgo;
   const chicken: Probe = goesWrong(3) ? [0, 158, "Kept cooking"] : [0, whole(167, 181)];
   const cooling: Probe[] = goesWrong(2)
     ? [
@@ -68,7 +65,7 @@ export function foodOf(scene: Scene) {
   const histories = days
     .filter(({ daysAgo }) => daysAgo < DAYS)
     .flatMap((day) => foodOn(scene, day));
-  if (story.code === EVENTFUL_STORE)
+  if (story.hasFoodTrouble)
     histories.push(
       probed(scene, "cooling", "Chili, 2 pans", now - 1.25 * HOUR, [0, 138], [50, 96]),
     );

@@ -54,6 +54,8 @@ export interface StoreStory {
   coolerFailingFor?: number;
   /** That evening, hot holding was out of range for over 4 hours. */
   dryWellDaysAgo?: number;
+  /** A batch is cooling now, after a first-stage miss and undercooked chicken in the last days. */
+  hasFoodTrouble?: boolean;
   /** The last checklist to fall due and the round under way are unfinished. */
   behindToday?: boolean;
   tasks?: TaskStory[];
