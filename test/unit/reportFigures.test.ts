@@ -9,13 +9,14 @@ import { changeOf, monthsRead } from "@/domain/reports/period";
 import { rankStores } from "@/domain/reports/ranking";
 import { buildReport } from "@/domain/reports/report";
 import { risksOf } from "@/domain/reports/risk";
-import { rollUp, withDays } from "@/domain/reports/rollup";
+import { withDays } from "@/domain/reports/rollup";
 import { nextDayMark } from "@/domain/reports/rollupMark";
 import { gradeFor } from "@/domain/scoring";
 import { changedStore } from "@/domain/store";
 import { CATEGORIES } from "@/domain/template";
 import { LANES } from "@/domain/timing";
 import { manualRaise, reading, submitted, timing } from "../support/builders";
+import { rollUp } from "../support/rollUp";
 import { chainInMemory } from "./rollupRig";
 
 const march = (day, clock = "12:00") =>
