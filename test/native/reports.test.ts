@@ -1,13 +1,13 @@
 import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { localDate } from "@/domain/calendar";
-import { rollUp } from "@/domain/reports/rollup";
 import { watchReportSources } from "@/services/reportSources";
 import { shareCsv } from "@/services/spreadsheets";
 import { useStoreListStore } from "@/stores/chainMirrors";
 import { useDeviceStore } from "@/stores/useDeviceStore";
 import { LINGER } from "@/stores/useReportStore";
 import { submitted } from "../support/builders";
+import { rollUp } from "../support/rollUp";
 import { expectShown, tap } from "./support/gestures";
 import { organisation, person, store } from "./support/records";
 import { settle, startPhone } from "./support/startPhone";
