@@ -4,7 +4,7 @@ import { PLANS } from "@/domain/organisation";
 import { planSummary } from "@/domain/subscription";
 import { counted } from "@/domain/wording";
 import { grantPlan } from "../src/plans/grantPlan";
-import { findInOrg, transact } from "../src/platform/database";
+import { count, findInOrg, transact } from "../src/platform/database";
 import { storesAwaitingChoice } from "../src/stores/fitStoresToPlan";
 import { runOrder } from "./runOrder";
 
@@ -27,7 +27,7 @@ void runOrder(USAGE, OPTIONS, async ({ plan, until: lastDay }, { orgId, named, n
   });
 
   console.log(`${org.name} (${org.id}): ${planSummary(org, now)}`);
-  const { count } = (await storesAwaitingChoice(org.id).count().get()).data();
-  if (count > 0)
-    console.log(`${counted(count, "store")} set aside. An admin chooses which to keep.`);
+  const waiting = await count(storesAwaitingChoice(org.id));
+  if (waiting > 0)
+    console.log(`${counted(waiting, "store")} set aside. An admin chooses which to keep.`);
 });

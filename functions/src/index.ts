@@ -10,7 +10,8 @@ const mailFrom = defineString("MAIL_FROM", { description: "The address that mail
 const smtpUrl = defineSecret("SMTP_URL");
 
 initializeApp();
-setGlobalOptions({ secrets: [smtpUrl] });
+// A running function finds its secrets in its environment.
+setGlobalOptions({ secrets: [smtpUrl, defineSecret("COACH_MODEL_KEY")] });
 
 // Firebase names each function after its top-level export.
 module.exports = createFunctions({

@@ -4,9 +4,10 @@ import { range } from "es-toolkit/math";
 import { DocumentReference } from "firebase-admin/firestore";
 import { afterEach, expect, test, vi } from "vitest";
 import { addDays, DAY, HOUR, localDate, localInstant, MINUTE } from "@/domain/calendar";
+import { editChecklistLines } from "@/domain/chainSettings";
 import { changeSettings } from "@/domain/dated";
-import { changedEquipment } from "@/domain/equipmentEditing";
-import { changedStore } from "@/domain/store";
+import { editEquipment, equipmentDetails } from "@/domain/equipmentEditing";
+import { archiveStore, restoreStore } from "@/domain/storeEditing";
 import { PROJECT_ID } from "../../dev/ports";
 import { list } from "../../functions/src/platform/database";
 import { loadReport } from "../../functions/src/reports/loadReport";
@@ -15,6 +16,7 @@ import { rebuildMarked } from "../../functions/src/reports/rebuildRollups";
 import { sendEvents } from "../support/actions";
 import { actionEvent, draft, manualRaise, reading, timing } from "../support/builders";
 import { records, seedChain } from "../support/chain";
+import { clientFor } from "../support/client";
 import { rebuildRollupsOf, settleRollups } from "../support/rollups";
 import { redeliver } from "../support/server";
 
@@ -146,20 +148,31 @@ test("a silent store misses each day's logs, and an outage of 40 days catches up
 });
 
 test("changes of equipment, lines, plan and store each rebuild what is due", async () => {
-  const { store, cooler, all, changeOrg, at, marks, figures } = await watchedChain();
+  const { orgId, admin, store, cooler, all, changeOrg, at, marks, figures } = await watchedChain();
+  const { call } = await clientFor(admin);
   const due = async () => {
     const { checks, checklists } = await figures(2, 2, at(5, "06:00"));
     return [checks.due, checklists.due];
   };
   expect(await due()).toEqual([3, 2]);
 
-  await put("equipment", changedEquipment(cooler, { checkTimes: ["09:00", "15:00"] }, Date.now()));
-  await expect.poll(due).toEqual([2, 2]);
+  const seen = equipmentDetails(cooler);
+  await call(editEquipment, {
+    ...seen,
+    seen,
+    equipmentId: cooler.id,
+    checkTimes: ["09:00", "15:00"],
+  });
+  expect(await due()).toEqual([2, 2]);
 
   const closing = (await all("checklistTemplates")).find(({ kind }) => kind === "closing");
   const emptied = changeSettings(closing.history, { lines: [] }, Date.now());
   await put("checklistTemplates", { ...closing, ...emptied });
-  await expect.poll(due).toEqual([2, 1]);
+  await rebuildRollupsOf(orgId, undefined, at(5, "06:00"));
+  expect(await due()).toEqual([2, 1]);
+  const lines = closing.lines.slice(1);
+  await call(editChecklistLines, { kind: "closing", lines, seen: closing, overwrite: true });
+  expect(await due()).toEqual([2, 2]);
 
   await changeOrg({ entitledUntil: at(2, "12:00") });
   await expect.poll(due).toEqual([1, 1]);
@@ -167,13 +180,16 @@ test("changes of equipment, lines, plan and store each rebuild what is due", asy
   expect(await marks()).toEqual([]);
 
   await changeOrg({ entitledUntil: at(30, "12:00") });
-  await expect.poll(due).toEqual([2, 1]);
+  await expect.poll(due).toEqual([2, 2]);
   expect(await marks()).toHaveLength(1);
 
-  await put("stores", changedStore(store, { archived: true }, Date.now()));
-  await expect.poll(due).toEqual([0, 0]);
+  await call(archiveStore, { storeId: store.id });
+  expect(await due()).toEqual([0, 0]);
   await figures(6, 6, at(6, "06:00"));
   expect(await marks()).toEqual([]);
+
+  await call(restoreStore, { storeId: store.id });
+  expect(await due()).toEqual([2, 2]);
 });
 
 test("a run that is out of time leaves its marks for the next", async () => {
@@ -200,7 +216,7 @@ test("a damaged rollup holds up no other store, and the operator's script mends 
   const storeIds = [...range(40).map(String), other.id];
   const report = await loadReport({ orgId, storeIds }, { from: date, to: date }, now);
   expect(report.stores).toMatchObject([
-    { store: other, figures: { current: { speed: { count: 1 } } } },
+    { store: { id: other.id }, figures: { current: { speed: { count: 1 } } } },
   ]);
 
   const command = ["run", "--silent", "rebuild-rollups", "--", "--project", PROJECT_ID];

@@ -53,6 +53,14 @@ test("a critical failure caps the stored grade", async () => {
   expect(await scored(visit)).toMatchObject({ scorePct: 88.9, grade: "D", criticalFail: true });
 });
 
+test("a required item that is left out counts as N/A, and hides no critical fail", async () => {
+  const answered = { a: "pass", c: "fail" };
+  for (const results of [answered, { ...answered, b: "na" }]) {
+    const outcome = await scored(submitted(inspector, store, version, results));
+    expect(outcome).toMatchObject({ scorePct: 66.7, criticalFail: true, passedItemIds: ["a"] });
+  }
+});
+
 test("only listed answers to the template's items, from the same store, count", async () => {
   const visit = submitted(inspector, store, version, { ...RESULTS, invented: "pass" });
   const [passed] = visit.answers;

@@ -1,5 +1,5 @@
 import { records } from "../platform/database";
-import { deleteAll } from "../platform/expiringRecords";
+import { deleteAll } from "../platform/writes";
 import { forgetAllowances } from "../platform/rateLimit";
 import { links } from "./links";
 

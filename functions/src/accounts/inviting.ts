@@ -12,9 +12,15 @@ import type { Organisation } from "@/domain/organisation";
 import type { User } from "@/domain/people";
 import { durationText } from "@/domain/wording";
 import { composeMail } from "../mail/composeMail";
-import { requireStores } from "../people/requireStores";
 import { requirePlan } from "../plans/requirePlan";
-import { derivedId, getInOrg, records, recordsOfOrg, transact } from "../platform/database";
+import {
+  derivedId,
+  getAllInOrg,
+  getInOrg,
+  records,
+  recordsOfOrg,
+  transact,
+} from "../platform/database";
 import { listWhereIn } from "../platform/listWhereIn";
 import type { CallContext } from "../platform/operation";
 import { spendAllowance } from "../platform/rateLimit";
@@ -73,7 +79,7 @@ export async function inviteAll(
   const emails = uniq(request.emails);
   const org = await requirePlan(call.me.orgId, "write", call.now);
   const storeIds = role === "admin" ? [] : request.storeIds;
-  await requireStores(org.id, storeIds);
+  await getAllInOrg("stores", org.id, storeIds);
   const members = await membersAmong(org.id, emails);
   const newcomers = difference(emails, members);
   await spendAllowance(INVITATIONS_PER_ORG, org.id, call.now, newcomers.length);

@@ -1,3 +1,4 @@
+import { forEachAsync } from "es-toolkit/array";
 import { getAuth } from "firebase-admin/auth";
 import type { Transaction } from "firebase-admin/firestore";
 import { planAt } from "@/domain/entitlement";
@@ -7,6 +8,7 @@ import type { Organisation } from "@/domain/organisation";
 import type { User } from "@/domain/people";
 import { subscriptionsOf } from "../plans/subscriptions";
 import { findInOrg, getInOrg, list, records, recordsOfOrg, transact } from "../platform/database";
+import { deleteAll } from "../platform/writes";
 import { writeClaims } from "./claims";
 import { newMember } from "./newMember";
 
@@ -14,7 +16,6 @@ const MOST_OFFERS = 20;
 
 /** All that an organisation can hold before it has a store. */
 const HELD_WITHOUT_STORES = [
-  "organisations",
   "invitations",
   "templateItems",
   "templateVersions",
@@ -82,13 +83,10 @@ export async function organisationLeftBy(
   });
 }
 
-async function closeOrganisation(transaction: Transaction, orgId: string) {
-  const queries = [
-    ...HELD_WITHOUT_STORES.map((name) => recordsOfOrg(name, orgId)),
-    subscriptionsOf(orgId),
-  ];
-  const held = await Promise.all(queries.map((query) => transaction.get(query.select())));
-  for (const { ref } of held.flatMap(({ docs }) => docs)) transaction.delete(ref);
+async function deleteOrganisation(transaction: Transaction, orgId: string) {
+  const { docs } = await transaction.get(subscriptionsOf(orgId));
+  for (const { ref } of docs) transaction.delete(ref);
+  transaction.delete(records("organisations").doc(orgId));
 }
 
 /** For an account whose mailbox is proved. Someone who is already a member stays as they are. */
@@ -99,21 +97,25 @@ export async function joinOrganisation(
 ): Promise<void> {
   const profile = records("users").doc(uid);
   const reference = records("invitations").doc(invitationId);
-  const member = await transact(async (transaction) => {
+  const { member, left } = await transact(async (transaction) => {
     const invitation = (await transaction.get(reference)).data();
     if (invitation?.email !== email) throw new AppError("not-found");
     const { orgId, role, storeIds } = invitation;
     let person = (await transaction.get(profile)).data();
+    let left: Organisation | null = null;
     if (person?.orgId !== orgId || person.disabled) {
       await requireOpen(invitation, now, transaction);
-      const left = await organisationLeftBy(person, invitation, now, transaction);
-      if (left) await closeOrganisation(transaction, left.id);
+      left = await organisationLeftBy(person, invitation, now, transaction);
+      if (left) await deleteOrganisation(transaction, left.id);
       person = newMember({ id: uid, orgId, email, displayName, role, storeIds }, now);
       transaction.set(profile, person);
     }
     transaction.update(reference, { status: "accepted" });
-    return person;
+    return { member: person, left };
   });
+  // Its template alone can be more than a transaction holds.
+  if (left)
+    await forEachAsync(HELD_WITHOUT_STORES, (name) => deleteAll(recordsOfOrg(name, left.id)));
   await getAuth().updateUser(uid, { disabled: false });
   await writeClaims(member);
 }

@@ -1,10 +1,8 @@
 import type { ActionEvent } from "@/domain/action";
-import { records, transact } from "../platform/database";
+import { records } from "../platform/database";
+import { unlessOvertaken } from "../platform/writes";
 
 /** Adds an event on the server's own behalf. The first with its id stands, so a repeat changes nothing. */
-export function appendEvent(event: ActionEvent): Promise<void> {
-  const reference = records("actionEvents").doc(event.id);
-  return transact(async (transaction) => {
-    if (!(await transaction.get(reference)).exists) transaction.create(reference, event);
-  });
+export async function appendEvent(event: ActionEvent): Promise<void> {
+  await unlessOvertaken(records("actionEvents").doc(event.id).create(event));
 }

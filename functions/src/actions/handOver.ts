@@ -1,39 +1,49 @@
-import { chunk, groupBy } from "es-toolkit/array";
+import { forEachAsync, groupBy } from "es-toolkit/array";
 import { isOutstanding, OUTSTANDING, SERVER_AUTHOR, type Action } from "@/domain/action";
 import { nextEventTime } from "@/domain/actionSteps";
 import { localDate } from "@/domain/calendar";
-import { canSeeStore, type User } from "@/domain/people";
-import { derivedId, findInOrg, list, recordsOfOrg } from "../platform/database";
+import { canSeeStore, storeManager, type User } from "@/domain/people";
+import type { Store } from "@/domain/store";
+import { derivedId, findAllInOrg, findInOrg, pagesOf, recordsOfOrg } from "../platform/database";
 import { reaction } from "../platform/trigger";
-import { findStoreManager } from "../stores/findStoreManager";
+import { peopleAround } from "../stores/findStoreManager";
 import { appendEvent } from "./appendEvent";
 
-const AT_ONCE = 50;
+const AT_ONCE = { concurrency: 50 };
 
-async function giveToManager(orgId: string, storeId: string, actions: Action[]) {
-  const store = await findInOrg("stores", orgId, storeId);
-  const manager = store && (await findStoreManager(store));
-  if (!manager) return;
-  const reassign = (action: Action) => {
-    const at = nextEventTime(action, Date.now());
-    return appendEvent({
-      id: `handover_${derivedId(action.id, action.assigneeId, String(action.updatedAt))}`,
-      orgId,
-      storeId,
-      date: localDate(at, store.timezone),
-      deviceAt: at,
-      userId: SERVER_AUTHOR,
-      role: "admin",
-      actionId: action.id,
-      type: "edited",
-      reopenId: action.reopenId,
-      terms: { assigneeId: manager.id },
-      source: null,
-      note: null,
-      at,
-    });
-  };
-  for (const some of chunk(actions, AT_ONCE)) await Promise.all(some.map(reassign));
+function reassign(action: Action, store: Store, manager: User) {
+  const at = nextEventTime(action, Date.now());
+  return appendEvent({
+    id: `handover_${derivedId(action.id, action.assigneeId, String(action.updatedAt))}`,
+    orgId: store.orgId,
+    storeId: store.id,
+    date: localDate(at, store.timezone),
+    deviceAt: at,
+    userId: SERVER_AUTHOR,
+    role: "admin",
+    actionId: action.id,
+    type: "edited",
+    reopenId: action.reopenId,
+    terms: { assigneeId: manager.id },
+    source: null,
+    note: null,
+    at,
+  });
+}
+
+async function giveToManagers(orgId: string, actions: Action[]) {
+  if (actions.length === 0) return;
+  const byStore = groupBy(actions, (action) => action.storeId);
+  const [stores, people] = await Promise.all([
+    findAllInOrg("stores", orgId, Object.keys(byStore)),
+    peopleAround(orgId, Object.keys(byStore)),
+  ]);
+  const moves = stores.flatMap((store) => {
+    const manager = storeManager(store, people);
+    const ofStore = byStore[store.id] ?? [];
+    return manager ? ofStore.map((action) => [action, store, manager] as const) : [];
+  });
+  await forEachAsync(moves, (move) => reassign(...move), AT_ONCE);
 }
 
 /**
@@ -42,14 +52,14 @@ async function giveToManager(orgId: string, storeId: string, actions: Action[]) 
  */
 export async function handOverActions(orgId: string, userId: string, only?: Action[]) {
   const person = await findInOrg("users", orgId, userId);
+  const isStranded = (action: Action) =>
+    isOutstanding(action) && !(person && canSeeStore(person, action.storeId));
+  const handOver = (actions: Action[]) => giveToManagers(orgId, actions.filter(isStranded));
+  if (only) return handOver(only);
   const theirs = recordsOfOrg("actions", orgId)
     .where("assigneeId", "==", userId)
     .where("status", "in", OUTSTANDING);
-  const stranded = (only ?? (await list(theirs))).filter(
-    (action) => isOutstanding(action) && !(person && canSeeStore(person, action.storeId)),
-  );
-  for (const [storeId, actions] of Object.entries(groupBy(stranded, (action) => action.storeId)))
-    await giveToManager(orgId, storeId, actions);
+  for await (const page of pagesOf(theirs)) await handOver(page.map((action) => action.data()));
 }
 
 function lostAccess(before: User, after: User): boolean {

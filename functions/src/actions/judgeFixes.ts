@@ -13,7 +13,7 @@ import {
 import type { Inspection } from "@/domain/inspection";
 import type { Store } from "@/domain/store";
 import { list, recordsOfStore } from "../platform/database";
-import { unlessOvertaken } from "../reports/marks";
+import { unlessOvertaken } from "../platform/writes";
 
 const placeOf = ({ orgId, id }: Store) => ({ orgId, storeId: id });
 

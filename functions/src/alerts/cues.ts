@@ -1,8 +1,8 @@
-import { forEachAsync } from "es-toolkit/array";
 import { receivesAlert } from "@/domain/alerts";
 import { planAt } from "@/domain/entitlement";
 import type { AlertKind } from "@/domain/people";
-import { list, recordsOfOrg } from "../platform/database";
+import { activeMembers } from "../people/changeMember";
+import { pagesOf } from "../platform/database";
 import { reaction } from "../platform/trigger";
 import { canEscalate } from "./escalationAlert";
 import { leaveCue } from "./marks";
@@ -33,8 +33,9 @@ export const leaveCues = [
     if (plan === "trial" && org.entitledUntil !== before?.entitledUntil)
       await cue("trial", org, receivedAt);
     if (plan === "lapsed" || !before || planAt(before, receivedAt) !== "lapsed") return;
-    const people = await list(recordsOfOrg("users", org.id).where("disabled", "==", false));
-    await forEachAsync(people, (person) => cue("digest", person, receivedAt), { concurrency: 50 });
+    const digest = { orgId: org.id, kind: "digest", dueAt: receivedAt } as const;
+    for await (const people of pagesOf(activeMembers(org.id).select()))
+      await leaveCue(...people.map(({ id }) => ({ ...digest, refId: id })));
   }),
 
   // The chain's note stands for its stores' too.

@@ -7,7 +7,7 @@ import { composeMail } from "../mail/composeMail";
 import { appAddress } from "../mail/mailSettings";
 import { findInOrg, records } from "../platform/database";
 import type { ServerServices } from "../platform/serverServices";
-import { unlessOvertaken } from "../reports/marks";
+import { unlessOvertaken } from "../platform/writes";
 import type { Alert } from "./alert";
 import { alertMarks, type Mark } from "./marks";
 
@@ -18,13 +18,15 @@ const LONGEST_WAIT = 5 * MINUTE;
 const HOLD_FOR = 10 * MINUTE;
 /** About a day of them. */
 const MOST_FAILURES = 30;
+/** Each takes several reads, and an admin can be owed one for every action in the chain. */
+const MOST_MARKS_A_MAIL = 200;
 
 type Held = QueryDocumentSnapshot<Mark>;
 
-/** Takes all of a person's due marks, or none while another run has some or more are arriving. */
+/** Takes a person's due marks, or none while another run has some or more are arriving. */
 async function holdMarks(userId: string, kind: AlertKind, now: number): Promise<Held[]> {
   const theirs = alertMarks().where("userId", "==", userId).where("kind", "==", kind);
-  const { docs } = await theirs.where("told", "==", false).get();
+  const { docs } = await theirs.where("told", "==", false).limit(MOST_MARKS_A_MAIL).get();
   if (docs.some((mark) => mark.data().heldUntil > now)) return [];
   const due = docs.filter((mark) => (mark.data().dueAt ?? Infinity) <= now);
   const ages = due.map((mark) => now - mark.data().leftAt);

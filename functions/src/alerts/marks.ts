@@ -3,8 +3,8 @@ import { FieldValue, Timestamp } from "firebase-admin/firestore";
 import { DAY } from "@/domain/calendar";
 import type { AlertKind, User } from "@/domain/people";
 import { derivedId, records } from "../platform/database";
-import { deleteAll, expiringRecords } from "../platform/expiringRecords";
-import { unlessOvertaken } from "../reports/marks";
+import { expiringRecords } from "../platform/expiringRecords";
+import { deleteAll, inBatches, unlessOvertaken } from "../platform/writes";
 
 // Neither a cue nor a mark ever holds a message or an address.
 
@@ -38,10 +38,11 @@ export const dueFrom = (dueAt: number) => ({
 });
 
 /** The nonce makes a repeat a change, which a run that is reading the cue then notices. */
-export async function leaveCue(cue: Cue): Promise<void> {
-  await alertCues()
-    .doc(derivedId(cue.orgId, cue.kind, cue.refId))
-    .set({ ...cue, ...dueFrom(cue.dueAt), nonce: randomUUID() });
+export function leaveCue(...cues: Cue[]): Promise<void> {
+  return inBatches(cues, (batch, cue) => {
+    const reference = alertCues().doc(derivedId(cue.orgId, cue.kind, cue.refId));
+    batch.set(reference, { ...cue, ...dueFrom(cue.dueAt), nonce: randomUUID() });
+  });
 }
 
 const markOf = (userId: string, kind: AlertKind, refId: string) =>

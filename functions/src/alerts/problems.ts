@@ -9,12 +9,13 @@ import { canSeeStore, type AlertKind, type User } from "@/domain/people";
 import type { Store } from "@/domain/store";
 import { storeTimeText } from "@/domain/storeZone";
 import { standingReadings } from "@/domain/tempLog";
-import { findInOrg, getInOrg, list, recordsOfStore } from "../platform/database";
+import { findAllInOrg, findInOrg, getInOrg, list, recordsOfStore } from "../platform/database";
 import type { Occasion } from "./alert";
 import { wasToldOfAny } from "./marks";
 
 /** How far either side of a flag its episode is followed. A longer one is linked by its marks. */
 const EPISODE_DAYS = 7;
+const AT_ONCE = { concurrency: 10 };
 
 /** An episode, a food flag or an inspection, with those of its actions that were asked about. */
 export interface Problem {
@@ -30,8 +31,8 @@ export async function markedRecords<Name extends "actions" | "inspections">(
   name: Name,
   { person, refIds }: Occasion,
 ) {
-  const found = await mapAsync(refIds, (id) => findInOrg(name, person.orgId, id));
-  return compact(found).filter(({ storeId }) => canSeeStore(person, storeId));
+  const found = await findAllInOrg(name, person.orgId, refIds);
+  return found.filter(({ storeId }) => canSeeStore(person, storeId));
 }
 
 /** The action ids of each episode near a flagged reading. */
@@ -65,10 +66,14 @@ export async function untoldProblems(person: User, kind: AlertKind, actions: rea
   const episodes = memoize(episodesNear, {
     getCacheKey: ({ storeId, subjectId, date }: Action) => `${storeId} ${subjectId} ${date}`,
   });
-  const traced = await mapAsync(sortBy(actions, ["createdAt", "id"]), async (action) => ({
-    action,
-    kin: await kinOf(action, episodes),
-  }));
+  const traced = await mapAsync(
+    sortBy(actions, ["createdAt", "id"]),
+    async (action) => ({
+      action,
+      kin: await kinOf(action, episodes),
+    }),
+    AT_ONCE,
+  );
   const standing = traced.filter(({ kin }) => kin.length > 0);
   const problems = await mapAsync(
     Object.values(groupBy(standing, ({ kin }) => String(kin[0]))),
@@ -77,6 +82,7 @@ export async function untoldProblems(person: User, kind: AlertKind, actions: rea
       const store = await getInOrg("stores", person.orgId, first.action.storeId);
       return { store, actions: [first.action, ...rest.map(({ action }) => action)] };
     },
+    AT_ONCE,
   );
   return { problems: compact(problems), standingIds: standing.map(({ action }) => action.id) };
 }

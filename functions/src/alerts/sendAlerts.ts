@@ -1,12 +1,13 @@
-import { forEachAsync, uniqBy } from "es-toolkit/array";
+import { forEachAsync } from "es-toolkit/array";
 import type { Query, QueryDocumentSnapshot } from "firebase-admin/firestore";
 import { error as logError } from "firebase-functions/logger";
 import { receivesAlert } from "@/domain/alerts";
 import { MINUTE } from "@/domain/calendar";
-import { findInOrg, list } from "../platform/database";
-import type { Job } from "../platform/job";
+import { findInOrg } from "../platform/database";
+import { job } from "../platform/job";
+import { serveDue, type RunBounds } from "../platform/serveDue";
 import type { ServerServices } from "../platform/serverServices";
-import { unlessOvertaken } from "../reports/marks";
+import { unlessOvertaken } from "../platform/writes";
 import type { Alert } from "./alert";
 import { digestAlert } from "./digestAlert";
 import { escalationAlert } from "./escalationAlert";
@@ -18,10 +19,8 @@ import { weeklyAlert } from "./weeklyAlert";
 
 const ALERTS = [flagAlert, escalationAlert, digestAlert, weeklyAlert, trialAlert];
 
-const MOST_A_RUN = 5000;
-const AT_ONCE = { concurrency: 10 };
-/** Nothing is begun after this. What is left is still due at the next run. */
-const TIME_A_RUN = 45_000;
+/** Mail servers allow a sender only a few connections. */
+const AT_ONCE = 10;
 const RETRY_AFTER = 5 * MINUTE;
 
 /** Leaves a mark for each person to be told. Gives when to look again, or null if it is done with. */
@@ -51,29 +50,28 @@ async function followCue(alert: Alert, seen: QueryDocumentSnapshot<Cue>, now: nu
 export async function sendDueAlerts(
   now: number,
   services: ServerServices,
-  { orgId, timeUp }: { orgId?: string; timeUp?: AbortSignal } = {},
+  bounds: RunBounds = {},
 ): Promise<void> {
-  const inTime = <Item>(items: Item[], serve: (item: Item) => Promise<void>) =>
-    forEachAsync(
-      items,
-      async (item) => (timeUp?.aborted ? undefined : serve(item).catch(logError)),
-      AT_ONCE,
-    );
   await forEachAsync(ALERTS, async (alert) => {
     const due = <Record>(all: Query<Record>) =>
-      (orgId ? all.where("orgId", "==", orgId) : all)
-        .where("kind", "==", alert.kind)
-        .where("dueAt", "<=", now)
-        .orderBy("dueAt")
-        .limit(MOST_A_RUN);
-    await inTime((await due(alertCues()).get()).docs, (cue) => followCue(alert, cue, now));
-    const owed = uniqBy(await list(due(alertMarks())), ({ userId }) => userId);
-    await inTime(owed, ({ userId }) => mailPerson(alert, userId, now, services));
+      all.where("kind", "==", alert.kind).where("dueAt", "<=", now).orderBy("dueAt");
+    await serveDue(due(alertCues()), {
+      ...bounds,
+      atOnce: AT_ONCE,
+      serve: ([cue]) => followCue(alert, cue, now),
+    });
+    await serveDue(due(alertMarks()), {
+      ...bounds,
+      atOnce: AT_ONCE,
+      keyOf: ({ userId }) => userId,
+      serve: ([mark]) => mailPerson(alert, mark.data().userId, now, services),
+    });
   });
 }
 
-export const sendAlerts: Job = {
+export const sendAlerts = job({
   name: "sendAlerts",
   schedule: "every 1 minutes",
-  run: (now, services) => sendDueAlerts(now, services, { timeUp: AbortSignal.timeout(TIME_A_RUN) }),
-};
+  timeARun: 45_000,
+  serve: ({ now, services, timeUp }) => sendDueAlerts(now, services, { timeUp }),
+});

@@ -1,5 +1,6 @@
-import { DAY, localDate, localText } from "@/domain/calendar";
+import { localDate, localText } from "@/domain/calendar";
 import { trialDaysLeft } from "@/domain/entitlement";
+import { TRIAL_WARNING } from "@/domain/subscription";
 import { counted } from "@/domain/wording";
 import { list, recordsOfOrg } from "../platform/database";
 import { NOBODY, type Alert } from "./alert";
@@ -10,7 +11,7 @@ export const trialAlert: Alert = {
 
   async address(orgId, org, now) {
     if (trialDaysLeft(org, now) === 0) return NOBODY;
-    const askAgainAt = org.entitledUntil - 7 * DAY;
+    const askAgainAt = org.entitledUntil - TRIAL_WARNING;
     if (now < askAgainAt) return { askAgainAt };
     return {
       people: await list(recordsOfOrg("users", orgId).where("role", "==", "admin")),

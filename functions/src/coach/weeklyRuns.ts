@@ -4,15 +4,14 @@ import { addDays, MINUTE } from "@/domain/calendar";
 import { mondayAfter, summaryDueAt } from "@/domain/coach/week";
 import { planRefusal } from "@/domain/entitlement";
 import type { Organisation } from "@/domain/organisation";
-import { findInOrg, list, transact } from "../platform/database";
-import type { Job } from "../platform/job";
+import { findInOrg, transact } from "../platform/database";
+import { job } from "../platform/job";
+import { serveUntilNoneDue, type RunBounds } from "../platform/serveDue";
 import { reaction } from "../platform/trigger";
 import { rebuildMarked } from "../reports/rebuildRollups";
 import type { CoachWriter } from "./coachWriter";
 import { summariseWeek } from "./weeklySummary";
 
-/** No note is begun after this, so that a run ends before the next is due. */
-const TIME_A_RUN = 4 * MINUTE;
 const RESUME_AFTER = MINUTE;
 
 /** The next week that an organisation is owed. It moves on only once that week is written. */
@@ -46,7 +45,7 @@ export const followTimezone = reaction("organisations", async ({ record, before 
 });
 
 /** False if some of the week is left to write. */
-async function serve(run: WeeklyRun, writer: CoachWriter, now: number, timeUp?: AbortSignal) {
+async function writeWeek(run: WeeklyRun, writer: CoachWriter, now: number, timeUp?: AbortSignal) {
   const { orgId } = run;
   const org = await findInOrg("organisations", orgId, orgId);
   if (!org || org.closedAt || planRefusal(org, "pro", now)) return true;
@@ -56,32 +55,26 @@ async function serve(run: WeeklyRun, writer: CoachWriter, now: number, timeUp?: 
 }
 
 /** Writes every week that is owed, longest owed first. One report is in memory at a time. */
-export async function writeWeeksDue(
-  now: number,
-  writer: CoachWriter,
-  { orgId, timeUp }: { orgId?: string; timeUp?: AbortSignal } = {},
-): Promise<void> {
-  const scope = orgId ? weeklyRuns().where("orgId", "==", orgId) : weeklyRuns();
-  const next = scope.where("dueAt", "<=", now).orderBy("dueAt").limit(1);
-  while (!timeUp?.aborted) {
-    const [run] = await list(next);
-    if (!run) return;
-    const finished = await serve(run, writer, now, timeUp).catch((error: unknown) =>
-      logError(`The week before ${run.monday} could not be summarised for ${run.orgId}.`, error),
-    );
-    // What is unfinished goes to the back of the queue, so that it holds up no other chain.
-    if (finished) await reschedule(run.orgId, run.monday);
-    else
-      await weeklyRuns()
-        .doc(run.orgId)
-        .update({ dueAt: now + RESUME_AFTER });
-  }
+export function writeWeeksDue(now: number, writer: CoachWriter, bounds: RunBounds = {}) {
+  return serveUntilNoneDue(weeklyRuns().where("dueAt", "<=", now).orderBy("dueAt"), {
+    ...bounds,
+    atOnce: 1,
+    async serve([owed]) {
+      const run = owed.data();
+      const finished = await writeWeek(run, writer, now, bounds.timeUp).catch((error: unknown) =>
+        logError(`The week before ${run.monday} could not be summarised for ${run.orgId}.`, error),
+      );
+      // What is unfinished goes to the back of the queue, so that it holds up no other chain.
+      if (finished) await reschedule(run.orgId, run.monday);
+      else await owed.ref.update({ dueAt: now + RESUME_AFTER });
+    },
+  });
 }
 
-export const writeWeeklySummaries: Job = {
+export const writeWeeklySummaries = job({
   name: "writeWeeklySummaries",
   // On the clock, so that it meets 06:00 in zones that are 30 or 45 minutes off the hour.
   schedule: "*/5 * * * *",
-  run: (now, { coachWriter }) =>
-    writeWeeksDue(now, coachWriter, { timeUp: AbortSignal.timeout(TIME_A_RUN) }),
-};
+  timeARun: 4 * MINUTE,
+  serve: ({ now, services, timeUp }) => writeWeeksDue(now, services.coachWriter, { timeUp }),
+});

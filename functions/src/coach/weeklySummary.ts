@@ -6,7 +6,8 @@ import { AppError } from "@/domain/errors";
 import { canSeeStore } from "@/domain/people";
 import type { StoreReport } from "@/domain/reports/report";
 import { requirePlan } from "../plans/requirePlan";
-import { derivedId, getInOrg, list, recordsOfOrg } from "../platform/database";
+import { count, derivedId, getInOrg, list, recordsOfOrg } from "../platform/database";
+import { inTurnIfLarge } from "../platform/inTurnIfLarge";
 import { operation } from "../platform/operation";
 import { loadReport, type ReportScope } from "../reports/loadReport";
 import type { CoachWriter } from "./coachWriter";
@@ -69,10 +70,13 @@ export const retryOnRequest = operation(
     const { orgId, kind, storeId, date } = await getInOrg("coachNotes", me.orgId, noteId);
     const mayRead = storeId ? canSeeStore(me, storeId) : me.role === "admin";
     if (kind !== "weekly" || !mayRead) throw new AppError("not-found");
-    await writeNote(weeklyKey(orgId, storeId, date), services.coachWriter, async () => {
-      const week = await readWeek({ orgId, storeIds: storeId ? [storeId] : null }, date, now);
-      return week.briefing(storeId ? week.stores[0] : undefined);
-    });
+    const stores = storeId ? 1 : await count(recordsOfOrg("stores", orgId));
+    await writeNote(weeklyKey(orgId, storeId, date), services.coachWriter, () =>
+      inTurnIfLarge(stores, async () => {
+        const week = await readWeek({ orgId, storeIds: storeId ? [storeId] : null }, date, now);
+        return week.briefing(storeId ? week.stores[0] : undefined);
+      }),
+    );
     return null;
   },
 );

@@ -4,14 +4,14 @@ import type { Briefing } from "@/domain/coach/fact";
 import { markdownOf, type Phrase } from "@/domain/coach/phrase";
 import type { CoachNote } from "@/domain/coachNote";
 import { records } from "../platform/database";
-import type { Job } from "../platform/job";
-import { unlessOvertaken } from "../reports/marks";
+import { job } from "../platform/job";
+import { serveDue } from "../platform/serveDue";
+import { unlessOvertaken } from "../platform/writes";
 import type { CoachWriter } from "./coachWriter";
 
 /** Shorter than the app's wait for a call. */
 const TIME_TO_WRITE = 40_000;
 const TIME_TO_SAVE = 10_000;
-const ABANDONED_A_RUN = 500;
 
 const FAILED = { status: "failed", pendingUntil: null } as const;
 
@@ -19,7 +19,7 @@ const FAILED = { status: "failed", pendingUntil: null } as const;
 export type NoteKey = Omit<CoachNote, "body" | "status" | "pendingUntil" | "createdAt">;
 
 /** `footer` ends the note and `fields` are stored with it. The writer sees neither. */
-export type Gathered = Briefing & { footer?: Phrase; fields?: Partial<NoteKey> };
+type Gathered = Briefing & { footer?: Phrase; fields?: Partial<NoteKey> };
 
 /**
  * Takes a note through pending to ready or failed. It leaves alone one that is ready, or that
@@ -61,16 +61,15 @@ export async function writeNote(
 }
 
 /** Fails the notes whose writer crashed, so that they can be retried. */
-export const failAbandonedNotes: Job = {
+export const failAbandonedNotes = job({
   name: "failAbandonedNotes",
   schedule: "every 1 minutes",
-  async run(now) {
-    const overdue = records("coachNotes").where("pendingUntil", "<=", now);
-    const { docs } = await overdue.limit(ABANDONED_A_RUN).select().get();
-    await Promise.all(
-      docs.map(({ ref, updateTime }) =>
+  timeARun: 45_000,
+  serve: ({ now, timeUp }) =>
+    serveDue(records("coachNotes").where("pendingUntil", "<=", now), {
+      timeUp,
+      atOnce: 50,
+      serve: ([{ ref, updateTime }]) =>
         unlessOvertaken(ref.update(FAILED, { lastUpdateTime: updateTime })),
-      ),
-    );
-  },
-};
+    }),
+});

@@ -10,6 +10,7 @@ import { isFoodFlag, type FoodLog } from "@/domain/food/foodLog";
 import type { Store } from "@/domain/store";
 import { findInOrg, records, recordsOfStore, transact } from "../platform/database";
 import { settleTime } from "../platform/deviceTime";
+import { dayMarks, markWithin } from "../reports/marks";
 import { findStoreManager } from "../stores/findStoreManager";
 
 /** A backlog may arrive in parts, so a batch is not called missed while it is still coming in. */
@@ -77,5 +78,6 @@ export async function refoldFoodLog(
     if (isEqual(log, before)) return;
     await followFlag(transaction, store, log, before);
     transaction.set(reference, log);
+    markWithin(transaction, dayMarks(log, before, Date.now()));
   });
 }

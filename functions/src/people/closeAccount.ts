@@ -6,7 +6,7 @@ import type { User } from "@/domain/people";
 import { writeClaims } from "../accounts/claims";
 import { grantPlan } from "../plans/grantPlan";
 import { subscriptionsOf } from "../plans/subscriptions";
-import { getInOrg, list, records, recordsOfOrg, transact } from "../platform/database";
+import { getInOrg, list, records, transact } from "../platform/database";
 import { activeMembers, twoActiveAdmins } from "./changeMember";
 import { deletionMarks, unlessAlreadyErased } from "./erasure";
 
@@ -23,18 +23,12 @@ async function promote(transaction: Transaction, leaver: User, successorId: stri
   return successor;
 }
 
-/** Nobody is left to act for the people it removed or invited, so their details go too. */
 async function closeOrganisation(transaction: Transaction, orgId: string, now: number) {
   const org = await getInOrg("organisations", orgId, orgId, transaction);
-  const people = await transaction.get(
-    recordsOfOrg("users", orgId).where("deletionRequestedAt", "==", null),
-  );
-  const invitations = await transaction.get(recordsOfOrg("invitations", orgId));
   const bought = await transaction.get(subscriptionsOf(orgId));
   const closed = { ...org, name: "Closed organisation", closedAt: now };
   await grantPlan(transaction, closed, { plan: "lapsed", at: now, until: now }, now);
-  for (const { ref } of people.docs) transaction.update(ref, deletionMarks(now));
-  for (const { ref } of [...invitations.docs, ...bought.docs]) transaction.delete(ref);
+  for (const { ref } of bought.docs) transaction.delete(ref);
 }
 
 /** Disables the account now, and leaves it marked for the erasure job. */
@@ -48,7 +42,6 @@ export async function closeAccount({ id, orgId }: User, request: DeletionRequest
     if (needs === "closure") {
       if (!request.closeOrganisation) throw new AppError("sole-member");
       await closeOrganisation(transaction, orgId, now);
-      return null;
     }
     const heir =
       needs === "successor" ? await promote(transaction, leaver, request.successorId) : null;

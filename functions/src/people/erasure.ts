@@ -1,14 +1,16 @@
 import { getAuth } from "firebase-admin/auth";
-import { error as logError } from "firebase-functions/logger";
+import { MINUTE } from "@/domain/calendar";
 import type { User } from "@/domain/people";
 import { forgetAddress } from "../accounts/forgetAddress";
 import { forgetAlerts } from "../alerts/marks";
-import { list, records } from "../platform/database";
-import { deleteAll } from "../platform/expiringRecords";
-import type { Job } from "../platform/job";
+import { findInOrg, pagesOf, records, recordsOfOrg } from "../platform/database";
+import { job } from "../platform/job";
 import { forgetAllowances } from "../platform/rateLimit";
+import { serveUntilNoneDue } from "../platform/serveDue";
+import { deleteAll, inBatches } from "../platform/writes";
 
-const MOST_PER_RUN = 200;
+/** Auth limits how fast accounts are deleted. */
+const AT_ONCE = 2;
 
 export function deletionMarks(now: number) {
   return { disabled: true, deletionRequestedAt: now, awaitsErasure: true } satisfies Partial<User>;
@@ -22,6 +24,19 @@ export function unlessAlreadyErased(error: { code?: string }): void {
 const draftsOf = ({ id }: User) =>
   records("inspections").where("inspectorId", "==", id).where("status", "==", "draft");
 
+/**
+ * Nobody is left to act for the people that a closed organisation removed or invited, so their
+ * details go too. They can be too many for the transaction that closed it.
+ */
+async function forgetOthersIfClosed({ orgId }: User) {
+  const closedAt = (await findInOrg("organisations", orgId, orgId))?.closedAt;
+  if (!closedAt) return;
+  const others = recordsOfOrg("users", orgId).where("deletionRequestedAt", "==", null);
+  for await (const page of pagesOf(others.select()))
+    await inBatches(page, (batch, { ref }) => batch.update(ref, deletionMarks(closedAt)));
+  await deleteAll(recordsOfOrg("invitations", orgId));
+}
+
 /** Each removes what one part of Linewalk holds about a person, and is safe to repeat. */
 const ERASERS: ((person: User) => Promise<unknown>)[] = [
   ({ id }) => getAuth().deleteUser(id).catch(unlessAlreadyErased),
@@ -30,6 +45,7 @@ const ERASERS: ((person: User) => Promise<unknown>)[] = [
   ({ email }) => forgetAddress(email),
   (person) => deleteAll(draftsOf(person)),
   ({ id }) => deleteAll(records("coachNotes").where("askerId", "==", id)),
+  forgetOthersIfClosed,
 ];
 
 async function erase(person: User) {
@@ -40,11 +56,14 @@ async function erase(person: User) {
     .update({ email: "", displayName: "", storeIds: [], awaitsErasure: false });
 }
 
-export const erasePeople: Job = {
+export const erasePeople = job({
   name: "erasePeople",
   schedule: "every 60 minutes",
-  async run() {
-    const due = await list(records("users").where("awaitsErasure", "==", true).limit(MOST_PER_RUN));
-    for (const person of due) await erase(person).catch(logError);
-  },
-};
+  timeARun: 5 * MINUTE,
+  serve: ({ timeUp }) =>
+    serveUntilNoneDue(records("users").where("awaitsErasure", "==", true), {
+      timeUp,
+      atOnce: AT_ONCE,
+      serve: ([person]) => erase(person.data()),
+    }),
+});

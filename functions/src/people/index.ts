@@ -9,18 +9,19 @@ import {
 } from "@/domain/access";
 import { AppError } from "@/domain/errors";
 import { requirePlan } from "../plans/requirePlan";
+import { getAllInOrg } from "../platform/database";
 import { operation } from "../platform/operation";
 import type { Subject } from "../platform/subject";
 import { changeMember } from "./changeMember";
 import { closeAccount, disableSignIn } from "./closeAccount";
 import { deletionMarks, erasePeople } from "./erasure";
-import { requireStores } from "./requireStores";
 
 export const people: Subject = {
   operations: [
     operation(changeAccess, ({ userId, ...access }, { me, now }) =>
       changeMember(me.orgId, userId, async (person, transaction) => {
-        await requireStores(me.orgId, difference(access.storeIds, person.storeIds), transaction);
+        const gained = difference(access.storeIds, person.storeIds);
+        await getAllInOrg("stores", me.orgId, gained, transaction);
         if (!onlyNarrows(person, access)) await requirePlan(me.orgId, "write", now, transaction);
         return access;
       }),

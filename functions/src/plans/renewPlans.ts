@@ -1,14 +1,12 @@
-import { error as logError } from "firebase-functions/logger";
+import { MINUTE } from "@/domain/calendar";
 import { nextRenewalCheck } from "@/domain/planGrant";
-import { list } from "../platform/database";
-import type { Job } from "../platform/job";
+import { job } from "../platform/job";
+import { serveDue } from "../platform/serveDue";
 import type { ReceiptCheck } from "./receiptCheck";
 import { applyPurchase, subscriptions, type Subscription } from "./subscriptions";
 
-const MOST_PER_RUN = 200;
-
 async function renew(known: Subscription, receiptCheck: ReceiptCheck, now: number) {
-  // Put off first, so that one that keeps failing never holds up the rest.
+  // Put off first, so that one that keeps failing is not asked about at every run.
   await subscriptions()
     .doc(known.id)
     .update({ checkAt: nextRenewalCheck(known.paidUntil, now) });
@@ -18,12 +16,16 @@ async function renew(known: Subscription, receiptCheck: ReceiptCheck, now: numbe
 }
 
 /** Asks the seller about subscriptions near their end, so a renewal needs nobody to open the app. */
-export const renewPlans: Job = {
+export const renewPlans = job({
   name: "renewPlans",
   schedule: "every 15 minutes",
-  async run(now, { receiptCheck }) {
+  timeARun: 4 * MINUTE,
+  async serve({ now, services: { receiptCheck }, timeUp }) {
     if (!receiptCheck) return;
-    const due = await list(subscriptions().where("checkAt", "<=", now).limit(MOST_PER_RUN));
-    for (const known of due) await renew(known, receiptCheck, now).catch(logError);
+    await serveDue(subscriptions().where("checkAt", "<=", now), {
+      timeUp,
+      atOnce: 1,
+      serve: ([known]) => renew(known.data(), receiptCheck, now),
+    });
   },
-};
+});

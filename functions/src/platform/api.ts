@@ -3,6 +3,8 @@ import { error as logError } from "firebase-functions/logger";
 import * as z from "zod/mini";
 import { AppError, toAppError, type ErrorCode } from "@/domain/errors";
 import { parseInput } from "@/domain/fields";
+import { CAPACITY } from "./capacity";
+import { networkOf } from "./networkOf";
 import type { Operation } from "./operation";
 import type { ServerServices } from "./serverServices";
 
@@ -22,7 +24,7 @@ const STATUSES: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
 /** One callable serves every operation, so that a rarely used one does not pay for a cold start. */
 export function apiFunction(operations: Operation[], services: ServerServices) {
   const byName = new Map(operations.map((each) => [each.call.name, each]));
-  return onCall({ memory: "512MiB", timeoutSeconds: 120 }, async ({ data, auth, rawRequest }) => {
+  return onCall(CAPACITY.api, async ({ data, auth, rawRequest }) => {
     try {
       const { name, input } = parseInput(envelope, data);
       const wanted = byName.get(name);
@@ -35,7 +37,7 @@ export function apiFunction(operations: Operation[], services: ServerServices) {
       };
       return await wanted.run(input, {
         account: account ?? null,
-        origin: rawRequest.ip ?? "",
+        origin: networkOf(rawRequest.get("x-forwarded-for")),
         services,
         now: Date.now(),
       });

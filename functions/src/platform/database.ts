@@ -9,6 +9,8 @@ import {
 import type { CollectionName, Records } from "@/domain/collections";
 import { AppError } from "@/domain/errors";
 
+const PAGE_SIZE = 500;
+
 export function records<Name extends CollectionName>(name: Name) {
   return getFirestore().collection(name) as CollectionReference<Records[Name], Records[Name]>;
 }
@@ -33,6 +35,31 @@ export async function list<Record>(
   return snapshot.docs.map((document) => document.data());
 }
 
+export async function count<Record>(
+  query: Query<Record>,
+  transaction?: Transaction,
+): Promise<number> {
+  const counting = query.count();
+  return (await (transaction ? transaction.get(counting) : counting.get())).data().count;
+}
+
+/** All that a query finds, with one page in memory. What was read may be changed along the way. */
+export async function* pagesOf<Record>(query: Query<Record>, size = PAGE_SIZE) {
+  for (let next = query.limit(size); ;) {
+    const { docs } = await next.get();
+    yield docs;
+    if (docs.length < size) return;
+    next = next.startAfter(docs.at(-1));
+  }
+}
+
+export function onlyFields<Record, Field extends keyof Record & string>(
+  query: Query<Record>,
+  fields: Field[],
+) {
+  return query.select(...fields) as Query<Pick<Record, Field>>;
+}
+
 /** Null if the record is missing or belongs to another organisation. */
 export async function findInOrg<Name extends CollectionName>(
   name: Name,
@@ -51,6 +78,29 @@ export async function getInOrg<Name extends CollectionName>(
   const record = await findInOrg(...lookup);
   if (!record) throw new AppError("not-found");
   return record;
+}
+
+/** In one request. It leaves out what is missing or belongs to another organisation. */
+export async function findAllInOrg<Name extends CollectionName>(
+  name: Name,
+  orgId: string,
+  ids: readonly string[],
+  transaction?: Transaction,
+): Promise<Records[Name][]> {
+  if (ids.length === 0) return [];
+  const wanted = ids.map((id) => records(name).doc(id));
+  const found = await (transaction?.getAll(...wanted) ?? getFirestore().getAll(...wanted));
+  return found
+    .filter((document) => document.get("orgId") === orgId)
+    .map((document) => document.data() as Records[Name]);
+}
+
+export async function getAllInOrg<Name extends CollectionName>(
+  ...[name, orgId, ids, transaction]: Parameters<typeof findAllInOrg<Name>>
+): Promise<Records[Name][]> {
+  const found = await findAllInOrg(name, orgId, ids, transaction);
+  if (found.length < ids.length) throw new AppError("not-found");
+  return found;
 }
 
 /** The SDK starts an expired transaction again, but not one closed after a wait for a lock. */

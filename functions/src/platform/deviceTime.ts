@@ -1,6 +1,6 @@
 import { localDate } from "@/domain/calendar";
-import { settingsAt } from "@/domain/dated";
 import type { Store } from "@/domain/store";
+import { zoneAt } from "@/domain/storeZone";
 
 /**
  * A time in the future counts as the time that the server received it. A record may belong to an
@@ -8,6 +8,6 @@ import type { Store } from "@/domain/store";
  */
 export function settleTime(sentAt: number, sentDate: string, receivedAt: number, store: Store) {
   const at = Math.min(sentAt, receivedAt);
-  const latest = localDate(at, (settingsAt(store.history, at) ?? store).timezone);
+  const latest = localDate(at, zoneAt(store, at));
   return { at, date: sentDate < latest ? sentDate : latest };
 }

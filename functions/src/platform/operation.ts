@@ -7,7 +7,7 @@ import { records } from "./database";
 import type { ServerServices } from "./serverServices";
 
 /** What a verified ID token says. */
-export interface CallerAccount {
+interface CallerAccount {
   uid: string;
   email: string;
   emailVerified: boolean;
@@ -16,7 +16,7 @@ export interface CallerAccount {
 
 export interface CallContext {
   account: CallerAccount | null;
-  /** The network address that the request came from. */
+  /** The network that the request came from. */
   origin: string;
   services: ServerServices;
   now: number;

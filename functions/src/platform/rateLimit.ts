@@ -3,7 +3,8 @@ import { MINUTE } from "@/domain/calendar";
 import { AppError } from "@/domain/errors";
 import { durationText } from "@/domain/wording";
 import { derivedId, transact } from "./database";
-import { deleteAll, expiringRecords } from "./expiringRecords";
+import { expiringRecords } from "./expiringRecords";
+import { deleteAll } from "./writes";
 
 /** At most `most` uses in the `per` milliseconds after the first. */
 export interface RateLimit {

@@ -1,6 +1,7 @@
 import { groupBy } from "es-toolkit/array";
 import { onDocumentWritten } from "firebase-functions/firestore";
 import type { CollectionName, Records } from "@/domain/collections";
+import { CAPACITY } from "./capacity";
 import type { ServerServices } from "./serverServices";
 
 export interface Change<Record> {
@@ -24,12 +25,14 @@ export function reaction<Name extends CollectionName>(
   return { collection, run } satisfies Reaction;
 }
 
+export const triggerName = (collection: string) => `${collection}Written`;
+
 /** One function per collection, however many subjects react to it. */
 export function triggerFunctions(reactions: Reaction[], services: ServerServices) {
   return Object.entries(groupBy(reactions, (each) => each.collection)).map(
     ([collection, group]) => {
       const trigger = onDocumentWritten(
-        { document: `${collection}/{id}`, retry: true, memory: "512MiB", timeoutSeconds: 300 },
+        { ...CAPACITY.trigger, document: `${collection}/{id}`, retry: true },
         async ({ data }) => {
           if (!data?.after.updateTime) return;
           const change = {
@@ -42,7 +45,7 @@ export function triggerFunctions(reactions: Reaction[], services: ServerServices
           for (const outcome of outcomes) if (outcome.status === "rejected") throw outcome.reason;
         },
       );
-      return [`${collection}Written`, trigger] as const;
+      return [triggerName(collection), trigger] as const;
     },
   );
 }

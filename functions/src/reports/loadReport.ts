@@ -2,7 +2,7 @@ import type { Query } from "firebase-admin/firestore";
 import { OUTSTANDING } from "@/domain/action";
 import { monthsRead, type DateRange } from "@/domain/reports/period";
 import { buildReport, type Report } from "@/domain/reports/report";
-import { list, recordsOfOrg } from "../platform/database";
+import { list, onlyFields, recordsOfOrg } from "../platform/database";
 import { listWhereIn } from "../platform/listWhereIn";
 
 export interface ReportScope {
@@ -21,11 +21,14 @@ export async function loadReport(
     storeIds ? listWhereIn(query, field, storeIds) : list(query);
   const { first, last } = monthsRead(range);
   const [stores, rollups, ...actions] = await Promise.all([
-    inScope(recordsOfOrg("stores", orgId), "id"),
+    inScope(onlyFields(recordsOfOrg("stores", orgId), ["id", "name", "code", "archived"]), "id"),
     inScope(recordsOfOrg("rollups", orgId).where("month", ">=", first).where("month", "<=", last)),
-    ...OUTSTANDING.map((status) =>
-      inScope(recordsOfOrg("actions", orgId).where("status", "==", status)),
-    ),
+    ...OUTSTANDING.map((status) => {
+      const open = recordsOfOrg("actions", orgId).where("status", "==", status);
+      return inScope(
+        onlyFields(open, ["id", "storeId", "assigneeId", "status", "createdAt", "dueAt"]),
+      );
+    }),
   ]);
   return buildReport({ range, now, stores, rollups, actions: actions.flat() });
 }

@@ -1,54 +1,50 @@
 import { randomUUID } from "node:crypto";
-import { chunk } from "es-toolkit/array";
-import {
-  getFirestore,
-  GrpcStatus,
-  type CollectionReference,
-  type QueryDocumentSnapshot,
-} from "firebase-admin/firestore";
-import { markId, type RollupMark } from "@/domain/reports/rollupMark";
+import { compact, uniq } from "es-toolkit/array";
+import { getFirestore, type CollectionReference, type Transaction } from "firebase-admin/firestore";
+import { markId, settingsMark, type RollupMark } from "@/domain/reports/rollupMark";
+import { inBatches } from "../platform/writes";
 
-const MARKS_A_BATCH = 500;
-
-/** A mark as a run of the job found it. */
-export type SeenMark = QueryDocumentSnapshot<RollupMark>;
+export interface DayRecord {
+  orgId: string;
+  storeId: string;
+  date: string;
+  holdDate?: string | null;
+}
 
 export function rollupMarks() {
   return getFirestore().collection("rollupMarks") as CollectionReference<RollupMark>;
 }
 
+/** A write that changes nothing keeps the old update time, and the job would not notice it. */
+const freshWrite = (mark: RollupMark) =>
+  [rollupMarks().doc(markId(mark)), { ...mark, nonce: randomUUID() }] as const;
+
 /** It reads nothing, so any number of triggers can leave the same mark at once. */
-export async function leaveMarks(marks: readonly RollupMark[]): Promise<void> {
-  for (const some of chunk(marks, MARKS_A_BATCH)) {
-    const batch = getFirestore().batch();
-    for (const mark of some) {
-      // A write that changes nothing keeps the old update time, and the job would not notice it.
-      const changed = { ...mark, nonce: randomUUID() };
-      batch.set(rollupMarks().doc(markId(mark)), changed);
-    }
-    await batch.commit();
-  }
+export function leaveMarks(marks: readonly RollupMark[]): Promise<void> {
+  return inBatches(marks, (batch, mark) => batch.set(...freshWrite(mark)));
 }
 
-/** False if the write was refused because its document had changed since it was read. */
-export async function unlessOvertaken(write: Promise<unknown>): Promise<boolean> {
-  const { FAILED_PRECONDITION, ALREADY_EXISTS, NOT_FOUND } = GrpcStatus;
-  try {
-    await write;
-    return true;
-  } catch (error) {
-    const { code } = error as { code: GrpcStatus };
-    if ([FAILED_PRECONDITION, ALREADY_EXISTS, NOT_FOUND].includes(code)) return false;
-    throw error;
-  }
+/** Both days, when the server has moved a record or its verdict from one to another. */
+export function dayMarks(
+  record: DayRecord,
+  before: DayRecord | null | undefined,
+  dueAt: number,
+  reach: RollupMark["reach"] = "day",
+): RollupMark[] {
+  const { orgId, storeId } = record;
+  const dates = uniq(compact([record.date, before?.date, record.holdDate, before?.holdDate]));
+  return dates.map((date) => ({ orgId, storeId, date, reach, dueAt }));
 }
 
-export async function clearUnchanged(marks: readonly SeenMark[]): Promise<void> {
-  await Promise.all(
-    marks.map(({ ref, updateTime }) => unlessOvertaken(ref.delete({ lastUpdateTime: updateTime }))),
-  );
+/**
+ * A trigger's event holds a document twice, and is dropped past 512 KB. So a document that can grow
+ * that far has no trigger, and is marked by the transaction that writes it.
+ */
+export function markWithin(transaction: Transaction, marks: readonly RollupMark[]): void {
+  for (const mark of marks) transaction.set(...freshWrite(mark));
 }
 
-export async function putOff(marks: readonly SeenMark[], dueAt: number): Promise<void> {
-  await Promise.all(marks.map(({ ref }) => unlessOvertaken(ref.update({ dueAt }))));
+/** With any write to what says which logs are due, in one store or, given null, in all. */
+export function markSettings(transaction: Transaction, orgId: string, storeId: string | null) {
+  markWithin(transaction, [settingsMark(orgId, storeId, Date.now())]);
 }

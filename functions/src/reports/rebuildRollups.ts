@@ -1,18 +1,20 @@
-import { forEachAsync, groupBy } from "es-toolkit/array";
+import { mapAsync } from "es-toolkit/array";
+import type { QueryDocumentSnapshot } from "firebase-admin/firestore";
 import { error as logError } from "firebase-functions/logger";
 import { localDate, MINUTE } from "@/domain/calendar";
 import { monthOf } from "@/domain/reports/period";
 import type { RollupMark } from "@/domain/reports/rollupMark";
 import type { Store } from "@/domain/store";
 import { recordsOfOrg } from "../platform/database";
-import type { Job } from "../platform/job";
-import { clearUnchanged, leaveMarks, putOff, rollupMarks, type SeenMark } from "./marks";
+import { job } from "../platform/job";
+import { serveUntilNoneDue, type RunBounds } from "../platform/serveDue";
+import { unlessOvertaken } from "../platform/writes";
+import { leaveMarks, rollupMarks } from "./marks";
 import { rebuildStore } from "./rebuildStore";
 
-const MARKS_A_PASS = 5000;
+/** Large, so that a store's marks are mostly on one page and share a rebuild. */
+const MARKS_A_PAGE = 5000;
 const STORES_AT_ONCE = 25;
-/** No store is begun after this, so that a run ends before the next is due. */
-const TIME_A_RUN = 50_000;
 const RETRY_AFTER = 5 * MINUTE;
 
 async function passToStores(orgId: string, marks: readonly RollupMark[]): Promise<void> {
@@ -21,39 +23,33 @@ async function passToStores(orgId: string, marks: readonly RollupMark[]): Promis
 }
 
 /** The marks of one store, or those of an organisation as a whole. */
-async function serve(seen: readonly SeenMark[], now: number): Promise<void> {
+async function rebuild(seen: readonly QueryDocumentSnapshot<RollupMark>[], now: number) {
   const marks = seen.map((each) => each.data());
   const [{ orgId, storeId }] = marks as [RollupMark];
   if (storeId === null) await passToStores(orgId, marks);
   else if (!(await rebuildStore({ orgId, storeId }, marks, now))) return;
-  await clearUnchanged(seen);
+  await mapAsync(seen, ({ ref, updateTime }) =>
+    unlessOvertaken(ref.delete({ lastUpdateTime: updateTime })),
+  );
 }
 
 /** Serves the marks that are due, oldest first. Gives the number of stores that failed. */
-export async function rebuildMarked(
-  now: number,
-  { orgId, timeUp }: { orgId?: string; timeUp?: AbortSignal } = {},
-): Promise<number> {
-  const scope = orgId ? rollupMarks().where("orgId", "==", orgId) : rollupMarks();
-  const due = scope.where("dueAt", "<=", now).orderBy("dueAt").limit(MARKS_A_PASS);
+export async function rebuildMarked(now: number, bounds: RunBounds = {}): Promise<number> {
   let failures = 0;
-  while (!timeUp?.aborted) {
-    const { docs } = await due.get();
-    if (docs.length === 0) break;
-    const byStore = groupBy(docs, (mark) => `${mark.get("orgId")}/${mark.get("storeId")}`);
-    await forEachAsync(
-      Object.entries(byStore),
-      async ([place, seen]) => {
-        if (timeUp?.aborted) return;
-        await serve(seen, now).catch((error) => {
-          logError(`The rollups of ${place} could not be rebuilt.`, error);
-          failures += 1;
-          return putOff(seen, now + RETRY_AFTER);
-        });
-      },
-      { concurrency: STORES_AT_ONCE },
-    );
-  }
+  await serveUntilNoneDue(rollupMarks().where("dueAt", "<=", now).orderBy("dueAt"), {
+    ...bounds,
+    atOnce: STORES_AT_ONCE,
+    pageSize: MARKS_A_PAGE,
+    keyOf: ({ orgId, storeId }) => `${orgId}/${storeId}`,
+    serve: (seen) =>
+      rebuild(seen, now).catch((error: unknown) => {
+        logError(`The rollups of mark ${seen[0].id} could not be rebuilt.`, error);
+        failures += 1;
+        return mapAsync(seen, ({ ref }) =>
+          unlessOvertaken(ref.update({ dueAt: now + RETRY_AFTER })),
+        );
+      }),
+  });
   return failures;
 }
 
@@ -67,10 +63,9 @@ export function markMonths(stores: readonly Store[], now: number, firstMonth?: s
   );
 }
 
-export const rebuildRollups: Job = {
+export const rebuildRollups = job({
   name: "rebuildRollups",
   schedule: "every 1 minutes",
-  async run(now) {
-    await rebuildMarked(now, { timeUp: AbortSignal.timeout(TIME_A_RUN) });
-  },
-};
+  timeARun: 50_000,
+  serve: ({ now, timeUp }) => rebuildMarked(now, { timeUp }),
+});

@@ -22,7 +22,8 @@ import {
   recordsOfStore,
 } from "../platform/database";
 import { listWhereIn } from "../platform/listWhereIn";
-import { leaveMarks, unlessOvertaken } from "./marks";
+import { unlessOvertaken } from "../platform/writes";
+import { leaveMarks } from "./marks";
 
 /** These days' readings, and as many earlier ones as it takes to measure their runs. */
 async function readWithRuns(query: Query<TempLog>, dates: string[]): Promise<TempLog[]> {

@@ -9,6 +9,7 @@ import { changeSettings } from "@/domain/dated";
 import { changesIn } from "@/domain/edit";
 import { AppError } from "@/domain/errors";
 import { getInOrg, list, records, recordsOfOrg } from "../platform/database";
+import { markSettings } from "../reports/marks";
 import { settingChange } from "./settingChange";
 
 /** Firestore holds 1 MiB in a document, and counts a little more than JSON does. */
@@ -41,5 +42,6 @@ export const chainChanges = [
       throw new AppError("over-limit", { message });
     }
     transaction.set(records("checklistTemplates").doc(id), next);
+    markSettings(transaction, orgId, null);
   }),
 ];

@@ -13,6 +13,7 @@ import { AppError } from "@/domain/errors";
 import { parseInput } from "@/domain/fields";
 import { LIMITS } from "@/domain/limits";
 import { derivedId, getInOrg, list, records, recordsOfStore } from "../platform/database";
+import { markSettings } from "../reports/marks";
 import { settingChange, type ChangeContext } from "./settingChange";
 
 export function nextPosition(pieces: readonly Equipment[]): number {
@@ -44,6 +45,7 @@ async function revise(
   if (!next.archived)
     requirePlace(next, await list(recordsOfStore("equipment", next), transaction));
   transaction.set(records("equipment").doc(equipmentId), next);
+  markSettings(transaction, orgId, next.storeId);
 }
 
 export const equipmentChanges = [
@@ -58,6 +60,7 @@ export const equipmentChanges = [
       : newEquipment({ ...details, id, orgId, position: nextPosition(inStore) }, now);
     requirePlace(piece, inStore);
     transaction.set(records("equipment").doc(id), piece);
+    markSettings(transaction, orgId, storeId);
   }),
   settingChange(editEquipment, ({ equipmentId, ...edit }, context) =>
     revise(equipmentId, context, (piece) => changesIn(edit, piece)),

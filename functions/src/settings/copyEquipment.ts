@@ -1,4 +1,4 @@
-import { groupBy, sortBy, unionBy, uniq } from "es-toolkit/array";
+import { difference, groupBy, sortBy, unionBy, uniq } from "es-toolkit/array";
 import { isEqual } from "es-toolkit/predicate";
 import { newEquipment, type Equipment } from "@/domain/equipment";
 import {
@@ -9,9 +9,9 @@ import {
 } from "@/domain/equipmentEditing";
 import { AppError } from "@/domain/errors";
 import { LIMITS } from "@/domain/limits";
-import { requireStores } from "../people/requireStores";
-import { getInOrg, records, recordsOfOrg } from "../platform/database";
-import { listAmong } from "../stores/listAmong";
+import { getAllInOrg, records, recordsOfOrg } from "../platform/database";
+import { listAmong } from "../platform/listAmong";
+import { markSettings } from "../reports/marks";
 import { nextPosition } from "./changeEquipment";
 import { settingChange } from "./settingChange";
 
@@ -30,13 +30,10 @@ function withCopies(storeId: string, before: Equipment[], sources: Equipment[], 
 export const equipmentCopy = settingChange(copyEquipment, async (wanted, context) => {
   const { transaction, orgId, now } = context;
   const storeIds = uniq(wanted.storeIds);
-  await requireStores(orgId, storeIds, transaction);
-  const sources = sortBy(
-    await Promise.all(
-      wanted.equipmentIds.map((id) => getInOrg("equipment", orgId, id, transaction)),
-    ),
-    ["position"],
-  );
+  await getAllInOrg("stores", orgId, storeIds, transaction);
+  const sources = sortBy(await getAllInOrg("equipment", orgId, wanted.equipmentIds, transaction), [
+    "position",
+  ]);
   if (sources.some(({ archived }) => archived)) throw new AppError("conflict");
   const found = await listAmong(
     recordsOfOrg("equipment", orgId),
@@ -53,8 +50,9 @@ export const equipmentCopy = settingChange(copyEquipment, async (wanted, context
       fullStoreIds.push(storeId);
       continue;
     }
-    for (const piece of after.filter((each) => !before.includes(each)))
-      transaction.set(records("equipment").doc(piece.id), piece);
+    const changed = difference(after, before);
+    for (const piece of changed) transaction.set(records("equipment").doc(piece.id), piece);
+    if (changed.length > 0) markSettings(transaction, orgId, storeId);
   }
   return { fullStoreIds };
 });

@@ -10,10 +10,11 @@ import {
   keepStores,
   restoreStore,
 } from "@/domain/storeEditing";
-import { getInOrg, list, records } from "../platform/database";
+import { getAllInOrg, getInOrg, list } from "../platform/database";
 import { settingChange } from "../settings/settingChange";
 import { storesAwaitingChoice, writeStanding } from "./fitStoresToPlan";
 import { activeStores, requireFreeCode, requireRoom } from "./storeGuards";
+import { writeStore } from "./writeStore";
 
 async function requireAbleManager(transaction: Transaction, store: Store): Promise<void> {
   if (store.managerId === null) return;
@@ -31,7 +32,7 @@ export const storeChanges = [
     const next = editedStore(store, edit, now);
     if (next.codeKey !== store.codeKey) await requireFreeCode(transaction, orgId, next.code);
     if (next.managerId !== store.managerId) await requireAbleManager(transaction, next);
-    transaction.set(records("stores").doc(storeId), next);
+    writeStore(transaction, next);
   }),
 
   settingChange(archiveStore, async ({ storeId }, { transaction, orgId, now }) => {
@@ -47,9 +48,7 @@ export const storeChanges = [
   }),
 
   settingChange(keepStores, async ({ storeIds }, { transaction, org, orgId, now }) => {
-    const kept = await Promise.all(
-      storeIds.map((id) => getInOrg("stores", orgId, id, transaction)),
-    );
+    const kept = await getAllInOrg("stores", orgId, storeIds, transaction);
     // A choice sent after someone else has upgraded would archive stores for nothing.
     if (org.plan !== "starter")
       throw new AppError("conflict", { message: "Your plan now includes every store." });

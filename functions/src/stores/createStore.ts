@@ -11,6 +11,7 @@ import {
 import { changedStore, startOn, storeCodeKey, type NewStore, type Store } from "@/domain/store";
 import { derivedId, findInOrg, records, transact } from "../platform/database";
 import { requireFreeCode, requireRoom } from "./storeGuards";
+import { writeStore } from "./writeStore";
 
 export function presetEquipment(
   { id: storeId, orgId, createdAt }: Store,
@@ -43,7 +44,7 @@ export function writeNewStore(
   now: number,
 ): Store {
   const store = newStore(ids, details, now);
-  transaction.create(records("stores").doc(store.id), store);
+  writeStore(transaction, store);
   for (const piece of presetEquipment(store, presets))
     transaction.create(records("equipment").doc(piece.id), piece);
   return store;
@@ -58,7 +59,7 @@ async function correctStore(
 ) {
   const store = changedStore(added, { name, code, timezone }, now);
   if (store.codeKey !== added.codeKey) await requireFreeCode(transaction, store.orgId, code);
-  if (!isEqual(store, added)) transaction.set(records("stores").doc(store.id), store);
+  if (!isEqual(store, added)) writeStore(transaction, store);
   return store;
 }
 

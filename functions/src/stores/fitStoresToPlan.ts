@@ -3,7 +3,8 @@ import type { Transaction } from "firebase-admin/firestore";
 import { LIMITS } from "@/domain/limits";
 import type { Plan } from "@/domain/organisation";
 import { changedStore, type Store } from "@/domain/store";
-import { list, records, recordsOfOrg } from "../platform/database";
+import { count, list, records, recordsOfOrg } from "../platform/database";
+import { markSettings } from "../reports/marks";
 import { activeStores } from "./storeGuards";
 
 export function storesAwaitingChoice(orgId: string) {
@@ -19,6 +20,9 @@ export function writeStanding(
   const change = { archived: standing !== "active", awaitingChoice: standing === "awaitingChoice" };
   for (const store of stores)
     transaction.set(records("stores").doc(store.id), changedStore(store, change, now));
+  const [first, second] = stores;
+  // One mark serves them all, which halves the largest transaction.
+  if (first) markSettings(transaction, first.orgId, second ? null : first.id);
 }
 
 /**
@@ -33,9 +37,11 @@ export async function fitStoresToPlan(
   now: number,
 ): Promise<void> {
   if (plan === "lapsed") return;
-  const active = sortBy(await list(activeStores(orgId), transaction), ["createdAt", "codeKey"]);
-  if (plan === "starter")
+  if (plan === "starter") {
+    const active = sortBy(await list(activeStores(orgId), transaction), ["createdAt", "codeKey"]);
     return writeStanding(transaction, active.slice(LIMITS.starterStores), "awaitingChoice", now);
+  }
   const waiting = await list(storesAwaitingChoice(orgId), transaction);
-  writeStanding(transaction, waiting.slice(0, LIMITS.stores - active.length), "active", now);
+  const room = LIMITS.stores - (await count(activeStores(orgId), transaction));
+  writeStanding(transaction, waiting.slice(0, room), "active", now);
 }

@@ -5,8 +5,9 @@ import { changedStore, storeCodeKey, type NewStore } from "@/domain/store";
 import { records, transact } from "../platform/database";
 import { writeNewStore } from "./createStore";
 import { requireRoom, storesWithCodes } from "./storeGuards";
+import { writeStore } from "./writeStore";
 
-export interface StoreBatch extends Pick<NewStore, "presets" | "startDate"> {
+interface StoreBatch extends Pick<NewStore, "presets" | "startDate"> {
   rows: readonly Pick<NewStore, "name" | "code" | "timezone">[];
 }
 
@@ -32,7 +33,7 @@ export function saveStores(orgId: string, { rows, ...forNew }: StoreBatch, now: 
       }
       const next = changedStore(store, { name, timezone }, now);
       if (isEqual(next, store)) continue;
-      transaction.set(records("stores").doc(store.id), next);
+      writeStore(transaction, next);
       changed += 1;
     }
     return { added, changed, unchanged: known.size - changed };

@@ -2,8 +2,8 @@ import type { Transaction } from "firebase-admin/firestore";
 import { AppError } from "@/domain/errors";
 import { storeCodeKey, type Store } from "@/domain/store";
 import { requirePlan } from "../plans/requirePlan";
-import { recordsOfOrg } from "../platform/database";
-import { listAmong } from "./listAmong";
+import { count, recordsOfOrg } from "../platform/database";
+import { listAmong } from "../platform/listAmong";
 
 // Each reads inside the caller's transaction, so requests that arrive together take turns.
 
@@ -18,8 +18,8 @@ export async function requireRoom(
   more: number,
   now: number,
 ): Promise<void> {
-  const active = more > 0 && (await transaction.get(activeStores(orgId).count())).data();
-  const need = active ? { activeStores: active.count + more } : "write";
+  const need =
+    more > 0 ? { activeStores: (await count(activeStores(orgId), transaction)) + more } : "write";
   await requirePlan(orgId, need, now, transaction);
 }
 

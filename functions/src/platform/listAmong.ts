@@ -1,6 +1,6 @@
 import type { Query, Transaction } from "firebase-admin/firestore";
-import { list } from "../platform/database";
-import { listWhereIn, MOST_IN_A_QUERY } from "../platform/listWhereIn";
+import { count, list } from "./database";
+import { listWhereIn, MOST_IN_A_QUERY } from "./listWhereIn";
 
 interface Wanted<Field> {
   field: Field;
@@ -24,8 +24,7 @@ export async function listAmong<Field extends string, Held extends Record<Field,
   if (values.length > MOST_IN_A_QUERY) {
     const sorted = [...values].sort(inIndexOrder);
     const range = query.where(field, ">=", sorted[0]).where(field, "<=", sorted.at(-1));
-    const { count } = (await transaction.get(range.count())).data();
-    if (count <= mostEach * values.length)
+    if ((await count(range, transaction)) <= mostEach * values.length)
       return (await list(range, transaction)).filter((record) => values.includes(record[field]));
   }
   return listWhereIn(query, field, values, transaction);
