@@ -1,9 +1,8 @@
-import { groupBy, sortBy, uniqBy } from "es-toolkit/array";
+import { sortBy, uniqBy } from "es-toolkit/array";
 import type { Store } from "../store";
-import { dayEntry, hasDuties, hasRecords, type DayEntry, type DaySources } from "./dayEntry";
+import { hasDuties, hasRecords, type DayEntry } from "./dayEntry";
 import { settleTally, tallyDuties, type DutyTally } from "./dutyTally";
 import { packDays, unpackDays } from "./packedDays";
-import { datesIn, monthOf, type DateRange } from "./period";
 import { latestDay } from "./rollupMark";
 
 /** One store's month, as reports read it. Only the server writes it. */
@@ -59,12 +58,4 @@ export function withDays(
     days: packDays(sortBy(days, ["date"])),
     revision: (stored?.revision ?? 0) + 1,
   };
-}
-
-/** A store's rollups for a range of days, from records that are all at hand. */
-export function rollUp(range: DateRange, sources: DaySources, now: number): Rollup[] {
-  return Object.entries(groupBy(datesIn(range), monthOf)).map(([month, dates]) => {
-    const days = dates.map((date) => dayEntry(date, sources));
-    return withDays({ store: sources.store, month }, days, now);
-  });
 }
