@@ -9,6 +9,7 @@ const keyOf = (name: string) => name.trim().toLowerCase().replace(/\s+/g, "_");
 const canonicalNames = new Map([
   ...rawZones.flatMap((zone) => zone.group.map((alias) => [keyOf(alias), zone.name] as const)),
   ...[...zoneNames, "UTC"].map((name) => [keyOf(name), name] as const),
+  ["etc/utc", "UTC"],
 ]);
 
 /** The name that every phone accepts: iOS refuses old aliases such as US/Eastern. */

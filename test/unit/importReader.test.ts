@@ -77,6 +77,15 @@ describe("stores", () => {
     });
   });
 
+  test.each([
+    ["Etc/UTC", "UTC"],
+    ["America/New_York (EST)", "America/New_York"],
+    ["(UTC-07:00) Arizona", "America/Phoenix"],
+  ])("the timezone %s is %s", async (written, timezone) => {
+    const { rows } = await stores(`name,code,timezone\nElm Street,0042,${written}`);
+    expect(rows).toEqual([{ ...ELM, timezone }]);
+  });
+
   test("a stray comma is noticed even where the last column is empty", async () => {
     expect(await stores("name,code,notes\nCafé, Plaza,7,\nElm,2,")).toEqual({
       rows: [{ name: "Elm", code: "2" }],

@@ -29,17 +29,22 @@ export const importStores = serverCall<{ added: number; changed: number; unchang
 const OFFSET = /\(?\b(GMT|UTC) ?[+\-−–] ?\d[\d:.]*\)?( [-–] )?|\((GMT|UTC)\)/i;
 /** The zone database has an "EST", but it is Panama's time, with no summer time. */
 const ABBREVIATION = /^(?!UTC)[a-z]{3}$/i;
+/** As in "America/New_York (EST)". */
+const ASIDE = /(?<=\/\S+) \([a-z]{2,4}\)$/i;
 const WINDOWS_ZONES = new Map([
   ["eastern time (us & canada)", "America/New_York"],
   ["central time (us & canada)", "America/Chicago"],
   ["mountain time (us & canada)", "America/Denver"],
   ["pacific time (us & canada)", "America/Los_Angeles"],
+  ["arizona", "America/Phoenix"],
+  ["alaska", "America/Anchorage"],
+  ["hawaii", "Pacific/Honolulu"],
 ]);
 
 function zoneIn(text: string): string | null {
   const name = text.replace(OFFSET, "").trim();
   if (ABBREVIATION.test(name)) return null;
-  return WINDOWS_ZONES.get(name.toLowerCase()) ?? canonicalZone(name);
+  return WINDOWS_ZONES.get(name.toLowerCase()) ?? canonicalZone(name.replace(ASIDE, ""));
 }
 
 const PLACES = ["store", "restaurant", "location", "site", "branch", "unit", "shop", "outlet"];
