@@ -1,33 +1,15 @@
-import { chunk } from "es-toolkit/array";
 import { getAuth } from "firebase-admin/auth";
-import { getFirestore, type WriteBatch } from "firebase-admin/firestore";
+import { getFirestore } from "firebase-admin/firestore";
 import type { CollectionName } from "@/domain/collections";
 import type { User } from "@/domain/people";
 import { markId, type RollupMark } from "@/domain/reports/rollupMark";
 import { templateItemKey } from "@/domain/template";
 import { writeClaims } from "../../functions/src/accounts/claims";
+import { deleteAll, inBatches } from "../../functions/src/platform/writes";
 import type { RecordLists, Setting } from "./history/setting";
 import { seedAccount } from "./seeding";
 
-const BATCH_SIZE = 250;
-const BATCHES_AT_ONCE = 4;
-
 type Documents = Partial<RecordLists<CollectionName> & { rollupMarks: RollupMark[] }>;
-
-async function inBatches<Item>(
-  items: readonly Item[],
-  add: (batch: WriteBatch, item: Item) => void,
-) {
-  for (const wave of chunk(chunk(items, BATCH_SIZE), BATCHES_AT_ONCE)) {
-    await Promise.all(
-      wave.map((some) => {
-        const batch = getFirestore().batch();
-        for (const item of some) add(batch, item);
-        return batch.commit();
-      }),
-    );
-  }
-}
 
 /** Writes one collection after another. Unless triggers are off, each record sets its own off. */
 export async function writeRecords({ templateItems = [], rollupMarks = [], ...others }: Documents) {
@@ -40,10 +22,8 @@ export async function writeRecords({ templateItems = [], rollupMarks = [], ...ot
 }
 
 async function eraseRecords(orgId: string): Promise<void> {
-  for (const collection of await getFirestore().listCollections()) {
-    const { docs } = await collection.where("orgId", "==", orgId).select().get();
-    await inBatches(docs, (batch, { ref }) => batch.delete(ref));
-  }
+  for (const collection of await getFirestore().listCollections())
+    await deleteAll(collection.where("orgId", "==", orgId));
 }
 
 /** Lets these people sign in with the sample password, in place of any account at their address. */

@@ -28,8 +28,6 @@ export interface FactSection {
 /** All that a writer is told. */
 export interface Briefing {
   sections: FactSection[];
-  /** What was asked in chat, as it was typed. */
-  question?: string;
 }
 
 /** The sections that have something to say, each cut down to its riskiest facts. */
