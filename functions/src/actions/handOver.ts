@@ -1,12 +1,14 @@
 import { forEachAsync, groupBy } from "es-toolkit/array";
+import { once } from "es-toolkit/function";
 import { isOutstanding, OUTSTANDING, SERVER_AUTHOR, type Action } from "@/domain/action";
 import { nextEventTime } from "@/domain/actionSteps";
 import { localDate } from "@/domain/calendar";
 import { canSeeStore, storeManager, type User } from "@/domain/people";
 import type { Store } from "@/domain/store";
 import { derivedId, findAllInOrg, findInOrg, pagesOf, recordsOfOrg } from "../platform/database";
+import { MOST_IN_A_QUERY } from "../platform/listWhereIn";
 import { reaction } from "../platform/trigger";
-import { peopleAround } from "../stores/findStoreManager";
+import { managersAndAdmins, peopleAround } from "../stores/findStoreManager";
 import { appendEvent } from "./appendEvent";
 
 const AT_ONCE = { concurrency: 50 };
@@ -31,12 +33,17 @@ function reassign(action: Action, store: Store, manager: User) {
   });
 }
 
-async function giveToManagers(orgId: string, actions: Action[]) {
+async function giveToManagers(
+  orgId: string,
+  actions: Action[],
+  everyManager: () => Promise<User[]>,
+) {
   if (actions.length === 0) return;
   const byStore = groupBy(actions, (action) => action.storeId);
+  const storeIds = Object.keys(byStore);
   const [stores, people] = await Promise.all([
-    findAllInOrg("stores", orgId, Object.keys(byStore)),
-    peopleAround(orgId, Object.keys(byStore)),
+    findAllInOrg("stores", orgId, storeIds),
+    storeIds.length > MOST_IN_A_QUERY ? everyManager() : peopleAround(orgId, storeIds),
   ]);
   const moves = stores.flatMap((store) => {
     const manager = storeManager(store, people);
@@ -54,7 +61,9 @@ export async function handOverActions(orgId: string, userId: string, only?: Acti
   const person = await findInOrg("users", orgId, userId);
   const isStranded = (action: Action) =>
     isOutstanding(action) && !(person && canSeeStore(person, action.storeId));
-  const handOver = (actions: Action[]) => giveToManagers(orgId, actions.filter(isStranded));
+  const everyManager = once(() => managersAndAdmins(orgId));
+  const handOver = (actions: Action[]) =>
+    giveToManagers(orgId, actions.filter(isStranded), everyManager);
   if (only) return handOver(only);
   const theirs = recordsOfOrg("actions", orgId)
     .where("assigneeId", "==", userId)

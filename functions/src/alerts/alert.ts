@@ -17,7 +17,7 @@ export interface Occasion {
   now: number;
 }
 
-export interface Draft {
+interface Draft {
   /** Left out when there is nothing to say. */
   letter?: Letter;
   /** What turned out to need no mail. Its marks are dropped, so that it can still get one later. */

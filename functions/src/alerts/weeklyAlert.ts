@@ -8,6 +8,7 @@ import { counted } from "@/domain/wording";
 import { weeklyRuns } from "../coach/weeklyRuns";
 import { findInOrg, getInOrg, list, recordsOfOrg } from "../platform/database";
 import { listWhereIn } from "../platform/listWhereIn";
+import { managersAndAdmins } from "../stores/findStoreManager";
 import { latestDate, NOBODY, type Alert } from "./alert";
 
 const MOST_SUMMARIES = 10;
@@ -43,9 +44,7 @@ export const weeklyAlert: Alert = {
     if (addDays(monday, 7) <= localDate(now, org.timezone)) return NOBODY;
     const beingWritten = (await weeklyRuns().doc(org.id).get()).data()?.monday;
     if (beingWritten === monday) return { askAgainAt: now + MINUTE };
-    return {
-      people: await listWhereIn(recordsOfOrg("users", org.id), "role", ["manager", "admin"]),
-    };
+    return { people: await managersAndAdmins(org.id) };
   },
 
   async write({ person, org, refIds, now }) {
