@@ -22,7 +22,8 @@ function sourcesFor(me, chain, unit) {
   const at = (storeIds, records) => records.filter(({ storeId }) => storeIds.includes(storeId));
   return {
     ...{ org: chain.organisations[0], askerId: me.id, now: NOW, unit, stores },
-    ...{ people: chain.users, items: chain.templateItems },
+    items: chain.templateItems,
+    people: chain.users.filter((user) => stores.some(({ id }) => canSeeStore(user, id))),
     equipment: async () => chain.equipment.filter(({ storeId }) => canSeeStore(me, storeId)),
     targets: async () => chain.timerTargets,
     checklistTemplates: async () => chain.checklistTemplates,

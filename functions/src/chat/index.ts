@@ -1,6 +1,6 @@
 import { HOUR, localDate } from "@/domain/calendar";
 import { askCoach, QUESTIONS_AN_HOUR } from "@/domain/chat/chatCall";
-import type { Thread } from "@/domain/chat/understanding/followUp";
+import type { Thread } from "@/domain/chat/understanding/thread";
 import type { User } from "@/domain/people";
 import { writeNote, type NoteKey } from "../coach/writeNote";
 import { requirePlan } from "../plans/requirePlan";

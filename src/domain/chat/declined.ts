@@ -28,7 +28,7 @@ export function notFollowed(): never {
 
 export function notRecorded(strangeWords: string[] = []): never {
   throw new Declined(
-    "I can’t answer that from your stores’ records. I know their inspections, temperatures, checklists, service times and actions.",
+    "I can’t answer that from your stores’ records. I know their inspections, temperatures, food checks, checklists, service times, actions and fixes.",
     { strangeWords },
   );
 }

@@ -22,6 +22,6 @@ export function promptsAfter(query: Query, severalStores: boolean): string[] {
     isPlain && severalStores && !facets.person && "By store",
     isPlain && isDated && "What is the trend?",
     isDated && "And last week?",
-    "What should I fix first?",
+    `What should I fix first${facets.store ? " there" : ""}?`,
   ]).slice(0, 4);
 }

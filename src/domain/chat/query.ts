@@ -2,7 +2,7 @@ import type { Role } from "../people";
 import type { DateRange } from "../reports/period";
 
 export type Subject =
-  "inspections" | "items" | "timings" | "checks" | "readings" | "checklists" | "logs" | "actions";
+  "inspections" | "items" | "timings" | "checks" | "readings" | "checklists" | "logs" | "actions" | "food" | "fixes" | "signals";
 
 /** "equipment" is a name that many stores share, and "piece" is one store's own. */
 export type Dimension =
@@ -15,6 +15,8 @@ export type Dimension =
   | "piece"
   | "round"
   | "checklist"
+  | "food"
+  | "signal"
   | "lane"
   | "part"
   | "status"
@@ -40,7 +42,10 @@ export type State =
   | "overdue"
   | "acknowledged"
   | "verified"
-  | "reopened";
+  | "reopened"
+  | "metLimit"
+  | "cooling"
+  | "cameBack";
 
 export interface Condition<Name = State> {
   state: Name;
@@ -137,6 +142,16 @@ export type Query = MeasureQuery | StoreQuery;
 
 export const dimensionsOf = (facets: Facets) => Object.keys(facets) as Dimension[];
 
+export const isDuty = (subject: Subject) => ["checks", "checklists", "logs"].includes(subject);
+
+export const isTime = (by?: Dimension) => by === "day" || by === "week" || by === "month";
+
+/** Every record has a store and a date. */
+export const OF_EVERY_RECORD: Dimension[] = ["store", "weekday", "day", "week", "month"];
+
+export const hasCondition = (conditions: Condition[], state: State, negated = false) =>
+  conditions.some((each) => each.state === state && Boolean(each.negated) === negated);
+
 export function isTested({ conditions, bounds, grades }: Measure): boolean {
   return conditions.length + bounds.length > 0 || grades !== undefined;
 }
@@ -145,7 +160,7 @@ export function standsNow({ frame }: Pick<Measure, "frame">): boolean {
   return frame === "open" || frame === "unverified";
 }
 
-const GOOD_STATES: State[] = ["done", "onTime", "acknowledged", "verified"];
+const GOOD_STATES: State[] = ["done", "onTime", "acknowledged", "verified", "metLimit"];
 
 export function isGood({ state, negated = false }: Condition): boolean {
   return GOOD_STATES.includes(state) !== negated;
@@ -157,7 +172,8 @@ export function betterEnd(measure: Measure): Direction | null {
   if (stat === "mean" && subject === "readings") return null;
   if (stat === "mean") return subject === "inspections" ? "highest" : "lowest";
   if (bounds.length > 0 || grades) return null;
-  return conditions.every(isGood) && !standsNow(measure) ? "highest" : "lowest";
+  if (standsNow(measure) || subject === "signals") return "lowest";
+  return conditions.every(isGood) ? "highest" : "lowest";
 }
 
 export const opposite = (end: Direction): Direction => (end === "highest" ? "lowest" : "highest");

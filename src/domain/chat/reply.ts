@@ -1,4 +1,5 @@
 import { compact } from "es-toolkit/array";
+import { pick } from "es-toolkit/object";
 import { isEqual } from "es-toolkit/predicate";
 import { dateText } from "../calendar";
 import type { FactSection } from "../coach/fact";
@@ -11,19 +12,21 @@ import { remark } from "./answering/figureText";
 import { groupsAnswer } from "./answering/groups";
 import { labelOf, storesText } from "./answering/labels";
 import { overviewAnswer } from "./answering/overview";
-import { prioritiesAnswer, riskAnswer, whyAnswer } from "./answering/reasons";
+import { whyAnswer } from "./answering/reasons";
 import { figureAnswer, recordsAnswer } from "./answering/records";
-import { setUpSections } from "./answering/setUp";
+import { prioritiesAnswer, riskAnswer } from "./answering/risks";
+import { setUpAnswer } from "./answering/setUp";
 import { STARTER_PROMPTS } from "./chatCall";
 import type { ChatSources } from "./chatSources";
 import { Declined, notFollowed, notRecorded } from "./declined";
 import { promptsAfter } from "./prompts";
 import type { Dimension, Query } from "./query";
-import { holds, meaningOf } from "./reading/grammar";
-import type { Meaning } from "./reading/meaning";
+import { emptyMeaning, holds, type Meaning } from "./reading/meaning";
+import { meaningOf } from "./reading/meaningOf";
 import { tokensOf } from "./reading/tokens";
 import { allTime, horizonOf } from "./understanding/dates";
-import { readingsOf, type Thread } from "./understanding/followUp";
+import { readingsOf } from "./understanding/followUp";
+import { pairOf, type Thread } from "./understanding/thread";
 import { understand } from "./understanding/understand";
 
 const MOST_CHOICES = 6;
@@ -60,11 +63,11 @@ async function answerOf(query: Query, desk: Desk): Promise<Answer> {
     case "priorities":
       return prioritiesAnswer(query, desk);
     default:
-      return { ranges: [], sections: await setUpSections(query, desk) };
+      return setUpAnswer(query, desk);
   }
 }
 
-/** The first reading that makes a whole query.  */
+/** The first reading that makes a whole query. */
 function firstUnderstood(
   [meaning, ...others]: Meaning[],
   desk: Desk,
@@ -120,13 +123,16 @@ async function replyToClause(text: string, earlier: Thread | null, desk: Desk): 
     asked = meaning;
     // An earlier question may name a store that is no longer the asker's.
     if (query.facets.store?.flat().some((id) => !desk.stores.has(id))) notRecorded();
-    const { sections, ranges, focus } = await answerOf(query, desk);
+    const { sections, ranges, focus = {}, listed } = await answerOf(query, desk);
     const dates = ranges.map((range) => rangeText(range, desk.today)).join(", against ");
     return {
       ...{ outcome: "answered", sections, strangeWords: [] },
       footer: say`${storesText(query, desk)} · ${dates || `as of ${dateText(desk.today)}`}`,
       prompts: promptsAfter(query, desk.stores.size > 1),
-      thread: { meaning, focus: focus ?? {} },
+      thread: {
+        ...{ meaning, focus, subject: "subject" in query ? query.subject : undefined },
+        listed: query.form === "figure" || !listed ? pairOf(earlier, meaning) : listed,
+      },
     };
   } catch (error) {
     if (!(error instanceof Declined)) throw error;
@@ -134,7 +140,7 @@ async function replyToClause(text: string, earlier: Thread | null, desk: Desk): 
     return {
       ...{ outcome: awaitsReply ? "asked" : "declined", prompts, strangeWords },
       sections: [paragraph(remark(error.says))],
-      thread: awaitsReply && asked ? { meaning: asked, focus: {}, awaitsReply } : null,
+      thread: awaitsReply && asked ? { meaning: asked, focus: pick(earlier?.meaning.facets ?? {}, ["store"]), awaitsReply } : { meaning: emptyMeaning(), focus: {}, declined: true },
     };
   }
 }

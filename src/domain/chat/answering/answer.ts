@@ -14,6 +14,8 @@ export interface Answer {
   ranges: DateRange[];
   /** What it singled out. */
   focus?: Facets;
+  /** The stores, people or things that it lists, in order. */
+  listed?: Facets[];
 }
 
 type Maybe = Fact | false | null | undefined;

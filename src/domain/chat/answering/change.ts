@@ -10,7 +10,7 @@ import type { Desk } from "./desk";
 import { tallyOf } from "./entry";
 import { factOf, figureName, linkedFigure, remark } from "./figureText";
 import { gather } from "./gather";
-import { groupFact, groupsOf, narrowedText, requireOneKind } from "./groups";
+import { facetsOf, groupFact, groupsOf, NAMED_IN_A_TIE, narrowedText, RANKED, requireOneKind } from "./groups";
 import { GROUP_NOUNS, titleOf } from "./labels";
 import { isDegrees, stepOf, stepText } from "./steps";
 
@@ -30,7 +30,7 @@ export async function changeAnswer(query: ChangeQuery, desk: Desk): Promise<Answ
     before: tallyOf(entries.before, query),
   };
   const overall = factOf(
-    say`${strong(titleOf(query, desk))}: ${linkedFigure(total.current, query, desk)} in ${dates(range)}, against ${linkedFigure(total.before, earlier, desk)} in ${dates(against)}: ${strong(stepText(stepOf(total, query, desk), query, desk))}.`,
+    say`${strong(titleOf(query, desk))}: ${linkedFigure(total.current, query, desk)} in ${dates(range)}, against ${linkedFigure(total.before, earlier, desk)} in ${dates(against)}: ${strong(stepText(total, query, desk))}.`,
     query,
     total.current,
   );
@@ -80,28 +80,29 @@ export async function changeAnswer(query: ChangeQuery, desk: Desk): Promise<Answ
     [wanted === "highest" ? "desc" : "asc"],
   );
   const [furthest] = moved;
-  const leaders = moved.filter(({ step }) => step === furthest?.step).slice(0, 6);
+  const leaders = moved.filter(({ step }) => step === furthest?.step).slice(0, NAMED_IN_A_TIE);
   const name = say`${figureName(query, desk)}${narrowedText(query, by, desk)}`;
   const most =
     way && furthest
-      ? say` ${listed(leaders.map(({ label }) => strong(label)))} moved most: ${stepText(furthest.step, query, desk)}.`
+      ? say` ${listed(leaders.map(({ label }) => strong(label)))} moved most: ${stepText(furthest.tallies, query, desk)}.`
       : "";
   const headline = way
     ? say`The ${name} went ${way === "highest" ? "up" : "down"} for ${grouped(moved.length)} of ${counted(moves.length, ...GROUP_NOUNS[by])}.${most}`
     : say`The change in ${name}:`;
-  const lineOf = ({ label, tallies, measure, step }: (typeof moves)[number]) =>
+  const lineOf = ({ label, tallies, measure }: (typeof moves)[number]) =>
     factOf(
-      say`${label}: ${stepText(step, query, desk)}; ${linkedFigure(tallies.current, query, desk, measure)}, from ${linkedFigure(tallies.before, earlier, desk, { ...measure, range: against })}`,
+      say`${label}: ${stepText(tallies, query, desk)}; ${linkedFigure(tallies.current, query, desk, measure)}, from ${linkedFigure(tallies.before, earlier, desk, { ...measure, range: against })}`,
       query,
       tallies.current,
     );
   const hasTotal = by !== "category" && !isDegrees(query);
   return {
     ranges,
-    focus: way && furthest ? { [by]: [furthest.keys] } : {},
+    focus: way && furthest ? facetsOf(by, furthest.keys, desk) : {},
+    listed: moved.slice(0, query.most ?? RANKED).map(({ keys }) => facetsOf(by, keys, desk)),
     sections: [
       paragraph(factOf(headline, query, total.current)),
-      ...listOfFirst(moved.slice(0, query.most), lineOf, { most: query.most ?? 10 }),
+      ...listOfFirst(moved.slice(0, query.most), lineOf, { most: query.most ?? RANKED }),
       paragraph(hasTotal && overall, caveat),
     ],
   };

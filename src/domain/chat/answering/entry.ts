@@ -1,9 +1,11 @@
 import { sumBy } from "es-toolkit/math";
-import { weekdayOf } from "../../calendar";
-import type { Phrase } from "../../coach/phrase";
+import { dateText, localClock, weekdayOf } from "../../calendar";
+import { data, say, type Phrase } from "../../coach/phrase";
 import type { ScoredInspection } from "../../reports/dayEntry";
+import { dayPartOf } from "../../reports/dayParts";
 import { meanScore, shareOf } from "../../reports/figures";
 import { monthOf } from "../../reports/period";
+import type { Store } from "../../store";
 import { figuresOfTotals } from "../../timing";
 import {
   dimensionsOf,
@@ -31,6 +33,10 @@ export interface Entry {
   /** Only one record has these. */
   record?: { at: number; path: string; line: () => Phrase };
 }
+
+export const partAt = (startedAt: number, store: Store) => dayPartOf({ startedAt }, store);
+export const whereAndWhen = (store: Store, date: string, at: number) =>
+  say`${data(store.name)}, ${dateText(date)} at ${localClock(at, store.timezone)}`;
 
 export function keyOf(entry: Entry, dimension: Dimension): string | undefined {
   if (dimension === "store") return entry.storeId;
@@ -104,14 +110,7 @@ export function tallyOf(entries: Entry[], measure: Measure): Tally {
   const matching = entries.filter((entry) => hitsOf(entry, measure) > 0);
   const all = sumBy(entries, ({ count }) => count);
   const hits = sumBy(matching, (entry) => hitsOf(entry, measure));
-  const figures = { count: hits, rate: shareOf(hits, all), mean: meanOf(matching, measure) };
-  return {
-    entries,
-    matching,
-    all,
-    hits,
-    rate: figures.rate,
-    mean: figures.mean,
-    value: figures[measure.stat],
-  };
+  const [rate, mean] = [shareOf(hits, all), meanOf(matching, measure)];
+  const value = { count: hits, rate, mean }[measure.stat];
+  return { entries, matching, all, hits, rate, mean, value };
 }

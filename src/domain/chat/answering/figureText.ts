@@ -1,4 +1,6 @@
 import { compact, maxBy, minBy, uniq } from "es-toolkit/array";
+import { sumBy } from "es-toolkit/math";
+import { DAY, HOUR } from "../../calendar";
 import { recordsPath } from "../../coach/evidence";
 import type { Fact } from "../../coach/fact";
 import { link, say, type Phrase } from "../../coach/phrase";
@@ -7,8 +9,7 @@ import { shareOf } from "../../reports/figures";
 import { degreesText, fromCelsius } from "../../temperature";
 import { secondsText } from "../../timing";
 import { counted, durationText, grouped, percentText } from "../../wording";
-import { DAY, HOUR } from "../../calendar";
-import { isTested, type Dimension, type Measure, type State, type Subject } from "../query";
+import { hasCondition, isTested, type Dimension, type Measure, type State, type Subject } from "../query";
 import type { Desk } from "./desk";
 import { countIn, type Tally } from "./entry";
 
@@ -21,6 +22,9 @@ const NOUNS: Record<Subject, [string, string?]> = {
   checklists: ["checklist"],
   logs: ["check or checklist", "checks and checklists"],
   actions: ["action"],
+  food: ["food check or batch", "food checks and batches"],
+  fixes: ["judged fix", "judged fixes"],
+  signals: ["record signal"],
 };
 
 const FRAME_NOUNS: Record<NonNullable<Measure["frame"]>, [string, string]> = {
@@ -47,13 +51,16 @@ const STATE_WORDS: Record<State, [is: string, isNot: string]> = {
   acknowledged: ["acknowledged", "not acknowledged"],
   verified: ["verified", "not verified"],
   reopened: ["reopened", "never reopened"],
+  metLimit: ["passed", "not passed"],
+  cooling: ["still cooling", "no longer cooling"],
+  cameBack: ["came back", "held"],
 };
 const INSPECTION_WORDS: Partial<typeof STATE_WORDS> = {
   failed: ["failed with a D or an F", "passed with a C or better"],
   critical: ["with a critical fail", "with no critical fail"],
 };
 
-export function amountText(
+function amountText(
   amount: number,
   { subject }: Measure,
   { sources: { unit } }: Desk,
@@ -84,7 +91,12 @@ function testText(measure: Measure, desk: Desk): string {
   ].join(" and ");
 }
 
-const nounsOf = ({ subject, frame }: Measure) => (frame ? FRAME_NOUNS[frame] : NOUNS[subject]);
+function nounsOf({ subject, frame, facets }: Measure): [string, string?] {
+  const kinds = facets.food?.flat();
+  if (kinds?.join() === "cooling") return ["batch", "batches"];
+  if (kinds && !kinds.includes("cooling")) return ["food check"];
+  return frame ? FRAME_NOUNS[frame] : NOUNS[subject];
+}
 
 function meanName({ subject, clock }: Measure): string {
   if (clock) return { age: "age", lateness: "delay", toDone: "time to done" }[clock];
@@ -117,10 +129,7 @@ function leadText(
   if (all === 0) return `no ${many}`;
   if (measure.stat === "mean") {
     if (mean === null) return `${counted(all, one, many)}, with no ${meanName(measure)} to average`;
-    const measured = matching.reduce(
-      (sum, { amount, count }) => (amount === undefined ? sum : sum + count),
-      0,
-    );
+    const measured = sumBy(matching, ({ amount, count }) => (amount === undefined ? 0 : count));
     const over =
       measure.clock === "toDone"
         ? counted(measured, "finished action")
@@ -133,14 +142,14 @@ function leadText(
 }
 
 /** The other figures of the same records, which a manager would ask for next. */
-export function detailText(
+function detailText(
   { entries, matching, all, mean }: Tally,
   measure: Measure,
   desk: Desk,
 ): string {
   const { subject, stat, frame, conditions } = measure;
   const inState = (state: State, negated = false) =>
-    !conditions.some((each) => each.state === state && Boolean(each.negated) === negated) &&
+    !hasCondition(conditions, state, negated) &&
     `${grouped(negated ? all - countIn(entries, state) : countIn(entries, state))} ${STATE_WORDS[state][negated ? 1 : 0]}`;
   const amounts = matching.flatMap(({ amount, record }) => (record ? (amount ?? []) : []));
   const [lowest, highest] = [minBy, maxBy].map((end) =>
@@ -165,6 +174,9 @@ export function detailText(
     ...{ checks: duties, checklists: duties, logs: duties },
     items: [differentItems > 1 && counted(differentItems, "different item")],
     inspections: [average, spread],
+    food: [!isTested(measure) && inState("flagged"), countIn(entries, "cooling") > 0 && inState("cooling")],
+    fixes: [inState("cameBack"), inState("cameBack", true)],
+    signals: [],
     readings: [spread, !isTested(measure) && inState("flagged")],
     timings:
       conditions.length > 0
@@ -182,11 +194,12 @@ export function detailText(
 }
 
 function listOf({ subject, conditions, frame }: Measure): RecordList {
-  const has = (state: State, negated = false) =>
-    conditions.some((each) => each.state === state && Boolean(each.negated) === negated);
+  const has = (state: State, negated = false) => hasCondition(conditions, state, negated);
+  if (subject === "fixes") return has("cameBack") ? "fixesCameBack" : "fixes";
   if (subject === "inspections" || subject === "items")
     return has("critical") ? "criticalFails" : "inspections";
   if (subject === "timings") return "timings";
+  if (subject === "signals") return "identicalReadings";
   if (frame === "open") return has("overdue") ? "overdueActions" : "openActions";
   if (subject === "actions") return frame === "due" ? "openActions" : "actionsRaised";
   if (has("flagged") || has("tooWarm") || has("tooCold")) return "flags";
@@ -206,12 +219,11 @@ function pathOf({ matching, entries }: Tally, measure: Measure, desk: Desk): str
     return another ? undefined : key;
   };
   const selection = selectionSchema.parse({
-    ...{
-      show: listOf(measure),
-      category: only("category"),
-      item: only("item"),
-      lane: only("lane"),
-    },
+    show: only("signal") ?? first?.keys.signal ?? listOf(measure),
+    category: only("category"),
+    item: only("item"),
+    lane: only("lane"),
+    equipment: measure.subject === "fixes" ? only("equipment") : undefined,
     part: measure.subject === "timings" ? only("part") : undefined,
     person: measure.subject === "actions" && !measure.byRaiser ? only("person") : undefined,
   });

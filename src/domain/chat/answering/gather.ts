@@ -1,11 +1,8 @@
 import { groupBy, orderBy, uniqBy } from "es-toolkit/array";
 import { pick } from "es-toolkit/object";
-import type { DayEntry } from "../../reports/dayEntry";
-import { countDuties } from "../../reports/dutyTally";
-import { monthOf } from "../../reports/period";
-import { rollupId } from "../../reports/rollup";
 import {
   dimensionsOf,
+  OF_EVERY_RECORD,
   type Dimension,
   type Measure,
   type MeasureQuery,
@@ -16,10 +13,11 @@ import { allTime } from "../understanding/dates";
 import { actionEntries } from "./actionEntries";
 import type { Desk } from "./desk";
 import { inScope, tallyOf, type Entry } from "./entry";
-import { dutyEntries, ofDuties, readingEntries, timingEntries } from "./logEntries";
+import { foodEntries } from "./foodEntries";
+import { dutyEntries, readingEntries, timingEntries } from "./logEntries";
+import { rollupEntries } from "./rollupEntries";
 import { inspectionEntries, itemEntries, visitsOf } from "./visitEntries";
 
-const IN_EVERY_ROLLUP: Dimension[] = ["store", "weekday", "day", "week", "month"];
 const ROLLED_UP: Partial<Record<Subject, Dimension[]>> = {
   inspections: ["category", "grade"],
   items: ["category", "item"],
@@ -33,7 +31,7 @@ const dimensionsUsed = (query: MeasureQuery) => [
 ];
 
 /** Whether passes are counted beside fails, which gives a rate. */
-export const countsPasses = ({ facets, stat, conditions }: Measure) =>
+const countsPasses = ({ facets, stat, conditions }: Measure) =>
   facets.item !== undefined ||
   stat === "rate" ||
   conditions.some(({ state, negated }) => state === "failed" && negated);
@@ -41,7 +39,7 @@ export const countsPasses = ({ facets, stat, conditions }: Measure) =>
 /** Reports' rollups answer whatever they can, so that a figure is the one that Reports shows. */
 function needsRecords(query: MeasureQuery): boolean {
   const { subject, form, bounds, conditions, stat } = query;
-  const rolledUp = [...IN_EVERY_ROLLUP, ...(ROLLED_UP[subject] ?? [])];
+  const rolledUp = [...OF_EVERY_RECORD, ...(ROLLED_UP[subject] ?? [])];
   if (form === "records" || dimensionsUsed(query).some((each) => !rolledUp.includes(each)))
     return true;
   if (subject === "inspections") return false;
@@ -51,29 +49,6 @@ function needsRecords(query: MeasureQuery): boolean {
   return (
     bounds.length > 0 || conditions.length > 1 || Boolean(subject === "readings" && isOfDegrees)
   );
-}
-
-function dayEntries(day: DayEntry, subject: Subject, { sources: { org, now } }: Desk): Entry[] {
-  const { storeId, date } = day;
-  const place = {
-    id: rollupId({ id: storeId, orgId: org.id }, monthOf(date)),
-    storeId,
-    date,
-    keys: {},
-  };
-  if (subject === "readings")
-    return [{ ...place, count: day.readings, states: { flagged: day.flags } }];
-  if (subject === "timings") {
-    return day.timings.map(({ lane, part, count, seconds, withinTarget }) => ({
-      ...{ ...place, keys: { lane, part }, count, amount: seconds },
-      states: { overTarget: count - withinTarget },
-    }));
-  }
-  const tallies =
-    subject === "checks" || subject === "checklists"
-      ? [day[subject]]
-      : [day.checks, day.checklists];
-  return [{ ...place, ...ofDuties(countDuties(tallies, now)) }];
 }
 
 const holderOf = ({ storeId, keys }: Entry) => keys.piece ?? storeId;
@@ -104,17 +79,19 @@ async function visitEntries(query: MeasureQuery, desk: Desk) {
   return { held, entries: inScope(wanted, query) };
 }
 
+function sourceOf(query: MeasureQuery) {
+  const { subject } = query;
+  if (subject === "actions") return actionEntries;
+  if (subject === "food") return foodEntries;
+  if (subject === "fixes" || subject === "signals" || !needsRecords(query)) return rollupEntries;
+  if (subject === "readings") return readingEntries;
+  return subject === "timings" ? timingEntries : dutyEntries;
+}
+
 async function entriesIn(query: MeasureQuery, desk: Desk) {
   const { subject } = query;
   if (subject === "inspections" || subject === "items") return visitEntries(query, desk);
-  const ofRecords =
-    { actions: actionEntries, readings: readingEntries, timings: timingEntries }[
-      subject as string
-    ] ?? dutyEntries;
-  const all =
-    subject === "actions" || needsRecords(query)
-      ? await ofRecords(query, desk)
-      : (await desk.days(query)).flatMap((day) => dayEntries(day, subject, desk));
+  const all = await sourceOf(query)(query, desk);
   const entries = latest(inScope(all, query), query);
   return { held: entries, entries };
 }

@@ -5,9 +5,11 @@ import { shareOf } from "../../reports/figures";
 import { counted, grouped, percentText } from "../../wording";
 import { askBack } from "../declined";
 import {
+  isTime,
   standsNow,
   type Dimension,
   type Direction,
+  type Facets,
   type Grouping,
   type Measure,
   type MeasureQuery,
@@ -21,8 +23,8 @@ import { gather } from "./gather";
 import { stepOf, stepSize } from "./steps";
 import { GROUP_NOUNS, namesOf, narrowings, possibleKeys, titleOf, withCommas } from "./labels";
 
-const RANKED = 10;
-const NAMED_IN_A_TIE = 6;
+export const RANKED = 10;
+export const NAMED_IN_A_TIE = 6;
 const DAYS_LISTED = 31;
 
 export interface Group {
@@ -58,7 +60,7 @@ export function requireOneKind(entries: Entry[], measure: Measure, by?: Dimensio
 
 function narrowedTo(measure: Measure, by: Dimension, keys: string[]): Measure {
   const [key = ""] = keys;
-  if (by !== "day" && by !== "week" && by !== "month")
+  if (!isTime(by))
     return { ...measure, facets: { ...measure.facets, [by]: [keys] } };
   const [{ from, to }, { range }] = [whole(by, key), measure];
   return {
@@ -94,6 +96,12 @@ export function groupsOf(
       measure,
     ),
   }));
+}
+
+/** A group as a question would name it. */
+export function facetsOf(by: Dimension, keys: string[], desk: Desk): Facets {
+  const piece = by === "piece" && desk.pieces.get(keys[0] ?? "");
+  return piece ? { store: [[piece.storeId]], equipment: [[piece.name]] } : { [by]: [keys] };
 }
 
 export function narrowedText(measure: Measure, by: Dimension, desk: Desk): Phrase {
@@ -241,7 +249,7 @@ export async function groupsAnswer(asked: GroupsQuery, desk: Desk): Promise<Answ
   const { query, total, groups, test, ranked } = await rankedGroups(asked, desk);
   const { by, first, most, having = [], stat, spotlight } = query;
   const isEmpty = total.hits === 0 && stat === "count" && first === "highest";
-  const leader = isEmpty ? null : leaderText(ranked, query, desk);
+  const leader = isEmpty || (by === "store" && groups.length === 1) ? null : leaderText(ranked, query, desk);
   const among =
     by === "person"
       ? counted(ranked.length, ...GROUP_NOUNS[by])
@@ -278,25 +286,22 @@ export async function groupsAnswer(asked: GroupsQuery, desk: Desk): Promise<Answ
     : ranked.filter(({ tally }) => !isLong || tally.hits > 0).slice(0, most);
   const [winner, next] = ranked.slice(query.runnerUp ? 1 : 0);
   const isSingledOut = winner && (next ? first && winner.tally.value !== next.tally.value : true);
-  const piece = by === "piece" && isSingledOut ? desk.pieces.get(winner.keys[0] ?? "") : undefined;
-  const focus = spotlight ?? (isSingledOut && !most ? winner.keys : undefined);
+  const focus = spotlight ?? (isSingledOut && (most ?? 1) === 1 ? winner.keys : undefined);
+  const shown = most ?? (first ? RANKED : DAYS_LISTED);
   const several =
     (matched || most) && by === "store" && worthListing.length > 0
       ? { store: worthListing.map(({ keys }) => keys) }
       : {};
   return {
     ranges: rangesOf(query),
-    focus: piece
-      ? { store: [[piece.storeId]], equipment: [[piece.name]] }
-      : focus
-        ? { [by]: [focus] }
-        : several,
+    focus: focus ? facetsOf(by, focus, desk) : several,
+    listed: worthListing.slice(0, shown).map(({ keys }) => facetsOf(by, keys, desk)),
     sections: [
       headlines.length > 0
         ? paragraph(...headlines)
         : paragraph(overall || remark(say`${titleOf(query, desk)}:`)),
       ...listOfFirst(worthListing, (group) => groupFact(group, query, desk), {
-        most: most ?? (first ? RANKED : DAYS_LISTED),
+        most: shown,
         layout: first ? "numbered" : "bullets",
       }),
       paragraph(headlines.length > 0 && overall, extremeRecord(total, query)),

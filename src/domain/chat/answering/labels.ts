@@ -4,38 +4,39 @@ import { ACTION_STATUSES } from "../../action";
 import { dateText } from "../../calendar";
 import { CHECKLIST_KINDS, CHECKLIST_NAMES, type ChecklistKind } from "../../checklist";
 import { data, listed, person, say, type Phrase } from "../../coach/phrase";
+import { FOOD_KIND_NAMES, type FoodKind } from "../../food/foodLimits";
 import { rangeText } from "../../reportFilter";
 import { DAY_PART_DETAILS, DAY_PARTS, type DayPart } from "../../reports/dayParts";
 import { datesIn } from "../../reports/period";
 import { GRADES } from "../../scoring";
 import { CATEGORIES, CATEGORY_NAMES, type Category } from "../../template";
 import { LANE_NAMES, LANES, type Lane } from "../../timing";
+import { SIGNAL_NAMES, type SignalKind } from "../../trustSignals";
 import { grouped } from "../../wording";
-import { dimensionsOf, type Dimension, type Measure, type Scope } from "../query";
+import { dimensionsOf, isTime, type Dimension, type Measure, type Scope } from "../query";
 import { WEEKDAYS, whole } from "../reading/periods";
 import type { Desk } from "./desk";
 
 /** What one of each is called, and several. */
 export const GROUP_NOUNS: Record<Dimension, [string, string?]> = {
-  ...{ store: ["store"], person: ["person", "people"], category: ["category", "categories"] },
-  ...{
-    item: ["item"],
-    grade: ["grade"],
-    round: ["round"],
-    checklist: ["checklist"],
-    lane: ["lane"],
-  },
-  ...{
-    equipment: ["kind of equipment", "kinds of equipment"],
-    piece: ["piece of equipment", "pieces of equipment"],
-  },
-  ...{ part: ["part of the day", "parts of the day"], status: ["status", "statuses"] },
-  ...{
-    weekday: ["day of the week", "days of the week"],
-    day: ["day"],
-    week: ["week"],
-    month: ["month"],
-  },
+  store: ["store"],
+  person: ["person", "people"],
+  category: ["category", "categories"],
+  item: ["item"],
+  grade: ["grade"],
+  round: ["round"],
+  checklist: ["checklist"],
+  food: ["kind of food check", "kinds of food check"],
+  signal: ["kind of signal", "kinds of signal"],
+  lane: ["lane"],
+  equipment: ["kind of equipment", "kinds of equipment"],
+  piece: ["piece of equipment", "pieces of equipment"],
+  part: ["part of the day", "parts of the day"],
+  status: ["status", "statuses"],
+  weekday: ["day of the week", "days of the week"],
+  day: ["day"],
+  week: ["week"],
+  month: ["month"],
 };
 
 export function labelOf(
@@ -65,6 +66,10 @@ export function labelOf(
       return [DAY_PART_DETAILS[key as DayPart].name];
     case "checklist":
       return [CHECKLIST_NAMES[key as ChecklistKind]];
+    case "food":
+      return [FOOD_KIND_NAMES[key as FoodKind]];
+    case "signal":
+      return [SIGNAL_NAMES[key as SignalKind]];
     case "grade":
       return [`Grade ${key}`];
     case "round":
@@ -124,7 +129,7 @@ export function possibleKeys(by: Dimension, measure: Measure, desk: Desk): reado
       )
       .map(({ id }) => id);
   }
-  if (by === "day" || by === "week" || by === "month")
+  if (isTime(by))
     return uniq(
       datesIn(range).flatMap((date) => (date < desk.firstDay ? [] : whole(by, date).from)),
     );

@@ -3,9 +3,6 @@ import { dateText, localClock, localDate } from "../../calendar";
 import { CHECKLIST_NAMES } from "../../checklist";
 import { data, link, person, say, type Phrase } from "../../coach/phrase";
 import { dueOn, dutyStatus, type Duty } from "../../dueLogs";
-import { FOOD_KIND_NAMES } from "../../food/foodLimits";
-import { FOOD_STATUS_NAMES, isFoodFlag, standingFoodReadings } from "../../food/foodLog";
-import { dayPartOf } from "../../reports/dayParts";
 import { countDuties, tallyDuties, type DutyCounts } from "../../reports/dutyTally";
 import { datesIn } from "../../reports/period";
 import type { Store } from "../../store";
@@ -16,16 +13,13 @@ import { MOST_RECORDS } from "../chatSources";
 import { tooManyRecords } from "../declined";
 import type { Measure } from "../query";
 import type { Desk } from "./desk";
-import type { Entry } from "./entry";
+import { partAt, whereAndWhen, type Entry } from "./entry";
+import { foodReadingEntries } from "./foodEntries";
 
 /** A store-day holds about ten duties. */
 const MOST_STORE_DAYS = MOST_RECORDS / 10;
 
 const OUTCOMES = { done: "on time", doneLate: "done late", late: "overdue", missed: "missed" };
-
-const partAt = (startedAt: number, store: Store) => dayPartOf({ startedAt }, store);
-const whereAndWhen = (store: Store, date: string, at: number) =>
-  say`${data(store.name)}, ${dateText(date)} at ${localClock(at, store.timezone)}`;
 
 async function equipmentEntries(measure: Measure, desk: Desk): Promise<Entry[]> {
   const [logs] = await Promise.all([desk.dated("tempLogs", measure), desk.equipment(measure)]);
@@ -37,13 +31,13 @@ async function equipmentEntries(measure: Measure, desk: Desk): Promise<Entry[]> 
     const equipment = desk.pieces.get(equipmentId)?.name ?? reading.equipmentName;
     const tooWarm = outOfRange && (readingC ?? 0) > reading.maxC;
     const path = `/readings/${id}`;
-    function line() {
+    const line = () => {
       const shown =
         readingC === null ? "not in use" : degreesText(fromCelsius(readingC, unit), unit);
       const verdict = outOfRange
         ? `, out of range (too ${tooWarm ? "warm" : "cold"})`
         : ", in range";
-      return say`${store ? whereAndWhen(store, date, at) : ""}: ${data(equipment)} ${link(shown, path)}${readingC === null ? "" : verdict}, by ${person(userId)}`;
+      return say`${whereAndWhen(store, date, at)}: ${data(equipment)} ${link(shown, path)}${readingC === null ? "" : verdict}, by ${person(userId)}`;
     }
     return {
       ...{ id, storeId, date, count: 1, amount: readingC ?? undefined, record: { at, path, line } },
@@ -53,33 +47,13 @@ async function equipmentEntries(measure: Measure, desk: Desk): Promise<Entry[]> 
   });
 }
 
-async function foodEntries(measure: Measure, desk: Desk): Promise<Entry[]> {
-  return (await desk.dated("foodLogs", measure)).flatMap((log) => {
-    const { id, storeId, date, food, kind } = log;
-    const store = desk.stores.get(storeId);
-    if (!store) return [];
-    const path = `/food/${id}`;
-    return standingFoodReadings(log.readings).map(({ original: { at, userId } }, index, all) => {
-      // A batch raises one flag, which goes with its last reading.
-      const status = index === all.length - 1 ? log.status : "cooling";
-      const line = () =>
-        say`${whereAndWhen(store, localDate(at, store.timezone), at)}: ${data(food)} (${FOOD_KIND_NAMES[kind]}), ${link(FOOD_STATUS_NAMES[status].toLowerCase(), path)}, by ${person(userId)}`;
-      return {
-        ...{ id, storeId, date, count: 1, record: { at, path, line } },
-        keys: { person: userId, part: partAt(at, store) },
-        states: { flagged: isFoodFlag({ status }) },
-      };
-    });
-  });
-}
-
 /** As in Reports, each reading of food counts too, though in no average. */
 export async function readingEntries(measure: Measure, desk: Desk): Promise<Entry[]> {
   const { facets, stat, latestEach, bounds, conditions } = measure;
   const isOfDegrees =
     stat === "mean" || bounds.length > 0 || conditions.some(({ state }) => state !== "flagged");
   const isOfEquipment = facets.equipment || latestEach || isOfDegrees;
-  const parts = [equipmentEntries(measure, desk), isOfEquipment ? [] : foodEntries(measure, desk)];
+  const parts = [equipmentEntries(measure, desk), isOfEquipment ? [] : foodReadingEntries(measure, desk)];
   return (await Promise.all(parts)).flat();
 }
 

@@ -1,5 +1,6 @@
 import { orderBy, uniq, uniqBy } from "es-toolkit/array";
 import { omit } from "es-toolkit/object";
+import { daysBetween } from "../../calendar";
 import type { Fact } from "../../coach/fact";
 import { say, strong } from "../../coach/phrase";
 import { secondsText } from "../../timing";
@@ -45,6 +46,7 @@ async function companion(measure: Measure, { entries }: Tally, desk: Desk): Prom
       { ...measure, subject: "readings", conditions: [{ state: "flagged", negated: true }] },
       desk,
     );
+  if (subject === "signals") return remark(say`A signal is a reason to look, and proves nothing.`);
   if (subject !== "timings" || !facets.lane) return null;
   const target = (await desk.sources.targets()).find(
     ({ lane }) => lane === facets.lane?.flat().join(),
@@ -117,17 +119,22 @@ export async function recordsAnswer(
   const summary: Measure = mixesEquipment(entries, query) ? { ...query, stat: "count" } : query;
   const [storeId, otherStore] = uniq(shown.map((entry) => entry.storeId));
   const [userId, otherPerson] = uniq(shown.map(({ keys }) => keys.person));
+  const [date, otherDate] = uniq(shown.map((entry) => entry.date));
+  const day = isPicked && subject !== "actions" && !otherDate ? date : undefined;
+  const daysAgo = day && query.looksBack ? daysBetween(day, desk.today) : 0;
   return {
     ranges: rangesOf(query),
     focus: {
+      ...(day && { day: [[day]] }),
       ...(storeId && !otherStore && { store: [[storeId]] }),
-      ...(userId && !otherPerson && isPicked && subject === "actions" && { person: [[userId]] }),
+      ...(userId && !otherPerson && isPicked && (day || subject === "actions") && { person: [[userId]] }),
     },
     sections: [
       isPicked
         ? paragraph(remark(say`${strong(titleOf(query, desk))}${order}`))
         : paragraph(headline(tally, summary, desk), await companion(query, tally, desk)),
       ...listOfFirst(shown, recordFact),
+      paragraph(daysAgo > 0 && remark(say`That was ${counted(daysAgo, "day")} ago.`)),
       paragraph(sort === "amount" && !onePer && (await leadingStore(query, first, desk))),
     ],
   };

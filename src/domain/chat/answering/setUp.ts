@@ -6,8 +6,8 @@ import type { Store } from "../../store";
 import { limitsText } from "../../temperature";
 import { LANE_NAMES, secondsText } from "../../timing";
 import { counted } from "../../wording";
-import type { Dimension, Scope, StoreQuery } from "../query";
-import { listOfFirst, paragraph } from "./answer";
+import type { Dimension, Facets, Scope, StoreQuery } from "../query";
+import { listOfFirst, paragraph, type Answer } from "./answer";
 import type { Desk } from "./desk";
 import { remark } from "./figureText";
 import { namesOf } from "./labels";
@@ -93,9 +93,16 @@ async function targetsOf(query: Scope, desk: Desk): Promise<FactSection[]> {
   );
 }
 
+function managerFocus(query: Scope, desk: Desk): Facets {
+  const [store, another] = desk.storesIn(query);
+  const manager = store && !another && storeManager(store, desk.sources.people);
+  return manager ? { person: [[manager.id]] } : {};
+}
+
 /** How the chain is set up now: its stores, people, limits and targets. */
-export async function setUpSections(query: StoreQuery, desk: Desk): Promise<FactSection[]> {
-  if (query.form === "staff") return staffOf(query, desk);
-  if (query.form === "limits") return limitsOf(query, desk);
-  return query.form === "targets" ? targetsOf(query, desk) : storesOf(query, desk);
+export async function setUpAnswer(query: StoreQuery, desk: Desk): Promise<Answer> {
+  if (query.form === "staff") return { ranges: [], sections: staffOf(query, desk) };
+  if (query.form === "limits") return { ranges: [], sections: await limitsOf(query, desk) };
+  if (query.form === "targets") return { ranges: [], sections: await targetsOf(query, desk) };
+  return { ranges: [], sections: storesOf(query, desk), focus: managerFocus(query, desk) };
 }

@@ -1,6 +1,6 @@
 import { changeOf, type Compared } from "../../reports/period";
 import { degreesText, fromCelsius } from "../../temperature";
-import { betterEnd, type Measure } from "../query";
+import { betterEnd, isTested, type Measure } from "../query";
 import type { Desk } from "./desk";
 import type { Tally } from "./entry";
 import { valueText } from "./figureText";
@@ -25,12 +25,13 @@ export function stepSize(step: number, measure: Measure, desk: Desk): string {
     : valueText(size, measure, desk).replace("%", " points");
 }
 
-export function stepText(step: number | null, measure: Measure, desk: Desk): string {
+export function stepText(tallies: Compared<Tally>, measure: Measure, desk: Desk): string {
+  const step = stepOf(tallies, measure, desk);
   if (!step) return step === null ? "nothing to compare" : "no change";
-  const shown = stepSize(step, measure, desk);
   const better = betterEnd(measure);
-  // More records is not in itself better or worse.
-  const isJudged = better && (measure.stat !== "count" || measure.conditions.length > 0);
+  const [rate, rateBefore] = [tallies.current.rate ?? 0, tallies.before.rate ?? 0];
+  // A count also moves with the number of records, so it is better or worse only if its share is.
+  const isJudged = better && (measure.stat !== "count" || (isTested(measure) && (rate - rateBefore) * step > 0));
   const verdict = (step > 0 ? "highest" : "lowest") === better ? "better" : "worse";
-  return `${step > 0 ? "up" : "down"} ${shown}${isJudged ? `, which is ${verdict}` : ""}`;
+  return `${step > 0 ? "up" : "down"} ${stepSize(step, measure, desk)}${isJudged ? `, which is ${verdict}` : ""}`;
 }

@@ -23,6 +23,8 @@ const ASKS: Entry[] = [
     "ask:how",
   ],
   ["who, whom, whose, anyone, anybody, someone", "ask:who"],
+  ["who (logs|records)", "ask:who", "did"],
+  ["who did (them|those|these)", "ask:who", "did", "past", "refer:records"],
   ["everyone, everybody", "by:store", "each"],
   ["when, (what |which |)date, what time", "ask:when"],
   [
@@ -228,7 +230,7 @@ const LINKS: Entry[] = [
     "log, logged, record(ed|), took, take(s|n|), taking, ran, run(s|), conduct(ed|s|), performed, carried out, submit(ted|s|), entered, checked, made, gave, gives, measured, captured, temped, probed, put in, knocked out",
     "did",
   ],
-  ["(what|how) about, same( thing| question|)( for| but|), instead, also, as well, too", "also"],
+  ["(what|how) about, same( thing| question|)( for| but|), instead, also, as well, too, by how (much|many)", "also"],
   [
     `there, (that|this|the same) ${STORE}, (those|these|both) ${STORES}, they, their, its, that 1, the 2`,
     "refer:place",
@@ -236,23 +238,41 @@ const LINKS: Entry[] = [
   ["he, she, him, his, her, that person", "refer:person"],
   ["(of |)(those|these|them)", "refer:records"],
   ["it, that item", "refer:thing"],
-  ["(first|top)( 1| store|) (on|in|of) (the|that|this) list", "refer:thing", "firstListed"],
-  // A thread keeps only the head of a list.
-  ["(last|bottom)( 1| store|) (on|in|of) (the|that|this) list", "foreign"],
+  ["the other (1|store)", "refer:other"],
+  ...(["day", "week", "month"] as const).map((unit): Entry => [`(that|same|the same|that same) ${unit}`, `refer:${unit}`]),
+  ["(the |)same (period|time|point|days|dates|stretch), this time, this point", "sameDays"],
+  ["we, us, our", "us"],
+  ["overall, in general, generally, combined", "overall"],
+  ["all day, (the |)whole day", "allDay"],
+];
+
+const LISTED = `(1|${STORE}|item|person|category)`;
+const ON_THE_LIST = "(on|in|of) (the|that|this|your) list";
+
+const placed = (words: string, place: number): Entry => [
+  `(${words}) ${LISTED}, (${words})( ${LISTED}|) ${ON_THE_LIST}`,
+  { place },
+];
+
+const PLACES: Entry[] = [
+  ...["first|1st", "second|2nd", "third|3rd", "fourth|4th", "fifth|5th"].map(placed),
+  placed("last", -1),
+  [`top( ${LISTED}|) ${ON_THE_LIST}, the top 1`, { place: 0 }],
+  [`bottom( ${LISTED}|) ${ON_THE_LIST}, the bottom 1`, { place: -1 }],
 ];
 
 const FILLERS: Entry = [
   `a, an, the, is, are, am, be, been, being, do, does, doing, has, have, having, get, gets, getting, of, at, in, on, for, to, from, by, with, and, but, as, about, across, over, during, among, between, within, into, out of, regarding, in terms of, when it comes to, based on, wise,
-  we, us, our, me, you, your, this, that, all, some, just, only, so, then, still, yet, already, really, actually, very, exactly, overall, in general, generally, combined, whole, entire, all day, different, distinct, specific, specifically, particular, recent, recently, lately, these days, ones,
+  me, you, your, this, that, all, some, just, only, so, then, still, yet, already, really, actually, very, exactly, whole, entire, different, distinct, specific, specifically, particular, recent, recently, lately, these days, ones,
   can, could, would, may i, please, pls, plz, thanks, thank you, thx, hey, hi, yo, good morning, coach, um, hmm, quick question, (a |)quick (look|1), (i |)(want|need|would like|like) to (know|see), i (want|need|wonder), let me (know|see), do you know, remind me, (can|could) i (see|get|have), i (would like|am curious|am wondering|was wondering), my (team|crew|guys|district|region), curious, if, whether, know, wondering, like, again, roughly, approximately, basically, even, either, quickly check, out, sorry, wait what, let us, lets,
-  there is, that is, make, makes, manage to, managed to, end(ed|) up( with|), come (in at|out|back)(| as| at), came (in at|out|back)(| as| at), show(s|ed|ing) up( in|), turn(s|ed) up, rack(ed|ing) up, showing, seeing, seen, saw, carrying, holding, holds, waiting on, system, the app, linewalk, line (of|on), side, front, mark, amount, value, figure, specific, period, stretch, calendar, actual, own, regards to, respect to, related to, throughout, amongst,
+  there is, that is, make, makes, manage to, managed to, end(ed|) up( with|), (come|came) (in at|out)(| as| at), show(s|ed|ing) up( in|), turn(s|ed) up, rack(ed|ing) up, showing, seeing, seen, saw, carrying, holding, holds, waiting on, system, the app, linewalk, line (of|on), side, front, mark, amount, value, figure, specific, period, stretch, calendar, actual, own, regards to, respect to, related to, throughout, amongst,
   go, going, goes, gone, come, look, looks, looking, perform, performs, performing, performance, running, sitting at, at all, thing, things, stuff, team, crew, guys, data, info, details, records, level, levels, number, receive, earn, happen, happening, occur, holding up, turn out, shaping up`,
 ];
 
 /** Real words that the records know nothing of, listed so that none is taken for a typo. */
 const FOREIGN: Entry = [
   `sale(s|), sell, sold, revenue, profit(s|), cost(s|), labor, labour, payroll, wage(s|), pay, paid, price(s|), money, budget, $, €, £, inventory, supplier(s|), schedule(s|d|), shift(s|), hire(d|), fire(d|), quit, turnover, train(ed|ing), overtime, weather, review(s|), customer(s|), guests, complaint(s|), satisfaction, traffic, busiest, busy, food waste, wasted, health (department|inspector|inspection),
-  predict(ion|), forecast, expect(ed|), likely, next, future, will, as of, need(s|), going to, may (be|have|need), median, percentile, deviation, variance, photo(s|), note(s|), comment(s|), password, email, phone, address, delete, send, assign, schedule, stole, lease, worth, state, plan, stop, start(ed|), store hours`,
+  predict(ion|), forecast, expect(ed|), likely, next, future, will, as of, need(s|), going to, may (be|have|need), median, percentile, deviation, variance, photo(s|), note(s|), comment(s|), password, email, phone, address, delete, send, assign, schedule, stole, lease, worth, state, plan, stop, start(ed|), store hours, (do|done|doing) about`,
   "foreign",
 ];
 
@@ -261,6 +281,7 @@ export const ASKING_WORDS = [
   FILLERS,
   FOREIGN,
   ...LINKS,
+  ...PLACES,
   ...GROUPS,
   ...CHANGES,
   ...ORDERS,

@@ -1,26 +1,19 @@
-import { uniq, uniqWith } from "es-toolkit/array";
-import { isEqual } from "es-toolkit/predicate";
+import { partition } from "es-toolkit/array";
 import type { ChatSources } from "../chatSources";
-import { notFollowed, notRecorded } from "../declined";
-import type { Dimension } from "../query";
-import { isOf, type Mark, type Meaning, type Tag } from "./meaning";
+import { notFollowed } from "../declined";
+import { holds, isOf, type Tag } from "./meaning";
 import type { Token } from "./tokens";
 
-const LONGEST_LIST = 25;
-const FAULTS = ["failed", "missed", "flagged", "late", "overdue", "critical"];
+/** These stand between words without parting them. */
+const ASIDES: Tag[] = ["us", "overall", "allDay", "sameDays", "car", "ticket"];
+const FAULTS = ["failed", "missed", "flagged", "late", "overdue", "critical", "cameBack"];
 
 /** A tag, with the words that it came from and those on either side of them. */
-interface Placed {
+export interface Placed {
   tag: Tag;
   text: string;
   before: string;
   after: string;
-}
-
-type Holding<Key extends string> = Extract<Tag, Record<Key, unknown>>;
-
-export function holds<Key extends string>(tag: Tag | undefined, key: Key): tag is Holding<Key> {
-  return typeof tag === "object" && key in tag;
 }
 
 /** Gives what a tag becomes among its neighbours, or nothing to leave it be. */
@@ -30,11 +23,28 @@ type Rule = (
   sources: ChatSources,
 ) => Tag[] | undefined;
 
-const touches = (first?: Placed, second?: Placed) => Boolean(first && first.after === second?.text);
+export const touches = (first?: Placed, second?: Placed) => Boolean(first && first.after === second?.text);
 const isVisit = (tag?: Tag) =>
   tag === "noun:inspection" || tag === "noun:score" || tag === "noun:grade";
 
 const RULES: Rule[] = [
+  // "came back out of range", "came back with a D"
+  ({ tag, after }, { ahead: [next] }) => {
+    if (!holds(tag, "state") || tag.state !== "cameBack" || tag.negated) return;
+    const isResult = next?.text === after && (holds(next.tag, "state") || holds(next.tag, "bound"));
+    return isResult || /^(as|with)$/.test(after) ? [] : undefined;
+  },
+  // "no last week" corrects, and "no flags last week" denies.
+  ({ tag, text, before }, { ahead }) =>
+    tag === "none" && text === "no" && !before && !ahead.some((each) => holds(each.tag, "state") || isOf(each.tag, "noun"))
+      ? ["also"]
+      : undefined,
+  // "Chicken deliveries" are not poultry checks and deliveries.
+  (here, { ahead: [next] }) => {
+    const kindOf = (tag?: Tag) => holds(tag, "facet") && tag.facet === "food" && tag.values;
+    const [kinds, others] = [kindOf(here.tag), kindOf(next?.tag)];
+    return kinds && others && touches(here, next) && kinds.join() !== others.join() ? notFollowed() : undefined;
+  },
   // "Rick's store"
   (here, { ahead: [next] }, { people, stores }) => {
     const { tag } = here;
@@ -118,7 +128,9 @@ const RULES: Rule[] = [
   },
   // "better than last week", "compared with June", "up from May"
   ({ tag, text }, { last, behind }) => {
-    const isComparedWith = behind.some((each) => each.tag === "compare" && each.text !== "compare");
+    const than = behind.findLastIndex((each) => each.tag === "compare" && each.text !== "compare");
+    // In "raised versus closed in June", June is not what they are compared with.
+    const isComparedWith = than >= 0 && !behind.slice(than).some((each) => holds(each.tag, "state") || each.tag === "raised");
     const isComparedTo = behind.some(
       (each) => each.text === "compare" && /^(to|with)$/.test(each.after),
     );
@@ -128,11 +140,10 @@ const RULES: Rule[] = [
       : undefined;
   },
   // "scores and speed" asks for two figures, which no query gives.
-  (here, { ahead: [next] }) => {
-    const isTwo = here.after === "and" && [here.tag, next?.tag].includes("noun:speed");
-    return isTwo && isOf(here.tag, "noun") && isOf(next?.tag, "noun")
-      ? [here.tag, "joined"]
-      : undefined;
+  ({ tag, before }, { behind }) => {
+    const other = behind.findLast((each) => isOf(each.tag, "noun") && each.tag !== tag);
+    const isTwo = before === "and" && isOf(tag, "noun") && other;
+    return isTwo && [tag, other.tag].includes("noun:speed") ? [tag, "joined"] : undefined;
   },
   // "Due by Friday" is not "due on Friday".
   ({ tag, before }) => (holds(tag, "period") && before === "by" ? notFollowed() : undefined),
@@ -186,68 +197,12 @@ function applied(placed: Placed[], rule: Rule, sources: ChatSources): Placed[] {
   });
 }
 
-/** A bare number can only be the length of a list: "worst 3", "3 slowest", "which 2 stores". */
-function listLength(number: number, here: Placed, last?: Placed, next?: Placed): number {
-  const orders = (other?: Placed) =>
-    isOf(other?.tag, "order") || other?.tag === "lastVisit" || other?.tag === "ask:fix";
-  const fits = Number.isInteger(number) && number >= 1 && number <= LONGEST_LIST;
-  const isLength = (orders(last) && touches(last, here)) || orders(next) || isOf(next?.tag, "by");
-  return fits && isLength && !/^(store|location|number)$/.test(here.before)
-    ? number
-    : notFollowed();
-}
-
-/** Settles what depends on the order of the words. A word that means nothing declines the question. */
-export function meaningOf(tokens: readonly Token[], sources: ChatSources): Meaning {
-  const strange = tokens.filter(({ tags }) => !tags || tags.includes("foreign"));
-  if (strange.length > 0) notRecorded(uniq(strange.map(({ text }) => text)));
-  const placed = RULES.reduce(
-    (all, rule) => applied(all, rule, sources),
-    tokens.flatMap(({ text, tags }, at) => {
-      const [before = "", after = ""] = [tokens[at - 1]?.text, tokens[at + 1]?.text];
-      return (tags ?? []).map((tag): Placed => ({ tag, text, before, after }));
-    }),
-  );
-
-  const opener = tokens.find(({ text }) => text !== "so")?.text ?? "";
-  const marks: Mark[] = [];
-  if (/^(and|but|just|only|then)$/.test(opener)) marks.push("also");
-  if (/^(is|are|was|were|do|does|did|has|have|any)\b/.test(opener)) marks.push("ask:whether");
-  const meaning: Meaning = {
-    marks,
-    conditions: [],
-    facets: {},
-    except: {},
-    periods: [],
-    bounds: [],
-  };
-  let negating = false;
-  let excepting: Dimension | "next" | null = null;
-
-  for (const [at, here] of placed.entries()) {
-    const { tag } = here;
-    if (holds(tag, "facet")) {
-      excepting = excepting === "next" || excepting === tag.facet ? tag.facet : null;
-      const into = excepting ? meaning.except : meaning.facets;
-      into[tag.facet] = uniqWith([...(into[tag.facet] ?? []), tag.values], isEqual);
-      continue;
-    }
-    if (excepting === "next") notFollowed();
-    excepting = tag === "except" ? "next" : null;
-    if (tag === "not") negating = true;
-    else if (holds(tag, "state")) {
-      if (placed[at - 1]?.tag === "or" && meaning.conditions.length > 0) marks.push("or");
-      meaning.conditions.push({ state: tag.state, negated: negating !== Boolean(tag.negated) });
-      negating = false;
-    } else if (holds(tag, "period")) meaning.periods.push(tag.period);
-    else if (holds(tag, "bound")) meaning.bounds.push(tag.bound);
-    else if (holds(tag, "number")) {
-      if (meaning.most !== undefined) notFollowed();
-      const isEveryStore = here.before === "all" && placed[at + 1]?.tag === "by:store";
-      if (!isEveryStore)
-        meaning.most = listLength(tag.number, here, placed[at - 1], placed[at + 1]);
-    } else if (typeof tag === "string" && tag !== "except" && tag !== "or") marks.push(tag);
-  }
-  if (excepting === "next") notFollowed();
-  return { ...meaning, marks: uniq(marks), conditions: uniqWith(meaning.conditions, isEqual) };
+/** Each tag of a question, once its neighbours have had their say. */
+export function settledTags(tokens: readonly Token[], sources: ChatSources): Placed[] {
+  const asTyped = tokens.flatMap(({ text, tags }, at) => {
+    const [before = "", after = ""] = [tokens[at - 1]?.text, tokens[at + 1]?.text];
+    return (tags ?? []).map((tag): Placed => ({ tag, text, before, after }));
+  });
+  const [asides, others] = partition(asTyped, ({ tag }) => ASIDES.includes(tag));
+  return [...asides, ...RULES.reduce((all, rule) => applied(all, rule, sources), others)];
 }

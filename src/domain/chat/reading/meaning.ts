@@ -16,6 +16,8 @@ export type Noun =
   | "speed"
   | "target"
   | "action"
+  | "food"
+  | "signal"
   | "age"
   | "problem"
   | "risk"
@@ -46,7 +48,7 @@ export interface Families {
   by: Dimension;
   change: "any" | "trend" | "better" | "worse" | "up" | "down";
   role: "manager" | "inspector" | "admin";
-  refer: "place" | "person" | "records" | "thing";
+  refer: "place" | "person" | "records" | "thing" | "day" | "week" | "month" | "other";
   ask:
     | "what"
     | "which"
@@ -75,10 +77,15 @@ type Flag =
   | "always"
   | "both"
   | "second"
-  | "firstListed"
+  | "car"
+  | "ticket"
   // Whose records, and when.
   | "chain"
   | "me"
+  | "us"
+  | "overall"
+  | "allDay"
+  | "sameDays"
   | "now"
   | "ever"
   | "before"
@@ -95,6 +102,7 @@ type Flag =
   | "except"
   | "or"
   | "also"
+  | "only"
   | "foreign"
   | "joined"
   | "yardstick"
@@ -133,7 +141,8 @@ export type Tag =
   | { unsure: Dimension; values: string[] }
   | { period: Period }
   | { bound: SaidBound }
-  | { number: number };
+  | { number: number }
+  | { place: number };
 
 /** What a run of words at the start of a text stands for. No tags: the words carry no meaning. */
 export interface Match {
@@ -151,6 +160,16 @@ export interface Meaning {
   bounds: SaidBound[];
   /** The 3 of "worst 3" or "last 3 inspections". */
   most?: number;
+  /** The 1 of "the second one", or the -1 of "the last one". */
+  place?: number;
+}
+
+export const emptyMeaning = (): Meaning => ({ marks: [], conditions: [], facets: {}, except: {}, periods: [], bounds: [] });
+
+type Holding<Key extends string> = Extract<Tag, Record<Key, unknown>>;
+
+export function holds<Key extends string>(tag: Tag | undefined, key: Key): tag is Holding<Key> {
+  return typeof tag === "object" && key in tag;
 }
 
 export const isOf = (mark: Tag | undefined, family: keyof Families) =>

@@ -113,7 +113,7 @@ const READERS: [string, Reader][] = [
     ([, unit], today) => lastDays(DAYS_IN[unitOf(unit)], today),
   ],
   [
-    `(?:this|current|for the) ${UNIT}(?! of| before)|${UNIT} to date`,
+    `(?:this|current|the|my|our) ${UNIT}(?! of| before| prior| starting| with| that)|${UNIT} to date`,
     ([, unit, toDate], today) => whole(unitOf(unit ?? toDate), today),
   ],
   [

@@ -1,5 +1,5 @@
-import { holds } from "./grammar";
 import { phraseAt, type Phrases } from "./lexicon";
+import { holds } from "./meaning";
 import { periodAt } from "./periods";
 import { wordsIn } from "./words";
 

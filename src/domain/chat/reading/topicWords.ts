@@ -60,8 +60,9 @@ const INSPECTIONS: Entry[] = [
   ],
   [`(${VISIT} |line |)(item|items|question|questions)`, "noun:item"],
   ["(failed|failing) checklist (item|items)", is("failed"), "noun:item"],
+  ["(previous|prior) 1, the 1 before( that| it|)", "lastVisit", "change:any", "refer:records"],
   [
-    `(previous|prior) (${VISIT}|1), (since|from) (the |their |its |)(last|previous) (${VISIT}|time),, the (1|${VISIT}) before( that| it|)`,
+    `(previous|prior) ${VISIT}, (since|from) (the |their |its |)(last|previous) (${VISIT}|time), the ${VISIT} before( that| it|)`,
     "lastVisit",
     "noun:inspection",
     "change:any",
@@ -169,9 +170,11 @@ const LOGS: Entry[] = [
 
 const TIMINGS: Entry[] = [
   [
-    "timing(s|), timer(s|)( session| sessions|), car(s|), ticket(s|), orders, vehicle(s|), (timer|timed) (run|runs|entries|readings)",
+    "timing(s|), timer(s|)( session| sessions|), orders, (timer|timed) (run|runs|entries|readings)",
     "noun:timing",
   ],
+  ["car(s|), vehicle(s|)", "noun:timing", "car"],
+  ["ticket(s|)", "noun:timing", "ticket"],
   ["timed, clocked", "noun:timing", "did"],
   ["time, times", "noun:time"],
   ["speed(s|), speed of service, sos, service speed, service, pace", "noun:speed"],
@@ -259,6 +262,33 @@ const ACTIONS: Entry[] = [
   ["age, old, how old", "noun:age"],
 ];
 
+const COOKED = of("food", "poultry", "groundMeat", "wholeCuts");
+
+const FOOD: Entry[] = [
+  [`food (${TEMP} |)(check|checks|probe|probes)`, "noun:food"],
+  [`food ${TEMP}(s|)`, "noun:food", "noun:temperature"],
+  ["food flag(s|), flagged food", "noun:food", is("flagged")],
+  [`(cook|cooking|cooked) (${TEMP}|${TEMP}s|check|checks), cooking`, COOKED],
+  ["undercooked( food|), under cooked", "noun:food", is("tooCold")],
+  ["chicken, poultry", of("food", "poultry")],
+  ["ground (meat|beef)", of("food", "groundMeat")],
+  ["reheat(s|ed|ing|)", of("food", "reheating")],
+  ["(cold |)deliver(y|ies), receiving", of("food", "receiving")],
+  ["cooling( batch| batches|), batch(es|), cool down(s|), cooldown(s|)", of("food", "cooling"), "noun:food"],
+];
+
+const FOLLOW_THROUGH: Entry[] = [
+  ["(came|come|comes|coming) back, recur(red|), reoccur(red|)", is("cameBack")],
+  ["held( up|), stay(ed|ing|) fixed", isNot("cameBack")],
+  ["(fix |)(hold|held) rate(s|)", isNot("cameBack"), "stat:rate"],
+  [
+    "(record |trust |)signal(s|), pencil whip(ped|ping|), suspicious, fishy, fak(e|ed|ing), falsif(ied|ying), fudg(ed|ing)",
+    "noun:signal",
+  ],
+  [`identical( ${TEMP}|)( reading| readings| values|)`, of("signal", "identicalReadings"), "noun:signal"],
+  ["(device |)clock(s|) (is |are |was |were |running |)ahead", of("signal", "clockAhead"), "noun:signal"],
+];
+
 const DAYS: Entry[] = [
   ...WEEKDAYS.map((name, day): Entry => [
     `${name}s, (every|each|on a) ${name}`,
@@ -269,4 +299,4 @@ const DAYS: Entry[] = [
 ];
 
 /** What questions are about. */
-export const TOPIC_WORDS = [...INSPECTIONS, ...LOGS, ...TIMINGS, ...ACTIONS, ...DAYS];
+export const TOPIC_WORDS = [...INSPECTIONS, ...LOGS, ...TIMINGS, ...ACTIONS, ...FOOD, ...FOLLOW_THROUGH, ...DAYS];

@@ -21,11 +21,13 @@ const SPELT_OUT = new Map(
     ...{ whys: "why is", theres: "there is", thats: "that is", im: "i am", ive: "i have" },
     ...{ weve: "we have", howd: "how did", whatd: "what did", r: "are", u: "you", w: "with" },
     ...{ thru: "through", opn: "open", fro: "for", adn: "and", abt: "about", bout: "about" },
-    ...{ tmrw: "tomorrow", tmr: "tomorrow" },
+    ...{ tmrw: "tomorrow", tmr: "tomorrow", nite: "night", shud: "should" },
   }),
 );
 
 const REWRITES: [RegExp, string][] = [
+  // Only its comma tells a correction from a negation.
+  [/^\s*(?:no,\s*)?not [^,]+,|^\s*no,(?! i (?:mean|said))/, "what about "],
   [/\b(what|who|how|where|when|why|there|that)'s\b/g, "$1 is"],
   [/\b(did|does|do|is|are|was|were|has|have|had)n'?t\b/g, "$1 not"],
   [/\b([abcdf])'s\b|\b([bcdf])s\b/g, "grade $1$2"],

@@ -1,7 +1,7 @@
 import { addDays } from "../../calendar";
 import { isWithin } from "../../reports/period";
 import { Declined, notFollowed } from "../declined";
-import type { Condition, Measure, State } from "../query";
+import { hasCondition, type Condition, type Measure, type State } from "../query";
 import type { Clues } from "./clues";
 import { datesOf, type Dates, type Horizon } from "./dates";
 
@@ -42,8 +42,7 @@ export const asksHowLong = (clues: Clues) =>
 
 /** Which actions a question means: those that stand open, or those that reached a step in its dates. */
 export function frameActions(said: Condition[], clues: Clues, horizon: Horizon): Framing {
-  const has = (state: State, negated = false) =>
-    said.some((each) => each.state === state && each.negated === negated);
+  const has = (state: State, negated = false) => hasCondition(said, state, negated);
   const without = (...states: State[]) => said.filter(({ state }) => !states.includes(state));
   const isDated = clues.meaning.periods.length > 0;
   const byRaiser = clues.has("raised") && !clues.has("assigned");

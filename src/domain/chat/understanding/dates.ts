@@ -101,6 +101,12 @@ export function datesOf(clues: Clues, horizon: Horizon): Dates {
     };
   const overlap = against && against.to >= range.from;
   if (third || (overlap && !clues.has("compare"))) notFollowed();
+  if (against && clues.take("sameDays")) {
+    // "The same time last month" is as many days of it as this month has had.
+    if (!asked[0]?.unit || asked[0].unit !== asked[1]?.unit) notFollowed();
+    const [to = against.to] = [against.to, addDays(against.from, daysBetween(range.from, range.to))].sort();
+    return { range, against: { from: against.from, to }, given: true };
+  }
   const previous = asked[0]?.unit ? oneBefore(asked[0]) : undefined;
   return { range, against, previous, given: true };
 }

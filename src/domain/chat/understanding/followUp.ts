@@ -1,86 +1,15 @@
-import { uniq, uniqWith, without } from "es-toolkit/array";
 import { omit, pick } from "es-toolkit/object";
 import { isEqual } from "es-toolkit/predicate";
-import { askBack } from "../declined";
-import { dimensionsOf, type Dimension, type Facets } from "../query";
-import { isOf, type Families, type Mark, type Meaning } from "../reading/meaning";
-import { lastDays, oneBefore } from "../reading/periods";
+import { askBack, Declined, notFollowed } from "../declined";
+import { dimensionsOf, type Dimension, type Subject } from "../query";
+import { isOf, type Meaning } from "../reading/meaning";
 import { Clues } from "./clues";
-import { USUAL_DAYS } from "./dates";
+import { joined, namesTopic, over, unshaped, withoutTopic } from "./merging";
+import { fittingSubject } from "./subjects";
+import { requireReferents, withPointersResolved, type Thread } from "./thread";
 
-/** What one question leaves for the next. */
-export interface Thread {
-  meaning: Meaning;
-  /** What the answer singled out, which "there", "he" or "why?" would mean. */
-  focus: Facets;
-  /** The answer was a question back. */
-  awaitsReply?: boolean;
-}
-
-const SHAPE_FLAGS: Mark[] = [
-  "comparative",
-  "vague",
-  "compare",
-  "rank",
-  "peers",
-  "each",
-  "single",
-  "repeat",
-  "none",
-  "yardstick",
-  "before",
-];
-const DATE_FLAGS: Mark[] = ["ever", "now", "lastVisit", "yardstick", "before"];
-
-const among = (mark: Mark, ...families: (keyof Families)[]) =>
-  families.some((family) => isOf(mark, family));
-const isShape = (mark: Mark) =>
-  among(mark, "ask", "by", "order", "change", "role") || SHAPE_FLAGS.includes(mark);
-const namesTopic = ({ marks, conditions, facets }: Meaning) =>
-  marks.some((mark) => isOf(mark, "noun")) ||
-  conditions.length > 0 ||
-  dimensionsOf(facets).some((each) => !["store", "person", "weekday", "part"].includes(each));
-
-/** The later question's own parts, and the earlier one's wherever it has none. */
-function over(earlier: Meaning, later: Meaning): Meaning {
-  const own = <Part>(mine: Part[], theirs: Part[]) => (mine.length > 0 ? mine : theirs);
-  const replaced = (["stat", "order", "change", "by"] as const).filter((family) =>
-    later.marks.some((mark) => isOf(mark, family)),
-  );
-  const isRedated =
-    later.periods.length > 0 || later.marks.some((mark) => DATE_FLAGS.includes(mark));
-  const kept = earlier.marks.filter(
-    (mark) => !among(mark, ...replaced) && !(isRedated && DATE_FLAGS.includes(mark)),
-  );
-  return {
-    marks: uniq([...kept, ...later.marks]),
-    conditions: own(later.conditions, earlier.conditions),
-    facets: { ...omit(earlier.facets, dimensionsOf(later.except)), ...later.facets },
-    except: { ...omit(earlier.except, dimensionsOf(later.facets)), ...later.except },
-    periods: isRedated ? later.periods : earlier.periods,
-    bounds: own(later.bounds, earlier.bounds),
-    most: later.most ?? earlier.most,
-  };
-}
-
-const unshaped = (meaning: Meaning): Meaning => ({
-  ...meaning,
-  marks: meaning.marks.filter((mark) => !isShape(mark)),
-  most: meaning.marks.includes("lastVisit") ? meaning.most : undefined,
-});
-
-/** Only where and when, with the shape of the question if that is wanted. */
-function withoutTopic(meaning: Meaning, keepsShape: boolean, ...alsoKept: Dimension[]): Meaning {
-  const isKept = (mark: Mark) =>
-    mark === "ever" || (keepsShape && isShape(mark) && mark !== "ask:fix");
-  return {
-    ...{ conditions: [], bounds: [], most: keepsShape ? meaning.most : undefined },
-    periods: keepsShape ? meaning.periods : meaning.periods.slice(0, 1),
-    marks: meaning.marks.filter(isKept),
-    facets: pick(meaning.facets, ["store", ...alsoKept]),
-    except: pick(meaning.except, ["store"]),
-  };
-}
+/** Subjects that are two views of the same records. */
+const KIN: Partial<Record<Subject, Subject>> = { items: "inspections", checks: "readings" };
 
 /** The dimensions that the question's pronouns point to, unless it names them itself. */
 function referredTo(clues: Clues): Dimension[] {
@@ -95,17 +24,35 @@ function referredTo(clues: Clues): Dimension[] {
   return clues.has("refer:place") || asksToSee ? ["store", "person"] : [];
 }
 
+/** The part of the last answer's focus that the question is about. */
+function pointedAt({ focus, subject }: Thread, clues: Clues) {
+  // Whoever made a record, or runs a store, is "he" or "she", and never "it" or "there".
+  const isBystander = (focus.day && focus.store) || !subject;
+  const known = isBystander && !clues.has("refer:person") ? omit(focus, ["person"]) : focus;
+  const asksWithin =
+    clues.all("by").length > 0 && clues.all("order").length === 0 && !namesTopic(clues.meaning) && !clues.has("each", "also", "rank", "chain", "compare", "none");
+  if (asksWithin) return omit(known, clues.all("by"));
+  const isAcrossStores = clues.has("refer:thing") && clues.has("by:store");
+  return pick(known, isAcrossStores ? ["item", "category"] : referredTo(clues));
+}
+
+/** What "all stores", "all day" and "overall" stop narrowing by. */
+function widenedBy(clues: Clues, { facets }: Meaning): Dimension[] {
+  const widened = clues.all("by");
+  if (clues.has("chain") && !clues.has("compare")) widened.push("store");
+  if (clues.has("allDay")) widened.push("part");
+  if (!clues.has("overall") || widened.length > 0) return widened;
+  if (facets.part || facets.weekday || facets.category) return ["part", "weekday", "category"];
+  const [only, another] = dimensionsOf(omit(facets, clues.has("refer:place") ? ["store"] : []));
+  if (another) notFollowed();
+  return only && facets[only]?.length === 1 ? [only] : [];
+}
+
 /** The earlier question, less what the later one moves away from. */
-function carriedOver({ meaning, focus }: Thread, clues: Clues): Meaning {
-  const pointed = pick(
-    focus,
-    clues.has("refer:thing") && clues.has("by:store") ? ["item", "category"] : referredTo(clues),
-  );
+function carriedOver(thread: Thread, clues: Clues): Meaning {
+  const { meaning, focus } = thread;
+  const pointed = pointedAt(thread, clues);
   const named = dimensionsOf({ ...pointed, ...clues.meaning.facets });
-  const widened: Dimension[] = [
-    ...clues.all("by"),
-    ...(clues.has("chain") && !clues.has("compare") ? (["store"] as const) : []),
-  ];
   const earlier = new Clues(meaning);
   const isNarrowed =
     dimensionsOf(pointed).length > 0 ||
@@ -119,7 +66,7 @@ function carriedOver({ meaning, focus }: Thread, clues: Clues): Meaning {
   const kept =
     clues.has("rank", "peers") && clues.all("refer").length > 0
       ? base.facets
-      : omit(base.facets, widened);
+      : omit(base.facets, widenedBy(clues, meaning));
   return { ...base, facets: { ...kept, ...pointed } };
 }
 
@@ -134,31 +81,6 @@ function countOrFigure(earlier: Clues): Mark[] {
   if (earlier.has("order:fastest", "order:slowest")) return ["stat:duration"];
   if (earlier.has("order:latest")) return ["order:latest"];
   return earlier.has("ask:fix") ? ["ask:fix"] : ["ask:how"];
-}
-
-/** "Compare that with Riverside" and "and the month before?" build on what was named. */
-function joined(earlier: Meaning, later: Meaning, today: string): Meaning {
-  const clues = new Clues(later);
-  const [period = lastDays(USUAL_DAYS, today)] = earlier.periods;
-  const compares = clues.has("compare", "comparative") || clues.all("change").length > 0;
-  if (clues.has("before") && later.periods.length === 0) {
-    const marks = later.marks.filter((mark) => mark !== "before");
-    return {
-      ...later,
-      marks,
-      periods: compares ? [period, oneBefore(period)] : [oneBefore(period)],
-    };
-  }
-  if (!compares) return later;
-  const facets = { ...later.facets };
-  for (const each of dimensionsOf(facets)) {
-    const named = facets[each] ?? [];
-    if (named.length === 1)
-      facets[each] = uniqWith([...(earlier.facets[each] ?? []), ...named], isEqual);
-  }
-  const periods =
-    later.periods.length === 1 ? [...earlier.periods.slice(0, 1), ...later.periods] : later.periods;
-  return { ...later, facets, periods };
 }
 
 function followsOn(clues: Clues, thread: Thread): boolean {
@@ -205,35 +127,47 @@ function followsOn(clues: Clues, thread: Thread): boolean {
   return !standsAlone;
 }
 
-/** "The first one" is what the last answer singled out. Failing that, its mark stays unused. */
-function withFirstListed(meaning: Meaning, thread: Thread | null): Meaning {
-  const isSingledOut = dimensionsOf(thread?.focus ?? {}).some(
-    (each) => thread?.focus[each]?.length === 1 && thread.meaning.facets[each]?.length !== 1,
-  );
-  return isSingledOut ? { ...meaning, marks: without(meaning.marks, "firstListed") } : meaning;
+/** A new topic keeps the stores and dates, and within the same records their other narrowings too. */
+function withNewTopic(earlier: Meaning, later: Meaning, { subject }: Thread, keepsShape: boolean) {
+  const clues = new Clues(later);
+  const next = fittingSubject(clues);
+  const isKin = next && subject ? (KIN[next] ?? next) === (KIN[subject] ?? subject) : clues.has("noun:target");
+  const kept: Dimension[] = isKin || clues.has("also", "refer:person") ? ["person"] : [];
+  if (clues.has("refer:thing")) kept.push("item", "equipment");
+  if (isKin && !clues.has("refer:place"))
+    kept.push("equipment", "lane", "checklist", "food", ...(next ? (["part", "weekday"] as const) : []));
+  if (next === "items") kept.push("category");
+  const base = withoutTopic(earlier, keepsShape, ...kept);
+  const isSameVisit = isKin && earlier.marks.includes("lastVisit") && !clues.has("noun:inspection", "stat:mean") && clues.all("change").length === 0 && !clues.has("order:most", "repeat");
+  if (isSameVisit) Object.assign(base, { marks: [...base.marks, "lastVisit"], most: earlier.most });
+  const merged = over(base, later);
+  const undated = { ...merged, periods: later.periods };
+  return clues.has("order:latest") ? [undated] : [merged, undated];
 }
 
-/** What a question may mean after the one before it, likeliest first. */
-export function readingsOf(said: Meaning, thread: Thread | null, today: string): Meaning[] {
-  const meaning = withFirstListed(said, thread);
-  const clues = new Clues(meaning);
-  if (!thread) {
-    if (clues.has("refer:person") && !clues.touches("person")) askBack("Who do you mean?");
-    if (
-      clues.has("refer:place") &&
-      !clues.touches("store", "person", "piece") &&
-      !clues.has("ask:who", "chain")
-    )
-      askBack("Which store do you mean?");
-    return [meaning];
-  }
-  if (!followsOn(clues, thread)) return [meaning];
-  if (thread.awaitsReply) {
-    const marks = thread.meaning.marks.filter((mark) => mark !== "noun:safety");
-    return [over({ ...thread.meaning, marks }, meaning)];
-  }
+/** A whole question that names no stores is still about those under discussion. */
+function inSameScope(clues: Clues, thread: Thread): Meaning[] {
+  const { meaning } = clues;
+  const isOrdered = clues.all("order").some((order) => order !== "latest" && order !== "earliest") && !clues.has("vague", "comparative");
+  const isOfParts = clues.all("by").length > 0 || clues.has("noun:item", "noun:problem", "ask:fix") || clues.says("failed");
+  const isOfAll =
+    clues.touches("store", "person") ||
+    clues.has("chain", "us", "weHave", "me", "peers", "rank", "ask:help") ||
+    (clues.has("overall") && !thread.meaning.facets.category) ||
+    (isOrdered && (clues.has("ask:who") || !isOfParts) && thread.meaning.facets.store?.length === 1);
+  if (isOfAll || thread.awaitsReply) return [meaning];
+  if (thread.meaning.facets.store && meaning.periods.length > 0)
+    askBack("For the same store as before, or for all your stores?", ["The same store", "All stores"]);
+  const periods = clues.has("past") || clues.says("failed") || clues.all("ask").length === 0 ? thread.meaning.periods : [];
+  const marks = thread.meaning.marks.filter((mark) => mark !== "ever");
+  const keepsShape = clues.all("ask").length + clues.all("stat").length + clues.all("by").length === 0 && marks.includes("compare");
+  return withNewTopic({ ...thread.meaning, marks, periods }, meaning, thread, keepsShape);
+}
 
+function followUpReadings(clues: Clues, thread: Thread, today: string): Meaning[] {
+  const { meaning } = clues;
   const earlier = carriedOver(thread, clues);
+  if (clues.has("refer:person") && !earlier.facets.person) requireReferents(meaning);
   const later = joined(earlier, meaning, today);
   const hasOwnShape =
     clues.all("ask").length + clues.all("stat").length + clues.all("by").length > 0 ||
@@ -245,25 +179,33 @@ export function readingsOf(said: Meaning, thread: Thread | null, today: string):
   const isListed = clues.has("ask:which", "ask:what", "ask:when") && clues.all("by").length === 0;
   const reshaped = hasOwnShape && !isReordered ? unshaped(earlier) : earlier;
   const dropsStat = isListed && !clues.has("order:most", "order:least");
-  const sameTopic = over(
-    {
-      ...reshaped,
-      marks: reshaped.marks.filter(
-        (mark) => !(dropsStat && isOf(mark, "stat") && mark !== "stat:rate"),
-      ),
-    },
-    later,
-  );
-  const newTopic = (...alsoKept: Dimension[]) =>
-    over(withoutTopic(earlier, !hasOwnShape, ...alsoKept), later);
-  if (clues.has("ask:fix", "ask:manager", "ask:staff") && !clues.has("refer:thing"))
-    return [newTopic(), { ...newTopic(), periods: later.periods }];
+  const marks = reshaped.marks.filter((mark) => !(dropsStat && isOf(mark, "stat") && mark !== "stat:rate"));
+  const sameTopic = over({ ...reshaped, marks }, later);
+  const newTopic = withNewTopic(earlier, later, thread, !hasOwnShape);
+
+  if (clues.has("ask:manager", "ask:staff")) return newTopic;
+  if (clues.has("ask:fix") && !clues.has("refer:thing", "refer:records")) return newTopic;
   // "Which store is fastest?" makes sense by itself after a question about flags.
   if (!namesTopic(meaning))
-    return clues.all("order").length > 0 && hasOwnShape ? [sameTopic, meaning] : [sameTopic];
+    return clues.all("order").length > 0 && clues.has("by:store", "ask:who") ? [sameTopic, meaning] : [sameTopic];
+  if (clues.has("refer:records")) return [sameTopic];
+  return clues.all("noun").length > 0 ? newTopic : [sameTopic, ...newTopic];
+}
 
-  const undated = { ...newTopic(), periods: later.periods };
-  const hasOwnNoun = clues.all("noun").length > 0 && !clues.has("refer:records");
-  const related = newTopic("person", "equipment", "lane", "part", "checklist");
-  return hasOwnNoun ? [related, newTopic(), undated] : [sameTopic, newTopic("person"), undated];
+/** What a question may mean after the one before it, likeliest first. */
+export function readingsOf(said: Meaning, thread: Thread | null, today: string): Meaning[] {
+  const meaning = withPointersResolved(said, thread);
+  const clues = new Clues(meaning);
+  if (thread?.declined && followsOn(clues, thread) && !clues.has("by:store", "any"))
+    throw new Declined("I can’t answer that, since it builds on a question that I did not answer. Ask it in full.");
+  if (!thread || thread.declined) return [requireReferents(meaning)];
+  if (!followsOn(clues, thread)) return inSameScope(clues, thread);
+  if (!thread.awaitsReply) return followUpReadings(clues, thread, today);
+
+  const marks = thread.meaning.marks.filter((mark) => mark !== "noun:safety");
+  const facets = { ...(clues.has("refer:place", "also") && !clues.has("chain") && thread.focus), ...thread.meaning.facets };
+  const completed = over({ ...thread.meaning, marks, facets }, meaning);
+  // A reply that says nothing, such as "the other", leaves the question open.
+  if (isEqual(omit(completed, ["marks"]), omit(over(thread.meaning, thread.meaning), ["marks"])) && !clues.has("chain") && !namesTopic(meaning)) notFollowed();
+  return [completed];
 }

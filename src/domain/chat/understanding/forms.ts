@@ -2,19 +2,21 @@ import { uniq } from "es-toolkit/array";
 import { daysBetween } from "../../calendar";
 import { periodBefore } from "../../reports/period";
 import { notFollowed } from "../declined";
-import { isTested, standsNow, type Dimension, type Measure, type MeasureQuery } from "../query";
+import { isDuty, isTested, isTime, standsNow, type Dimension, type Measure, type MeasureQuery } from "../query";
 import type { Clues } from "./clues";
 import { sideBySide, type Horizon } from "./dates";
-import { againstTarget, groupsForm, impliedGrouping, isTime } from "./groupForms";
-import { isDuty, type Asked } from "./measure";
+import { againstTarget, groupsForm, impliedGrouping } from "./groupForms";
+import type { Asked } from "./measure";
 import { firstEnd, wayMoved } from "./ordering";
 import { datedForm, extremeForm, ranksRecords } from "./recordForms";
 
 const DAYS_IN_A_SERIES = 14;
+
 /** Nobody can be named for a check that was missed, and "who is slowest" asks for a store. */
 function isPersonal(measure: Measure, clues: Clues): boolean {
   const { subject, stat, conditions } = measure;
   if (subject === "actions") return true;
+  if (subject === "fixes" || subject === "signals") return false;
   if (isDuty(subject))
     return (
       subject !== "logs" &&
@@ -131,6 +133,9 @@ function changeForm(
     if (clues.all("change").length > 0) clues.take("order:most", "order:top");
     return { ...measure, ...periods, form: "change", by, way, most: clues.takePart("most") };
   }
+  // "Which improved more?" needs two things to choose from.
+  const isChoice = clues.has("ask:which", "ask:who") && clues.has("comparative");
+  if ((by && !clues.has("each")) || (isChoice && (!dates.against || clues.all("change").length > 0))) notFollowed();
   if (dates.against) firstEnd(clues, measure);
   const step =
     daysBetween(periods.against.from, periods.range.to) < DAYS_IN_A_SERIES ? "day" : "week";
@@ -165,6 +170,8 @@ function plainForm({ measure: asked }: Asked, clues: Clues): MeasureQuery {
   const namesRecords =
     clues.has("noun:inspection", "noun:grade", "noun:reading", "noun:temperature") ||
     measure.subject === "actions";
+  if (measure.subject === "signals" && clues.all("stat").length === 0)
+    return { ...measure, form: "records", sort: "at", first: "highest" };
   const wantsList =
     clues.all("stat").length === 0 &&
     !clues.has("ask:how", "ask:whether") &&

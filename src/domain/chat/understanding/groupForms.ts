@@ -5,6 +5,7 @@ import {
   betterEnd,
   isGood,
   isTested,
+  isTime,
   type Bound,
   type Dimension,
   type MeasureQuery,
@@ -19,8 +20,6 @@ const ALL: Bound = { is: "exactly", value: 100 };
 const REPEATED: Bound = { is: "at least", value: 2 };
 
 const askForLane = () => askBack("Which lane do you mean?", Object.values(LANE_NAMES));
-
-export const isTime = (by?: Dimension) => by === "day" || by === "week" || by === "month";
 
 /** What is ranked when the question does not say. */
 export function impliedGrouping({ measure, having }: Asked, clues: Clues): Dimension | undefined {
@@ -43,6 +42,8 @@ export function impliedGrouping({ measure, having }: Asked, clues: Clues): Dimen
     (isRanked || clues.all("stat").length === 0) &&
     !clues.has("ask:when")
   )
+    return "item";
+  if (subject === "fixes" && isRanked && !facets.item && clues.has("noun:item", "noun:action", "noun:problem", "ask:what") && measure.stat === "count")
     return "item";
   if (subject === "readings" && isRanked && (facets.equipment || isOneStore)) return "piece";
   if (isOneStore && isOrdered && isRanked)

@@ -5,6 +5,7 @@ import { toCelsius, type Unit } from "../../temperature";
 import type { ChatSources } from "../chatSources";
 import { notFollowed, notRecorded } from "../declined";
 import {
+  isDuty,
   isGood,
   isTested,
   type Bound,
@@ -13,14 +14,15 @@ import {
   type Stat,
   type Subject,
 } from "../query";
-import type { SaidBound } from "../reading/meaning";
+import type { Noun, SaidBound } from "../reading/meaning";
 import { lastDays } from "../reading/periods";
 import { asksHowLong, frameActions } from "./actionFrames";
 import type { Clues } from "./clues";
 import { datesOf, type Dates, type Horizon } from "./dates";
 import { conditionsOf } from "./subjects";
 
-export const isDuty = (subject: Subject) => ["checks", "checklists", "logs"].includes(subject);
+/** The subjects whose records have an amount to average, and what one record is called. */
+const MEASURED: Partial<Record<Subject, Noun>> = { inspections: "inspection", timings: "timing", readings: "reading" };
 
 /** What goes without saying: "nozzles" means their fails, and "best at logs" means on time. */
 function withImplied(subject: Subject, said: Condition[], clues: Clues): Condition[] {
@@ -44,8 +46,14 @@ function withImplied(subject: Subject, said: Condition[], clues: Clues): Conditi
     if (clues.has("noun:score") && !isScored) notFollowed();
     return [...said, { state: "failed", negated: isScored }];
   }
-  if (subject === "readings" && said.length === 0 && (isJudged || clues.has("noun:problem")))
-    return [{ state: "flagged" }];
+  if (said.length === 0) {
+    const isProbed = subject === "readings" || subject === "food";
+    if (isProbed && (isJudged || clues.has("noun:problem"))) return [{ state: "flagged" }];
+    if (clues.has("now") && clues.meaning.facets.food?.join() === "cooling") return [{ state: "cooling" }];
+    // Lanes have different targets, so the worst is not the one that takes longest.
+    const comparesLanes = clues.has("by:lane") || clues.contrasts().includes("lane");
+    if (comparesLanes && clues.has("order:best", "order:worst")) return [{ state: "overTarget", negated: true }];
+  }
   if (
     subject === "inspections" &&
     said.some(({ state, negated }) => state === "critical" && !negated)
@@ -148,10 +156,11 @@ function statOf(measure: Measure, clues: Clues): Stat {
       clues.has("rank", "compare", "ask:how", "each");
     return isMerit && isJudged && !isCounted ? "rate" : "count";
   }
-  if (subject === "actions" || isDuty(subject) || isCounted) return "count";
-  const onlyRecords = { inspections: "inspection", timings: "timing", readings: "reading" }[
-    subject as string
-  ];
+  const onlyRecords = MEASURED[subject];
+  // Food's temperatures are listed, but never averaged or ranked.
+  const isShaped = clues.all("order").some((order) => order !== "latest") || clues.all("by").length + clues.all("change").length > 0 || clues.has("compare", "rank");
+  if (subject === "food" && clues.has("noun:temperature") && isShaped && !isCounted) notFollowed();
+  if (!onlyRecords || isCounted) return "count";
   const isJudged =
     clues.has(
       "stat:mean",
@@ -259,8 +268,8 @@ export function measureOf(
     !dates.given &&
     subject !== "inspections"
   ) {
-    // Yesterday's checklists can still be finished.
-    const isWaiting = measure.conditions.some(({ state }) => state === "overdue");
+    // Yesterday's checklists can still be finished, and its batches may still be cooling.
+    const isWaiting = measure.conditions.some(({ state }) => state === "overdue" || state === "cooling");
     if (isWaiting || clues.all("stat").every((each) => each === "count"))
       measure.range = lastDays(isWaiting ? 2 : 1, horizon.today);
   }

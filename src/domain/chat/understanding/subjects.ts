@@ -1,8 +1,7 @@
-import { omit } from "es-toolkit/object";
 import { notFollowed } from "../declined";
-import type { Condition, Dimension, State, Subject } from "../query";
-import type { Meaning, Noun, SaidState } from "../reading/meaning";
-import { Clues } from "./clues";
+import { OF_EVERY_RECORD, type Condition, type Dimension, type State, type Subject } from "../query";
+import type { Noun, SaidState } from "../reading/meaning";
+import type { Clues } from "./clues";
 
 interface Profile {
   /** Whether anything in the question points to this subject. */
@@ -13,7 +12,6 @@ interface Profile {
   states: Partial<Record<SaidState, State | `not ${State}` | null>>;
 }
 
-const EVERYWHERE: Dimension[] = ["store", "weekday", "day", "week", "month"];
 const DUTY_STATES: Profile["states"] = {
   done: "done",
   onTime: "onTime",
@@ -46,6 +44,7 @@ function failsItems(clues: Clues): boolean {
     !clues.has("comparative")
   )
     return true;
+  if (clues.says("passed")) return asksWhat && clues.has("ask:what");
   if (!clues.says("failed")) return false;
   if (clues.has("noun:problem") || clues.touches("category") || (asksWhat && clues.has("ask:what")))
     return true;
@@ -56,6 +55,30 @@ function failsItems(clues: Clues): boolean {
 
 /** In the order in which they are tried. */
 const PROFILES: Record<Subject, Profile> = {
+  fixes: {
+    isMeant: (clues) => clues.says("cameBack"),
+    nouns: ["action", "item", "problem"],
+    dimensions: ["item", "category", "equipment"],
+    states: { cameBack: "cameBack", verified: null, done: null },
+  },
+  signals: {
+    isMeant: (clues) => clues.has("noun:signal"),
+    nouns: ["signal", "log", "reading", "temperature", "problem"],
+    dimensions: ["signal"],
+    states: {},
+  },
+  food: {
+    // "How much chicken do we have?" is not about its checks.
+    isMeant: (clues) =>
+      clues.has("noun:food") ||
+      (clues.touches("food") && (clues.has("did") || clues.all("noun").length + clues.meaning.conditions.length > 0)),
+    nouns: ["food", "check", "temperature", "log", "problem"],
+    dimensions: ["food", "person", "part"],
+    states: {
+      ...{ flagged: "flagged", failed: "flagged", missed: "flagged", passed: "metLimit" },
+      ...{ tooWarm: "tooWarm", tooCold: "tooCold", done: null },
+    },
+  },
   items: {
     isMeant: failsItems,
     nouns: ["item", "inspection", "problem", "score"],
@@ -157,18 +180,22 @@ const PROFILES: Record<Subject, Profile> = {
 function fits({ nouns, dimensions, states }: Profile, clues: Clues): boolean {
   return (
     clues.all("noun").every((noun) => nouns.includes(noun)) &&
-    clues.dimensions().every((each) => EVERYWHERE.includes(each) || dimensions.includes(each)) &&
+    clues.dimensions().every((each) => OF_EVERY_RECORD.includes(each) || dimensions.includes(each)) &&
     clues.meaning.conditions.every(({ state }) => state in states)
   );
 }
 
-/** The subject that accounts for every noun, state and dimension. Null if none is pointed to. */
+const pointedTo = (clues: Clues) =>
+  (Object.keys(PROFILES) as Subject[]).filter((each) => PROFILES[each].isMeant(clues));
+
+/** The subject that accounts for every noun, state and dimension. */
+export const fittingSubject = (clues: Clues) =>
+  pointedTo(clues).find((each) => fits(PROFILES[each], clues));
+
+/** Null if none is pointed to. If one is, and none fits, it declines. */
 export function subjectOf(clues: Clues): Subject | null {
-  const meant = (Object.keys(PROFILES) as Subject[]).filter((each) =>
-    PROFILES[each].isMeant(clues),
-  );
-  if (meant.length === 0) return clues.meaning.conditions.length > 0 ? notFollowed() : null;
-  return meant.find((each) => fits(PROFILES[each], clues)) ?? notFollowed();
+  const needsOne = pointedTo(clues).length + clues.meaning.conditions.length > 0;
+  return fittingSubject(clues) ?? (needsOne ? notFollowed() : null);
 }
 
 /** The states that the question names, as the subject's records have them. */
@@ -185,45 +212,3 @@ export function conditionsOf(subject: Subject, clues: Clues): Condition[] {
   });
 }
 
-const ITEM_TWINS: Record<string, string> = {
-  drive_thru: "drive-thru-time",
-  window: "window-time",
-  kitchen: "kitchen-time",
-  "Hot holding": "hot-holding",
-};
-const CHECKLIST_TWINS: Record<string, string> = { breakfast: "opening", dinner: "closing" };
-
-/** Some words name one thing among timings, and another among inspections or checklists. */
-export function inContext(meaning: Meaning, itemIds: readonly string[]): Meaning {
-  const clues = new Clues(meaning);
-  const { facets, marks } = meaning;
-  const without = (...gone: string[]) => marks.filter((mark) => !gone.includes(mark));
-  const twinsOf = (named: string[][], twins: Record<string, string>) =>
-    named.map(([value = ""]) => [twins[value] ?? notFollowed()]);
-
-  if (facets.item) return { ...meaning, facets: omit(facets, ["category"]) };
-  const isInspected = clues.has("noun:item", "noun:inspection");
-  const twinned =
-    (isInspected || !clues.has("noun:target") ? facets.lane : undefined) ??
-    (isInspected ? facets.equipment : undefined);
-  if (twinned && clues.says("failed", "passed")) {
-    const item = twinsOf(twinned, ITEM_TWINS);
-    if (!item.flat().every((id) => itemIds.includes(id))) notFollowed();
-    const others = omit(facets, [facets.lane ? "lane" : "equipment"]);
-    return { ...meaning, marks: without("noun:time"), facets: { ...others, item } };
-  }
-  const isScored =
-    isInspected || clues.has("noun:score") || clues.touches("category") || clues.says("failed");
-  if (clues.has("noun:speed") && isScored && !clues.has("noun:time", "joined")) {
-    const category = [...(facets.category ?? []), ["speed"]];
-    return { ...meaning, marks: without("noun:speed"), facets: { ...facets, category } };
-  }
-  if (facets.part && (facets.checklist || clues.has("noun:checklist"))) {
-    const checklist = facets.checklist ?? twinsOf(facets.part, CHECKLIST_TWINS);
-    return { ...meaning, facets: { ...omit(facets, ["part"]), checklist } };
-  }
-  // Every critical item and every temperature is a matter of food safety.
-  if (clues.says("critical", "flagged") || clues.has("noun:check"))
-    return { ...meaning, marks: without("noun:safety") };
-  return meaning;
-}

@@ -7,8 +7,9 @@ import { lastDays } from "../reading/periods";
 import { Clues } from "./clues";
 import { datesOf, USUAL_DAYS, type Horizon } from "./dates";
 import { formOf } from "./forms";
+import { inContext } from "./inContext";
 import { measureOf } from "./measure";
-import { inContext, subjectOf } from "./subjects";
+import { subjectOf } from "./subjects";
 
 /** The stores named, for an answer that can use only these other dimensions. */
 function scopeOf(clues: Clues, { today }: Horizon, ...usable: Dimension[]): Scope {

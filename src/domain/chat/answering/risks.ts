@@ -1,0 +1,115 @@
+import { RISK_ADVICE } from "../../coach/advice";
+import { inspectionPath, recordsPath, rollupIdsOf } from "../../coach/evidence";
+import type { Fact } from "../../coach/fact";
+import { data, link, say, strong } from "../../coach/phrase";
+import { periodBefore } from "../../reports/period";
+import { risksOf, type RiskReason, type StoreAtRisk } from "../../reports/risk";
+import { counted } from "../../wording";
+import type { Scope, StoreQuery } from "../query";
+import { listOfFirst, paragraph, type Answer } from "./answer";
+import type { Desk } from "./desk";
+import { remark } from "./figureText";
+import { plainMeasure, SHOWN, whyAnswer, worstBy } from "./reasons";
+
+const RISKS_SHOWN = 6;
+
+function reasonText({ kind, text }: RiskReason, { store, latest }: StoreAtRisk, { range }: Scope) {
+  if (kind === "lowGrade")
+    return link(text, latest ? inspectionPath(latest) : `/stores/${store.id}`);
+  return link(
+    text,
+    recordsPath(range, { show: kind === "nothingLogged" ? "logsDue" : kind }, store.id),
+  );
+}
+
+function riskFact(risk: StoreAtRisk, scope: Scope, desk: Desk, reasons = risk.reasons): Fact {
+  const told = reasons.flatMap(
+    (reason, index) => say`${index ? "; " : ""}${reasonText(reason, risk, scope)}`,
+  );
+  return {
+    kind: "risk",
+    says: say`${strong(data(risk.store.name))}, ${risk.level} risk: ${told}.`,
+    figures: Object.fromEntries(reasons.map(({ kind, count }) => [kind, count.current])),
+    recordIds: [
+      ...rollupIdsOf(desk.sources.org.id, risk.days.current),
+      ...risk.overdueActions.map(({ id }) => id),
+    ],
+  };
+}
+
+const ALL_CLEAR = remark(say`Nothing in the records is a cause for concern.`);
+const focusOn = (risk?: { store: { id: string } }) => (risk ? { store: [[risk.store.id]] } : {});
+
+export async function riskAnswer(
+  query: Extract<StoreQuery, { form: "risk" }>,
+  desk: Desk,
+): Promise<Answer> {
+  const { range, first, most, explained } = query;
+  const report = await desk.report(query);
+  const risks = risksOf(report);
+  const atRisk = new Set(risks.map(({ store }) => store.id));
+  const clear = report.stores.filter(({ store }) => !store.archived && !atRisk.has(store.id));
+  const ordered = first === "highest" ? risks : [...clear, ...[...risks].reverse()];
+  const [leader] = ordered;
+  const high = risks.filter(({ level }) => level === "high").length;
+  const headline =
+    leader &&
+    report.stores.length > 1 &&
+    remark(
+      say`${counted(high, "store is", "stores are")} at high risk, and ${counted(clear.length, "has", "have")} nothing against ${clear.length === 1 ? "it" : "them"}. From the ${first} risk:`,
+    );
+  const factFor = (each: (typeof ordered)[number]) =>
+    "reasons" in each
+      ? riskFact(each as StoreAtRisk, query, desk)
+      : remark(say`${strong(data(each.store.name))}: no cause for concern.`);
+  const sections = [
+    paragraph(leader ? headline : ALL_CLEAR),
+    ...listOfFirst(ordered.slice(0, most), factFor, { most: most ?? RISKS_SHOWN }),
+  ];
+  const pointers = { focus: focusOn(leader), listed: ordered.slice(0, most ?? RISKS_SHOWN).map(focusOn) };
+  if (!explained) return { ranges: [range], ...pointers, sections };
+
+  const scope = { ...query, facets: query.facets.store ? query.facets : focusOn(leader) };
+  const score = await whyAnswer(
+    { ...plainMeasure(scope, "inspections"), form: "why", against: periodBefore(range) },
+    desk,
+  );
+  const hasFlags = leader && leader.figures.current.flags > 0;
+  const equipment = hasFlags
+    ? await worstBy(plainMeasure(scope, "readings", "flagged"), "piece", desk)
+    : [];
+  return {
+    ranges: score.ranges,
+    ...pointers,
+    sections: [...sections, ...equipment, ...score.sections],
+  };
+}
+
+export async function prioritiesAnswer(
+  query: Extract<StoreQuery, { form: "priorities" }>,
+  desk: Desk,
+): Promise<Answer> {
+  const risks = risksOf(await desk.report(query));
+  const [worst] = risks;
+  // Among several stores, each one's weightiest reason. In one store, each of its reasons.
+  const steps =
+    risks.length > 1
+      ? risks.map((risk) => ({ risk, reasons: risk.reasons.slice(0, SHOWN) }))
+      : risks.flatMap((risk) => risk.reasons.map((reason) => ({ risk, reasons: [reason] })));
+  const shown = steps.slice(0, query.most ?? SHOWN);
+  const facts = shown.map(({ risk, reasons }) => ({
+    ...riskFact(risk, query, desk, reasons),
+    advice: reasons.slice(0, 1).map(({ kind }) => RISK_ADVICE[kind]),
+  }));
+  const hasFlags = risks.length === 1 && worst && worst.figures.current.flags > 0;
+  return {
+    ranges: [query.range],
+    focus: focusOn(worst),
+    listed: risks.length > 1 ? shown.map(({ risk }) => focusOn(risk)) : [],
+    sections: [
+      worst ? { heading: "Fix first", layout: "numbered", facts } : paragraph(ALL_CLEAR),
+      ...(hasFlags ? await worstBy(plainMeasure(query, "readings", "flagged"), "piece", desk) : []),
+      ...(await worstBy(plainMeasure(query, "items", "failed"), "item", desk)),
+    ],
+  };
+}

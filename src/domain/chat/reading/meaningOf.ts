@@ -1,0 +1,65 @@
+import { uniq, uniqWith } from "es-toolkit/array";
+import { isEqual } from "es-toolkit/predicate";
+import type { ChatSources } from "../chatSources";
+import { notFollowed, notRecorded } from "../declined";
+import type { Dimension } from "../query";
+import { settledTags, touches, type Placed } from "./grammar";
+import { emptyMeaning, holds, isOf, type Meaning } from "./meaning";
+import type { Token } from "./tokens";
+
+const LONGEST_LIST = 25;
+
+/** A bare number can only be the length of a list: "worst 3", "3 slowest", "which 2 stores". */
+function listLength(number: number, here: Placed, last?: Placed, next?: Placed): number {
+  const orders = (other?: Placed) =>
+    isOf(other?.tag, "order") || other?.tag === "lastVisit" || other?.tag === "ask:fix";
+  const fits = Number.isInteger(number) && number >= 1 && number <= LONGEST_LIST;
+  const isLength = (orders(last) && touches(last, here)) || orders(next) || isOf(next?.tag, "by");
+  return fits && isLength && !/^(store|location|number)$/.test(here.before)
+    ? number
+    : notFollowed();
+}
+
+/** Everything that the words say. A word that means nothing declines the question. */
+export function meaningOf(tokens: readonly Token[], sources: ChatSources): Meaning {
+  const strange = tokens.filter(({ tags }) => !tags || tags.includes("foreign"));
+  if (strange.length > 0) notRecorded(uniq(strange.map(({ text }) => text)));
+  const placed = settledTags(tokens, sources);
+
+  const opener = tokens.find(({ text }) => text !== "so")?.text ?? "";
+  const meaning = emptyMeaning();
+  const { marks } = meaning;
+  if (tokens.some(({ text }) => text === "just" || text === "only")) marks.push("only");
+  if (/^(and|but|just|only|then)$/.test(opener)) marks.push("also");
+  if (/^(is|are|was|were|do|does|did|has|have|any)\b/.test(opener)) marks.push("ask:whether");
+  let negating = false;
+  let excepting: Dimension | "next" | null = null;
+
+  for (const [at, here] of placed.entries()) {
+    const { tag } = here;
+    if (holds(tag, "facet")) {
+      excepting = excepting === "next" || excepting === tag.facet ? tag.facet : null;
+      const into = excepting ? meaning.except : meaning.facets;
+      into[tag.facet] = uniqWith([...(into[tag.facet] ?? []), tag.values], isEqual);
+      continue;
+    }
+    if (excepting === "next") notFollowed();
+    excepting = tag === "except" ? "next" : null;
+    if (tag === "not") negating = true;
+    else if (holds(tag, "state")) {
+      if (placed[at - 1]?.tag === "or" && meaning.conditions.length > 0) marks.push("or");
+      meaning.conditions.push({ state: tag.state, negated: negating !== Boolean(tag.negated) });
+      negating = false;
+    } else if (holds(tag, "period")) meaning.periods.push(tag.period);
+    else if (holds(tag, "bound")) meaning.bounds.push(tag.bound);
+    else if (holds(tag, "place")) meaning.place = meaning.place === undefined ? tag.place : notFollowed();
+    else if (holds(tag, "number")) {
+      if (meaning.most !== undefined) notFollowed();
+      const isEveryStore = here.before === "all" && placed[at + 1]?.tag === "by:store";
+      if (!isEveryStore)
+        meaning.most = listLength(tag.number, here, placed[at - 1], placed[at + 1]);
+    } else if (typeof tag === "string" && tag !== "except" && tag !== "or") marks.push(tag);
+  }
+  if (excepting === "next") notFollowed();
+  return { ...meaning, marks: uniq(marks), conditions: uniqWith(meaning.conditions, isEqual) };
+}

@@ -1,0 +1,67 @@
+/** Turns of phrase whose words would each be read as something else. */
+const REPHRASINGS: [RegExp, string][] = [
+  [/\bthis (morning|afternoon|evening)\b/g, "today $1"],
+  [/\btonight\b/g, "today night"],
+  [/\blast night\b/g, "yesterday night"],
+  [/^(ok|okay|well|great|good(?! morning)|cool(?! down)|alright|right(?! now)|now|first(?= wh| how| show| tell))\b(?= .)/, "so"],
+  [/\b(a|my) quick\b/g, "a"],
+  [/\b(more|less|fewer|better|worse|higher|lower|faster|slower) then\b/g, "$1 than"],
+  [
+    /\b(drop|dropped|fall|fell|fallen|dip|dipped|rise|rose|climbed) (below|under|above|over)\b/g,
+    "went $2",
+  ],
+  [
+    /\b(is|are|was|were|go|goes|going|went|ran|run|running) over (?=-?\d|the (last|past|weekend)|time)/g,
+    "$1 just over ",
+  ],
+  [
+    /\b(over|above|within|under|on) (?:the |our |their |its )?(drive through|window|kitchen|speed)(?: time)? (target|goal)\b/g,
+    "$2 $1 $3",
+  ],
+  [/\b(dragging|pulling|bringing|holding) (.+) (down|back)\b/g, "hurting $2"],
+  [/\b(break|broken) (.+) down\b/g, "split $2"],
+  [
+    /\b(what|how) (should|can|could|must) (?!i |we |you )(.+?) (do to improve|do better|do|improve)\b/g,
+    "advice $3",
+  ],
+  [/\b(should|can) (i|we) do to (improve|fix)\b/g, "$1 $2 $3"],
+  [/\b(start|beginning) of the (week|month|quarter|year)\b/g, "$1 of this $2"],
+  [/\bnext (week|month|quarter)\b/g, "for next $1"],
+  [/\bchecklist (items?)\b(?=.* fail)/g, "$1"],
+  [/\b(not|never) (?:been )?(?:do|doing)\b/g, "$1 done"],
+  [
+    /\b(top|best|worst|bottom|slowest|fastest|which) (\d+) (days|weeks|months)\b/g,
+    "$1 $2 of the $3",
+  ],
+  [/^will\b/, "predict"],
+  [/\bwho (?:is|are) the (managers?|gms?) (with|who|that)\b/, "which $1"],
+  [
+    /^(what (?:did|was|were) .*)\b(find|found|turn up|catch|get wrong|miss(?=.* (?:inspection|audit)))\b/,
+    "$1 failed",
+  ],
+  [/\b(which|what) (stores?|locations?) (is|are) hurting\b/, "which $2 worst"],
+  [/\b(got|get|gets|made it|went|go|goes) through\b/g, "got"],
+  [/\bhow (hot|warm|high) (did|has) (.+) (get|gotten|go)\b/, "highest temperature $3"],
+  [/\bhow (cold|low) (did|has) (.+) (get|gotten|go)\b/, "lowest temperature $3"],
+  [/\b(close|closed|closes|closing) (.+) out\b(?! of)/, "closed $2"],
+  [/\b(at|in) closing (?=things|issues)/, "$1 completing "],
+  [
+    /\b(beat|beats|beating) (the )?(drive through|window|kitchen) (target|goal)/,
+    "$3 within target",
+  ],
+  [/\b(latest|most recent|slowest|fastest|worst|best|oldest|lowest|highest) 1\b/g, "$1"],
+  [/^(?:no |nope |sorry |oops |wait )*(?:i meant?|i said|make that)\b|^(?:nope|oops)\b/, "what about"],
+  [/^(so )?(thanks|thank you|thx)$/, "help"],
+  [/^what (.+) (?:(?:doing|do|does) (?:well|right|best)|(?:good|best) at$)/, "strengths $1"],
+  [/^what (.+) (?:(?:doing|do|does) (?:badly|poorly|worst)|(?:bad|worst) at$)/, "weaknesses $1"],
+  [
+    /\b(?:fix|fixes|repairs?|actions)\b(.*?)(?<! hot| cold) (?:hold|holds|holding|stick|sticks|sticking|stuck)\b(?! rate)( up)?/,
+    "fixes$1 held",
+  ],
+  [/\b(miss|missed|missing) (?:the|their|its|a) (cooling )?(?:limits?|deadlines?)\b(?<=(?:food|cooling|batch).*)/, "$2 failed"],
+  // The lines of a checklist are not looked at.
+  [/^what (?:is|gets?|got|was|keeps) (?:\w+ ){1,2}(?:on|from) .*\bchecklists?\b/, "lines"],
+];
+
+export const rephrased = (text: string) =>
+  REPHRASINGS.reduce((all, [from, to]) => all.replace(from, to), text);
