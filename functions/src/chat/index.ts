@@ -5,6 +5,7 @@ import type { User } from "@/domain/people";
 import { writeNote, type NoteKey } from "../coach/writeNote";
 import { requirePlan } from "../plans/requirePlan";
 import { derivedId, findInOrg } from "../platform/database";
+import { inTurnIfLarge } from "../platform/inTurnIfLarge";
 import { operation } from "../platform/operation";
 import { spendAllowance, type RateLimit } from "../platform/rateLimit";
 import type { Subject } from "../platform/subject";
@@ -12,10 +13,14 @@ import { loadSources } from "./loadSources";
 
 export const QUESTIONS: RateLimit = { what: "questions", most: QUESTIONS_AN_HOUR, per: HOUR };
 
+/** After this long a pause, a question is no longer about the stores of the one before. */
+const THREAD_LASTS = 2 * HOUR;
+
 /** Someone else's note is as good as none. */
-async function threadOf(noteId: string | null, me: User): Promise<Thread | null> {
+async function threadOf(noteId: string | null, me: User, now: number): Promise<Thread | null> {
   const note = noteId ? await findInOrg("coachNotes", me.orgId, noteId) : null;
-  return note?.askerId === me.id && note.thread ? (JSON.parse(note.thread) as Thread) : null;
+  const isLive = note?.askerId === me.id && now - note.createdAt < THREAD_LASTS;
+  return isLive && note.thread ? (JSON.parse(note.thread) as Thread) : null;
 }
 
 export const answerQuestion = operation(askCoach, async (sent, { me, services, now }) => {
@@ -34,13 +39,12 @@ export const answerQuestion = operation(askCoach, async (sent, { me, services, n
     const [{ replyTo }, earlier, sources] = await Promise.all([
       // Building the vocabulary would slow the start of every other function.
       import("@/domain/chat/reply"),
-      threadOf(asking.followsId, me),
+      threadOf(asking.followsId, me, now),
       loadSources(me, org, asking.unit, now),
     ]);
-    const { sections, footer, prompts, strangeWords, thread } = await replyTo(
-      asking.question,
-      earlier,
-      sources,
+    const { sections, footer, prompts, strangeWords, thread } = await inTurnIfLarge(
+      sources.stores.length,
+      () => replyTo(asking.question, earlier, sources),
     );
     return {
       sections,

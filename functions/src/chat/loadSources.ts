@@ -1,5 +1,6 @@
 import { chunk } from "es-toolkit/array";
 import { once } from "es-toolkit/function";
+import { sumBy } from "es-toolkit/math";
 import type { Query } from "firebase-admin/firestore";
 import { MOST_RECORDS, type ChatSources } from "@/domain/chat/chatSources";
 import type { Organisation } from "@/domain/organisation";
@@ -10,18 +11,16 @@ import { listWhereIn, MOST_IN_A_QUERY } from "../platform/listWhereIn";
 import { loadReport } from "../reports/loadReport";
 import { peopleAround } from "../stores/findStoreManager";
 
-const QUERIES_AT_ONCE = 4;
-
-/** Gives up with null as soon as there are too many. */
+/** Null if there are too many. Counting them first is far cheaper than reading them to find out. */
 async function listUpToLimit<Record>(query: Query<Record>, storeIds: string[]) {
-  let found: Record[] = [];
-  for (const wave of chunk(chunk(storeIds, MOST_IN_A_QUERY), QUERIES_AT_ONCE)) {
-    const limited = query.limit(MOST_RECORDS + 1 - found.length);
-    const parts = await Promise.all(wave.map((ids) => list(limited.where("storeId", "in", ids))));
-    found = found.concat(...parts);
-    if (found.length > MOST_RECORDS) return null;
-  }
-  return found;
+  const limited = query.limit(MOST_RECORDS + 1);
+  const counts = await Promise.all(
+    chunk(storeIds, MOST_IN_A_QUERY).map((ids) =>
+      limited.where("storeId", "in", ids).count().get(),
+    ),
+  );
+  const isTooMany = sumBy(counts, (each) => each.data().count) > MOST_RECORDS;
+  return isTooMany ? null : listWhereIn(limited, "storeId", storeIds);
 }
 
 /** The one place where chat meets the database. Whatever is asked of it, it reads only `me`'s stores. */

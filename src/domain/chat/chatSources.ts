@@ -13,6 +13,8 @@ import type { TimerTarget } from "../timing";
 
 /** No answer reads more records of one kind than this. */
 export const MOST_RECORDS = 20_000;
+/** Nor the rollups of more stores × days than this, which is what fits in a function's memory. */
+export const MOST_STORE_DAYS = 220_000;
 
 export type DatedCollection =
   "inspections" | "tempLogs" | "foodLogs" | "checklistLogs" | "timerSessions" | "actions";

@@ -2,7 +2,17 @@ import type { Role } from "../people";
 import type { DateRange } from "../reports/period";
 
 export type Subject =
-  "inspections" | "items" | "timings" | "checks" | "readings" | "checklists" | "logs" | "actions" | "food" | "fixes" | "signals";
+  | "inspections"
+  | "items"
+  | "timings"
+  | "checks"
+  | "readings"
+  | "checklists"
+  | "logs"
+  | "actions"
+  | "food"
+  | "fixes"
+  | "signals";
 
 /** "equipment" is a name that many stores share, and "piece" is one store's own. */
 export type Dimension =
@@ -98,7 +108,7 @@ export interface Grouping {
   role?: Role;
   /** The second is asked for. */
   runnerUp?: boolean;
-  /** Stores whose place among the others is asked for. */
+  /** Those whose place among the others is asked for. */
   spotlight?: string[];
 }
 
@@ -108,6 +118,8 @@ export interface Listing {
   /** Left out, the question is about them all. */
   most?: number;
   onePer?: Dimension;
+  /** With the items that the inspection failed. */
+  explained?: boolean;
 }
 
 export interface Movement {
@@ -125,7 +137,7 @@ export type MeasureQuery = Measure &
     | ({ form: "groups" } & Grouping)
     | ({ form: "records" } & Listing)
     | ({ form: "change" } & Movement)
-    | { form: "why"; against: DateRange }
+    | { form: "why"; against: DateRange; praises?: boolean; versus?: boolean }
   );
 
 export type StoreQuery = Scope &

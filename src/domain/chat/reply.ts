@@ -26,7 +26,7 @@ import { meaningOf } from "./reading/meaningOf";
 import { tokensOf } from "./reading/tokens";
 import { allTime, horizonOf } from "./understanding/dates";
 import { readingsOf } from "./understanding/followUp";
-import { pairOf, type Thread } from "./understanding/thread";
+import { threadAfter, type Thread } from "./understanding/thread";
 import { understand } from "./understanding/understand";
 
 const MOST_CHOICES = 6;
@@ -110,12 +110,15 @@ async function replyToClause(text: string, earlier: Thread | null, desk: Desk): 
   let asked: Meaning | undefined;
   try {
     const tokens = await tokensOf(text, desk.sources, desk.today);
-    asked = meaningOf(tokens, desk.sources);
+    const said = meaningOf(tokens, desk.sources);
     const [unsure, alsoUnsure] = tokens
       .flatMap(({ tags }) => tags ?? [])
       .filter((tag) => holds(tag, "unsure"));
     if (alsoUnsure) notFollowed();
-    const readings = readingsOf(asked, earlier, desk.today);
+    if (unsure)
+      said.facets[unsure.unsure] = said.facets[unsure.unsure] ? notFollowed() : [unsure.values];
+    asked = said;
+    const readings = readingsOf(said, earlier, desk.today);
     asked = readings[0] ?? asked;
     if (unsure) return whichOne(unsure.unsure, unsure.values, asked, desk);
 
@@ -123,16 +126,14 @@ async function replyToClause(text: string, earlier: Thread | null, desk: Desk): 
     asked = meaning;
     // An earlier question may name a store that is no longer the asker's.
     if (query.facets.store?.flat().some((id) => !desk.stores.has(id))) notRecorded();
-    const { sections, ranges, focus = {}, listed } = await answerOf(query, desk);
+    const answer = await answerOf(query, desk);
+    const { sections, ranges } = answer;
     const dates = ranges.map((range) => rangeText(range, desk.today)).join(", against ");
     return {
       ...{ outcome: "answered", sections, strangeWords: [] },
       footer: say`${storesText(query, desk)} · ${dates || `as of ${dateText(desk.today)}`}`,
       prompts: promptsAfter(query, desk.stores.size > 1),
-      thread: {
-        ...{ meaning, focus, subject: "subject" in query ? query.subject : undefined },
-        listed: query.form === "figure" || !listed ? pairOf(earlier, meaning) : listed,
-      },
+      thread: threadAfter(earlier, { said, meaning, query }, answer),
     };
   } catch (error) {
     if (!(error instanceof Declined)) throw error;
@@ -140,7 +141,14 @@ async function replyToClause(text: string, earlier: Thread | null, desk: Desk): 
     return {
       ...{ outcome: awaitsReply ? "asked" : "declined", prompts, strangeWords },
       sections: [paragraph(remark(error.says))],
-      thread: awaitsReply && asked ? { meaning: asked, focus: pick(earlier?.meaning.facets ?? {}, ["store"]), awaitsReply } : { meaning: emptyMeaning(), focus: {}, declined: true },
+      thread:
+        awaitsReply && asked
+          ? {
+              meaning: asked,
+              focus: pick({ ...earlier?.focus, ...earlier?.meaning.facets }, ["store"]),
+              awaitsReply,
+            }
+          : { meaning: emptyMeaning(), focus: {}, declined: true },
     };
   }
 }

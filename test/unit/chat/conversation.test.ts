@@ -23,7 +23,7 @@ test.each([
   "average score and flags at Elm",
   "drive thru time between 12 and 1",
   "flags in the last 24 hours",
-  "how many checks did Rick miss",
+  "how many checks did Tom miss",
   "average number of fails per inspection",
   "which items failed at both Elm and Harbor",
   "worst category for each store",

@@ -5,6 +5,8 @@ test.each([
   [["which stores are at risk", "why is the first one on the list"], "why is Harbor at risk"],
   [["which stores are at risk", "what should I fix at the first one"], "what to fix at Harbor"],
   [["which store has the most flags", "why is the first one so high"], "why so many flags at Elm"],
+  [["which stores are at risk", "why is the second one on the list"], "why is Elm at risk"],
+  [["rank stores by score", "why is the last one so low"], "why is Harbor's score so low"],
   [["are we at risk at elm and why"], "why is Elm at risk"],
   [["running late who has overdue actions"], "who has overdue actions"],
   [["how many actions are late or overdue"], "how many actions are overdue"],
@@ -17,9 +19,7 @@ test.each([
 test.each([
   [["why is the first one on the list"]],
   [["open actions at Harbor", "why is the first one overdue"]],
-  [["which stores are at risk", "why is the second one on the list"]],
-  [["rank stores", "why is the last one so low"]],
-  [["rank stores", "why did the last one drop"]],
+  [["worst 2 stores", "why is the third one so low"]],
 ])("%j is declined, since the coach cannot tell which is meant", async (turns) => {
   expect((await askSample(...turns)).outcome).toBe("declined");
 });

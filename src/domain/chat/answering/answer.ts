@@ -6,7 +6,7 @@ import { grouped } from "../../wording";
 import type { Facets } from "../query";
 import { remark } from "./figureText";
 
-export const LONGEST_LIST = 20;
+const LONGEST_LIST = 20;
 
 export interface Answer {
   sections: FactSection[];

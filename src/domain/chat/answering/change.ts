@@ -10,7 +10,8 @@ import type { Desk } from "./desk";
 import { tallyOf } from "./entry";
 import { factOf, figureName, linkedFigure, remark } from "./figureText";
 import { gather } from "./gather";
-import { facetsOf, groupFact, groupsOf, NAMED_IN_A_TIE, narrowedText, RANKED, requireOneKind } from "./groups";
+import { facetsOf, groupsOf, narrowedText, requireOneKind } from "./grouping";
+import { groupFact, NAMED_IN_A_TIE, RANKED } from "./groups";
 import { GROUP_NOUNS, titleOf } from "./labels";
 import { isDegrees, stepOf, stepText } from "./steps";
 

@@ -1,19 +1,23 @@
 import { isSubset } from "es-toolkit/array";
+import { sumBy } from "es-toolkit/math";
+import { daysBetween } from "../../calendar";
 import { data, type Phrase } from "../../coach/phrase";
 import type { Equipment } from "../../equipment";
-
 import { UNKNOWN_ITEM } from "../../reportRows";
 import type { DayEntry } from "../../reports/dayEntry";
 import { isWithin, periodBefore, type DateRange } from "../../reports/period";
 import type { Report } from "../../reports/report";
 import type { Store } from "../../store";
 import { compareNames } from "../../wording";
-import type { ChatSources, DatedCollection } from "../chatSources";
+import { MOST_STORE_DAYS, type ChatSources, type DatedCollection } from "../chatSources";
 import { tooManyRecords } from "../declined";
 import type { Scope } from "../query";
 import type { Horizon } from "../understanding/dates";
 
 export type Desk = ReturnType<typeof deskOf>;
+
+const storeDaysOf = ({ storeIds, range }: { storeIds: string[]; range: DateRange }) =>
+  storeIds.length * (daysBetween(range.from, range.to) + 1);
 
 /** What one answer works from. Nothing is read twice. */
 export function deskOf(sources: ChatSources, horizon: Horizon) {
@@ -37,8 +41,10 @@ export function deskOf(sources: ChatSources, horizon: Horizon) {
         each.range.to === range.to &&
         each.storeIds.join() === storeIds.join(),
     );
-    const loading = same?.report ?? sources.report(storeIds, range);
-    if (!same) reports.push({ storeIds, range, report: loading });
+    if (same) return same.report;
+    if (sumBy([...reports, { storeIds, range }], storeDaysOf) > MOST_STORE_DAYS) tooManyRecords();
+    const loading = sources.report(storeIds, range);
+    reports.push({ storeIds, range, report: loading });
     return loading;
   }
 

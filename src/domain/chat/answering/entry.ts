@@ -1,3 +1,4 @@
+import { memoize } from "es-toolkit/function";
 import { sumBy } from "es-toolkit/math";
 import { dateText, localClock, weekdayOf } from "../../calendar";
 import { data, say, type Phrase } from "../../coach/phrase";
@@ -38,12 +39,16 @@ export const partAt = (startedAt: number, store: Store) => dayPartOf({ startedAt
 export const whereAndWhen = (store: Store, date: string, at: number) =>
   say`${data(store.name)}, ${dateText(date)} at ${localClock(at, store.timezone)}`;
 
+// A large chain has a million entries, on a few hundred dates.
+const weekOf = memoize((date: string) => whole("week", date).from);
+const weekdayKey = memoize((date: string) => String(weekdayOf(date)));
+
 export function keyOf(entry: Entry, dimension: Dimension): string | undefined {
   if (dimension === "store") return entry.storeId;
   if (dimension === "day") return entry.date;
-  if (dimension === "week") return whole("week", entry.date).from;
+  if (dimension === "week") return weekOf(entry.date);
   if (dimension === "month") return `${monthOf(entry.date)}-01`;
-  return dimension === "weekday" ? String(weekdayOf(entry.date)) : entry.keys[dimension];
+  return dimension === "weekday" ? weekdayKey(entry.date) : entry.keys[dimension];
 }
 
 export function inScope(entries: Entry[], { facets, except }: Scope): Entry[] {
@@ -70,10 +75,7 @@ export const countIn = (entries: readonly Entry[], state: State) =>
   sumBy(entries, ({ states }) => Number(states[state] ?? 0));
 
 /** How many of an entry's records pass the measure's tests. A tally is given one test at most. */
-export function hitsOf(
-  { count, states, amount, keys }: Entry,
-  { conditions, bounds, grades }: Measure,
-) {
+function hitsOf({ count, states, amount, keys }: Entry, { conditions, bounds, grades }: Measure) {
   const isWithin = bounds.every(
     ({ is, value }) => amount !== undefined && COMPARE[is](amount, Number(value)),
   );

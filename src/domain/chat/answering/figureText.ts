@@ -9,7 +9,15 @@ import { shareOf } from "../../reports/figures";
 import { degreesText, fromCelsius } from "../../temperature";
 import { secondsText } from "../../timing";
 import { counted, durationText, grouped, percentText } from "../../wording";
-import { hasCondition, isTested, type Dimension, type Measure, type State, type Subject } from "../query";
+import {
+  hasCondition,
+  isTested,
+  type Condition,
+  type Dimension,
+  type Measure,
+  type State,
+  type Subject,
+} from "../query";
 import type { Desk } from "./desk";
 import { countIn, type Tally } from "./entry";
 
@@ -55,16 +63,18 @@ const STATE_WORDS: Record<State, [is: string, isNot: string]> = {
   cooling: ["still cooling", "no longer cooling"],
   cameBack: ["came back", "held"],
 };
-const INSPECTION_WORDS: Partial<typeof STATE_WORDS> = {
-  failed: ["failed with a D or an F", "passed with a C or better"],
-  critical: ["with a critical fail", "with no critical fail"],
+const OWN_WORDS: Partial<Record<Subject, Partial<typeof STATE_WORDS>>> = {
+  inspections: {
+    failed: ["failed with a D or an F", "passed with a C or better"],
+    critical: ["with a critical fail", "with no critical fail"],
+  },
+  food: { flagged: ["flagged", "not flagged"], tooCold: ["not hot enough", "hot enough"] },
 };
 
-function amountText(
-  amount: number,
-  { subject }: Measure,
-  { sources: { unit } }: Desk,
-): string {
+const stateText = (subject: Subject, { state, negated }: Condition) =>
+  (OWN_WORDS[subject]?.[state] ?? STATE_WORDS[state])[negated ? 1 : 0];
+
+function amountText(amount: number, { subject }: Measure, { sources: { unit } }: Desk): string {
   if (subject === "timings") return secondsText(Math.round(amount));
   if (subject === "readings") return degreesText(fromCelsius(amount, unit), unit);
   if (subject !== "actions") return percentText(amount);
@@ -79,10 +89,9 @@ export function valueText(value: number, measure: Measure, desk: Desk): string {
 
 function testText(measure: Measure, desk: Desk): string {
   const { subject, conditions, bounds, grades, clock } = measure;
-  const words = { ...STATE_WORDS, ...(subject === "inspections" && INSPECTION_WORDS) };
   const timed = { age: "with an age ", lateness: "with a delay ", toDone: "with a time to done " };
   return [
-    ...conditions.map(({ state, negated }) => words[state][negated ? 1 : 0]),
+    ...conditions.map((condition) => stateText(subject, condition)),
     ...bounds.map(
       ({ is, value }) =>
         `${clock ? timed[clock] : ""}${is} ${amountText(Number(value), measure, desk)}`,
@@ -112,8 +121,13 @@ const failNoun = ({ conditions }: Measure) =>
 export function figureName(measure: Measure, desk: Desk): string {
   if (measure.stat === "mean") return `average ${meanName(measure)}`;
   if (measure.stat === "count" && isOnlyFails(measure)) return `number of ${failNoun(measure)}s`;
+  return `${measure.stat === "rate" ? "share" : "number"} of ${recordsName(measure, desk)}`;
+}
+
+/** "readings out of range" */
+export function recordsName(measure: Measure, desk: Desk): string {
   const [one, many = `${one}s`] = nounsOf(measure);
-  return `${measure.stat === "rate" ? "share" : "number"} of ${many} ${testText(measure, desk)}`.trim();
+  return `${many} ${measure.subject === "fixes" ? "that " : ""}${testText(measure, desk)}`.trim();
 }
 
 function leadText(
@@ -142,15 +156,11 @@ function leadText(
 }
 
 /** The other figures of the same records, which a manager would ask for next. */
-function detailText(
-  { entries, matching, all, mean }: Tally,
-  measure: Measure,
-  desk: Desk,
-): string {
+function detailText({ entries, matching, all, mean }: Tally, measure: Measure, desk: Desk): string {
   const { subject, stat, frame, conditions } = measure;
   const inState = (state: State, negated = false) =>
     !hasCondition(conditions, state, negated) &&
-    `${grouped(negated ? all - countIn(entries, state) : countIn(entries, state))} ${STATE_WORDS[state][negated ? 1 : 0]}`;
+    `${grouped(negated ? all - countIn(entries, state) : countIn(entries, state))} ${stateText(subject, { state, negated })}`;
   const amounts = matching.flatMap(({ amount, record }) => (record ? (amount ?? []) : []));
   const [lowest, highest] = [minBy, maxBy].map((end) =>
     amountText(end(amounts, Number) ?? 0, measure, desk),
@@ -174,7 +184,10 @@ function detailText(
     ...{ checks: duties, checklists: duties, logs: duties },
     items: [differentItems > 1 && counted(differentItems, "different item")],
     inspections: [average, spread],
-    food: [!isTested(measure) && inState("flagged"), countIn(entries, "cooling") > 0 && inState("cooling")],
+    food: [
+      !isTested(measure) && inState("flagged"),
+      countIn(entries, "cooling") > 0 && inState("cooling"),
+    ],
     fixes: [inState("cameBack"), inState("cameBack", true)],
     signals: [],
     readings: [spread, !isTested(measure) && inState("flagged")],

@@ -1,7 +1,14 @@
 import { localDate } from "../../calendar";
 import { data, link, person, say } from "../../coach/phrase";
 import { FOOD_KIND_NAMES, mustBeCold } from "../../food/foodLimits";
-import { FOOD_STATUS_NAMES, foodReadingText, isFoodFlag, standingFoodReadings, type FoodLog, type LoggedReading } from "../../food/foodLog";
+import {
+  FOOD_STATUS_NAMES,
+  foodReadingText,
+  isFoodFlag,
+  standingFoodReadings,
+  type FoodLog,
+  type LoggedReading,
+} from "../../food/foodLog";
 import type { Measure } from "../query";
 import type { Desk } from "./desk";
 import { partAt, whereAndWhen, type Entry } from "./entry";

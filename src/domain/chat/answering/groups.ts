@@ -1,113 +1,32 @@
-import { groupBy, orderBy, uniq } from "es-toolkit/array";
+import { orderBy } from "es-toolkit/array";
 import { round } from "es-toolkit/math";
 import { listed, say, strong, type Phrase } from "../../coach/phrase";
 import { shareOf } from "../../reports/figures";
 import { counted, grouped, percentText } from "../../wording";
-import { askBack } from "../declined";
-import {
-  isTime,
-  standsNow,
-  type Dimension,
-  type Direction,
-  type Facets,
-  type Grouping,
-  type Measure,
-  type MeasureQuery,
-} from "../query";
-import { whole } from "../reading/periods";
+import { notFollowed } from "../declined";
+import { isTime, type Direction, type Measure, type MeasureQuery } from "../query";
 import { listOfFirst, paragraph, type Answer } from "./answer";
 import type { Desk } from "./desk";
-import { COMPARE, keyOf, tallyOf, type Entry, type Tally } from "./entry";
+import { COMPARE, tallyOf, type Tally } from "./entry";
 import { factOf, figureName, fullFigure, linkedFigure, remark, valueText } from "./figureText";
 import { gather } from "./gather";
+import {
+  facetsOf,
+  groupsOf,
+  mixesEquipment,
+  narrowedText,
+  rangesOf,
+  requireOneKind,
+  type Group,
+} from "./grouping";
+import { GROUP_NOUNS, titleOf } from "./labels";
 import { stepOf, stepSize } from "./steps";
-import { GROUP_NOUNS, namesOf, narrowings, possibleKeys, titleOf, withCommas } from "./labels";
 
 export const RANKED = 10;
 export const NAMED_IN_A_TIE = 6;
 const DAYS_LISTED = 31;
 
-export interface Group {
-  keys: string[];
-  label: Phrase;
-  /** The measure, narrowed to this group. */
-  measure: Measure;
-  tally: Tally;
-}
-
 type GroupsQuery = Extract<MeasureQuery, { form: "groups" }>;
-
-export const rangesOf = (measure: Measure) => (standsNow(measure) ? [] : [measure.range]);
-export const mixesEquipment = (entries: Entry[], { subject, stat }: Measure) =>
-  subject === "readings" &&
-  stat === "mean" &&
-  uniq(entries.map(({ keys }) => keys.equipment)).length > 1;
-
-/** An average of freezers and hot holding means nothing. */
-export function requireOneKind(entries: Entry[], measure: Measure, by?: Dimension): void {
-  if (
-    by === "piece" ||
-    by === "equipment" ||
-    measure.facets.equipment?.length === 1 ||
-    !mixesEquipment(entries, measure)
-  )
-    return;
-  askBack(
-    "Which equipment do you mean?",
-    uniq(entries.flatMap(({ keys }) => keys.equipment ?? [])).slice(0, NAMED_IN_A_TIE),
-  );
-}
-
-function narrowedTo(measure: Measure, by: Dimension, keys: string[]): Measure {
-  const [key = ""] = keys;
-  if (!isTime(by))
-    return { ...measure, facets: { ...measure.facets, [by]: [keys] } };
-  const [{ from, to }, { range }] = [whole(by, key), measure];
-  return {
-    ...measure,
-    range: { from: from > range.from ? from : range.from, to: to < range.to ? to : range.to },
-  };
-}
-
-/** The things that the question named or, failing that, every one that there is. */
-export function groupsOf(
-  entries: Entry[],
-  measure: Measure,
-  { by, role, having }: Grouping,
-  desk: Desk,
-): Group[] {
-  const found = new Map(Object.entries(groupBy(entries, (entry) => keyOf(entry, by) ?? "")));
-  found.delete("");
-  // Most people never inspect or hold an action, so they count only when the question is who has none.
-  const countsEmpty = by !== "person" || role || having?.some(({ is }) => is === "exactly");
-  const isWanted = (key: string) =>
-    !measure.except[by]?.flat().includes(key) &&
-    (!role || desk.sources.people.some((each) => each.id === key && each.role === role));
-  const all = uniq([...(countsEmpty ? possibleKeys(by, measure, desk) : []), ...found.keys()]);
-  const named = measure.facets[by] ?? [];
-  const keyLists =
-    named.length > 1 ? named : (named[0] ?? all).filter(isWanted).map((key) => [key]);
-  return keyLists.map((keys) => ({
-    keys,
-    label: namesOf(by, keys, measure, desk),
-    measure: narrowedTo(measure, by, keys),
-    tally: tallyOf(
-      keys.flatMap((key) => found.get(key) ?? []),
-      measure,
-    ),
-  }));
-}
-
-/** A group as a question would name it. */
-export function facetsOf(by: Dimension, keys: string[], desk: Desk): Facets {
-  const piece = by === "piece" && desk.pieces.get(keys[0] ?? "");
-  return piece ? { store: [[piece.storeId]], equipment: [[piece.name]] } : { [by]: [keys] };
-}
-
-export function narrowedText(measure: Measure, by: Dimension, desk: Desk): Phrase {
-  const parts = narrowings(measure, desk, by);
-  return parts.length > 0 ? say` (${withCommas(parts)})` : [];
-}
 
 async function passing(groups: Group[], query: GroupsQuery, total: Tally, desk: Desk) {
   const { having = [], stat } = query;
@@ -248,8 +167,11 @@ export function groupFact({ label, tally, measure }: Group, query: Measure, desk
 export async function groupsAnswer(asked: GroupsQuery, desk: Desk): Promise<Answer> {
   const { query, total, groups, test, ranked } = await rankedGroups(asked, desk);
   const { by, first, most, having = [], stat, spotlight } = query;
+  // One of anything is both the highest and the lowest.
+  if (first && groups.length === 1 && (isTime(by) || by === "piece")) notFollowed();
   const isEmpty = total.hits === 0 && stat === "count" && first === "highest";
-  const leader = isEmpty || (by === "store" && groups.length === 1) ? null : leaderText(ranked, query, desk);
+  const leader =
+    isEmpty || (by === "store" && groups.length === 1) ? null : leaderText(ranked, query, desk);
   const among =
     by === "person"
       ? counted(ranked.length, ...GROUP_NOUNS[by])
@@ -271,10 +193,18 @@ export async function groupsAnswer(asked: GroupsQuery, desk: Desk): Promise<Answ
   const average = each
     ? ` That is ${round(total.hits / groups.length, 1)} for each ${GROUP_NOUNS[by][0]} on average.`
     : "";
+  const ofFood =
+    query.subject === "readings" && (by === "piece" || by === "equipment")
+      ? total.matching.filter(({ keys }) => keys.food).length
+      : 0;
+  const split =
+    ofFood > 0
+      ? ` That is ${grouped(total.hits - ofFood)} of equipment and ${grouped(ofFood)} of food.`
+      : "";
   const overall =
     hasTotal &&
     factOf(
-      say`${titleOf(query, desk)}: ${fullFigure(total, query, desk)}.${average}`,
+      say`${titleOf(query, desk)}: ${fullFigure(total, query, desk)}.${average}${split}`,
       query,
       total,
     );

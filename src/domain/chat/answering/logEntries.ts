@@ -17,7 +17,7 @@ import { partAt, whereAndWhen, type Entry } from "./entry";
 import { foodReadingEntries } from "./foodEntries";
 
 /** A store-day holds about ten duties. */
-const MOST_STORE_DAYS = MOST_RECORDS / 10;
+const MOST_DUTY_DAYS = MOST_RECORDS / 10;
 
 const OUTCOMES = { done: "on time", doneLate: "done late", late: "overdue", missed: "missed" };
 
@@ -38,7 +38,7 @@ async function equipmentEntries(measure: Measure, desk: Desk): Promise<Entry[]> 
         ? `, out of range (too ${tooWarm ? "warm" : "cold"})`
         : ", in range";
       return say`${whereAndWhen(store, date, at)}: ${data(equipment)} ${link(shown, path)}${readingC === null ? "" : verdict}, by ${person(userId)}`;
-    }
+    };
     return {
       ...{ id, storeId, date, count: 1, amount: readingC ?? undefined, record: { at, path, line } },
       keys: { equipment, piece: equipmentId, person: userId, part: partAt(at, store) },
@@ -53,7 +53,10 @@ export async function readingEntries(measure: Measure, desk: Desk): Promise<Entr
   const isOfDegrees =
     stat === "mean" || bounds.length > 0 || conditions.some(({ state }) => state !== "flagged");
   const isOfEquipment = facets.equipment || latestEach || isOfDegrees;
-  const parts = [equipmentEntries(measure, desk), isOfEquipment ? [] : foodReadingEntries(measure, desk)];
+  const parts = [
+    equipmentEntries(measure, desk),
+    isOfEquipment ? [] : foodReadingEntries(measure, desk),
+  ];
   return (await Promise.all(parts)).flat();
 }
 
@@ -118,7 +121,7 @@ export async function dutyEntries(measure: Measure, desk: Desk): Promise<Entry[]
   const { org, now } = desk.sources;
   const stores = desk.storesIn(measure);
   const dates = datesIn(measure.range).filter((date) => date >= desk.firstDay);
-  if (stores.length * dates.length > MOST_STORE_DAYS) tooManyRecords();
+  if (stores.length * dates.length > MOST_DUTY_DAYS) tooManyRecords();
   const [hasChecks, hasLists] = [measure.subject !== "checklists", measure.subject !== "checks"];
   const [equipment, readings, templates, lists] = await Promise.all([
     hasChecks ? desk.equipment(measure) : [],

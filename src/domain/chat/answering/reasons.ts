@@ -4,6 +4,7 @@ import { LANE_ADVICE } from "../../coach/advice";
 import type { FactSection } from "../../coach/fact";
 import { fixFor } from "../../coach/fixes";
 import { say } from "../../coach/phrase";
+import type { DateRange } from "../../reports/period";
 import type { Lane } from "../../timing";
 import { counted } from "../../wording";
 import {
@@ -21,12 +22,16 @@ import {
 import { listOfFirst, paragraph, type Answer } from "./answer";
 import { changeAnswer } from "./change";
 import type { Desk } from "./desk";
-import type { Tally } from "./entry";
+import { tallyOf, type Tally } from "./entry";
 import { figureName, remark } from "./figureText";
-import { groupFact, rankedGroups, type Group } from "./groups";
+import { gather } from "./gather";
+import type { Group } from "./grouping";
+import { groupFact, groupsAnswer, rankedGroups } from "./groups";
 import { figureAnswer } from "./records";
 
 export const SHOWN = 3;
+
+type WhyQuery = Extract<MeasureQuery, { form: "why" }>;
 
 const SPLITS: Record<Subject, Dimension[]> = {
   inspections: ["category"],
@@ -101,9 +106,10 @@ export async function worstBy(measure: Measure, by: Dimension, desk: Desk): Prom
   const telling = ranked.filter(
     ({ tally }) => tally.value !== null && (first === "lowest" || tally.hits > 0),
   );
-  const facts = telling
-    .slice(0, SHOWN)
-    .map((group) => ({ ...groupFact(group, query, desk), advice: adviceFor(group, by, desk) }));
+  const facts = telling.slice(0, SHOWN).map((group) => {
+    const [fact, advice] = [groupFact(group, query, desk), adviceFor(group, by, desk)];
+    return advice ? { ...fact, says: say`${fact.says}.`, advice } : fact;
+  });
   const heading = `${HEADINGS[by]}${query.stat === "rate" ? `: ${figureName(query, desk)}` : ""}`;
   const isOfFlags = by === "piece" && first === "highest" && query.stat !== "mean";
   return [
@@ -112,11 +118,30 @@ export async function worstBy(measure: Measure, by: Dimension, desk: Desk): Prom
   ];
 }
 
-export async function whyAnswer(
-  query: Extract<MeasureQuery, { form: "why" }>,
-  desk: Desk,
-): Promise<Answer> {
+/** The categories that moved furthest the way that the score did. */
+async function categoryMoves(query: WhyQuery, desk: Desk): Promise<FactSection[]> {
+  const scoreOf = async (range: DateRange) =>
+    tallyOf((await gather({ ...query, range }, desk)).entries, query).mean;
+  const [current, before] = [await scoreOf(query.range), await scoreOf(query.against)];
+  if (current === null || before === null || current === before) return [];
+  const way = current > before ? "highest" : "lowest";
+  return (await changeAnswer({ ...query, form: "change", by: "category", way, most: SHOWN }, desk))
+    .sections;
+}
+
+export async function whyAnswer(query: WhyQuery, desk: Desk): Promise<Answer> {
   const { subject, facets, stat, conditions } = query;
+  if (query.versus) {
+    // The stores side by side, then the reasons of the one that was named first.
+    const first = betterEnd(query) ?? "highest";
+    const both = await groupsAnswer({ ...query, form: "groups", by: "store", first }, desk);
+    const store = facets.store?.slice(0, 1);
+    const { ranges, sections } = await whyAnswer(
+      { ...query, versus: false, facets: { ...facets, store } },
+      desk,
+    );
+    return { ranges, sections: [...both.sections, ...sections] };
+  }
   const lead =
     standsNow(query) || query.latestEach
       ? await figureAnswer(query, desk)
@@ -125,6 +150,16 @@ export async function whyAnswer(
     (by) => !facets[by] && !(by === "category" && stat !== "mean"),
   );
   const sections = [...lead.sections];
+  if (splits.includes("category")) {
+    if (!query.latestEach) sections.push(...(await categoryMoves(query, desk)));
+    if (query.praises) {
+      const strongest = { ...query, form: "groups", by: "category", first: "highest" } as const;
+      return {
+        ranges: lead.ranges,
+        sections: [...sections, ...(await groupsAnswer(strongest, desk)).sections],
+      };
+    }
+  }
   const isMerit = conditions.length > 0 && conditions.every(isGood);
   // Lanes have different targets, so only their shares over target compare.
   const split: Measure =
@@ -146,4 +181,3 @@ export async function whyAnswer(
   );
   return { ranges: lead.ranges, sections };
 }
-

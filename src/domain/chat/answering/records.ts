@@ -9,10 +9,12 @@ import { isTested, type Measure, type MeasureQuery } from "../query";
 import { listOfFirst, paragraph, type Answer } from "./answer";
 import type { Desk } from "./desk";
 import { keyOf, tallyOf, type Entry, type Tally } from "./entry";
-import { factOf, fullFigure, remark } from "./figureText";
+import { factOf, fullFigure, recordsName, remark } from "./figureText";
 import { gather } from "./gather";
-import { groupsAnswer, leadingStore, mixesEquipment, rangesOf, requireOneKind } from "./groups";
+import { mixesEquipment, rangesOf, requireOneKind } from "./grouping";
+import { groupsAnswer, leadingStore } from "./groups";
 import { titleOf } from "./labels";
+import { itemEntries } from "./visitEntries";
 
 const EXAMPLES = 8;
 
@@ -115,25 +117,31 @@ export async function recordsAnswer(
     ? shown.length > 1
       ? `, ${ends[first].slice(4)} first:`
       : ":"
-    : `. ${ends[first]}:`;
+    : `. ${ends[first]}${isTested(query) ? ` of the ${recordsName(query, desk)}` : ""}:`;
   const summary: Measure = mixesEquipment(entries, query) ? { ...query, stat: "count" } : query;
   const [storeId, otherStore] = uniq(shown.map((entry) => entry.storeId));
   const [userId, otherPerson] = uniq(shown.map(({ keys }) => keys.person));
   const [date, otherDate] = uniq(shown.map((entry) => entry.date));
   const day = isPicked && subject !== "actions" && !otherDate ? date : undefined;
-  const daysAgo = day && query.looksBack ? daysBetween(day, desk.today) : 0;
+  const visits = query.explained ? shown.flatMap(({ scored }) => scored ?? []) : [];
+  const failed = itemEntries(visits, desk, false);
+  const daysAgo = day && query.looksBack && !query.explained ? daysBetween(day, desk.today) : 0;
   return {
     ranges: rangesOf(query),
     focus: {
       ...(day && { day: [[day]] }),
       ...(storeId && !otherStore && { store: [[storeId]] }),
-      ...(userId && !otherPerson && isPicked && (day || subject === "actions") && { person: [[userId]] }),
+      ...(userId &&
+        !otherPerson &&
+        isPicked &&
+        (day || subject === "actions") && { person: [[userId]] }),
     },
     sections: [
       isPicked
         ? paragraph(remark(say`${strong(titleOf(query, desk))}${order}`))
         : paragraph(headline(tally, summary, desk), await companion(query, tally, desk)),
       ...listOfFirst(shown, recordFact),
+      ...listOfFirst(failed, recordFact, { heading: "What failed" }),
       paragraph(daysAgo > 0 && remark(say`That was ${counted(daysAgo, "day")} ago.`)),
       paragraph(sort === "amount" && !onePer && (await leadingStore(query, first, desk))),
     ],

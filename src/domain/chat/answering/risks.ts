@@ -56,7 +56,7 @@ export async function riskAnswer(
     leader &&
     report.stores.length > 1 &&
     remark(
-      say`${counted(high, "store is", "stores are")} at high risk, and ${counted(clear.length, "has", "have")} nothing against ${clear.length === 1 ? "it" : "them"}. From the ${first} risk:`,
+      say`${counted(risks.length, "store is", "stores are")} at some risk, ${high} at high risk, and ${clear.length} at none. From the ${first} risk:`,
     );
   const factFor = (each: (typeof ordered)[number]) =>
     "reasons" in each
@@ -66,7 +66,10 @@ export async function riskAnswer(
     paragraph(leader ? headline : ALL_CLEAR),
     ...listOfFirst(ordered.slice(0, most), factFor, { most: most ?? RISKS_SHOWN }),
   ];
-  const pointers = { focus: focusOn(leader), listed: ordered.slice(0, most ?? RISKS_SHOWN).map(focusOn) };
+  const pointers = {
+    focus: focusOn(leader),
+    listed: ordered.slice(0, most ?? RISKS_SHOWN).map(focusOn),
+  };
   if (!explained) return { ranges: [range], ...pointers, sections };
 
   const scope = { ...query, facets: query.facets.store ? query.facets : focusOn(leader) };

@@ -10,18 +10,22 @@ const MEND =
 const ASKS: Entry[] = [
   ["what, anything", "ask:what"],
   [
-    "which( 1| ones|), what (is|are|was|were) (the|our), list, show, give, gimme, get me, look up, bring up, pull( up|), display, find, name, see, tell",
+    "which( 1| ones|), what (kind|kinds|type), what (is|are) the, list, show, give, gimme, get me, look up, bring up, pull( up|), display, find, name, see, tell",
     "ask:which",
   ],
+  ["what (is|are) our", "ask:which", "us"],
+  ["what (was|were) the", "ask:which", "past"],
+  ["what (was|were) our", "ask:which", "past", "us"],
   ["what (inspection|inspections|audits)", "ask:which", "noun:inspection"],
   ["are there, do we have", "weHave"],
   ["did i do", "me", "iDid", "past"],
   ["is there, (can you |please )check( if| whether| on|), check (if|whether|on)", "ask:whether"],
   ["(was|were) there, (has|have) there been", "past", "wereThere"],
   [
-    "picture, situation, how, how (well|good|bad|badly|much), overview, summary, summari(se|ze), sum up, recap, rundown, run down, snapshot, status, update, report, numbers, stats, figures, metrics, scorecard, what happened, what is (going on|happening|up|the deal|the story), catch me up, brief me, ok, okay, alright, (look|looks|looking) like",
+    "picture, situation, how, how (well|good|bad|badly|much|far), highlights, bottom line, (i should|should i) know, on track, tracking, overview, summary, summari(se|ze), sum up, recap, rundown, run down, snapshot, status, update, report, numbers, stats, figures, metrics, scorecard, what happened, what is (going on|happening|up|the deal|the story), catch me up, brief me, ok, okay, alright, (look|looks|looking) like",
     "ask:how",
   ],
+  [`how (are|did|do|were) all (of |)(the |my |our |)${STORES}`, "ask:how", "chain"],
   ["who, whom, whose, anyone, anybody, someone", "ask:who"],
   ["who (logs|records)", "ask:who", "did"],
   ["who did (them|those|these)", "ask:who", "did", "past", "refer:records"],
@@ -40,9 +44,9 @@ const ASKS: Entry[] = [
     `(should|do|can|must) ${WE} (need to |have to |)${MEND}( first| next|), ${WE} (should|need to) ${MEND}( first| next|), (fix|tackle|address|improve|focus on|work on) (first|next), (to |)(focus|work) on, focus, (top |biggest |main |first |number 1 )priorit(y|ies), priorit(y|ies|ise|ize), recommend(ation|ations|), advice, suggest(ions|), (need|needs) (fixing|to be fixed), what to fix, things to fix, game plan`,
     "ask:fix",
   ],
-  ["fix, fixing", "ask:fix"],
+  ["fix, fixing, (anything|what is) (most |)urgent", "ask:fix"],
   [
-    `who (manages|runs|is running|is managing|is in charge( of|)), who (is|are) the (store |general |)(manager|managers|gm|gms)( of| at| for|), manage(s|), managed by, oversee(s|), look(s|) after`,
+    `who (manages|runs|is running|is managing|is in charge( of|)), who (is|are) the (store |general |)(manager|managers|gm|gms)( of| at| for|), manage(s|), managed by, oversee(s|), cover(s|), look(s|) after`,
     "ask:manager",
   ],
   ["who works, work(s|) (at|in), work, who is on the (team|crew|staff)", "ask:staff"],
@@ -51,17 +55,16 @@ const ASKS: Entry[] = [
     "ask:help",
   ],
   [
-    `(at |high |)risk(s|y|), riskiest, (need|needs|needing) (the most |most |more |my |some |)(attention|help|work|me|support), struggl(e|es|ing), in trouble, (worry|worried|worrying|concern|concerns|concerned|concerning), underperform(ing|s|), (problem|trouble) (${STORE}|${STORES}|child|spots)`,
+    `(at |high |)risk(s|y|), riskiest, any red flags, riskier( than|), (need|needs|needing) (the most |most |more |my |some |)(attention|help|work|me|support), struggl(e|es|ing), in trouble, (worry|worried|worrying|concern|concerns|concerned|concerning), underperform(ing|s|), (problem|trouble) (${STORE}|${STORES}|child|spots)`,
     "noun:risk",
   ],
+  ["number 1 (problem|issue)", "order:top", "noun:problem"],
   ["problem(s|), issue(s|), trouble, acting up", "noun:problem"],
 ];
 
 const FIGURES: Entry[] = [
-  [
-    "how many( times|), how (often|frequently), number of( times|), count(s|), tally, total number of, total",
-    "stat:count",
-  ],
+  ["how many( times|), how (often|frequently), number of( times|), count(s|), tally", "stat:count"],
+  ["total( number of|)", "stat:count", "total"],
   ["averag(e|es|ed|ing), mean, typical(ly|), usual(ly|)", "stat:mean"],
   ["(what |)(percent|percentage|share|proportion|fraction), rate(s|), ratio", "stat:rate"],
   [
@@ -86,6 +89,11 @@ const ORDERS: Entry[] = [
   ],
   ["weak(ness|nesses| spot| spots| point| points)", "order:worst", "by:category"],
   ["strength(s|)", "order:best", "by:category"],
+  [
+    `(biggest|largest|smallest|newest|oldest) ${STORE}, ${STORE} is (the |)(biggest|largest|smallest|newest|oldest)`,
+    "foreign",
+  ],
+  [`${STORE} is (the |my |our )biggest (risk|problem|concern|worry)`, "by:store", "noun:risk"],
   ["top, main, biggest, largest, greatest, major", "order:top"],
   [
     "most( often| common| commonly| frequent| frequently| times|), common(est|ly|), frequent(ly|)",
@@ -95,15 +103,20 @@ const ORDERS: Entry[] = [
   ["highest, max, maximum, peak", "order:highest"],
   ["lowest, min, minimum, smallest", "order:lowest"],
   ["fastest, quickest, speediest", "order:fastest"],
-  ["slowest, bottleneck", "order:slowest"],
+  ["slowest", "order:slowest"],
+  ["bottleneck", "order:worst", "by:lane"],
   ["longest, furthest", "order:longest"],
   ["shortest", "order:shortest"],
   ["warmest, hottest", "order:warmest"],
   ["coldest, coolest", "order:coldest"],
   ["last( time|), latest, most recent(ly|), newest", "order:latest"],
   ["first( time|), earliest, oldest", "order:earliest"],
-  ["better, ahead, beat(s|ing|), outperform(s|ed|ing|), stronger", "order:best", "comparative"],
-  ["worse, weaker", "order:worst", "comparative"],
+  [
+    "better( off|), ahead, beat(s|ing|), outperform(s|ed|ing|), stronger",
+    "order:best",
+    "comparative",
+  ],
+  ["worse( off|), weaker", "order:worst", "comparative"],
   ["more( often|)", "order:most", "comparative"],
   ["fewer, less( often|)", "order:least", "comparative"],
   ["higher", "order:highest", "comparative"],
@@ -169,12 +182,14 @@ const CHANGES: Entry[] = [
 
 const GROUPS: Entry[] = [
   [`${STORE}, ${STORES}, where, anywhere, performer(s|)`, "by:store"],
+  [`(are|do|have) all (of |)(the |my |our |)${STORES}`, "by:store"],
+  [`(did|were) all (of |)(the |my |our |)${STORES}`, "by:store", "past"],
   [
     `(all|across|at|in|for) (all |)(of |)(the |my |our |)${STORES}, (my|our|the) ${STORES} (doing|performing), chain( wide|), chainwide, company( wide|), companywide, organi(s|z)ation, business, everywhere, across the board, everything, any ${STORE} at all`,
     "chain",
   ],
   [
-    `(the |all |my |our |all the |)other ${STORES}, (the |)others, the rest( of the chain| of the ${STORES}|), every(one|body) else, peers, (above or below|below or above) (the |our |)(chain |company |)average, (vs|versus|against|to|with|than) (the |our |)(chain |company |)average, (vs|versus|against|to|with|than) the (chain|company)`,
+    `(the |all |my |our |all the |)other ${STORES}, (the |)others, the rest( of the chain| of the ${STORES}|), every(one|body) else, peers, (above or below|below or above) (the |our |)(chain |company |)average, (vs|versus|against|to|with|than) (the |our |)(chain |company |)average, (vs|versus|against|to|with|than) (the |)(chain|company)`,
     "peers",
   ],
   [
@@ -186,7 +201,7 @@ const GROUPS: Entry[] = [
   ["admin(s|)", "by:person", "role:admin"],
   ["(inspection |)(category|categories), area(s|), section(s|)", "by:category"],
   ["(piece of |pieces of |)equipment, unit(s|), appliance(s|)", "by:piece"],
-  ["(type|types|kind|kinds) of equipment, equipment type(s|)", "by:equipment"],
+  ["(what |)(type|types|kind|kinds) of equipment, equipment type(s|)", "by:equipment"],
   ["lane(s|), station(s|)", "by:lane"],
   [
     "daypart(s|), day part(s|), (part|parts|time|times) of (the |)day, meal period(s|), what time of (the |)day",
@@ -209,14 +224,14 @@ const LINKS: Entry[] = [
   ["both, in common", "both"],
   ["second, 2nd", "second"],
   ["(second|2nd) place, runner up", "second", "rank"],
-  ["should", "noun:target"],
+  ["should", "noun:target", "should"],
   ["any", "any"],
   ["or", "or"],
   [
     "except( for|), exclud(e|ing), (other than|apart from|aside from|besides), not (counting|including), leaving out, but not",
     "except",
   ],
-  ["i, my, mine, (to|by|on) me, myself", "me"],
+  ["i, my, mine, (to|by|on|for) me, myself", "me"],
   ["now, right now, currently, current, at the moment, at present, as of (now|today), atm", "now"],
   [
     "ever, (of |)all time, in total, altogether, so far, to date, on record, lifetime, history, historically, since (the |)(start|beginning), since we (started|began)",
@@ -230,7 +245,10 @@ const LINKS: Entry[] = [
     "log, logged, record(ed|), took, take(s|n|), taking, ran, run(s|), conduct(ed|s|), performed, carried out, submit(ted|s|), entered, checked, made, gave, gives, measured, captured, temped, probed, put in, knocked out",
     "did",
   ],
-  ["(what|how) about, same( thing| question|)( for| but|), instead, also, as well, too, by how (much|many)", "also"],
+  [
+    "(what|how) about, same( thing| question|)( for| but|), instead, also, as well, too, by how (much|many)",
+    "also",
+  ],
   [
     `there, (that|this|the same) ${STORE}, (those|these|both) ${STORES}, they, their, its, that 1, the 2`,
     "refer:place",
@@ -239,7 +257,10 @@ const LINKS: Entry[] = [
   ["(of |)(those|these|them)", "refer:records"],
   ["it, that item", "refer:thing"],
   ["the other (1|store)", "refer:other"],
-  ...(["day", "week", "month"] as const).map((unit): Entry => [`(that|same|the same|that same) ${unit}`, `refer:${unit}`]),
+  ...(["day", "week", "month"] as const).map((unit): Entry => [
+    `(that|same|the same|that same) ${unit}`,
+    `refer:${unit}`,
+  ]),
   ["(the |)same (period|time|point|days|dates|stretch), this time, this point", "sameDays"],
   ["we, us, our", "us"],
   ["overall, in general, generally, combined", "overall"],
@@ -257,6 +278,7 @@ const placed = (words: string, place: number): Entry => [
 const PLACES: Entry[] = [
   ...["first|1st", "second|2nd", "third|3rd", "fourth|4th", "fifth|5th"].map(placed),
   placed("last", -1),
+  ["(who|which|which store) (is|was|came) (third|3rd)", { place: 2 }],
   [`top( ${LISTED}|) ${ON_THE_LIST}, the top 1`, { place: 0 }],
   [`bottom( ${LISTED}|) ${ON_THE_LIST}, the bottom 1`, { place: -1 }],
 ];
@@ -266,13 +288,13 @@ const FILLERS: Entry = [
   me, you, your, this, that, all, some, just, only, so, then, still, yet, already, really, actually, very, exactly, whole, entire, different, distinct, specific, specifically, particular, recent, recently, lately, these days, ones,
   can, could, would, may i, please, pls, plz, thanks, thank you, thx, hey, hi, yo, good morning, coach, um, hmm, quick question, (a |)quick (look|1), (i |)(want|need|would like|like) to (know|see), i (want|need|wonder), let me (know|see), do you know, remind me, (can|could) i (see|get|have), i (would like|am curious|am wondering|was wondering), my (team|crew|guys|district|region), curious, if, whether, know, wondering, like, again, roughly, approximately, basically, even, either, quickly check, out, sorry, wait what, let us, lets,
   there is, that is, make, makes, manage to, managed to, end(ed|) up( with|), (come|came) (in at|out)(| as| at), show(s|ed|ing) up( in|), turn(s|ed) up, rack(ed|ing) up, showing, seeing, seen, saw, carrying, holding, holds, waiting on, system, the app, linewalk, line (of|on), side, front, mark, amount, value, figure, specific, period, stretch, calendar, actual, own, regards to, respect to, related to, throughout, amongst,
-  go, going, goes, gone, come, look, looks, looking, perform, performs, performing, performance, running, sitting at, at all, thing, things, stuff, team, crew, guys, data, info, details, records, level, levels, number, receive, earn, happen, happening, occur, holding up, turn out, shaping up`,
+  go, going, goes, gone, come, look, looks, looking, perform, performs, performing, performance, running, sitting at, stuck at, at all, thing, things, stuff, team, crew, guys, data, info, details, records, level, levels, number, receive, earn, happen, happening, occur, holding up, turn out, shaping up, after (being|we|they) fixed( it| them|)`,
 ];
 
 /** Real words that the records know nothing of, listed so that none is taken for a typo. */
 const FOREIGN: Entry = [
   `sale(s|), sell, sold, revenue, profit(s|), cost(s|), labor, labour, payroll, wage(s|), pay, paid, price(s|), money, budget, $, €, £, inventory, supplier(s|), schedule(s|d|), shift(s|), hire(d|), fire(d|), quit, turnover, train(ed|ing), overtime, weather, review(s|), customer(s|), guests, complaint(s|), satisfaction, traffic, busiest, busy, food waste, wasted, health (department|inspector|inspection),
-  predict(ion|), forecast, expect(ed|), likely, next, future, will, as of, need(s|), going to, may (be|have|need), median, percentile, deviation, variance, photo(s|), note(s|), comment(s|), password, email, phone, address, delete, send, assign, schedule, stole, lease, worth, state, plan, stop, start(ed|), store hours, (do|done|doing) about`,
+  predict(ion|), forecast, expect(ed|), likely, next, future, will, as of, need(s|), going to, may (be|have|need), median, percentile, deviation, variance, photo(s|), note(s|), comment(s|), password, email, phone, address, delete, send, assign, schedule, stole, lease, worth, state, plan, stop, start(ed|), store hours, (do|done|doing) about, how to, up to, the only, only (fail|fails|failed|happen|happens), first (and|vs|versus|to) (the |its |)(last|latest)`,
   "foreign",
 ];
 

@@ -5,7 +5,18 @@ import { holds, isOf, type Tag } from "./meaning";
 import type { Token } from "./tokens";
 
 /** These stand between words without parting them. */
-const ASIDES: Tag[] = ["us", "overall", "allDay", "sameDays", "car", "ticket"];
+const ASIDES: Tag[] = [
+  "us",
+  "overall",
+  "allDay",
+  "sameDays",
+  "total",
+  "hours",
+  "served",
+  "car",
+  "ticket",
+];
+const AMONG_OTHERS: Tag[] = ["rank", "compare", "peers", "except", "ask:fix"];
 const FAULTS = ["failed", "missed", "flagged", "late", "overdue", "critical", "cameBack"];
 
 /** A tag, with the words that it came from and those on either side of them. */
@@ -23,7 +34,8 @@ type Rule = (
   sources: ChatSources,
 ) => Tag[] | undefined;
 
-export const touches = (first?: Placed, second?: Placed) => Boolean(first && first.after === second?.text);
+export const touches = (first?: Placed, second?: Placed) =>
+  Boolean(first && first.after === second?.text);
 const isVisit = (tag?: Tag) =>
   tag === "noun:inspection" || tag === "noun:score" || tag === "noun:grade";
 
@@ -36,14 +48,48 @@ const RULES: Rule[] = [
   },
   // "no last week" corrects, and "no flags last week" denies.
   ({ tag, text, before }, { ahead }) =>
-    tag === "none" && text === "no" && !before && !ahead.some((each) => holds(each.tag, "state") || isOf(each.tag, "noun"))
+    tag === "none" &&
+    text === "no" &&
+    !before &&
+    !ahead.some((each) => holds(each.tag, "state") || isOf(each.tag, "noun"))
       ? ["also"]
       : undefined,
   // "Chicken deliveries" are not poultry checks and deliveries.
   (here, { ahead: [next] }) => {
     const kindOf = (tag?: Tag) => holds(tag, "facet") && tag.facet === "food" && tag.values;
     const [kinds, others] = [kindOf(here.tag), kindOf(next?.tag)];
-    return kinds && others && touches(here, next) && kinds.join() !== others.join() ? notFollowed() : undefined;
+    return kinds && others && touches(here, next) && kinds.join() !== others.join()
+      ? notFollowed()
+      : undefined;
+  },
+  // "Where is Elm weakest?" asks within the store.
+  ({ tag, text }, { ahead }) => {
+    const stores = ahead.filter((each) => holds(each.tag, "facet") && each.tag.facet === "store");
+    const isAmongOthers = ahead.some((each) => AMONG_OTHERS.includes(each.tag));
+    return tag === "by:store" && text === "where" && stores.length === 1 && !isAmongOthers
+      ? ["by:category"]
+      : undefined;
+  },
+  // A share is always of all the records, so "what percent of flags were at Elm" has no query.
+  ({ tag, after }, { ahead }) => {
+    if (tag !== "stat:rate" || after !== "of") return;
+    const base = ahead.findIndex(
+      (each) => holds(each.tag, "state") && FAULTS.includes(each.tag.state),
+    );
+    const verb = ahead.findIndex((each) =>
+      /^(is|are|was|were|came|come|does|did|happen)/.test(each.after),
+    );
+    return base >= 0 && base <= verb && verb < ahead.length - 1 ? notFollowed() : undefined;
+  },
+  // "by Tom", "did Priya do" and "I logged" name an author. "Rick's flags" and "was I inspected" do not.
+  ({ tag, text, before, after }, { ahead }) => {
+    if (holds(tag, "facet") && tag.facet === "person")
+      return before === "by" || /^(do|done|did|give)$/.test(after) ? [tag, "did"] : undefined;
+    const acts = ahead.some(
+      (each) => each.tag === "did" || (holds(each.tag, "state") && each.tag.state === "done"),
+    );
+    const isPassive = [before, after].some((word) => /^(was|am|been|get|got)$/.test(word));
+    return text === "by me" || (text === "i" && acts && !isPassive) ? [tag, "iDid"] : undefined;
   },
   // "Rick's store"
   (here, { ahead: [next] }, { people, stores }) => {
@@ -52,7 +98,7 @@ const RULES: Rule[] = [
     if (next?.tag !== "by:store" || !touches(here, next)) return;
     const theirs = people.find(({ id }) => id === tag.values[0])?.storeIds ?? [];
     const values = stores.map(({ id }) => id).filter((id) => theirs.includes(id));
-    return values.length > 0 ? [{ facet: "store", values }] : notFollowed();
+    return values.length > 0 ? ["theirStores", { facet: "store", values }] : notFollowed();
   },
   // "the Elm Street store", "the kitchen lane", "the freezer unit", "the sanitiser check"
   (here, { last, ahead: [next] }) => {
@@ -101,8 +147,11 @@ const RULES: Rule[] = [
     return isAsked && !describes ? [tag, "by:piece"] : undefined;
   },
   // "the last 3 inspections", but not "the last inspection with a critical fail"
-  ({ tag, text }, { ahead }) => {
-    if (tag !== "order:latest" || text === "last time") return;
+  ({ tag, text, before }, { ahead, behind }) => {
+    if (tag !== "order:latest") return;
+    // "Did it fail last time?" is not "the last time that it failed".
+    const isWhen = before === "the" || !before || behind.some((each) => each.tag === "ask:when");
+    if (text === "last time") return isWhen ? undefined : ["lastVisit"];
     const at = ahead.findIndex(
       (each) =>
         !holds(each.tag, "number") && !(holds(each.tag, "facet") && each.tag.facet !== "grade"),
@@ -121,7 +170,7 @@ const RULES: Rule[] = [
     const { tag } = here;
     if (!holds(tag, "bound") || tag.bound.unit || tag.bound.value === null || !touches(here, next))
       return;
-    if (isOf(next?.tag, "by")) notFollowed();
+    if (isOf(next?.tag, "by") && next?.text !== "anywhere") notFollowed();
     const counts =
       holds(next?.tag, "state") || (isOf(next?.tag, "noun") && next?.tag !== "noun:score");
     return counts ? [{ bound: { ...tag.bound, unit: "records" } }] : undefined;
@@ -130,7 +179,9 @@ const RULES: Rule[] = [
   ({ tag, text }, { last, behind }) => {
     const than = behind.findLastIndex((each) => each.tag === "compare" && each.text !== "compare");
     // In "raised versus closed in June", June is not what they are compared with.
-    const isComparedWith = than >= 0 && !behind.slice(than).some((each) => holds(each.tag, "state") || each.tag === "raised");
+    const isComparedWith =
+      than >= 0 &&
+      !behind.slice(than).some((each) => holds(each.tag, "state") || each.tag === "raised");
     const isComparedTo = behind.some(
       (each) => each.text === "compare" && /^(to|with)$/.test(each.after),
     );
@@ -169,6 +220,9 @@ const RULES: Rule[] = [
       return ["except"];
     if (tag !== "not") return;
     if (holds(next?.tag, "facet") && /^(at|in|on|for|during|from|by)$/.test(after))
+      return ["except"];
+    // "at dinner, not lunch"
+    if (holds(last?.tag, "facet") && holds(next?.tag, "facet") && last.tag.facet === next.tag.facet)
       return ["except"];
     if (holds(next?.tag, "bound") || isOf(next?.tag, "change") || isOf(next?.tag, "order"))
       notFollowed();

@@ -5,7 +5,7 @@ import { PERIOD_WORDS } from "./periods";
 import { TOPIC_WORDS } from "./topicWords";
 import { phrasesOf } from "./words";
 
-export const LONGEST_PHRASE = 16;
+const LONGEST_PHRASE = 16;
 
 export type Phrases = ReadonlyMap<string, Tag[]>;
 

@@ -63,52 +63,68 @@ export interface Families {
     | "help";
 }
 
+/** These colour a question, so an answer is no less right for leaving them unused. */
+export const HINTS = [
+  // Its tense and voice.
+  "past",
+  "present",
+  "did",
+  "iDid",
+  "should",
+  "weHave",
+  "wereThere",
+  // Whose records.
+  "me",
+  "us",
+  "chain",
+  "theirStores",
+  "any",
+  "each",
+  "total",
+  // How it bears on the question before.
+  "also",
+  "only",
+  "overall",
+  "allDay",
+  // What a word implies: cars and tickets are served, and a morning is not a meal.
+  "served",
+  "car",
+  "ticket",
+  "hours",
+  "ofVisits",
+] as const;
+
 type Flag =
+  | (typeof HINTS)[number]
   // How a question is shaped.
   | "comparative"
   | "vague"
   | "compare"
   | "rank"
   | "peers"
-  | "each"
   | "single"
   | "repeat"
   | "quoted"
   | "always"
   | "both"
   | "second"
-  | "car"
-  | "ticket"
-  // Whose records, and when.
-  | "chain"
-  | "me"
-  | "us"
-  | "overall"
-  | "allDay"
+  // Which records, and when.
   | "sameDays"
   | "now"
   | "ever"
   | "before"
   | "lastVisit"
-  | "past"
-  | "did"
   | "raised"
   | "assigned"
   | "due"
   // How its words bear on each other.
   | "not"
   | "none"
-  | "any"
   | "except"
   | "or"
-  | "also"
-  | "only"
   | "foreign"
   | "joined"
-  | "yardstick"
-  | "iDid"
-  | "weHave"
-  | "wereThere";
+  | "yardstick";
 
 export type Mark =
   { [Family in keyof Families]: `${Family}:${Families[Family]}` }[keyof Families] | Flag;
@@ -164,7 +180,14 @@ export interface Meaning {
   place?: number;
 }
 
-export const emptyMeaning = (): Meaning => ({ marks: [], conditions: [], facets: {}, except: {}, periods: [], bounds: [] });
+export const emptyMeaning = (): Meaning => ({
+  marks: [],
+  conditions: [],
+  facets: {},
+  except: {},
+  periods: [],
+  bounds: [],
+});
 
 type Holding<Key extends string> = Extract<Tag, Record<Key, unknown>>;
 

@@ -14,7 +14,11 @@ function listLength(number: number, here: Placed, last?: Placed, next?: Placed):
   const orders = (other?: Placed) =>
     isOf(other?.tag, "order") || other?.tag === "lastVisit" || other?.tag === "ask:fix";
   const fits = Number.isInteger(number) && number >= 1 && number <= LONGEST_LIST;
-  const isLength = (orders(last) && touches(last, here)) || orders(next) || isOf(next?.tag, "by");
+  const isLength =
+    (orders(last) && touches(last, here)) ||
+    orders(next) ||
+    isOf(next?.tag, "by") ||
+    next?.tag === "noun:item";
   return fits && isLength && !/^(store|location|number)$/.test(here.before)
     ? number
     : notFollowed();
@@ -32,6 +36,12 @@ export function meaningOf(tokens: readonly Token[], sources: ChatSources): Meani
   if (tokens.some(({ text }) => text === "just" || text === "only")) marks.push("only");
   if (/^(and|but|just|only|then)$/.test(opener)) marks.push("also");
   if (/^(is|are|was|were|do|does|did|has|have|any)\b/.test(opener)) marks.push("ask:whether");
+  if (opener === "on" && !placed.some(({ tag }) => isOf(tag, "ask") || isOf(tag, "stat")))
+    marks.push("also");
+  if (opener === "is") marks.push("present");
+  const text = tokens.map((token) => token.text).join(" ");
+  if (/\b(how many|which) (inspection|audit|visit)s? (had|has|have|with|failed|found)\b/.test(text))
+    marks.push("ofVisits");
   let negating = false;
   let excepting: Dimension | "next" | null = null;
 
@@ -52,7 +62,8 @@ export function meaningOf(tokens: readonly Token[], sources: ChatSources): Meani
       negating = false;
     } else if (holds(tag, "period")) meaning.periods.push(tag.period);
     else if (holds(tag, "bound")) meaning.bounds.push(tag.bound);
-    else if (holds(tag, "place")) meaning.place = meaning.place === undefined ? tag.place : notFollowed();
+    else if (holds(tag, "place"))
+      meaning.place = meaning.place === undefined ? tag.place : notFollowed();
     else if (holds(tag, "number")) {
       if (meaning.most !== undefined) notFollowed();
       const isEveryStore = here.before === "all" && placed[at + 1]?.tag === "by:store";

@@ -102,10 +102,11 @@ const READERS: [string, Reader][] = [
     },
   ],
   [
-    "(?:(?:this |the )?(?:past|last)|this|over the|at the) weekend",
+    "(?:(?:this |the )?(?:past|last)|this|the) weekend",
     ([text], today) => {
-      const isOn = !/past|last/.test(text ?? "") && [6, 0].includes(weekdayOf(today));
-      return lastDays(2, whole("week", today, isOn ? 0 : 1).to);
+      const recurs = !/past|last/.test(text ?? "");
+      const isOn = recurs && [6, 0].includes(weekdayOf(today));
+      return { ...lastDays(2, whole("week", today, isOn ? 0 : 1).to), recurs };
     },
   ],
   [
@@ -113,7 +114,7 @@ const READERS: [string, Reader][] = [
     ([, unit], today) => lastDays(DAYS_IN[unitOf(unit)], today),
   ],
   [
-    `(?:this|current|the|my|our) ${UNIT}(?! of| before| prior| starting| with| that)|${UNIT} to date`,
+    `(?:this|current|the|my|our) ${UNIT}(?! of| before| prior| starting| with| that| ${MONTH})|${UNIT} to date`,
     ([, unit, toDate], today) => whole(unitOf(unit ?? toDate), today),
   ],
   [
@@ -160,7 +161,7 @@ const READERS: [string, Reader][] = [
     },
   ],
   [
-    `(?:the month of )?(${MONTH})(?: (?:of )?(${YEAR}))?`,
+    `(?:the month (?:of )?)?(${MONTH})(?: (?:of )?(${YEAR}))?`,
     ([, name, year], today) => ofYear("month", placeIn(MONTHS, name), today, year),
   ],
   [YEAR, ([year]) => whole("year", `${year}-01-01`)],

@@ -3,7 +3,10 @@ const REPHRASINGS: [RegExp, string][] = [
   [/\bthis (morning|afternoon|evening)\b/g, "today $1"],
   [/\btonight\b/g, "today night"],
   [/\blast night\b/g, "yesterday night"],
-  [/^(ok|okay|well|great|good(?! morning)|cool(?! down)|alright|right(?! now)|now|first(?= wh| how| show| tell))\b(?= .)/, "so"],
+  [
+    /^(ok|okay|well|great|good(?! morning)|cool(?! down)|alright|right(?! now)|now|first(?= wh| how| show| tell))\b(?= .)/,
+    "so",
+  ],
   [/\b(a|my) quick\b/g, "a"],
   [/\b(more|less|fewer|better|worse|higher|lower|faster|slower) then\b/g, "$1 than"],
   [
@@ -19,13 +22,40 @@ const REPHRASINGS: [RegExp, string][] = [
     "$2 $1 $3",
   ],
   [/\b(dragging|pulling|bringing|holding) (.+) (down|back)\b/g, "hurting $2"],
+  [/^what (?:is|was) slowing (.+) down\b/, "why speed $1"],
+  [
+    /\bwho (?=(?:was|were|got|gets|has|have|is)(?: not)?(?: been)? (?:last )?(?:inspected|audited|visited)\b)(?!(?:has|have) (?:inspected|audited|visited))/,
+    "which store ",
+  ],
+  [/\bthings\b(?=.* fail)/, "items"],
+  [/\b(lose|loses|losing|lost) (?:the )?most points\b/, "most $1 points"],
+  [/\b(?:customers|guests|people) (wait|waiting)\b/, "$1"],
   [/\b(break|broken) (.+) down\b/g, "split $2"],
   [
     /\b(what|how) (should|can|could|must) (?!i |we |you )(.+?) (do to improve|do better|do|improve)\b/g,
     "advice $3",
   ],
+  [
+    /^(?:what|where) (?:should|must|does) (?!i |we |you |they )(.+?) (?:need to )?(?:fix|tackle|address|work on|focus on|focus|prioriti[sz]e)(?: first| next)?\b/,
+    "advice $1",
+  ],
+  [
+    /^how (?:to|(?:do|can|could|should) (?:i|we)) (?:fix|improve|reduce|cut|lower|raise|stop|speed up|help)\b/,
+    "advice",
+  ],
+  [/^how (?:can|could|should) (.+) (?:fix|reduce|speed up)\b/, "advice $1"],
+  // Any other "how do I" asks how the app works, or for a plan.
+  [
+    /^how (?:do i|do we|can|could|should)\b(?! (?:compare|rank|stack|look|stand|score|do (?:on|at|in))\b)/,
+    "how to",
+  ],
+  [/\bkeeping up (?:with|on) (?:his |her |their )?actions\b/, "open actions"],
   [/\b(should|can) (i|we) do to (improve|fix)\b/g, "$1 $2 $3"],
   [/\b(start|beginning) of the (week|month|quarter|year)\b/g, "$1 of this $2"],
+  [
+    /\bthis (week|month|quarter) (than|vs|versus|compared to|compared with) last$/,
+    "this $1 $2 last $1",
+  ],
   [/\bnext (week|month|quarter)\b/g, "for next $1"],
   [/\bchecklist (items?)\b(?=.* fail)/g, "$1"],
   [/\b(not|never) (?:been )?(?:do|doing)\b/g, "$1 done"],
@@ -50,17 +80,40 @@ const REPHRASINGS: [RegExp, string][] = [
     "$3 within target",
   ],
   [/\b(latest|most recent|slowest|fastest|worst|best|oldest|lowest|highest) 1\b/g, "$1"],
-  [/^(?:no |nope |sorry |oops |wait )*(?:i meant?|i said|make that)\b|^(?:nope|oops)\b/, "what about"],
+  [
+    /^(?:no |nope |sorry |oops |wait )*(?:i meant?|i said|make that)\b|^(?:nope|oops)\b/,
+    "what about",
+  ],
   [/^(so )?(thanks|thank you|thx)$/, "help"],
   [/^what (.+) (?:(?:doing|do|does) (?:well|right|best)|(?:good|best) at$)/, "strengths $1"],
-  [/^what (.+) (?:(?:doing|do|does) (?:badly|poorly|worst)|(?:bad|worst) at$)/, "weaknesses $1"],
+  [
+    /^what (.+) (?:(?:doing|do|does) (?:badly|poorly|worst|wrong)|(?:bad|worst) at$)/,
+    "weaknesses $1",
+  ],
   [
     /\b(?:fix|fixes|repairs?|actions)\b(.*?)(?<! hot| cold) (?:hold|holds|holding|stick|sticks|sticking|stuck)\b(?! rate)( up)?/,
     "fixes$1 held",
   ],
-  [/\b(miss|missed|missing) (?:the|their|its|a) (cooling )?(?:limits?|deadlines?)\b(?<=(?:food|cooling|batch).*)/, "$2 failed"],
-  // The lines of a checklist are not looked at.
-  [/^what (?:is|gets?|got|was|keeps) (?:\w+ ){1,2}(?:on|from) .*\bchecklists?\b/, "lines"],
+  [
+    /\b(miss|missed|missing) (?:the|their|its|a) (cooling )?(?:limits?|deadlines?)\b(?<=(?:food|cooling|batch).*)/,
+    "$2 failed",
+  ],
+  [/\bmore (better|worse|faster|slower|higher|lower)\b/, "$1"],
+  [/\bmore (fast|slow|quick)\b(?= than)/, "$1er"],
+  [/\bhow much (?=\w{3,}s\b)(?!does|less|progress)/, "how many "],
+  [/^(.+) i meant?$/, "what about $1"],
+  [/^(?:never mind|no wait)\b/, "what about"],
+  // What was done is in notes, which are not read.
+  [/^(what did (?:they|he|she) do|what was done)$/, "$1 about"],
+  [/^is .+ the only (?:store|location|1) /, "which stores "],
+  [/\blogs (?=(?:the )?(?:most|fewest|least) \w)/, "logged "],
+  [/^what is the (?:1|first|main) thing (.+) should (?:fix|do|work on|focus on)/, "advice $1"],
+  [/^(why .+) (?:so )?(?<!too |running )(warm|hot)$/, "$1 too $2"],
+  [/^why not$/, "why"],
+  [
+    /\b(is|was|does|advice|fix) (?:that\b(?! (?:store|location|restaurant|item|person|1|day|week|month|same))|this$)/,
+    "$1 it",
+  ],
 ];
 
 export const rephrased = (text: string) =>

@@ -4,6 +4,7 @@ import { boundAt } from "./bounds";
 import { COMMON_WORDS, LEXICON, phraseAt, wordsOfPhrases } from "./lexicon";
 import type { Match, Tag } from "./meaning";
 import { equipmentNames, itemNicknames, quotedItemAt, storeAndPeopleNames } from "./names";
+import { refuseOtherRequests } from "./otherRequests";
 import { periodAt } from "./periods";
 import { PLAN_WORDS, withoutPlannedVisit } from "./plannedVisit";
 import { rephrased } from "./rephrasings";
@@ -42,6 +43,7 @@ export async function tokensOf(text: string, sources: ChatSources, today: string
   ]);
   const mended = respelt(typed, { known, names: properWords });
   const asked = withoutPlannedVisit(mended, properNames, today).join(" ");
+  refuseOtherRequests(asked);
   const words = compact(rephrased(asked).split(" "));
   const aboutActions = words.some((word) => ACTION_WORD.test(word));
 

@@ -25,6 +25,7 @@ const INSPECTIONS: Entry[] = [
     "noun:score",
   ],
   [`(${VISIT} |letter |)(grade|grades), graded, a grade of`, "noun:grade"],
+  ["most (common|frequent) grade", "by:grade", "order:most"],
   [
     "(by|per|each) grade, grade (breakdown|distribution|mix), (breakdown|distribution) of grades",
     "by:grade",
@@ -44,11 +45,11 @@ const INSPECTIONS: Entry[] = [
     "noun:grade",
   ],
   [
-    "fail(ed|ing|), flunk(ed|ing|), bomb(ed|), marked (as |)(a |)(fail|failed), cited, written up, docked, dinged, marked down, (lose|loses|losing|lost) points",
+    "fail(ed|ing|), flunk(ed|ing|), bomb(ed|), marked (as |)(a |)(fail|failed), cited, written up, docked, dinged, marked down",
     is("failed"),
   ],
   [
-    `(fails|failure|failures|violation|violations|finding|findings|deficiencies|dings)`,
+    `(fails|failure|failures|violation|violations|finding|findings|deficiencies|dings), (lose|loses|losing|lost) points`,
     is("failed"),
     "noun:problem",
   ],
@@ -79,6 +80,7 @@ const INSPECTIONS: Entry[] = [
     "noun:score",
     "single",
   ],
+  ["100 percent", { bound: { is: "exactly", value: 100, unit: "percent" } }],
   ...GRADES.flatMap((grade, index): Entry[] => {
     const letter = grade.toLowerCase();
     const named = `(a |an |)(grade |)${letter}( grade| grades|)`;
@@ -156,7 +158,7 @@ const LOGS: Entry[] = [
   ],
   ["(missed|skipped) (or|and) late, late (or|and) (missed|skipped)", isNot("onTime")],
   ["complian(ce|t), timeliness, (keeping|keep|keeps) up( with| on|)", is("compliant")],
-  ["food safety( score| scores|)", "noun:safety"],
+  ["food safety( score| scores|), food safe", "noun:safety"],
   ...[...Array(24).keys()].map((hour): Entry => {
     const clock = `${String(hour).padStart(2, "0")}:00`;
     const said = `${hour % 12 || 12}(:00|) ${hour < 12 ? "am" : "pm"}`;
@@ -170,11 +172,12 @@ const LOGS: Entry[] = [
 
 const TIMINGS: Entry[] = [
   [
-    "timing(s|), timer(s|)( session| sessions|), orders, (timer|timed) (run|runs|entries|readings)",
+    "timing(s|), timer(s|)( session| sessions|), (timer|timed) (run|runs|entries|readings)",
     "noun:timing",
   ],
-  ["car(s|), vehicle(s|)", "noun:timing", "car"],
-  ["ticket(s|)", "noun:timing", "ticket"],
+  ["car(s|), vehicle(s|)", "noun:timing", "served", "car"],
+  ["ticket(s|)", "noun:timing", "served", "ticket"],
+  ["orders", "noun:timing", "served"],
   ["timed, clocked", "noun:timing", "did"],
   ["time, times", "noun:time"],
   ["speed(s|), speed of service, sos, service speed, service, pace", "noun:speed"],
@@ -203,16 +206,17 @@ const TIMINGS: Entry[] = [
     isNot("overTarget"),
   ],
   [
-    "(target|goal)(s|)( time| times|), limit(s|), (safe|allowed|acceptable) range(s|), threshold(s|), supposed to be",
+    "(target|goal)(s|)( time| times|), limit(s|), (safe|allowed|acceptable) range(s|), threshold(s|), supposed to be, (max|maximum|min|minimum)( allowed| safe|)( temp| temperature|) for",
     "noun:target",
   ],
   ["breakfast( rush| time|)", of("part", "breakfast")],
-  ["morning(s|)", of("part", "breakfast")],
+  ["morning(s|)", of("part", "breakfast"), "hours"],
   ["lunch( rush| time| hour| hours|), lunchtime, midday", of("part", "lunch")],
-  ["afternoon(s|)", of("part", "afternoon")],
-  ["dinner( rush| time|), dinnertime, supper, evening(s|)", of("part", "dinner")],
+  ["afternoon(s|)", of("part", "afternoon"), "hours"],
+  ["dinner( rush| time|), dinnertime, supper", of("part", "dinner")],
+  ["evening(s|)", of("part", "dinner"), "hours"],
   ["late night(s|), overnight", of("part", "night")],
-  ["night(s|)", of("part", "dinner", "night")],
+  ["night(s|)", of("part", "dinner", "night"), "hours"],
 ];
 
 const ACTIONS: Entry[] = [
@@ -231,6 +235,7 @@ const ACTIONS: Entry[] = [
     "overdue, over due, past due, past (the |their |its |)(deadline|due date), (falling |)behind",
     is("overdue"),
   ],
+  ["how (late|overdue), how many days (late|overdue)", is("overdue"), "ask:which"],
   ["done, complet(e|ed|es|ing), finish(ed|es|ing|), (filled|fill|filling) (in|out)", is("done")],
   ["clos(e|ed|es)( out|), resolv(e|ed|es|ing), wrapped up, cleared, fixed", is("done")],
   [
@@ -246,7 +251,7 @@ const ACTIONS: Entry[] = [
   ["unacknowledged, unacked, ignor(ed|es|ing), untouched", isNot("acknowledged")],
   ["verified, signed off", is("verified")],
   [
-    "unverified, (awaiting|waiting for|waiting on|pending|need|needs|needing) (my |)(verification|verifying|review|sign off), (waiting |need |needs |)to (be verified|verify)",
+    "unverified, (done|completed|closed) but not( yet|) verified, (awaiting|waiting for|waiting on|pending|need|needs|needing) (my |)(verification|verifying|review|sign off), (waiting |need |needs |)to (be verified|verify)",
     isNot("verified"),
   ],
   ["reopened, re opened, (sent|kicked) back", is("reopened")],
@@ -267,14 +272,22 @@ const COOKED = of("food", "poultry", "groundMeat", "wholeCuts");
 const FOOD: Entry[] = [
   [`food (${TEMP} |)(check|checks|probe|probes)`, "noun:food"],
   [`food ${TEMP}(s|)`, "noun:food", "noun:temperature"],
-  ["food flag(s|), flagged food", "noun:food", is("flagged")],
+  [
+    "food flag(s|ged), flagged food, food (failed|out of range|out of temp)",
+    "noun:food",
+    is("flagged"),
+  ],
   [`(cook|cooking|cooked) (${TEMP}|${TEMP}s|check|checks), cooking`, COOKED],
   ["undercooked( food|), under cooked", "noun:food", is("tooCold")],
   ["chicken, poultry", of("food", "poultry")],
   ["ground (meat|beef)", of("food", "groundMeat")],
   ["reheat(s|ed|ing|)", of("food", "reheating")],
   ["(cold |)deliver(y|ies), receiving", of("food", "receiving")],
-  ["cooling( batch| batches|), batch(es|), cool down(s|), cooldown(s|)", of("food", "cooling"), "noun:food"],
+  [
+    "cooling( batch| batches|), batch(es|), cool down(s|), cooldown(s|)",
+    of("food", "cooling"),
+    "noun:food",
+  ],
 ];
 
 const FOLLOW_THROUGH: Entry[] = [
@@ -285,8 +298,16 @@ const FOLLOW_THROUGH: Entry[] = [
     "(record |trust |)signal(s|), pencil whip(ped|ping|), suspicious, fishy, fak(e|ed|ing), falsif(ied|ying), fudg(ed|ing)",
     "noun:signal",
   ],
-  [`identical( ${TEMP}|)( reading| readings| values|)`, of("signal", "identicalReadings"), "noun:signal"],
-  ["(device |)clock(s|) (is |are |was |were |running |)ahead", of("signal", "clockAhead"), "noun:signal"],
+  [
+    `identical( ${TEMP}|)( reading| readings| values|)`,
+    of("signal", "identicalReadings"),
+    "noun:signal",
+  ],
+  [
+    "(device |)clock(s|) (is |are |was |were |running |)ahead",
+    of("signal", "clockAhead"),
+    "noun:signal",
+  ],
 ];
 
 const DAYS: Entry[] = [
@@ -294,9 +315,17 @@ const DAYS: Entry[] = [
     `${name}s, (every|each|on a) ${name}`,
     of("weekday", `${day}`),
   ]),
-  ["weekend(s|)", of("weekday", "6", "0")],
+  ["weekend(s|), on the weekend", of("weekday", "6", "0")],
   ["weekdays, during the week", of("weekday", "1", "2", "3", "4", "5")],
 ];
 
 /** What questions are about. */
-export const TOPIC_WORDS = [...INSPECTIONS, ...LOGS, ...TIMINGS, ...ACTIONS, ...FOOD, ...FOLLOW_THROUGH, ...DAYS];
+export const TOPIC_WORDS = [
+  ...INSPECTIONS,
+  ...LOGS,
+  ...TIMINGS,
+  ...ACTIONS,
+  ...FOOD,
+  ...FOLLOW_THROUGH,
+  ...DAYS,
+];

@@ -26,6 +26,7 @@ const SPELT_OUT = new Map(
 );
 
 const REWRITES: [RegExp, string][] = [
+  [/^\s*(?:morning|afternoon|evening)[.,!](?=\s*\w)/, ""],
   // Only its comma tells a correction from a negation.
   [/^\s*(?:no,\s*)?not [^,]+,|^\s*no,(?! i (?:mean|said))/, "what about "],
   [/\b(what|who|how|where|when|why|there|that)'s\b/g, "$1 is"],

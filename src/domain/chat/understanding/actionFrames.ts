@@ -49,6 +49,9 @@ export function frameActions(said: Condition[], clues: Clues, horizon: Horizon):
   const isCohort = clues.take("raised") || (clues.take("assigned") && isDated);
   clues.take("assigned", "now");
 
+  // Actions are never picked by the day on which they were acknowledged or reopened.
+  const isOfStep = has("acknowledged") || has("reopened");
+  if (isOfStep && clues.has("ask:when", "order:latest", "order:earliest")) notFollowed();
   if (clues.take("due") && isDated) {
     const dates = dueDates(clues, horizon);
     const isAhead = dates.range.to >= horizon.today && said.length === 0;
@@ -79,7 +82,7 @@ export function frameActions(said: Condition[], clues: Clues, horizon: Horizon):
     has("overdue", true) ||
     (has("acknowledged", true) && !isDated);
   if (isOpen || isBare || has("verified", true)) {
-    if (!isWithin(horizon.today, dates.range) || dates.against || clues.all("change").length > 0)
+    if (!isWithin(horizon.today, dates.range) || dates.against || clues.hasAny("change"))
       onlyKnownNow();
     if (has("verified", true))
       return { frame: "unverified", dates, conditions: without("verified", "done") };

@@ -1,29 +1,21 @@
 import { notFollowed } from "../declined";
 import { dimensionsOf, type Dimension } from "../query";
-import { isOf, type Families, type Mark, type Meaning, type SaidState } from "../reading/meaning";
+import {
+  HINTS,
+  isOf,
+  type Families,
+  type Mark,
+  type Meaning,
+  type SaidState,
+} from "../reading/meaning";
 
-/** These only set the tone, so an answer is no less right for leaving them unused. */
+/** What need not be used. */
 const TONE: Mark[] = [
+  ...HINTS,
   "ask:what",
   "ask:which",
   "ask:whether",
   "ask:how",
-  "any",
-  "past",
-  "did",
-  "me",
-  "us",
-  "overall",
-  "allDay",
-  "only",
-  "car",
-  "ticket",
-  "chain",
-  "also",
-  "each",
-  "weHave",
-  "wereThere",
-  "iDid",
   "refer:place",
   "refer:person",
   "refer:records",
@@ -54,6 +46,10 @@ export class Clues {
   all<Family extends keyof Families>(family: Family): Families[Family][] {
     const marks = this.meaning.marks.filter((mark) => isOf(mark, family));
     return marks.map((mark) => mark.slice(family.length + 1) as Families[Family]);
+  }
+
+  hasAny(...families: (keyof Families)[]): boolean {
+    return families.some((family) => this.all(family).length > 0);
   }
 
   takeAll<Family extends keyof Families>(family: Family): Families[Family][] {

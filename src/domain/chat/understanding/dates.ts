@@ -77,7 +77,7 @@ function periodsAsked(clues: Clues, { today }: Horizon): Period[] {
     const [from, to] = first.ends;
     const areDays =
       from.unit === "day" && from.from < to.from && daysBetween(from.from, to.from) > 1;
-    const comparesGroups = !moves && clues.all("by").length > 0 && from.from < to.from;
+    const comparesGroups = !moves && clues.hasAny("by") && from.from < to.from;
     if (!areDays && !comparesGroups && from.from !== to.from) return first.ends;
   }
   // "Better than last week" sets this week beside it.
@@ -93,7 +93,7 @@ export function datesOf(clues: Clues, horizon: Horizon): Dates {
   clues.take("yardstick");
   const asked = orderBy(periodsAsked(clues, horizon), ["from"], ["desc"]);
   const [range, against, third] = asked.map((period) => recorded(period, horizon));
-  const isEver = clues.take("ever") || clues.has("by:month", "order:earliest");
+  const isEver = clues.take("ever") || clues.has("by:month", "order:earliest", "always");
   if (!range)
     return {
       range: isEver ? allTime(horizon) : lastDays(USUAL_DAYS, horizon.today),
@@ -104,7 +104,10 @@ export function datesOf(clues: Clues, horizon: Horizon): Dates {
   if (against && clues.take("sameDays")) {
     // "The same time last month" is as many days of it as this month has had.
     if (!asked[0]?.unit || asked[0].unit !== asked[1]?.unit) notFollowed();
-    const [to = against.to] = [against.to, addDays(against.from, daysBetween(range.from, range.to))].sort();
+    const [to = against.to] = [
+      against.to,
+      addDays(against.from, daysBetween(range.from, range.to)),
+    ].sort();
     return { range, against: { from: against.from, to }, given: true };
   }
   const previous = asked[0]?.unit ? oneBefore(asked[0]) : undefined;

@@ -2,7 +2,15 @@ import { uniq } from "es-toolkit/array";
 import { daysBetween } from "../../calendar";
 import { periodBefore } from "../../reports/period";
 import { notFollowed } from "../declined";
-import { isDuty, isTested, isTime, standsNow, type Dimension, type Measure, type MeasureQuery } from "../query";
+import {
+  isDuty,
+  isTested,
+  isTime,
+  standsNow,
+  type Dimension,
+  type Measure,
+  type MeasureQuery,
+} from "../query";
 import type { Clues } from "./clues";
 import { sideBySide, type Horizon } from "./dates";
 import { againstTarget, groupsForm, impliedGrouping } from "./groupForms";
@@ -36,7 +44,7 @@ function groupingOf(measure: Measure, clues: Clues): Dimension | undefined {
       !clues.has("past", "each") &&
       clues.meaning.periods.length === 0 &&
       clues.has("ask:which", "ask:what");
-    return isHabit && clues.all("order").length > 0 ? "weekday" : by;
+    return isHabit && clues.hasAny("order") ? "weekday" : by;
   });
   const contrasts = clues
     .contrasts()
@@ -57,14 +65,13 @@ function groupingOf(measure: Measure, clues: Clues): Dimension | undefined {
   const by = others[0] ?? contrasts[0];
   // "Which items failed at both?" and "the top item of each store" would need two groupings.
   if (said.length === 0 && contrasts.length > 0 && measure.subject !== "items") clues.take("both");
-  const asksForItems =
-    measure.subject === "items" && !measure.facets.item && clues.all("stat").length === 0;
+  const asksForItems = measure.subject === "items" && !measure.facets.item && !clues.hasAny("stat");
   if (
     asksForItems &&
     by &&
     by !== "item" &&
     clues.has("each") &&
-    (clues.has("ask:which", "ask:what") || clues.all("order").length > 0)
+    (clues.has("ask:which", "ask:what") || clues.hasAny("order"))
   )
     notFollowed();
   if (
@@ -78,6 +85,7 @@ function groupingOf(measure: Measure, clues: Clues): Dimension | undefined {
 }
 
 function whyForm({ measure, dates }: Asked, clues: Clues): MeasureQuery {
+  if (measure.latestEach && clues.has("change:any")) notFollowed();
   // The answer gives the real figures, whatever the question takes them to be.
   clues.takeAll("change");
   clues.takeAll("order");
@@ -92,6 +100,7 @@ function whyForm({ measure, dates }: Asked, clues: Clues): MeasureQuery {
       sort: "at",
       first: "highest",
       most: 1,
+      explained: true,
     };
   // A whole period's figures do not explain the first or the last of anything.
   const isOfOne = clues.has("order:earliest", "order:latest") && !clues.has("ask:fix");
@@ -99,6 +108,8 @@ function whyForm({ measure, dates }: Asked, clues: Clues): MeasureQuery {
   return {
     ...measure,
     form: "why",
+    praises: clues.has("order:best", "change:better") && !clues.has("ask:fix"),
+    versus: clues.has("compare") && clues.contrasts().includes("store"),
     against: dates.against ?? dates.previous ?? periodBefore(measure.range),
   };
 }
@@ -111,7 +122,7 @@ function changeForm(
 ): MeasureQuery {
   const { measure, dates, having } = asked;
   if (having.length > 0 || standsNow(measure)) notFollowed();
-  const isTrend = clues.all("change").length > 0 && !dates.against;
+  const isTrend = clues.hasAny("change") && !dates.against;
   const way = wayMoved(clues, measure);
   clues.take("compare", "rank");
   if (measure.latestEach) {
@@ -130,12 +141,15 @@ function changeForm(
   if (by && isTime(by) && !dates.against) return { ...measure, form: "groups", by };
   const periods = sideBySide(dates, horizon);
   if (by && !isTime(by)) {
-    if (clues.all("change").length > 0) clues.take("order:most", "order:top");
+    // Scores can move without a grade doing so.
+    if (clues.has("noun:grade")) notFollowed();
+    if (clues.hasAny("change")) clues.take("order:most", "order:top");
     return { ...measure, ...periods, form: "change", by, way, most: clues.takePart("most") };
   }
   // "Which improved more?" needs two things to choose from.
   const isChoice = clues.has("ask:which", "ask:who") && clues.has("comparative");
-  if ((by && !clues.has("each")) || (isChoice && (!dates.against || clues.all("change").length > 0))) notFollowed();
+  if ((by && !clues.has("each")) || (isChoice && (!dates.against || clues.hasAny("change"))))
+    notFollowed();
   if (dates.against) firstEnd(clues, measure);
   const step =
     daysBetween(periods.against.from, periods.range.to) < DAYS_IN_A_SERIES ? "day" : "week";
@@ -149,7 +163,7 @@ function changeForm(
 
 function plainForm({ measure: asked }: Asked, clues: Clues): MeasureQuery {
   // "Fails per inspection" is no figure that the coach has.
-  if (clues.has("each") && clues.all("stat").length > 0) notFollowed();
+  if (clues.has("each") && clues.hasAny("stat")) notFollowed();
   let measure = asked;
   if (clues.take("none")) {
     const [only, another] = measure.conditions;
@@ -170,12 +184,10 @@ function plainForm({ measure: asked }: Asked, clues: Clues): MeasureQuery {
   const namesRecords =
     clues.has("noun:inspection", "noun:grade", "noun:reading", "noun:temperature") ||
     measure.subject === "actions";
-  if (measure.subject === "signals" && clues.all("stat").length === 0)
+  if (measure.subject === "signals" && !clues.hasAny("stat"))
     return { ...measure, form: "records", sort: "at", first: "highest" };
   const wantsList =
-    clues.all("stat").length === 0 &&
-    !clues.has("ask:how", "ask:whether") &&
-    measure.stat !== "rate";
+    !clues.hasAny("stat") && !clues.has("ask:how", "ask:whether") && measure.stat !== "rate";
   const isListed = clues.take("ask:when") || (wantsList && (isTested(measure) || namesRecords));
   if (!isListed) return { ...measure, form: "figure" };
   return {
@@ -204,7 +216,7 @@ export function formOf(asked: Asked, clues: Clues, horizon: Horizon): MeasureQue
   const by = isLone ? "person" : said;
 
   const isAgainstBefore = clues.has("comparative") && !by && !clues.has("peers", "noun:target");
-  if (dates.against || clues.all("change").length > 0 || isAgainstBefore) {
+  if (dates.against || clues.hasAny("change") || isAgainstBefore) {
     // "The biggest drop" is some store's.
     const isRanked = !by && clues.has("order:most", "order:top") && !clues.has("comparative");
     if (isRanked && measure.facets.store) notFollowed();

@@ -3,6 +3,7 @@ import { LANE_NAMES } from "../../timing";
 import { askBack, notFollowed } from "../declined";
 import {
   betterEnd,
+  dimensionsOf,
   isGood,
   isTested,
   isTime,
@@ -24,9 +25,11 @@ const askForLane = () => askBack("Which lane do you mean?", Object.values(LANE_N
 /** What is ranked when the question does not say. */
 export function impliedGrouping({ measure, having }: Asked, clues: Clues): Dimension | undefined {
   const { subject, facets } = measure;
-  const isOrdered = clues.all("order").length > 0;
+  const isOrdered = clues.hasAny("order");
   if (isOrdered && clues.take("ask:when"))
     return subject === "timings" && !clues.has("past") ? "part" : "day";
+  if (clues.has("peers") && !facets.store && (facets.person || facets.equipment))
+    return facets.person ? "person" : notFollowed();
   const isOneStore = facets.store?.flat().length === 1;
   const isCompared = clues.has("compare") && !clues.has("noun:target");
   if (
@@ -39,12 +42,22 @@ export function impliedGrouping({ measure, having }: Asked, clues: Clues): Dimen
   if (
     subject === "items" &&
     !facets.item &&
-    (isRanked || clues.all("stat").length === 0) &&
+    (isRanked || !clues.hasAny("stat")) &&
     !clues.has("ask:when")
   )
     return "item";
-  if (subject === "fixes" && isRanked && !facets.item && clues.has("noun:item", "noun:action", "noun:problem", "ask:what") && measure.stat === "count")
+  if (
+    subject === "fixes" &&
+    isRanked &&
+    !facets.item &&
+    clues.has("noun:item", "noun:action", "noun:problem", "ask:what") &&
+    measure.stat === "count"
+  )
     return "item";
+  // "Is Rick the slowest?" sets whatever it names first among its kind.
+  const [named] = dimensionsOf(facets);
+  if (isOrdered && clues.has("ask:whether") && !clues.has("vague") && named && named !== "store")
+    return facets.store ? notFollowed() : named;
   if (subject === "readings" && isRanked && (facets.equipment || isOneStore)) return "piece";
   if (isOneStore && isOrdered && isRanked)
     return clues.has("ask:whether") ? "store" : notFollowed();
@@ -80,7 +93,7 @@ export function groupsForm(
         ? "highest"
         : (betterEnd(measure) ?? "highest")
       : undefined);
-  const most = clues.takePart("most");
+  const most = (measure.latestEach ?? 1) > 1 ? undefined : clues.takePart("most");
   if (most && !first) notFollowed();
 
   const having = [...said];
@@ -108,26 +121,20 @@ export function groupsForm(
     most,
     having,
     runnerUp: Boolean(first) && clues.take("second"),
+    // Anyone who inspects is "the inspector", whatever their role.
+    role: role === "inspector" && measure.subject !== "actions" ? undefined : role,
   } as const;
-  // Anyone who inspects is "the inspector", whatever their role.
-  if (by === "person")
-    return {
-      ...query,
-      role: role === "inspector" && measure.subject !== "actions" ? undefined : role,
-    };
-  const named = measure.facets.store?.flat() ?? [];
-  const isPlaced =
-    by === "store" &&
-    (clues.has("peers")
-      ? named.length > 0
-      : named.length === 1 && (first || said.some(({ value }) => value === null)));
+  const named = measure.facets[by]?.flat() ?? [];
+  const isPlaced = clues.has("peers")
+    ? named.length > 0
+    : named.length === 1 && (first || said.some(({ value }) => value === null));
   if (!isPlaced) return query;
   const placed = clues.has("comparative") || !first ? (betterEnd(measure) ?? "highest") : first;
   return {
     ...query,
     first: placed,
     having: [],
-    facets: omit(measure.facets, ["store"]),
+    facets: omit(measure.facets, [by]),
     spotlight: named,
   };
 }

@@ -1,7 +1,12 @@
+import { without } from "es-toolkit/array";
 import { omit } from "es-toolkit/object";
+import type { ChatSources } from "../chatSources";
 import { notFollowed } from "../declined";
+import { isDuty } from "../query";
 import type { Meaning } from "../reading/meaning";
 import { Clues } from "./clues";
+import { namesTopic } from "./merging";
+import { fittingSubject } from "./subjects";
 
 const ITEM_TWINS: Record<string, string> = {
   drive_thru: "drive-thru-time",
@@ -11,52 +16,133 @@ const ITEM_TWINS: Record<string, string> = {
 };
 const CHECKLIST_TWINS: Record<string, string> = { breakfast: "opening", dinner: "closing" };
 
-/** Some words mean one thing or another, depending on what else the question says. */
-export function inContext(meaning: Meaning, itemIds: readonly string[]): Meaning {
-  const clues = new Clues(meaning);
-  const { facets, marks } = meaning;
-  const without = (...gone: string[]) => marks.filter((mark) => !gone.includes(mark));
-  const twinsOf = (named: string[][], twins: Record<string, string>) =>
-    named.map(([value = ""]) => [twins[value] ?? notFollowed()]);
+const twinsOf = (named: string[][], twins: Record<string, string>) =>
+  named.map(([value = ""]) => [twins[value] ?? notFollowed()]);
 
-  if (clues.says("cameBack")) {
-    // A verdict knows its equipment only by name.
-    const named = without("ask:fix", "repeat").map((mark) => (mark === "by:piece" ? "by:equipment" : mark));
-    return { ...meaning, marks: named };
-  }
-  if (clues.has("repeat") && meaning.conditions.length === 0) {
-    if (clues.has("noun:action")) return inContext({ ...meaning, conditions: [{ state: "cameBack" }] }, itemIds);
-    if (clues.all("noun").every((noun) => noun === "problem" || noun === "item") && clues.all("order").length === 0)
-      return { ...meaning, conditions: [{ state: "failed" }] };
-  }
-  // Those completed are given beside those raised.
-  if (clues.has("raised") && clues.has("compare") && clues.says("done") && meaning.periods.length < 2)
-    return { ...meaning, marks: without("raised", "compare") };
-  if (facets.item) return { ...meaning, facets: omit(facets, ["category"]) };
-  const isInspected = clues.has("noun:item", "noun:inspection");
-  const twinned =
-    (isInspected || !clues.has("noun:target") ? facets.lane : undefined) ??
-    (isInspected ? facets.equipment : undefined);
-  if (twinned && clues.says("failed", "passed")) {
+/** Gives the parts of a meaning that it changes, if it applies. */
+type Rule = (meaning: Meaning, clues: Clues, sources: ChatSources) => Partial<Meaning> | undefined;
+
+const RULES: Rule[] = [
+  // "Recurring issues" are fails, and fixes that "keep coming back" came back.
+  ({ conditions }, clues) => {
+    if (!clues.has("repeat") || conditions.length > 0) return;
+    if (clues.has("noun:action")) return { conditions: [{ state: "cameBack" }] };
+    const isOfItems = clues.all("noun").every((noun) => noun === "problem" || noun === "item");
+    return isOfItems && !clues.hasAny("order") ? { conditions: [{ state: "failed" }] } : undefined;
+  },
+  // "Did the fix hold?" asks for no advice, and a verdict knows its equipment only by name.
+  ({ marks }, clues) => {
+    if (!clues.says("cameBack")) return;
+    return {
+      marks: without(marks, "ask:fix", "repeat").map((mark) =>
+        mark === "by:piece" ? "by:equipment" : mark,
+      ),
+    };
+  },
+  // "Raised versus closed": those completed are always given beside those raised.
+  ({ marks, periods }, clues) => {
+    const isBoth = clues.has("raised") && clues.has("compare") && clues.says("done");
+    return isBoth && periods.length < 2
+      ? { marks: without(marks, "raised", "compare") }
+      : undefined;
+  },
+  // "Is it slower at lunch?" and "all day, or just at lunch?" set lunch beside the rest of the day.
+  ({ marks, facets }, clues) => {
+    const time = facets.part ? "part" : facets.weekday && "weekday";
+    const hasRival =
+      clues.has("compare", "peers", "ask:who", "ask:which", "ask:why") ||
+      clues.hasAny("by", "change") ||
+      clues.contrasts().length > 0;
+    const isOnlyThen = clues.has("only") && clues.has("ask:whether") && !clues.has("also");
+    if (!time || hasRival || !(isOnlyThen || clues.has("comparative", "allDay"))) return;
+    return { marks: [...marks, `by:${time}`, "each"], facets: omit(facets, [time]) };
+  },
+  // "Is the score above 85?" is answered by the score.
+  ({ bounds }, clues) => {
+    if (clues.hasAny("by") || clues.has("always", "ever", "ask:who")) return;
+    const isOfMean = clues.has("present") && clues.has("noun:score", "stat:mean");
+    return isOfMean && bounds.some(({ value }) => value !== null) ? { bounds: [] } : undefined;
+  },
+  // "How are we doing this morning?" is not about breakfast times.
+  (meaning, clues) => {
+    if (namesTopic(meaning) || clues.hasAny("order", "stat")) return;
+    return clues.has("hours") && meaning.periods.length > 0
+      ? { facets: omit(meaning.facets, ["part"]) }
+      : undefined;
+  },
+  // "A speed problem" is a bad figure.
+  ({ marks, facets, conditions }, clues) => {
+    if (conditions.length > 0 || clues.hasAny("order", "stat") || clues.has("noun:signal")) return;
+    const isOfFigure =
+      clues.has("noun:speed", "noun:checklist", "noun:log") ||
+      clues.touches("lane", "checklist") ||
+      (clues.has("noun:risk") && facets.category);
+    if (!isOfFigure || !clues.has("noun:problem", "noun:risk")) return;
+    return { marks: [...without(marks, "noun:problem", "noun:risk"), "order:worst", "vague"] };
+  },
+  // "Are the floors clean?" names no category.
+  ({ facets }) => facets.item && { facets: omit(facets, ["category"]) },
+  // A lane that "failed" is an inspection item.
+  ({ marks, facets }, clues, { items }) => {
+    const isInspected = clues.has("noun:item", "noun:inspection");
+    const twinned =
+      (isInspected || !clues.has("noun:target") ? facets.lane : undefined) ??
+      (isInspected ? facets.equipment : undefined);
+    if (!twinned || facets.item || !clues.says("failed", "passed")) return;
     const item = twinsOf(twinned, ITEM_TWINS);
-    if (!item.flat().every((id) => itemIds.includes(id))) notFollowed();
+    if (!item.flat().every((twin) => items.some(({ id }) => id === twin))) notFollowed();
     const others = omit(facets, [facets.lane ? "lane" : "equipment"]);
-    return { ...meaning, marks: without("noun:time"), facets: { ...others, item } };
-  }
-  const isScored =
-    isInspected || clues.has("noun:score") || clues.touches("category") || clues.says("failed");
-  if (clues.has("noun:speed") && isScored && !clues.has("noun:time", "joined")) {
+    return { marks: without(marks, "noun:time"), facets: { ...others, item } };
+  },
+  // Speed with a score is the category.
+  ({ marks, facets }, clues) => {
+    const isScored =
+      clues.has("noun:item", "noun:inspection", "noun:score") ||
+      clues.touches("category") ||
+      clues.says("failed");
+    if (!clues.has("noun:speed") || !isScored || facets.item || clues.has("noun:time", "joined"))
+      return;
     const category = [...(facets.category ?? []), ["speed"]];
-    return { ...meaning, marks: without("noun:speed"), facets: { ...facets, category } };
-  }
-  if (facets.part && (facets.checklist || clues.has("noun:checklist"))) {
+    return { marks: without(marks, "noun:speed"), facets: { ...facets, category } };
+  },
+  // "The morning checklist"
+  ({ facets }, clues) => {
+    if (!facets.part || !(facets.checklist || clues.has("noun:checklist"))) return;
     const checklist = facets.checklist ?? twinsOf(facets.part, CHECKLIST_TWINS);
-    return { ...meaning, facets: { ...omit(facets, ["part"]), checklist } };
-  }
-  if (clues.has("car") !== clues.has("ticket") && !clues.touches("lane"))
-    return { ...meaning, facets: { ...facets, lane: [[clues.has("car") ? "drive_thru" : "kitchen"]] } };
+    return { facets: { ...omit(facets, ["part"]), checklist } };
+  },
+  // Cars are at the drive-thru and tickets in the kitchen, unless a lane is named.
+  ({ facets }, clues) => {
+    if (clues.has("car") === clues.has("ticket") || clues.touches("lane", "item")) return;
+    return { facets: { ...facets, lane: [[clues.has("car") ? "drive_thru" : "kitchen"]] } };
+  },
   // Every critical item and every temperature is a matter of food safety.
-  if (clues.says("critical", "flagged") || clues.has("noun:check"))
-    return { ...meaning, marks: without("noun:safety") };
-  return meaning;
-}
+  ({ marks }, clues) =>
+    clues.says("critical", "flagged") || clues.has("noun:check")
+      ? { marks: without(marks, "noun:safety") }
+      : undefined,
+  // "Rick's score" and "how many flags does Rick have?" are about the stores that he manages.
+  (meaning, clues, { people, stores }) => {
+    const { person, ...others } = meaning.facets;
+    const named = people.filter(({ id }) => person?.flat().includes(id));
+    if (!person || named.some(({ role }) => role !== "manager")) return;
+    const subject = fittingSubject(new Clues({ ...meaning, facets: others }));
+    if (!subject || subject === "actions") return;
+    const theirs = named.map(({ storeIds }) =>
+      stores.flatMap(({ id }) => (storeIds.includes(id) ? id : [])),
+    );
+    // Whoever manages several stores also inspects them.
+    const inspects =
+      (subject === "inspections" || subject === "items") && theirs.some(({ length }) => length > 1);
+    if (inspects || ((clues.has("did") || clues.says("done")) && !isDuty(subject))) return;
+    const isTheirs = others.store?.flat().every((id) => theirs.flat().includes(id));
+    return { facets: isTheirs ? others : { ...others, store: theirs } };
+  },
+];
+
+/** Some words mean one thing or another, depending on what else the question says. */
+export const inContext = (said: Meaning, sources: ChatSources): Meaning =>
+  RULES.reduce(
+    (meaning, rule) => ({ ...meaning, ...rule(meaning, new Clues(meaning), sources) }),
+    said,
+  );

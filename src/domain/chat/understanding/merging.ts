@@ -1,9 +1,10 @@
 import { uniq, uniqBy, uniqWith } from "es-toolkit/array";
 import { omit, pick } from "es-toolkit/object";
 import { isEqual } from "es-toolkit/predicate";
+import { notFollowed } from "../declined";
 import { dimensionsOf, type Dimension } from "../query";
 import { isOf, type Families, type Mark, type Meaning } from "../reading/meaning";
-import { lastDays, oneBefore } from "../reading/periods";
+import { lastDays, oneBefore, whole } from "../reading/periods";
 import { Clues } from "./clues";
 import { USUAL_DAYS } from "./dates";
 
@@ -15,14 +16,25 @@ const SHAPE_FLAGS: Mark[] = [
   "peers",
   "each",
   "single",
+  "second",
+  "always",
+  "both",
   "repeat",
   "none",
   "yardstick",
   "before",
 ];
-const DATE_FLAGS: Mark[] = ["ever", "now", "lastVisit", "yardstick", "before", "sameDays"];
+const DATE_FLAGS: Mark[] = [
+  "ever",
+  "now",
+  "lastVisit",
+  "yardstick",
+  "before",
+  "sameDays",
+  "always",
+];
 /** These tie one question to the one before, and say nothing of the next. */
-const PASSING: Mark[] = ["only", "overall", "allDay"];
+const PASSING: Mark[] = ["only", "present", "ofVisits", "overall", "allDay"];
 
 const among = (mark: Mark, ...families: (keyof Families)[]) =>
   families.some((family) => isOf(mark, family));
@@ -42,13 +54,23 @@ export function over(earlier: Meaning, later: Meaning): Meaning {
   const isRedated =
     later.periods.length > 0 || later.marks.some((mark) => DATE_FLAGS.includes(mark));
   const kept = earlier.marks.filter(
-    (mark) => !among(mark, "refer", ...replaced) && !PASSING.includes(mark) && !(isRedated && DATE_FLAGS.includes(mark)),
+    (mark) =>
+      !among(mark, "refer", ...replaced) &&
+      !PASSING.includes(mark) &&
+      !(mark === "second" && replaced.includes("order")) &&
+      !(isRedated && DATE_FLAGS.includes(mark)),
   );
   const clues = new Clues(later);
   // "How many of those are critical?" adds a test, where "and late?" changes it.
-  const narrows = clues.has("refer:records", "only") || (clues.says("critical") && !clues.has("also"));
+  const narrows =
+    clues.has("refer:records", "only") || (clues.says("critical") && !clues.has("also"));
+  const isOfSome = earlier.conditions.some(({ state }) => state !== "open" && state !== "done");
+  if (clues.has("refer:records") && clues.has("stat:rate") && isOfSome) notFollowed();
   return {
-    marks: uniq([...kept.filter((mark) => !(mark === "noun:speed" && later.facets.category)), ...later.marks]),
+    marks: uniq([
+      ...kept.filter((mark) => !(mark === "noun:speed" && later.facets.category)),
+      ...later.marks,
+    ]),
     conditions: narrows
       ? uniqBy([...later.conditions, ...earlier.conditions], ({ state }) => state)
       : own(later.conditions, earlier.conditions),
@@ -67,7 +89,11 @@ export const unshaped = (meaning: Meaning): Meaning => ({
 });
 
 /** Only where and when, with the shape of the question if that is wanted. */
-export function withoutTopic(meaning: Meaning, keepsShape: boolean, ...alsoKept: Dimension[]): Meaning {
+export function withoutTopic(
+  meaning: Meaning,
+  keepsShape: boolean,
+  ...alsoKept: Dimension[]
+): Meaning {
   const isKept = (mark: Mark) =>
     mark === "ever" || (keepsShape && isShape(mark) && mark !== "ask:fix");
   return {
@@ -83,8 +109,10 @@ export function withoutTopic(meaning: Meaning, keepsShape: boolean, ...alsoKept:
 export function joined(earlier: Meaning, later: Meaning, today: string): Meaning {
   const clues = new Clues(later);
   const [period = lastDays(USUAL_DAYS, today)] = earlier.periods;
-  const compares = clues.has("compare", "comparative") || clues.all("change").length > 0;
+  const compares = clues.has("compare", "comparative") || clues.hasAny("change");
   if (clues.has("before") && later.periods.length === 0) {
+    // "Has that happened before?" is not about the period before.
+    if (clues.has("ask:whether") && !compares) notFollowed();
     const marks = later.marks.filter((mark) => mark !== "before");
     return {
       ...later,
@@ -99,8 +127,9 @@ export function joined(earlier: Meaning, later: Meaning, today: string): Meaning
     if (named.length === 1)
       facets[each] = uniqWith([...(earlier.facets[each] ?? []), ...named], isEqual);
   }
-  const periods =
-    later.periods.length === 1 ? [...earlier.periods.slice(0, 1), ...later.periods] : later.periods;
+  const [named, another] = later.periods;
+  const current =
+    earlier.periods[0] ?? (clues.has("yardstick") && named?.unit && whole(named.unit, today));
+  const periods = named && !another && current ? [current, named] : later.periods;
   return { ...later, facets, periods };
 }
-

@@ -13,7 +13,7 @@ const OF_AMOUNTS: Partial<Record<Order, [Direction, ...Subject[]]>> = {
   coldest: ["lowest", "readings"],
 };
 
-export const bestEnd = (measure: Measure) => betterEnd(measure) ?? notFollowed();
+const bestEnd = (measure: Measure) => betterEnd(measure) ?? notFollowed();
 
 function endOf(order: Order, measure: Measure): Direction {
   const [end, ...subjects] = OF_AMOUNTS[order] ?? [];

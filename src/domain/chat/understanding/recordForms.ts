@@ -57,8 +57,8 @@ export function ranksRecords(
   clues: Clues,
 ) {
   if (
-    clues.all("order").length === 0 ||
-    clues.has("stat:mean", "vague", "comparative", "peers", "rank")
+    !clues.hasAny("order") ||
+    clues.has("stat:mean", "vague", "comparative", "peers", "rank", "ask:whether")
   )
     return false;
   if (subject === "actions") {

@@ -1,5 +1,11 @@
 import { notFollowed } from "../declined";
-import { OF_EVERY_RECORD, type Condition, type Dimension, type State, type Subject } from "../query";
+import {
+  OF_EVERY_RECORD,
+  type Condition,
+  type Dimension,
+  type State,
+  type Subject,
+} from "../query";
 import type { Noun, SaidState } from "../reading/meaning";
 import type { Clues } from "./clues";
 
@@ -36,7 +42,7 @@ function failsItems(clues: Clues): boolean {
   if (clues.has("noun:problem") && (clues.has("noun:inspection") || clues.touches("category")))
     return true;
   if (clues.says("critical") && (clues.touches("category") || clues.has("repeat"))) return true;
-  const asksWhat = clues.all("by").length + clues.all("stat").length === 0 && !clues.has("ask:who");
+  const asksWhat = !clues.hasAny("by", "stat") && !clues.has("ask:who");
   if (
     clues.says("critical") &&
     asksWhat &&
@@ -71,7 +77,8 @@ const PROFILES: Record<Subject, Profile> = {
     // "How much chicken do we have?" is not about its checks.
     isMeant: (clues) =>
       clues.has("noun:food") ||
-      (clues.touches("food") && (clues.has("did") || clues.all("noun").length + clues.meaning.conditions.length > 0)),
+      (clues.touches("food") &&
+        (clues.has("did") || clues.all("noun").length + clues.meaning.conditions.length > 0)),
     nouns: ["food", "check", "temperature", "log", "problem"],
     dimensions: ["food", "person", "part"],
     states: {
@@ -180,7 +187,9 @@ const PROFILES: Record<Subject, Profile> = {
 function fits({ nouns, dimensions, states }: Profile, clues: Clues): boolean {
   return (
     clues.all("noun").every((noun) => nouns.includes(noun)) &&
-    clues.dimensions().every((each) => OF_EVERY_RECORD.includes(each) || dimensions.includes(each)) &&
+    clues
+      .dimensions()
+      .every((each) => OF_EVERY_RECORD.includes(each) || dimensions.includes(each)) &&
     clues.meaning.conditions.every(({ state }) => state in states)
   );
 }
@@ -211,4 +220,3 @@ export function conditionsOf(subject: Subject, clues: Clues): Condition[] {
     };
   });
 }
-

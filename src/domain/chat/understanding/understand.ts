@@ -48,13 +48,15 @@ function setUpQuery(clues: Clues, horizon: Horizon): StoreQuery | null {
     return scopeOf(clues, horizon, ...usable);
   };
   if (clues.take("noun:target")) {
+    const isOfSomething = clues.all("noun").length > 1 || clues.touches("lane", "equipment");
+    if (clues.has("stat:count") || (clues.has("should") && !isOfSomething)) notFollowed();
     if (clues.take("noun:temperature") || clues.touches("equipment", "piece"))
       return { form: "limits", ...scope("equipment", "piece") };
     clues.take("noun:speed", "noun:time", "noun:timing", "stat:duration");
     return { form: "targets", ...scope("lane") };
   }
   if (
-    clues.all("noun").length > 0 ||
+    clues.hasAny("noun") ||
     clues.dimensions().some((each) => each !== "store" && each !== "person")
   )
     return null;
@@ -109,6 +111,13 @@ function concernQuery(clues: Clues, horizon: Horizon): StoreQuery {
   return { form: "risk", ...shared, explained, first: isSafest ? "lowest" : "highest" };
 }
 
+/** "What got worse?" is answered by every figure, beside what it is compared with. */
+const asksWhatMoved = (clues: Clues) =>
+  clues.has("ask:what") &&
+  (clues.has("change:better", "change:worse") ||
+    (clues.has("comparative") && clues.has("compare"))) &&
+  !clues.hasAny("by");
+
 /** With no subject named, "best", "improving" and "rank" are about inspection scores. */
 function impliedSubject(clues: Clues): Subject | null {
   if (clues.has("ask:fix", "noun:risk", "noun:problem")) return null;
@@ -116,11 +125,12 @@ function impliedSubject(clues: Clues): Subject | null {
     return clues.has("ask:how", "ask:what", "compare") && !clues.has("by:person", "past")
       ? "actions"
       : notFollowed();
+  if (asksWhatMoved(clues)) return null;
   if (clues.has("ask:why") && clues.has("order:worst") && !clues.has("comparative")) return null;
   const isJudged =
     clues.all("order").length + clues.meaning.bounds.length > 0 ||
     clues.all("change").some((way) => way !== "any" || clues.has("by:store")) ||
-    clues.has("rank", "peers", "stat:mean", "by:week", "by:month");
+    clues.has("rank", "peers", "stat:mean", "by:week", "by:month", "lastVisit");
   if (!isJudged || (clues.has("vague") && clues.has("ask:whether", "ask:how"))) return null;
   if (clues.has("noun:safety"))
     askBack("Which side of food safety do you mean?", [
@@ -128,7 +138,7 @@ function impliedSubject(clues: Clues): Subject | null {
       "Missed temperature checks",
       "Critical fails",
     ]);
-  return clues.has("order:most", "order:least") && clues.all("change").length === 0
+  return clues.has("order:most", "order:least") && !clues.hasAny("change")
     ? notFollowed()
     : "inspections";
 }
@@ -138,9 +148,17 @@ function generalQuery(clues: Clues, horizon: Horizon): StoreQuery {
   if (!safetyOnly && clues.has("ask:fix", "ask:why", "noun:risk", "noun:problem"))
     return concernQuery(clues, horizon);
   const { facets, marks } = clues.meaning;
+  const isOfMoves =
+    asksWhatMoved(clues) &&
+    clues.take("change:better", "change:worse", "comparative", "order:best", "order:worst");
   const isBareName =
     facets.store && marks.every((mark) => ["ask:which", "also", "now"].includes(mark));
-  if (!safetyOnly && !isBareName && !clues.has("ask:how", "compare", "change:any", "vague"))
+  if (
+    !safetyOnly &&
+    !isBareName &&
+    !isOfMoves &&
+    !clues.has("ask:how", "compare", "change:any", "vague")
+  )
     notRecorded();
   const eachStore =
     clues.has("by:store", "ask:who") ||
@@ -169,12 +187,9 @@ export function understand(meaning: Meaning, sources: ChatSources, horizon: Hori
       "Ask me about your stores’ inspections, temperatures, checklists, service times and actions. I can count, rank, compare, follow a trend and say what to fix first.",
     );
   }
-  const clues = new Clues(
-    inContext(
-      meaning,
-      sources.items.map(({ id }) => id),
-    ),
-  );
+  if (sources.stores.length === 1 && meaning.marks.includes("peers"))
+    throw new Declined("I can’t answer that: I know only your own store.");
+  const clues = new Clues(inContext(meaning, sources));
   const query = queryOf(clues, sources, horizon);
   clues.requireAllUsed();
   return query;

@@ -1,0 +1,96 @@
+import { expect, test } from "vitest";
+import { askSample } from "../../support/sampleChat";
+
+// Each kind of question that is easy to misread. " > " leads to a follow-up.
+const answerTo = (turns) => askSample(...turns.split(" > "));
+
+const WORDINGS = {
+  "how many cars took over 5 minutes": "how many drive thru timings over 5 minutes",
+  "first inspection of Lakeview": "earliest inspection at Lakeview",
+  "who logs the most temperatures": "who took the most readings",
+  "summary of the week": "summary for this week",
+  "what are we doing well": "best category",
+  "where is Elm weakest": "worst category at Elm",
+  "what got worse this month": "summary for this month",
+  "who was inspected yesterday": "which stores had an inspection yesterday",
+  "how many flags does Rick have": "how many flags at Harbor",
+  "did Riverside fail the greeting last time":
+    "did Riverside fail the greeting on its last inspection",
+  "how many checklists are overdue at Union": "how many checklists did Union not finish",
+  "is Midway's drive thru slower at lunch": "when is Midway's drive thru slowest",
+  "which lane is worst": "which lane has the lowest percent within target",
+  "actions raised versus closed in June": "actions closed in June",
+  "flags this month vs the same time last month": "flags July 1-16 vs June 1-16",
+  "anything due this weekend": "anything due July 18-19",
+  "what's the max temp for the walk-in": "walk-in limits",
+  "did the nozzle fix hold at Elm": "how many nozzle fixes held at Elm",
+  "is Elm's score above 85": "Elm's score",
+  "is Elm's walk-in in range": "is Elm's walk-in in range right now",
+  "is Harbor the only store with overdue actions": "which stores have overdue actions",
+  "how is Elm looking this morning": "how is Elm today",
+  "anything I should know about Midway": "how is Midway",
+  "how many readings came back out of range": "how many flags",
+};
+
+const FOLLOW_UPS = {
+  "how's Midway > what's the drive thru time": "drive thru time at Midway",
+  "how's Elm > how many flags this week > the same store": "how many flags at Elm this week",
+  "how's Elm > how many flags this week > all stores": "how many flags this week",
+  "how's Elm > how many flags did we have": "how many flags",
+  "how many inspections in June > what was the average score": "average score in June",
+  "Harbor's grade > which items failed": "what failed on Harbor's last inspection",
+  "lowest score in May > what failed": "what failed at Lakeview on May 6",
+  "what failed at Elm > how many": "how many items failed at Elm",
+  "most failed item > how many times": "how many times did nozzles fail",
+  "top 3 failed items > where does the second one fail": "which stores failed tables",
+  "rank stores > the second one > how many flags at the last one": "how many flags at Harbor",
+  "Elm's score > and Harbor > which is better": "is Elm's score better than Harbor's",
+  "flags in May > and June > is that better": "flags in May vs June",
+  "Elm vs Harbor score > how many flags did they have": "how many flags at Elm and Harbor",
+  "which day had the most flags > what happened that day": "what happened on July 13",
+  "flags at Elm this week > what were the readings": "list the flags at Elm this week",
+  "walk-in flags at Elm > what was the highest": "highest flagged walk-in reading at Elm",
+  "how many overdue actions > how many of those are critical": "how many critical overdue actions",
+  "how many missed checks > and checklists": "how many missed checklists",
+  "Midway's window time > who's the best": "which store has the best window time",
+  "kitchen target > is Harbor meeting it": "is Harbor meeting the kitchen target",
+  "cleanliness score at Elm > and overall": "score at Elm",
+  "flags at Elm in June > no, I meant Harbor > not June, May": "flags at Harbor in May",
+  "which store improved most > and which got worse": "which store got worse",
+};
+
+test.each(Object.entries({ ...WORDINGS, ...FOLLOW_UPS }))(
+  "“%s” reads as “%s”",
+  async (turns, plain) => {
+    const { text } = await askSample(plain);
+    expect(await answerTo(turns)).toMatchObject({ outcome: "answered", text });
+  },
+);
+
+test.each([
+  "create an action for Rick",
+  "how do I close an action",
+  "what is a passing score",
+  "what gets skipped on the closing checklist",
+  "what did the crew do about the flags",
+  "which store is newest",
+  "flags up to June 15",
+  "how many inspections had a cleanliness failure",
+  "how many cars went through Midway",
+  "what percent of flags were at Elm",
+  "score at Elm and speed at Midway",
+  "flags this week vs same week last month",
+  "when did Rick last acknowledge an action",
+  "has any store dropped a letter grade",
+  "sales at Elm > what about their score",
+  "best store on speed > why",
+  "last flag at Harbor > was an action raised",
+  "critical fails at Harbor > has that happened before",
+])("“%s” is declined, since the nearest figure answers something else", async (turns) => {
+  expect((await answerTo(turns)).outcome).toBe("declined");
+});
+
+test("fewer flags in a shorter period are not called better", async () => {
+  const { text } = await askSample("flags this week vs June");
+  expect(text).toMatch(/: down \d+\. The periods differ/);
+});
