@@ -154,6 +154,11 @@ export type Query = MeasureQuery | StoreQuery;
 
 export const dimensionsOf = (facets: Facets) => Object.keys(facets) as Dimension[];
 
+export function allows({ facets, except }: Scope, dimension: Dimension, key: string): boolean {
+  const names = (values: string[]) => values.includes(key);
+  return (facets[dimension]?.some(names) ?? true) && !except[dimension]?.some(names);
+}
+
 export const isDuty = (subject: Subject) => ["checks", "checklists", "logs"].includes(subject);
 
 export const isTime = (by?: Dimension) => by === "day" || by === "week" || by === "month";

@@ -9,6 +9,7 @@ import { monthOf } from "../../reports/period";
 import type { Store } from "../../store";
 import { figuresOfTotals } from "../../timing";
 import {
+  allows,
   dimensionsOf,
   type Comparison,
   type Dimension,
@@ -51,15 +52,10 @@ export function keyOf(entry: Entry, dimension: Dimension): string | undefined {
   return dimension === "weekday" ? weekdayKey(entry.date) : entry.keys[dimension];
 }
 
-export function inScope(entries: Entry[], { facets, except }: Scope): Entry[] {
-  const isAmong = (entry: Entry, dimension: Dimension, named: string[][] = []) => {
-    const key = keyOf(entry, dimension) ?? "";
-    return named.some((values) => values.includes(key));
-  };
-  return entries.filter(
-    (entry) =>
-      dimensionsOf(facets).every((each) => isAmong(entry, each, facets[each])) &&
-      !dimensionsOf(except).some((each) => isAmong(entry, each, except[each])),
+export function inScope(entries: Entry[], scope: Scope): Entry[] {
+  const narrowed = dimensionsOf({ ...scope.facets, ...scope.except });
+  return entries.filter((entry) =>
+    narrowed.every((each) => allows(scope, each, keyOf(entry, each) ?? "")),
   );
 }
 

@@ -13,7 +13,7 @@ import { CATEGORIES, CATEGORY_NAMES, type Category } from "../../template";
 import { LANE_NAMES, LANES, type Lane } from "../../timing";
 import { SIGNAL_NAMES, type SignalKind } from "../../trustSignals";
 import { grouped } from "../../wording";
-import { dimensionsOf, isTime, type Dimension, type Measure, type Scope } from "../query";
+import { allows, dimensionsOf, isTime, type Dimension, type Measure, type Scope } from "../query";
 import { WEEKDAYS, whole } from "../reading/periods";
 import type { Desk } from "./desk";
 
@@ -98,12 +98,10 @@ export const namesOf = (
 
 /** Every group that could have records, so that one with none can be named. */
 export function possibleKeys(by: Dimension, measure: Measure, desk: Desk): readonly string[] {
-  const { facets, range, conditions } = measure;
+  const { range, conditions } = measure;
   const storeIds = new Set(
     desk.storesIn(measure).flatMap(({ id, archived }) => (archived ? [] : id)),
   );
-  const allows = (dimension: Dimension, key: string) =>
-    facets[dimension]?.flat().includes(key) ?? true;
   if (by === "store") return [...storeIds];
   if (by === "person") {
     const here = desk.sources.people.filter(
@@ -114,7 +112,7 @@ export function possibleKeys(by: Dimension, measure: Measure, desk: Desk): reado
   if (by === "piece" || by === "equipment") {
     const pieces = [...desk.pieces.values()].filter(
       ({ storeId, name, archived }) =>
-        !archived && storeIds.has(storeId) && allows("equipment", name),
+        !archived && storeIds.has(storeId) && allows(measure, "equipment", name),
     );
     return pieces.map((piece) => (by === "piece" ? piece.id : piece.name));
   }
@@ -124,7 +122,7 @@ export function possibleKeys(by: Dimension, measure: Measure, desk: Desk): reado
       .filter(
         (item) =>
           item.active &&
-          allows("category", item.category) &&
+          allows(measure, "category", item.category) &&
           (!critical || item.critical !== Boolean(critical.negated)),
       )
       .map(({ id }) => id);

@@ -1,3 +1,4 @@
+import { sumBy } from "es-toolkit/math";
 import { dateText } from "../../calendar";
 import { recordsPath } from "../../coach/evidence";
 import { data, link, say, type Phrase } from "../../coach/phrase";
@@ -7,10 +8,14 @@ import { countDuties } from "../../reports/dutyTally";
 import { monthOf } from "../../reports/period";
 import { rollupId } from "../../reports/rollup";
 import { SIGNAL_KINDS, SIGNAL_NAMES } from "../../trustSignals";
-import type { Measure, Subject } from "../query";
+import { tooManyRecords } from "../declined";
+import { allows, type Measure } from "../query";
 import type { Desk } from "./desk";
 import type { Entry } from "./entry";
 import { ofDuties } from "./logEntries";
+
+/** A store-day holds about eight, so they fill a function's memory sooner than anything else. */
+const MOST_TIMING_TALLIES = 600_000;
 
 type Place = Pick<Entry, "id" | "storeId" | "date" | "keys">;
 
@@ -46,7 +51,13 @@ function signalEntries({ signals }: DayEntry, place: Place, desk: Desk): Entry[]
   });
 }
 
-function dayEntries(day: DayEntry, subject: Subject, desk: Desk): Entry[] {
+const timingsOf = ({ timings }: DayEntry, measure: Measure) =>
+  timings.filter(
+    ({ lane, part }) => allows(measure, "lane", lane) && allows(measure, "part", part),
+  );
+
+function dayEntries(day: DayEntry, measure: Measure, desk: Desk): Entry[] {
+  const { subject } = measure;
   const { org, now } = desk.sources;
   const { storeId, date } = day;
   const place = {
@@ -60,10 +71,11 @@ function dayEntries(day: DayEntry, subject: Subject, desk: Desk): Entry[] {
   if (subject === "readings")
     return [{ ...place, count: day.readings, states: { flagged: day.flags } }];
   if (subject === "timings") {
-    return day.timings.map(({ lane, part, count, seconds, withinTarget }) => ({
-      ...{ ...place, keys: { lane, part }, count, amount: seconds },
-      states: { overTarget: count - withinTarget },
-    }));
+    const { id } = place;
+    return timingsOf(day, measure).map(({ lane, part, count, seconds, withinTarget }) => {
+      const states = { overTarget: count - withinTarget };
+      return { id, storeId, date, keys: { lane, part }, count, amount: seconds, states };
+    });
   }
   const tallies =
     subject === "checks" || subject === "checklists"
@@ -73,5 +85,9 @@ function dayEntries(day: DayEntry, subject: Subject, desk: Desk): Entry[] {
 }
 
 export async function rollupEntries(measure: Measure, desk: Desk): Promise<Entry[]> {
-  return (await desk.days(measure)).flatMap((day) => dayEntries(day, measure.subject, desk));
+  const days = await desk.days(measure);
+  const tallies =
+    measure.subject === "timings" ? sumBy(days, (day) => timingsOf(day, measure).length) : 0;
+  if (tallies > MOST_TIMING_TALLIES) tooManyRecords();
+  return days.flatMap((day) => dayEntries(day, measure, desk));
 }

@@ -6,15 +6,13 @@ import type { Store } from "../../store";
 import { limitsText } from "../../temperature";
 import { LANE_NAMES, secondsText } from "../../timing";
 import { counted } from "../../wording";
-import type { Dimension, Facets, Scope, StoreQuery } from "../query";
+import { allows, type Facets, type Scope, type StoreQuery } from "../query";
 import { listOfFirst, paragraph, type Answer } from "./answer";
 import type { Desk } from "./desk";
 import { remark } from "./figureText";
 import { namesOf } from "./labels";
 
 const storeLink = ({ id, name }: Store) => link(data(name), `/stores/${id}`);
-const allows = ({ facets, except }: Scope, dimension: Dimension, key: string) =>
-  (facets[dimension]?.flat().includes(key) ?? true) && !except[dimension]?.flat().includes(key);
 
 function storesOf(query: Scope, desk: Desk): FactSection[] {
   const { people } = desk.sources;

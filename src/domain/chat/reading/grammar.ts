@@ -12,6 +12,7 @@ const ASIDES: Tag[] = [
   "sameDays",
   "total",
   "hours",
+  "mended",
   "served",
   "car",
   "ticket",

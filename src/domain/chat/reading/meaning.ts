@@ -86,11 +86,15 @@ export const HINTS = [
   "only",
   "overall",
   "allDay",
+  "dayBefore",
+  "weekBefore",
+  "monthBefore",
   // What a word implies: cars and tickets are served, and a morning is not a meal.
   "served",
   "car",
   "ticket",
   "hours",
+  "mended",
   "ofVisits",
 ] as const;
 

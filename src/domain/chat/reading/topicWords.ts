@@ -237,7 +237,7 @@ const ACTIONS: Entry[] = [
   ],
   ["how (late|overdue), how many days (late|overdue)", is("overdue"), "ask:which"],
   ["done, complet(e|ed|es|ing), finish(ed|es|ing|), (filled|fill|filling) (in|out)", is("done")],
-  ["clos(e|ed|es)( out|), resolv(e|ed|es|ing), wrapped up, cleared, fixed", is("done")],
+  ["clos(e|ed|es)( out|), resolv(e|ed|es|ing), wrapped up, cleared, fixed", is("done"), "mended"],
   [
     "to (fix|close|resolve) (an |a |)(issue|issues|things|problem|problems|stuff)",
     is("done"),
@@ -273,7 +273,7 @@ const FOOD: Entry[] = [
   [`food (${TEMP} |)(check|checks|probe|probes)`, "noun:food"],
   [`food ${TEMP}(s|)`, "noun:food", "noun:temperature"],
   [
-    "food flag(s|ged), flagged food, food (failed|out of range|out of temp)",
+    "food flag(s|ged), flagged food, food (fail|failed|out of range|out of temp)",
     "noun:food",
     is("flagged"),
   ],

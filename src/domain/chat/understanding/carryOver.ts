@@ -26,7 +26,7 @@ function pointedAt({ focus, subject, listed }: Thread, clues: Clues) {
   const known: Facets = isBystander && !clues.has("refer:person") ? omit(focus, ["person"]) : focus;
   const asksWithin =
     clues.hasAny("by") &&
-    !clues.hasAny("order") &&
+    !(clues.hasAny("order") && (known.person || known.day || known.equipment)) &&
     !namesTopic(clues.meaning) &&
     !clues.has("each", "also", "rank", "chain", "compare", "none");
   // "How many times?", after one thing was put first.

@@ -127,14 +127,15 @@ const RULES: Rule[] = [
     const named = people.filter(({ id }) => person?.flat().includes(id));
     if (!person || named.some(({ role }) => role !== "manager")) return;
     const subject = fittingSubject(new Clues({ ...meaning, facets: others }));
-    if (!subject || subject === "actions") return;
+    if (subject === "actions" || !(subject || clues.has("ask:fix"))) return;
     const theirs = named.map(({ storeIds }) =>
       stores.flatMap(({ id }) => (storeIds.includes(id) ? id : [])),
     );
     // Whoever manages several stores also inspects them.
     const inspects =
       (subject === "inspections" || subject === "items") && theirs.some(({ length }) => length > 1);
-    if (inspects || ((clues.has("did") || clues.says("done")) && !isDuty(subject))) return;
+    const isAuthor = (clues.has("did") || clues.says("done")) && subject && !isDuty(subject);
+    if (inspects || isAuthor) return;
     const isTheirs = others.store?.flat().every((id) => theirs.flat().includes(id));
     return { facets: isTheirs ? others : { ...others, store: theirs } };
   },

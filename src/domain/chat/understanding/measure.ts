@@ -12,7 +12,7 @@ import {
   type Stat,
   type Subject,
 } from "../query";
-import type { Noun, Order, SaidBound } from "../reading/meaning";
+import type { Noun, Order } from "../reading/meaning";
 import { lastDays } from "../reading/periods";
 import { asksHowLong, frameActions } from "./actionFrames";
 import type { Clues } from "./clues";

@@ -1,11 +1,13 @@
 import { union, without } from "es-toolkit/array";
 import { pick } from "es-toolkit/object";
 import { isEqual } from "es-toolkit/predicate";
+import { daysBetween } from "../../calendar";
 import { askBack, notFollowed } from "../declined";
 import { dimensionsOf, isTime, type Facets } from "../query";
 import { isOf, type Mark, type Meaning } from "../reading/meaning";
 import { whole } from "../reading/periods";
 import { Clues } from "./clues";
+import { USUAL_DAYS } from "./dates";
 import { namesTopic, over } from "./merging";
 import { fittingSubject } from "./subjects";
 import type { Thread } from "./thread";
@@ -88,6 +90,23 @@ function withDates(meaning: Meaning, { focus, otherPeriod, meaning: earlier }: T
   return meaning;
 }
 
+const DAYS_BEFORE = { dayBefore: [1], weekBefore: [7], monthBefore: [28, 29, 30, 31] };
+
+/** "The week before" must follow a week, and after one inspection "before that" is another. */
+function withBefore(meaning: Meaning, { subject, meaning: earlier }: Thread): Meaning {
+  const clues = new Clues(meaning);
+  if (!clues.has("before") || meaning.periods.length > 0) return meaning;
+  const [, lengths] = Object.entries(DAYS_BEFORE).find(([mark]) => clues.has(mark as Mark)) ?? [];
+  if (new Clues(earlier).has("lastVisit", "order:latest")) {
+    if (lengths || subject !== "inspections" || earlier.conditions.length > 0) notFollowed();
+    const marks = without(meaning.marks, "before");
+    return adding({ ...meaning, marks }, {}, "lastVisit", "change:any", "refer:records");
+  }
+  const [period] = earlier.periods;
+  const days = period ? daysBetween(period.from, period.to) + 1 : USUAL_DAYS;
+  return !lengths || lengths.includes(days) ? meaning : notFollowed();
+}
+
 /** "What failed?", after one inspection was picked out. */
 function withVisit(meaning: Meaning, { focus, subject, meaning: earlier }: Thread): Meaning {
   const clues = new Clues(meaning);
@@ -145,7 +164,7 @@ function withDetails(meaning: Meaning, { subject, meaning: earlier }: Thread): M
 export function withPointersResolved(said: Meaning, thread: Thread | null): Meaning {
   const meaning = withPlace(said, thread?.listed ?? []);
   return thread
-    ? [withPair, withDates, withVisit, withDetails].reduce(
+    ? [withPair, withDates, withBefore, withVisit, withDetails].reduce(
         (soFar, resolve) => resolve(soFar, thread),
         meaning,
       )

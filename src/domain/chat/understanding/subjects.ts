@@ -213,7 +213,9 @@ export function conditionsOf(subject: Subject, clues: Clues): Condition[] {
   clues.takeAll("noun");
   return clues.meaning.conditions.flatMap(({ state, negated = false }) => {
     const meant = PROFILES[subject].states[state];
-    if (!meant) return negated ? notFollowed() : [];
+    // A reading is done, but never fixed.
+    const isMended = clues.has("mended") && subject !== "fixes";
+    if (!meant) return negated || isMended ? notFollowed() : [];
     return {
       state: meant.replace("not ", "") as State,
       negated: negated !== meant.startsWith("not "),
