@@ -4,22 +4,32 @@ import { outboxRig, pass, work } from "./outboxRig";
 
 test("a long queue is refused, retried and sent with one redraw a batch", async () => {
   const { outbox, onChange, saveOffline, refuse, shown } = outboxRig();
-  const ids = range(500).map(String);
+  const ids = range(1200).map(String);
   await saveOffline(...ids.map((id) => work(id)));
 
   onChange.mockClear();
   refuse(...ids);
   await outbox.flush();
   expect(shown()).toEqual(ids.map((id) => `${id}: store-unassigned`));
-  expect(onChange).toHaveBeenCalledTimes(5);
+  expect(onChange).toHaveBeenCalledTimes(3);
 
   onChange.mockClear();
   refuse();
   await outbox.retry(ids);
   await pass();
-  expect(onChange.mock.calls.map(([{ units }]) => units.length)).toEqual([
-    500, 400, 300, 200, 100, 0,
-  ]);
+  expect(onChange.mock.calls.map(([{ units }]) => units.length)).toEqual([1200, 700, 200, 0]);
+});
+
+test("a connection too slow for a full round still empties the queue", async () => {
+  const { outbox, transport, saveOffline, sent, shown } = outboxRig();
+  await saveOffline(...range(250).map((id) => work(String(id))));
+  transport.commit.mockImplementation(
+    async ({ length }) => length <= 100 || Promise.reject(new Error("timed out")),
+  );
+  await outbox.flush();
+  await pass(60_000);
+  expect(sent().map(({ length }) => length)).toEqual([250, 100, 150, 100, 50]);
+  expect(shown()).toEqual([]);
 });
 
 test("a full device gives up its largest cache, and keeps those that new work needs", async () => {

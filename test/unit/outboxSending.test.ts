@@ -2,19 +2,20 @@ import { range } from "es-toolkit/math";
 import { describe, expect, test } from "vitest";
 import { draftWork, holdNext, outboxRig, pass, work } from "./outboxRig";
 
-test("sends batches side by side: 100 of one store, or one unit of several writes", async () => {
+test("sends batches side by side: one store's records, a unit of several writes, or a draft", async () => {
   const { outbox, transport, saveOffline, sent, shown } = outboxRig();
   const compound = { ...work("x"), writes: [...work("x").writes, ...work("y").writes] };
   await saveOffline(
     ...range(130).map((n) => work(`r${n}`)),
     work("o", { storeId: "oak" }),
     compound,
+    draftWork("first"),
   );
   const answer = holdNext(transport.commit);
   const flushed = outbox.flush();
   await pass();
-  expect(sent().map((batch) => batch.length)).toEqual([100, 30, 1, 2]);
-  expect(shown()).toHaveLength(100);
+  expect(sent().map((batch) => batch.length)).toEqual([130, 1, 2, 1]);
+  expect(shown()).toHaveLength(130);
   answer(true);
   await flushed;
   expect(shown()).toEqual([]);

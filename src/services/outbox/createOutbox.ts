@@ -4,9 +4,10 @@ import { allFinished } from "@/lib/allFinished";
 import { coalesced } from "@/lib/coalesced";
 import { within } from "@/lib/deadline";
 import { createQueue, type QueuePorts } from "./createQueue";
-import type { OutboxTransport, OutboxUnit, Work } from "./outboxUnit";
-import { planBatches } from "./planBatches";
+import { SMALL_COMMIT, type OutboxTransport, type OutboxUnit, type Work } from "./outboxUnit";
+import { planBatches, sendable } from "./planBatches";
 
+const FULL_ROUND = 500;
 const SEND_WAIT = 30_000;
 const FIRST_BACKOFF = 1000;
 const LONGEST_BACKOFF = 30_000;
@@ -26,6 +27,7 @@ export function createOutbox({ transport, exclusively, onDelivered, ...queuePort
   const queue = createQueue(queuePorts);
   let closed = false;
   let backoff = FIRST_BACKOFF;
+  let roundSize = FULL_ROUND;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   async function deliver(sent: OutboxUnit[]) {
@@ -54,10 +56,10 @@ export function createOutbox({ transport, exclusively, onDelivered, ...queuePort
     });
   }
 
-  function sendRound() {
+  function sendRound(round: OutboxUnit[]) {
     const refreshToken = once(() => transport.refreshToken());
     return allFinished(
-      planBatches(queue.list()).map(async (units) => {
+      planBatches(round).map(async (units) => {
         if (await transport.commit(units.flatMap((unit) => unit.writes))) return deliver(units);
         if (!closed) await refreshToken();
         await sendEachAlone(units);
@@ -66,11 +68,17 @@ export function createOutbox({ transport, exclusively, onDelivered, ...queuePort
   }
 
   async function drain() {
-    while (!closed && planBatches(queue.list()).length > 0) {
+    while (!closed && sendable(queue.list()).length > 0) {
       await within(SEND_WAIT, transport.ready());
       // Takes in what another tab replaced while this one waited.
       await queue.unreplaced(queue.list());
-      if (!closed) await within(SEND_WAIT, sendRound());
+      if (closed) return;
+      const round = sendable(queue.list()).slice(0, roundSize);
+      // Should this round fail, the next is small enough for a slow connection.
+      roundSize = SMALL_COMMIT;
+      await within(SEND_WAIT, sendRound(round));
+      roundSize = FULL_ROUND;
+      backoff = FIRST_BACKOFF;
     }
   }
 
@@ -78,7 +86,6 @@ export function createOutbox({ transport, exclusively, onDelivered, ...queuePort
     clearTimeout(timer);
     try {
       await exclusively(drain);
-      backoff = FIRST_BACKOFF;
     } catch {
       if (!closed) timer = setTimeout(flush, backoff);
       backoff = Math.min(backoff * 2, LONGEST_BACKOFF);

@@ -1,11 +1,28 @@
-import { doc, getDocFromServer, waitForPendingWrites, writeBatch } from "firebase/firestore";
-import type { CollectionName, Records } from "@/domain/collections";
+import {
+  doc,
+  getDocFromServer,
+  runTransaction,
+  waitForPendingWrites,
+  writeBatch,
+  type DocumentReference,
+  type SetOptions,
+} from "firebase/firestore";
+import type { AuthoredCollection, CollectionName, Records } from "@/domain/collections";
 import { AppError } from "@/domain/errors";
 import type { FirebaseClient } from "@/lib/firebaseClient";
 import { refreshToken } from "../accounts";
 import { explain } from "../firebaseErrors";
 import { diagnoseRefusal } from "./diagnoseRefusal";
-import type { OutboxTransport } from "./outboxUnit";
+import { SMALL_COMMIT, type OutboxTransport, type RecordWrite } from "./outboxUnit";
+
+/** Other records are written once. A merge names each field twice, which adds a third to the upload. */
+const CHANGING: AuthoredCollection[] = ["inspections", "photos"];
+
+/** What a batch and a transaction have in common. */
+interface Writer {
+  set(target: DocumentReference, record: object, options: SetOptions): unknown;
+  delete(target: DocumentReference): unknown;
+}
 
 export function firestoreTransport(
   { auth, db }: Pick<FirebaseClient, "auth" | "db">,
@@ -31,6 +48,41 @@ export function firestoreTransport(
     }
   }
 
+  function addTo(writer: Writer, writes: RecordWrite[]) {
+    for (const { collection, record, remove } of writes) {
+      const target = doc(db, collection, record.id);
+      if (remove) writer.delete(target);
+      else writer.set(target, record, { merge: CHANGING.includes(collection) });
+    }
+  }
+
+  /** The SDK keeps these in order, and tries them for as long as it takes. */
+  function overStream(writes: RecordWrite[]) {
+    const batch = writeBatch(db);
+    addTo(batch, writes);
+    return batch.commit();
+  }
+
+  /**
+   * A transaction that reads nothing is one request, which gives up after 15 seconds. It passes by
+   * the SDK's local copy of each write, which for hundreds of them takes longer than the sending.
+   */
+  const inOneRequest = (writes: RecordWrite[]) =>
+    runTransaction(db, async (transaction) => addTo(transaction, writes), { maxAttempts: 1 });
+
+  let requestFailed = false;
+
+  /** After a request fails for any reason but the rules, the next large commit takes the stream. */
+  async function send(writes: RecordWrite[]) {
+    const patiently = requestFailed || writes.length <= SMALL_COMMIT;
+    if (patiently) return overStream(writes).then(() => void (requestFailed = false));
+    await inOneRequest(writes).catch((cause: unknown) => {
+      if (explain(cause).code === "not-found") throw cause;
+      requestFailed = true;
+      throw new AppError("offline", { cause });
+    });
+  }
+
   return {
     async ready() {
       await auth.authStateReady();
@@ -42,13 +94,7 @@ export function firestoreTransport(
     async commit(writes) {
       requireAuthor();
       try {
-        const batch = writeBatch(db);
-        for (const { collection, record, remove } of writes) {
-          const target = doc(db, collection, record.id);
-          if (remove) batch.delete(target);
-          else batch.set(target, record, { merge: true });
-        }
-        await batch.commit();
+        await send(writes);
         return true;
       } catch (cause) {
         if (explain(cause).code === "offline") throw cause;

@@ -1,7 +1,7 @@
 import type { AuthoredCollection, AuthoredRecords } from "@/domain/collections";
 import type { ErrorCode } from "@/domain/errors";
 
-/** A record to merge into its document or, with `remove`, to delete. */
+/** A record to write to its document or, with `remove`, to delete. */
 export type RecordWrite = {
   [Name in AuthoredCollection]: { collection: Name; record: AuthoredRecords[Name]; remove?: true };
 }[AuthoredCollection];
@@ -25,6 +25,9 @@ export interface OutboxUnit extends Work {
   queuedAt: number;
   failure: ErrorCode | null;
 }
+
+/** A commit of up to this many writes gets through on any connection, and keeps its place in line. */
+export const SMALL_COMMIT = 100;
 
 /** The server, as the outbox needs it. Any of these may hang. */
 export interface OutboxTransport {
