@@ -12,6 +12,7 @@ import { offlineWeek, PHOTOS_IN_WEEK } from "../support/offlineWeek";
 
 const MB = 1_000_000;
 const ROOM = { web: 5 * 1024 * 1024, android: 6 * 1024 * 1024 };
+const SPARE = 1 / 8;
 
 // The ids are as long as real ones.
 const manager = { id: "u".repeat(28), role: "manager" };
@@ -83,5 +84,5 @@ test("a week offline at ten times the usual load fits beside full caches and the
   await queue.load();
   expect(queue.list()).toHaveLength(3511);
   expect((await openShelf(manager.id, CACHE).readAll()).values).toHaveLength(caches);
-  expect(await bytesStored()).toBeLessThanOrEqual(Math.min(ROOM.web, ROOM.android));
+  expect(await bytesStored()).toBeLessThanOrEqual((1 - SPARE) * Math.min(ROOM.web, ROOM.android));
 });
