@@ -16,9 +16,21 @@ service cloud.firestore {
       return stored('users', request.auth.uid);
     }
 
+    function claims(orgId) {
+      return request.auth != null && request.auth.token.get('orgId', null) == orgId;
+    }
+
+    // A batch runs its rules for each record, so a document is looked up once and handed on.
+    function isMember(user, orgId) {
+      return user.orgId == orgId && user.disabled == false;
+    }
+
+    function worksIn(user, orgId, storeId) {
+      return isMember(user, orgId) && (user.role == 'admin' || storeId in user.storeIds);
+    }
+
     function inOrg(orgId) {
-      return request.auth != null && request.auth.token.get('orgId', null) == orgId
-        && me().orgId == orgId && me().disabled == false;
+      return claims(orgId) && isMember(me(), orgId);
     }
 
     function adminOf(orgId) {
@@ -26,7 +38,7 @@ service cloud.firestore {
     }
 
     function inStore(orgId, storeId) {
-      return inOrg(orgId) && (me().role == 'admin' || storeId in me().storeIds);
+      return claims(orgId) && worksIn(me(), orgId, storeId);
     }
 
     function readsOrg() {
@@ -53,11 +65,14 @@ service cloud.firestore {
       return request.time.toMillis() < until || (beganAt < until && withinGrace(until));
     }
 
+    function takesLogs(store) {
+      return !store.archived || stored('organisations', store.orgId).plan != 'starter'
+        || withinGrace(store.history[store.history.size() - 1].from);
+    }
+
     // Starter counts only active stores, so an archived one takes logs only while devices catch up.
     function storeOnPlan(record) {
-      let store = stored('stores', record.storeId);
-      return stored('organisations', record.orgId).plan != 'starter' || !store.archived
-        || withinGrace(store.history[store.history.size() - 1].from);
+      return takesLogs(stored('stores', record.storeId));
     }
 
     function isId(value) {
