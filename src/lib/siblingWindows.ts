@@ -3,5 +3,5 @@ import type { SiblingWindows } from "./siblingWindows.types";
 /** A phone runs one copy of the app. */
 export const siblingWindows: SiblingWindows = {
   exclusively: (_name, task) => task(),
-  watchStorage: () => () => {},
+  watchShelf: () => () => {},
 };

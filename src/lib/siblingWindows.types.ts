@@ -2,6 +2,6 @@
 export interface SiblingWindows {
   /** Runs the task while no other copy runs one of the same name. */
   exclusively(name: string, task: () => Promise<void>): Promise<void>;
-  /** Calls back when another copy changes the storage. Returns how to stop. */
-  watchStorage(onChange: (key: string) => void): () => void;
+  /** Calls back when another copy changes a shelf of this name. Returns how to stop. */
+  watchShelf(name: string, onChange: () => void): () => void;
 }

@@ -2,8 +2,8 @@ import type { SiblingWindows } from "./siblingWindows.types";
 
 export const siblingWindows = {
   exclusively: (name, task) => navigator.locks.request(name, task),
-  watchStorage(onChange) {
-    const listener = (event: StorageEvent) => onChange(event.key ?? "");
+  watchShelf(name, onChange) {
+    const listener = ({ key }: StorageEvent) => key?.includes(`/${name}/`) && onChange();
     window.addEventListener("storage", listener);
     return () => window.removeEventListener("storage", listener);
   },

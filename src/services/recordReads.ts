@@ -9,7 +9,8 @@ import {
   type QueryDocumentSnapshot,
 } from "firebase/firestore";
 import type { CollectionName, Records } from "@/domain/collections";
-import type { AppError } from "@/domain/errors";
+import { AppError } from "@/domain/errors";
+import { LIMITS } from "@/domain/limits";
 import { within } from "@/lib/deadline";
 import { rethrowExplained } from "./firebaseErrors";
 import { keepListening } from "./keepListening";
@@ -19,13 +20,15 @@ export const READ_WAIT = 30_000;
 /** No query asks for more documents than this. */
 export const PAGE = 5000;
 const ANCHOR = 4500;
+/** Above the largest export, which may grow between being counted and being read. */
+const MOST_READ = 2 * LIMITS.exportRecords;
 
-/** Reads from the server, a page at a time, up to `limit` if one is given. */
+/** Reads from the server, a page at a time, up to `limit`. Without one it reads all, or refuses. */
 export async function readRecords<Name extends CollectionName>(
   request: RecordFilter<Name> & { limit?: number },
   onPage: (count: number) => void = () => {},
 ): Promise<Records[Name][]> {
-  const most = request.limit ?? Infinity;
+  const most = request.limit ?? MOST_READ + 1;
   async function readPages(rest: Query, whole: Query, wanted: number): Promise<Records[Name][]> {
     const size = Math.min(PAGE, wanted);
     const { docs } = await within(READ_WAIT, getDocsFromServer(query(rest, limit(size)))).catch(
@@ -41,7 +44,9 @@ export async function readRecords<Name extends CollectionName>(
   const parts = await Promise.all(
     firestoreQueries(request).map((part) => readPages(part, part, most)),
   );
-  return mergeParts(request, parts).slice(0, most);
+  const records = mergeParts(request, parts).slice(0, most);
+  if (request.limit === undefined && records.length > MOST_READ) throw new AppError("over-limit");
+  return records;
 }
 
 interface RecordWatcher<Record> {

@@ -56,9 +56,11 @@ export function withOwn<Name extends AuthoredCollection>(
   );
 }
 
+const NONE: never[] = [];
+
 export function useWithOwn<Name extends AuthoredCollection>(
   name: Name,
-  fromServer: readonly AuthoredRecords[Name][],
+  fromServer: readonly AuthoredRecords[Name][] = NONE,
 ) {
   const delivered = useEchoStore(useShallow(({ echoes }) => into(name, echoes)));
   const unsent = useOutboxStore(useShallow(({ units }) => into(name, writesOf(units))));

@@ -3,6 +3,7 @@ import type { RecordQuery } from "@/services/recordQuery";
 
 /** Far above any store's staff, with everyone who has left. */
 const MOST_A_STORE = 500;
+const MOST_ADMINS = LIMITS.stores;
 const MOST_PEOPLE = MOST_A_STORE * LIMITS.stores;
 
 type PeopleQuery = RecordQuery<"users">;
@@ -12,12 +13,16 @@ export function everyoneIn(orgId: string): PeopleQuery {
 }
 
 export function adminsIn(orgId: string): PeopleQuery {
-  return { ...everyoneIn(orgId), where: [["role", "==", "admin"]] };
+  return { ...everyoneIn(orgId), where: [["role", "==", "admin"]], limit: MOST_ADMINS };
 }
 
 /** For up to MAX_DISJUNCTIONS stores. Admins list no stores, so they are not among these. */
 export function assignedTo(orgId: string, storeIds: readonly string[]): PeopleQuery {
-  return { ...everyoneIn(orgId), where: [["storeIds", "array-contains-any", storeIds]] };
+  return {
+    ...everyoneIn(orgId),
+    where: [["storeIds", "array-contains-any", storeIds]],
+    limit: MOST_A_STORE * storeIds.length,
+  };
 }
 
 export function peopleWithIds(orgId: string, ids: readonly string[]): PeopleQuery {

@@ -13,7 +13,6 @@ import { useEchoStore } from "./useEchoStore";
 import { useUnconfirmedFoodFlags } from "./useFoodLogsStore";
 import { useOutboxStore } from "./useOutboxStore";
 
-const NONE: never[] = [];
 const KEPT_ACTIVE = 200;
 const KEPT_DONE = 100;
 
@@ -74,8 +73,8 @@ export const useEchoedActionsStore = createMirror<"actions">({
 
 /** Events that the server may not have folded yet: this person's, and the raises of fresh flags. */
 function useOwnEvents(): ActionEvent[] {
-  const events = useWithOwn("actionEvents", NONE);
-  const readings = useWithOwn("tempLogs", NONE);
+  const events = useWithOwn("actionEvents");
+  const readings = useWithOwn("tempLogs");
   const stores = useStoreListStore((mirror) => mirror.byId);
   const people = usePeopleStore((mirror) => mirror.records);
   const raises = readings.flatMap((log) => {

@@ -17,8 +17,6 @@ import { saveWork } from "./useOutboxStore";
 import { currentUser } from "./useSessionStore";
 import { KEPT_DAYS, recentLogsQuery } from "./useTempLogsStore";
 
-const NONE: never[] = [];
-
 export const useChecklistLogsStore = createMirror<"checklistLogs">({
   name: "checklistLogs",
   budgetKB: LOG_BUDGETS_KB.checklistLogs,
@@ -29,7 +27,7 @@ export const useChecklistLogsStore = createMirror<"checklistLogs">({
 
 /** The server's checklists as they will stand once it has this person's ticks. */
 export function useFoldedChecklists(fromServer: readonly ChecklistLog[]): ChecklistLog[] {
-  const ownTicks = useWithOwn("checklistTicks", NONE);
+  const ownTicks = useWithOwn("checklistTicks");
   const templates = useChecklistTemplatesStore((mirror) => mirror.records);
   const logs = new Map(fromServer.map((log) => [log.id, log]));
   for (const [id, ticks] of Object.entries(groupBy(ownTicks, checklistLogId))) {

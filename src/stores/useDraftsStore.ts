@@ -68,9 +68,7 @@ async function loadDrafts(from: Shelf<Draft>) {
 export const draftsPart: ShiftPart = {
   async open(me) {
     const opened = (shelf = openShelf<Draft>(me.id, SHELF));
-    stopWatching = siblingWindows.watchStorage((key) => {
-      if (key.includes(`/${SHELF}/`)) loadDrafts(opened).catch(() => {});
-    });
+    stopWatching = siblingWindows.watchShelf(SHELF, () => loadDrafts(opened).catch(() => {}));
     await loadDrafts(opened);
   },
   close() {

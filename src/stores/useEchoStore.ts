@@ -25,7 +25,8 @@ async function keep(echoes: Echo[]) {
   await cache?.write(withinBudget(echoes, BUDGET_KB));
 }
 
-export function forgetEchoes(settled: (echo: Echo) => boolean): void {
+function forgetSettled() {
+  const settled = (echo: Echo) => Date.now() - echo.deliveredAt > SETTLED_AFTER;
   const { echoes } = useEchoStore.getState();
   if (echoes.some(settled)) void keep(echoes.filter((echo) => !settled(echo)));
 }
@@ -45,8 +46,7 @@ export const echoPart: ShiftPart = {
     });
   },
   follow() {
-    if (useOrganisationStore.getState().live)
-      forgetEchoes((echo) => Date.now() - echo.deliveredAt > SETTLED_AFTER);
+    if (useOrganisationStore.getState().live) forgetSettled();
   },
   close() {
     stopListening();

@@ -32,7 +32,7 @@ export function useFoodLimits(): FoodLimits {
 
 /** The server's logs with this person's readings in any store, oldest first. */
 export function useWithOwnFood(fromServer: readonly FoodLog[]): FoodLog[] {
-  const own = groupBy(useWithOwn("foodReadings", []), (reading) => reading.logId);
+  const own = groupBy(useWithOwn("foodReadings"), (reading) => reading.logId);
   const kept = useFoodLogsStore((mirror) => mirror.byId);
   const byId = new Map(fromServer.map((log) => [log.id, log]));
   for (const [id, readings] of Object.entries(own)) {
@@ -83,6 +83,5 @@ export async function saveFoodReading(record: FoodReading): Promise<void> {
     id: record.id,
     label: `${record.food}: ${foodReadingText(record)}`,
     writes: [{ collection: "foodReadings", record }],
-    after: [],
   });
 }

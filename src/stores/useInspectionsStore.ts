@@ -5,8 +5,6 @@ import { createMirror } from "./createMirror";
 import { useWithOwn } from "./ownRecords";
 import { useTemplatesStore } from "./useTemplatesStore";
 
-const NONE: never[] = [];
-
 export type ScoredInspection = Inspection & InspectionOutcome & { submittedAt: number };
 
 export function submittedInspectionsIn(place: Place, limit: number): RecordQuery<"inspections"> {
@@ -33,7 +31,7 @@ export function isScored(inspection: Inspection): inspection is ScoredInspection
 /** These inspections and this person's own, newest first. The phone scores those that the server has not yet. */
 export function useScored(fromServer: readonly Inspection[]): ScoredInspection[] {
   const inspections = useWithOwn("inspections", fromServer);
-  const answers = useWithOwn("inspectionAnswers", NONE);
+  const answers = useWithOwn("inspectionAnswers");
   const versions = useTemplatesStore((templates) => templates.versions);
   const scored = inspections.map((inspection) => {
     if (inspection.status === "draft" || inspection.grade) return inspection;

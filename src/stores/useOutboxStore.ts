@@ -75,9 +75,7 @@ export const outboxPart: ShiftPart = {
     const reload = throttle(() => {
       if (isCurrent()) outbox.load().then(outbox.flush, () => {});
     }, RELOAD_EVERY);
-    const stopWatching = siblingWindows.watchStorage((key) => {
-      if (key.includes(`/${OUTBOX_SHELF}/`)) reload();
-    });
+    const stopWatching = siblingWindows.watchShelf(OUTBOX_SHELF, reload);
     current = { outbox, stopWatching };
     await outbox.load();
   },

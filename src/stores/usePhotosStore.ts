@@ -47,9 +47,7 @@ export const photosPart: ShiftPart = {
     const isOnline = () => useDeviceStore.getState().online;
     const uploader = mediaStore && createUploader(album, mediaStore, isOnline);
     current = { album, uploader, mediaStore };
-    stopWatching = siblingWindows.watchStorage((key) => {
-      if (key.includes(`/${PHOTOS_SHELF}/`)) album.load().catch(() => {});
-    });
+    stopWatching = siblingWindows.watchShelf(PHOTOS_SHELF, () => album.load().catch(() => {}));
     await album.load();
     album.eraseStrayFiles().catch(() => {});
   },
