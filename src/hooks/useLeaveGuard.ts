@@ -4,13 +4,16 @@ import { useRef } from "react";
 import { useSessionStore } from "@/stores/useSessionStore";
 import { ask } from "@/ui/Dialog";
 import { goBack } from "@/ui/PushedScreen";
+import { useBrowserExits } from "./useBrowserExits";
 
-/** Asks before Back throws away what was typed. Returns how to leave once it is saved. */
+/** Asks before leaving throws away what was typed. Returns how to leave once it is saved. */
 export function useLeaveGuard(unsaved: boolean): () => void {
   const saved = useRef(false);
   const navigation = useNavigation();
   const signedIn = useSessionStore((session) => session.phase === "member");
-  usePreventRemove(unsaved && signedIn, async ({ data }) => {
+  const guarding = unsaved && signedIn;
+  useBrowserExits(guarding);
+  usePreventRemove(guarding, async ({ data }) => {
     const leave =
       saved.current ||
       (await ask({

@@ -9,7 +9,7 @@ export function useKnownStore(storeId: string | undefined) {
   const store = useStoreById(storeId);
   const certain = useStoreListStore((mirror) => mirror.live);
   const waitingError = useWaitingError(!store && !certain);
-  return { store, error: certain ? NOT_FOUND : waitingError };
+  return { store, error: certain && !store ? NOT_FOUND : waitingError };
 }
 
 /** The store that the route's storeId names. */

@@ -1,5 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
-import { ActivityIndicator, Pressable, Text } from "react-native";
+import { ActivityIndicator, Pressable } from "react-native";
+import { Text } from "./Text";
 import { COLOURS, TONES } from "./theme";
 
 const VARIANTS = {

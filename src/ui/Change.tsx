@@ -1,4 +1,4 @@
-import { Text } from "react-native";
+import { Text } from "./Text";
 import { TONES } from "./theme";
 
 type ChangeProps = {

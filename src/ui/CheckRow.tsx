@@ -1,5 +1,6 @@
 import Check from "lucide-react-native/icons/check";
-import { Pressable, Text, View } from "react-native";
+import { Pressable, View } from "react-native";
+import { Text } from "./Text";
 import { COLOURS } from "./theme";
 
 type CheckRowProps = {

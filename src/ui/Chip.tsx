@@ -1,5 +1,7 @@
 import { createContext, use, useEffect, useRef, useState, type ReactNode } from "react";
-import { Pressable, ScrollView, Text, View, type LayoutChangeEvent } from "react-native";
+import { Pressable, ScrollView, View, type LayoutChangeEvent } from "react-native";
+import { Text } from "./Text";
+import { useRoomy } from "./useRoomy";
 
 /** Asks a scrolling row to show the chip that starts here. */
 const Reveal = createContext<((x: number) => void) | null>(null);
@@ -68,20 +70,22 @@ function Sideways({ follows, children }: SidewaysProps) {
 type ChipRowProps = {
   label: string;
   role?: "radiogroup" | "tablist" | "group";
-  /** One line that scrolls sideways from edge to edge, in place of wrapping. */
+  /** On a phone, one line that scrolls sideways. Elsewhere it wraps, since a mouse cannot swipe. */
   scrolls?: boolean;
   children: ReactNode;
 };
 
 export function ChipRow({ label, role = "radiogroup", scrolls, children }: ChipRowProps) {
+  const roomy = useRoomy();
+  const sideways = scrolls && !roomy;
   const row = (
     <View
       role={role}
       aria-label={label}
-      className={`flex-row gap-2 ${scrolls ? "px-4" : "flex-wrap"}`}
+      className={`flex-row gap-2 ${sideways ? "px-4" : "flex-wrap"}`}
     >
       {children}
     </View>
   );
-  return scrolls ? <Sideways follows={role !== "group"}>{row}</Sideways> : row;
+  return sideways ? <Sideways follows={role !== "group"}>{row}</Sideways> : row;
 }

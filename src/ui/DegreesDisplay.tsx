@@ -1,8 +1,9 @@
 import Flag from "lucide-react-native/icons/flag";
 import type { ReactNode } from "react";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import type { Unit } from "@/domain/temperature";
 import { FieldError } from "./FieldError";
+import { Text } from "./Text";
 import { TONES, type Tone } from "./theme";
 import { UnitChips } from "./UnitChips";
 

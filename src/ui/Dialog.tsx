@@ -1,9 +1,10 @@
 import type { LucideIcon } from "lucide-react-native";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { useEffect, useId } from "react";
-import { Modal, ScrollView, Text, View } from "react-native";
+import { Modal, ScrollView, View } from "react-native";
 import { create } from "zustand";
 import { Button } from "./Button";
+import { Text } from "./Text";
 import { TONES } from "./theme";
 
 interface Prompt {

@@ -1,6 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import { Button } from "./Button";
+import { Text } from "./Text";
 import { COLOURS } from "./theme";
 
 type EmptyStateProps = {
@@ -8,9 +9,11 @@ type EmptyStateProps = {
   title: string;
   message: string;
   action?: { label: string; onPress: () => void; busy?: boolean };
+  /** A quieter way on, under the action. */
+  alternative?: { label: string; onPress: () => void };
 };
 
-export function EmptyState({ icon: Icon, title, message, action }: EmptyStateProps) {
+export function EmptyState({ icon: Icon, title, message, action, alternative }: EmptyStateProps) {
   return (
     <View className="grow items-center justify-center gap-2 px-6 py-10">
       <View className="mb-2 h-16 w-16 items-center justify-center rounded-full bg-gray-100">
@@ -21,6 +24,7 @@ export function EmptyState({ icon: Icon, title, message, action }: EmptyStatePro
       </Text>
       <Text className="max-w-sm text-center text-base text-gray-600">{message}</Text>
       {action && <Button className="mt-4 min-w-48" {...action} />}
+      {alternative && <Button variant="link" {...alternative} />}
     </View>
   );
 }

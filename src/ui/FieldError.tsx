@@ -1,5 +1,5 @@
-import { Text } from "react-native";
 import { useAnnouncement } from "./announce";
+import { Text } from "./Text";
 
 type FieldErrorProps = { message: string | null | undefined };
 

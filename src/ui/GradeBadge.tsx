@@ -1,5 +1,6 @@
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import type { Grade } from "@/domain/scoring";
+import { Text } from "./Text";
 import { TONES, type Tone } from "./theme";
 
 export const GRADE_TONES: Record<Grade, Tone> = {

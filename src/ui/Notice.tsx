@@ -1,6 +1,7 @@
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import { useAnnouncement } from "./announce";
 import { Button } from "./Button";
+import { Text } from "./Text";
 import { TONES, type Tone } from "./theme";
 
 type NoticeProps = {
@@ -16,9 +17,9 @@ export function Notice({ message, tone = "bad", action }: NoticeProps) {
   return (
     <View
       role={tone === "bad" ? "alert" : "status"}
-      className={`min-h-12 flex-row items-center gap-3 rounded-xl px-4 ${TONES[tone].card}`}
+      className={`min-h-12 flex-row flex-wrap content-center items-center justify-end gap-x-3 rounded-xl px-4 ${TONES[tone].card}`}
     >
-      <Text className={`flex-1 py-3 text-sm ${TONES[tone].text}`}>{message}</Text>
+      <Text className={`shrink grow basis-40 py-3 text-sm ${TONES[tone].text}`}>{message}</Text>
       {action && <Button variant="link" {...action} />}
     </View>
   );

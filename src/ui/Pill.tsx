@@ -1,4 +1,5 @@
-import { Text, View } from "react-native";
+import { View } from "react-native";
+import { Text } from "./Text";
 import { TONES, type Tone } from "./theme";
 
 type PillProps = { label: string; tone?: Tone };

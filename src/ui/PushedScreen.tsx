@@ -1,9 +1,10 @@
 import { router } from "expo-router";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import type { ReactNode } from "react";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import { IconButton } from "./IconButton";
 import { ScreenFrame, type ScreenBodyProps } from "./ScreenFrame";
+import { Text } from "./Text";
 
 /** Back, or Home when the screen was opened by a link. */
 export function goBack(): void {

@@ -51,7 +51,7 @@ export function ScreenFrame({
           <View className={`${columnClass(wide)} flex-1`}>{children}</View>
         )}
         {footer ? (
-          <View className={kind === "tab" ? "" : "border-t border-gray-200"}>
+          <View className="border-t border-gray-200">
             <View className={`${columnClass()} gap-2 px-4 py-3`}>{footer}</View>
           </View>
         ) : null}

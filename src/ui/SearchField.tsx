@@ -1,8 +1,10 @@
+import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import { deburr } from "es-toolkit/string";
 import { View } from "react-native";
 import { IconButton } from "./IconButton";
 import { TextField } from "./TextField";
+import { COLOURS } from "./theme";
 
 const plain = (text: string) => deburr(text).toLowerCase();
 
@@ -29,7 +31,11 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        className={value === "" ? "pl-10" : "pl-10 pr-12"}
       />
+      <View className="pointer-events-none absolute left-3">
+        <Search size={20} color={COLOURS.hint} />
+      </View>
       {value !== "" && (
         <View className="absolute right-0">
           <IconButton icon={X} label="Clear" onPress={() => onChange("")} />

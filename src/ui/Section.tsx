@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import { Button } from "./Button";
+import { Text } from "./Text";
 
 type SectionProps = {
   title: string;

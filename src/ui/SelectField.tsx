@@ -1,6 +1,8 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import { Pressable, Text, View } from "react-native";
+import { Pressable, View } from "react-native";
 import { FieldError } from "./FieldError";
+import { FieldLabel } from "./FieldLabel";
+import { Text } from "./Text";
 import { COLOURS } from "./theme";
 
 type SelectFieldProps = {
@@ -14,7 +16,7 @@ type SelectFieldProps = {
 export function SelectField({ label, value, error, onPress }: SelectFieldProps) {
   return (
     <View className="gap-1">
-      <Text className="text-sm font-medium text-gray-600">{label}</Text>
+      <FieldLabel>{label}</FieldLabel>
       <Pressable
         role="button"
         aria-label={`${label}: ${value}`}

@@ -1,10 +1,11 @@
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, Text, View } from "react-native";
+import { KeyboardAvoidingView, Modal, Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { DialogHost } from "./Dialog";
 import { IconButton } from "./IconButton";
-import { columnClass } from "./theme";
+import { Text } from "./Text";
+import { useRoomy } from "./useRoomy";
 
 type SheetProps = {
   title: string;
@@ -14,9 +15,10 @@ type SheetProps = {
   children: ReactNode;
 };
 
-/** A panel over the foot of the screen, open for as long as it is rendered. */
+/** A panel at the foot of a phone or the middle of a larger screen, open while it is rendered. */
 export function Sheet({ title, onClose, tall, children }: SheetProps) {
   const insets = useSafeAreaInsets();
+  const roomy = useRoomy();
   return (
     <Modal
       transparent
@@ -27,7 +29,7 @@ export function Sheet({ title, onClose, tall, children }: SheetProps) {
     >
       <KeyboardAvoidingView
         behavior="padding"
-        className="flex-1 justify-end"
+        className={`flex-1 ${roomy ? "justify-center" : "justify-end"}`}
         style={{ paddingTop: insets.top + 48 }}
       >
         <Pressable
@@ -37,8 +39,8 @@ export function Sheet({ title, onClose, tall, children }: SheetProps) {
           className="absolute inset-0 bg-black/50"
         />
         <View
-          className={`${columnClass()} shrink rounded-t-2xl bg-white ${tall ? "grow" : ""}`}
-          style={{ paddingBottom: insets.bottom }}
+          className={`w-full shrink self-center bg-white ${roomy ? "mb-12 max-w-lg overflow-hidden rounded-2xl" : "max-w-2xl rounded-t-2xl"} ${tall ? "grow" : ""}`}
+          style={{ paddingBottom: roomy ? 0 : insets.bottom }}
         >
           <View className="flex-row items-center pl-4 pr-2 pt-2">
             <Text role="heading" className="flex-1 text-lg font-bold text-gray-900">

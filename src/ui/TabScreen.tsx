@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import { ScreenFrame, type ScreenBodyProps } from "./ScreenFrame";
+import { Text } from "./Text";
 
 type TabScreenProps = ScreenBodyProps & {
   /** The small line above the title. */

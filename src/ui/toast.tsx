@@ -1,7 +1,8 @@
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 import { announce } from "./announce";
+import { Text } from "./Text";
 
 function renderToast({ type, text1 }: ToastConfigParams<unknown>) {
   if (!text1) return null;

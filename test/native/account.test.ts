@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
+import { DAY } from "@/domain/calendar";
 import { errorMessage } from "@/domain/errors";
 import { expectShown, fill, tap } from "./support/gestures";
-import { person } from "./support/records";
+import { organisation, person } from "./support/records";
 import { startPhone } from "./support/startPhone";
 
 const BAD_EMAIL = "Enter an email address such as name@example.com.";
@@ -68,4 +69,14 @@ test("a store that cannot be saved stays in its form, and Back asks first", asyn
   await tap("Back");
   await tap("Keep editing");
   expect(screen.getByLabelText("Store name")).toHaveDisplayValue("Oak Lane");
+});
+
+test.each([
+  ["admin", 1],
+  ["manager", 0],
+])("the trial's last days warn only whoever can upgrade: %s", async (role, warnings) => {
+  const ending = { ...organisation, entitledUntil: Date.now() + DAY };
+  await startPhone({ me: person(role), cached: { organisation: [ending] } });
+  expectShown("Start inspection");
+  expect(screen.queryAllByText(/^Your free trial has/)).toHaveLength(warnings);
 });

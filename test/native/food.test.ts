@@ -25,7 +25,7 @@ test("a warm delivery needs a note, and a correction takes its flag away", async
   await tap("Told the supplier", { role: "checkbox" });
   await tap("Save");
   await tap(/^Milk · 9 °C/);
-  expectShown("Flagged", "Open its action");
+  expectShown("Flagged", "Open its action", "Add photo");
   await tap("Correct");
   await type("4");
   await tap("Mistyped", { role: "checkbox" });
@@ -50,6 +50,16 @@ test("the last shift's batch counts down on Home, books its reminders, and runs 
   jest.setSystemTime(Date.now() + 45 * MINUTE);
   await settle(15_000);
   expectShown("Flagged", "Chili not cooled to 70 °F in 2 h");
+});
+
+test("a batch found after its first stage has run out is flagged at once", async () => {
+  await startPhone({ at: "/food/batch" });
+  await fill({ Food: "Gravy" });
+  await type("90");
+  await tap("Over 2 h ago", { role: "radio" });
+  await tap("Discarded", { role: "checkbox" });
+  await tap("Start cooling");
+  expectShown("Gravy not cooled to 70 °F in 2 h");
 });
 
 test("limits that do not fit together are refused beside the field", async () => {

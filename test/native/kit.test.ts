@@ -1,8 +1,10 @@
 import { act, screen, within } from "@testing-library/react-native";
 import { AccessibilityInfo, Modal } from "react-native";
+import { signOut } from "@/stores/session";
 import { ask } from "@/ui/Dialog";
-import { tap } from "./support/gestures";
-import { startPhone } from "./support/startPhone";
+import { keepingUnits } from "@/ui/Text";
+import { expectShown, tap } from "./support/gestures";
+import { settle, startPhone } from "./support/startPhone";
 
 test("a question asked over a sheet opens inside it, where iOS can show it", async () => {
   await startPhone({ me: null, at: "/sign-up" });
@@ -24,4 +26,20 @@ test("a field's error is read out", async () => {
     "Enter your password.",
     { queue: true },
   );
+});
+
+test("a question left open is withdrawn at sign-out, so the next person cannot answer it", async () => {
+  await startPhone();
+  let answer;
+  act(() => void (answer = ask({ title: "Discard?", message: "For good.", confirmLabel: "Yes" })));
+  expectShown("Discard?");
+  act(() => void signOut());
+  await settle();
+  expectShown("Sign in to Linewalk");
+  expect(screen.queryByText("Discard?")).toBeNull();
+  expect(await answer).toBe(false);
+});
+
+test("no line can break between a temperature and its unit", () => {
+  expect(keepingUnits("Was 45 °F, limit 0–5 °C")).toBe("Was 45\u00a0°F, limit 0–5\u00a0°C");
 });

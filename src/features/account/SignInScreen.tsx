@@ -13,7 +13,7 @@ import { Button } from "@/ui/Button";
 import { FormField } from "@/ui/FormField";
 import { Notice } from "@/ui/Notice";
 import { EntryCard } from "./components/EntryCard";
-import { EMAIL_INPUT } from "./inputs";
+import { EMAIL_INPUT, PASSWORD_INPUT } from "./inputs";
 
 export function SignInScreen() {
   const { control, submit, busy, error } = useSchemaForm(
@@ -35,9 +35,7 @@ export function SignInScreen() {
         control={control}
         name="password"
         label="Password"
-        secureTextEntry
-        autoCapitalize="none"
-        autoComplete="current-password"
+        {...PASSWORD_INPUT}
         onSubmitEditing={() => submit()}
       />
       <Button

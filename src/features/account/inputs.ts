@@ -10,9 +10,14 @@ export const EMAIL_INPUT = {
 
 export const NAME_INPUT = { label: "Your name", autoComplete: "name" } satisfies TextFieldProps;
 
-export const NEW_PASSWORD_INPUT = {
-  hint: "At least 8 characters.",
+export const PASSWORD_INPUT = {
   secureTextEntry: true,
   autoCapitalize: "none",
+  autoComplete: "current-password",
+} satisfies Partial<TextFieldProps>;
+
+export const NEW_PASSWORD_INPUT = {
+  ...PASSWORD_INPUT,
+  hint: "At least 8 characters.",
   autoComplete: "new-password",
 } satisfies Partial<TextFieldProps>;

@@ -3,13 +3,13 @@ import Pencil from "lucide-react-native/icons/pencil";
 import { canTake } from "@/domain/actionSteps";
 import { isFix } from "@/domain/fixHold";
 import { PhotoStrip } from "@/features/photos/components/PhotoStrip";
+import { AwaitingScreen } from "@/features/shell/AwaitingScreen";
 import { SyncNotice } from "@/features/sync/components/SyncNotice";
 import { usePlanRefusal } from "@/stores/plan";
 import { useFirstUnsentOn } from "@/stores/useActionsStore";
 import { useMe } from "@/stores/useSessionStore";
 import { IconButton } from "@/ui/IconButton";
 import { PushedScreen } from "@/ui/PushedScreen";
-import { Unavailable } from "@/ui/Unavailable";
 import { ActionHistory } from "./components/ActionHistory";
 import { ActionSource } from "./components/ActionSource";
 import { ActionSummary } from "./components/ActionSummary";
@@ -52,9 +52,5 @@ function ActionDetail({ action, store }: ActionInStore) {
 export function ActionScreen() {
   const { found, error } = useRouteAction();
   if (found) return <ActionDetail {...found} />;
-  return (
-    <PushedScreen title="Action">
-      <Unavailable error={error} />
-    </PushedScreen>
-  );
+  return <AwaitingScreen title="Action" error={error} />;
 }

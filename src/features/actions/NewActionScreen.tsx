@@ -6,15 +6,14 @@ import type { Store } from "@/domain/store";
 import { usePeopleOf } from "@/features/people/hooks/usePeople";
 import { PhotoStrip } from "@/features/photos/components/PhotoStrip";
 import { useFormPhotos } from "@/features/photos/hooks/useFormPhotos";
+import { AwaitingScreen } from "@/features/shell/AwaitingScreen";
 import { useRouteStore } from "@/hooks/useRouteStore";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { raiseAction, usualAssigneeId } from "@/stores/acting";
 import { newRecordId } from "@/stores/ownRecords";
+import { FormScreen } from "@/ui/FormScreen";
 import { Hint } from "@/ui/Hint";
-import { PushedScreen } from "@/ui/PushedScreen";
 import { toast } from "@/ui/toast";
-import { Unavailable } from "@/ui/Unavailable";
-import { FormScreen } from "./components/FormScreen";
 import { TermsFields } from "./components/TermsFields";
 
 const TITLE = "New action";
@@ -64,9 +63,5 @@ export function NewActionScreen() {
   const { people, loading } = usePeopleOf(store ? [store.id] : []);
   if (store && !loading)
     return <NewActionForm store={store} usualId={usualAssigneeId(store, people)} />;
-  return (
-    <PushedScreen title={TITLE}>
-      <Unavailable error={error} />
-    </PushedScreen>
-  );
+  return <AwaitingScreen title={TITLE} error={error} />;
 }

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import { BINDER_DAYS } from "@/domain/binder/binder";
 import type { NameOf } from "@/domain/binder/binderText";
 import { addDays } from "@/domain/calendar";
@@ -8,8 +8,8 @@ import { LONGEST_RANGE } from "@/domain/reportFilter";
 import type { DateRange } from "@/domain/reports/period";
 import type { Store } from "@/domain/store";
 import { ExportButton } from "@/features/exports/components/ExportButton";
-import { Awaiting } from "@/features/logs/components/Awaiting";
 import { RangeSheet } from "@/features/reports/components/RangeSheet";
+import { AwaitingScreen } from "@/features/shell/AwaitingScreen";
 import { useRouteStore } from "@/hooks/useRouteStore";
 import { useStoreClock } from "@/hooks/useStoreClock";
 import { printer } from "@/lib/printer";
@@ -19,6 +19,7 @@ import { withEveryName } from "@/stores/useOtherPeopleStore";
 import { Chip, ChipRow } from "@/ui/Chip";
 import { Hint } from "@/ui/Hint";
 import { PushedScreen } from "@/ui/PushedScreen";
+import { Text } from "@/ui/Text";
 import { Unavailable } from "@/ui/Unavailable";
 import { BinderList } from "./components/BinderList";
 import { useBinder } from "./hooks/useBinder";
@@ -79,10 +80,16 @@ function StoreBinder({ store }: { store: Store }) {
   );
   return (
     <>
-      <RangeBinder key={`${range.from} ${range.to}`} {...{ store, range, heading }} />
+      <RangeBinder
+        key={`${range.from} ${range.to}`}
+        store={store}
+        range={range}
+        heading={heading}
+      />
       {choosing && (
         <RangeSheet
-          {...{ range, today }}
+          range={range}
+          today={today}
           hint={`Up to ${LONGEST_RANGE} days at a time. Days before the last ${BINDER_DAYS} need a connection.`}
           submitLabel="Show binder"
           onChoose={setChosen}
@@ -95,5 +102,5 @@ function StoreBinder({ store }: { store: Store }) {
 
 export function BinderScreen() {
   const { store, error } = useRouteStore();
-  return store ? <StoreBinder store={store} /> : <Awaiting title={TITLE} error={error} />;
+  return store ? <StoreBinder store={store} /> : <AwaitingScreen title={TITLE} error={error} />;
 }

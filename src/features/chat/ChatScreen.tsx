@@ -1,4 +1,3 @@
-import Lock from "lucide-react-native/icons/lock";
 import Send from "lucide-react-native/icons/send";
 import { useEffect, useState } from "react";
 import { View } from "react-native";
@@ -13,8 +12,8 @@ import { newQuestion, sendQuestion } from "@/stores/askingCoach";
 import { useOrganisation } from "@/stores/chain";
 import { useOnline } from "@/stores/useDeviceStore";
 import { useMe } from "@/stores/useSessionStore";
-import { EmptyState } from "@/ui/EmptyState";
 import { FormField } from "@/ui/FormField";
+import { ForRoleOnly } from "@/ui/ForRoleOnly";
 import { IconButton } from "@/ui/IconButton";
 import { Notice } from "@/ui/Notice";
 import { PushedScreen } from "@/ui/PushedScreen";
@@ -112,11 +111,7 @@ export function ChatScreen() {
       {isManager ? (
         <UpgradePrompt offer="On Pro, the coach answers questions about your stores, and links every figure to its records." />
       ) : (
-        <EmptyState
-          icon={Lock}
-          title="Managers only"
-          message="The coach’s chat is for managers and admins."
-        />
+        <ForRoleOnly needs="manager" message="The coach’s chat is for managers and admins." />
       )}
     </PushedScreen>
   );

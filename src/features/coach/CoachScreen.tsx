@@ -1,4 +1,3 @@
-import Lock from "lucide-react-native/icons/lock";
 import { AppError } from "@/domain/errors";
 import { hasRole } from "@/domain/people";
 import type { Store } from "@/domain/store";
@@ -10,7 +9,7 @@ import { SyncPill } from "@/features/sync/components/SyncPill";
 import { useCurrentStore, useOrganisation } from "@/stores/chain";
 import { useOnline } from "@/stores/useDeviceStore";
 import { useMe } from "@/stores/useSessionStore";
-import { EmptyState } from "@/ui/EmptyState";
+import { ForRoleOnly } from "@/ui/ForRoleOnly";
 import { TabScreen } from "@/ui/TabScreen";
 import { Unavailable } from "@/ui/Unavailable";
 import { GamePlan } from "./components/GamePlan";
@@ -25,7 +24,7 @@ function Coaching({ store }: CoachingProps) {
   const onStarter = useOrganisation()?.plan === "starter";
   if (!allowed) {
     const message = "The coach is for managers and admins. Today’s game plan is on Home.";
-    return <EmptyState icon={Lock} title="Managers only" message={message} />;
+    return <ForRoleOnly needs="manager" message={message} />;
   }
   if (!store) return <NoStore />;
   if (!online) return <Unavailable error={new AppError("offline")} />;

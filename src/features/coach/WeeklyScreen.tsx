@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import { weekBefore } from "@/domain/coach/week";
 import { retryWeeklySummary } from "@/domain/coachNote";
 import { AppError } from "@/domain/errors";
@@ -12,6 +12,7 @@ import { useOrganisation, useStoreById } from "@/stores/chain";
 import { useMe } from "@/stores/useSessionStore";
 import { Hint } from "@/ui/Hint";
 import { PushedScreen } from "@/ui/PushedScreen";
+import { Text } from "@/ui/Text";
 import { Unavailable } from "@/ui/Unavailable";
 import { Summary } from "./components/Summary";
 import { UpgradePrompt } from "./components/UpgradePrompt";

@@ -1,13 +1,11 @@
-import { uniq } from "es-toolkit/array";
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
-import { localDate } from "@/domain/calendar";
 import { LIMITS } from "@/domain/limits";
 import { pastDateProblem } from "@/domain/replay";
+import { latestToday } from "@/domain/reportFilter";
 import { grouped } from "@/domain/wording";
 import { StoresField } from "@/features/stores/components/StoresField";
 import { useAllStores } from "@/features/stores/hooks/useAllStores";
-import { deviceZone } from "@/lib/deviceLocale";
 import { useNow } from "@/stores/useDeviceStore";
 import { DateTimeField } from "@/ui/DateTimeField";
 import { Hint } from "@/ui/Hint";
@@ -18,10 +16,7 @@ export function ExportScreen() {
   const address = useLocalSearchParams<{ store?: string; date?: string }>();
   const now = useNow();
   const stores = useAllStores() ?? [];
-  // The latest date that it is in any store.
-  const today = uniq([deviceZone(), ...stores.map(({ timezone }) => timezone)])
-    .map((zone) => localDate(now, zone))
-    .reduce((latest, date) => (date > latest ? date : latest));
+  const today = latestToday(stores, now);
   const [storeIds, setStoreIds] = useState(address.store ? [address.store] : []);
   const [from, setFrom] = useState(address.date ?? today);
   const [to, setTo] = useState(from);

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { CHECK_KINDS, FOOD_KIND_NAMES, termsFor, type FoodKind } from "@/domain/food/foodLimits";
 import { foodLimitText, foodReadingText, standingFoodReadings } from "@/domain/food/foodLog";
-import { Awaiting } from "@/features/logs/components/Awaiting";
+import { AwaitingScreen } from "@/features/shell/AwaitingScreen";
 import { NOT_FOUND } from "@/hooks/useLiveRecords";
 import { useKnownStore } from "@/hooks/useRouteStore";
 import { useCurrentStore } from "@/stores/chain";
@@ -17,7 +17,7 @@ export function FoodCheckScreen() {
   const { store, error } = useKnownStore(useCurrentStore()?.id);
   const limits = useFoodLimits();
   const [kind, setKind] = useState<FoodKind>("poultry");
-  if (!store) return <Awaiting title="Food check" error={error} />;
+  if (!store) return <AwaitingScreen title="Food check" error={error} />;
   return (
     <FoodForm title="Food check" saveLabel="Save" store={store} purpose={{ kind, limits }}>
       <ChipRow label="Kind of check">
@@ -38,7 +38,7 @@ export function NewBatchScreen() {
   const { store, error } = useKnownStore(useCurrentStore()?.id);
   const limits = useFoodLimits();
   const unit = usePreferencesStore((preferences) => preferences.unit);
-  if (!store) return <Awaiting title="New batch" error={error} />;
+  if (!store) return <AwaitingScreen title="New batch" error={error} />;
   return (
     <FoodForm
       title="New batch"
@@ -55,9 +55,9 @@ export function NewBatchScreen() {
 export function FoodReadingScreen() {
   const { corrects = null } = useLocalSearchParams<{ corrects?: string }>();
   const { log, store, error } = useRouteFoodLog();
-  if (!log || !store) return <Awaiting title="Food" error={error} />;
+  if (!log || !store) return <AwaitingScreen title="Food" error={error} />;
   const wrong = standingFoodReadings(log.readings).find(({ original }) => original.id === corrects);
-  if (corrects ? !wrong : !log.cooling) return <Awaiting title="Food" error={NOT_FOUND} />;
+  if (corrects ? !wrong : !log.cooling) return <AwaitingScreen title="Food" error={NOT_FOUND} />;
   return (
     <FoodForm
       title={log.food}

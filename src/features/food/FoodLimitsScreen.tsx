@@ -1,4 +1,5 @@
 import { MINUTE } from "@/domain/calendar";
+import { limitIn } from "@/domain/equipmentEditing";
 import {
   editFoodLimits,
   FOOD_CODE_LIMITS,
@@ -6,13 +7,13 @@ import {
   foodLimitsSchema,
   type FoodLimits,
 } from "@/domain/food/foodLimits";
-import { degreesText, fromCelsius, parseReading, toCelsius } from "@/domain/temperature";
+import { degreesText, parseReading, toCelsius } from "@/domain/temperature";
 import { durationText } from "@/domain/wording";
 import { adminOnly } from "@/features/settings/adminOnly";
-import { AwaitingScreen } from "@/features/settings/components/AwaitingScreen";
 import { NumberField } from "@/features/settings/components/NumberField";
 import { SaveFooter } from "@/features/settings/components/SaveFooter";
 import { useEditForm } from "@/features/settings/hooks/useEditForm";
+import { AwaitingScreen } from "@/features/shell/AwaitingScreen";
 import { callServer } from "@/services/callServer";
 import { useFoodLimits, useFoodLimitsStore } from "@/stores/useFoodLogsStore";
 import { prefer, usePreferencesStore } from "@/stores/usePreferencesStore";
@@ -33,12 +34,13 @@ function LimitsForm() {
     (edit) => callServer(editFoodLimits, edit),
     "Food limits saved",
   );
-  // °C keeps its hundredths: 155 °F is 68.33 °C, which 68.3 °C does not meet.
-  const inUnit = (celsius: number) => (unit === "C" ? celsius : fromCelsius(celsius, unit));
+  const inUnit = (celsius: number) => limitIn(unit, celsius);
   const degrees = (name: Limit, label: string, affects?: Limit) => (
     <NumberField
-      {...{ control, name, affects }}
-      signed
+      control={control}
+      name={name}
+      affects={affects}
+      takes="decimal"
       label={`${label} (°${unit})`}
       parse={(text) => toCelsius(parseReading(text) ?? NaN, unit)}
       show={(celsius) => String(inUnit(celsius))}
@@ -47,7 +49,9 @@ function LimitsForm() {
   );
   const minutes = (name: Limit, label: string, affects?: Limit) => (
     <NumberField
-      {...{ control, name, affects }}
+      control={control}
+      name={name}
+      affects={affects}
       label={`${label} (minutes)`}
       parse={(text) => parseReading(text) ?? NaN}
       show={String}

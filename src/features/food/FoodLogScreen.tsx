@@ -1,5 +1,4 @@
 import { router } from "expo-router";
-import { Text } from "react-native";
 import { flaggedStages, foodActionId } from "@/domain/food/foodFlag";
 import { FOOD_KIND_NAMES } from "@/domain/food/foodLimits";
 import {
@@ -11,36 +10,36 @@ import {
   type FoodLog,
   type StandingFoodReading,
 } from "@/domain/food/foodLog";
-import { Awaiting } from "@/features/logs/components/Awaiting";
+import { PhotoStrip } from "@/features/photos/components/PhotoStrip";
+import { AwaitingScreen } from "@/features/shell/AwaitingScreen";
+import { UnsentHint } from "@/features/sync/components/UnsentHint";
 import { useStoreClock } from "@/hooks/useStoreClock";
 import { useNames } from "@/stores/chain";
-import { useSyncState } from "@/stores/ownRecords";
 import { usePlanRefusal } from "@/stores/plan";
 import { useNow, useOnline } from "@/stores/useDeviceStore";
 import { usePreferencesStore } from "@/stores/usePreferencesStore";
+import { useMe } from "@/stores/useSessionStore";
 import { Button } from "@/ui/Button";
 import { Hint } from "@/ui/Hint";
 import { ListCard } from "@/ui/ListCard";
 import { Pill } from "@/ui/Pill";
 import { PushedScreen } from "@/ui/PushedScreen";
 import { Section } from "@/ui/Section";
+import { Text } from "@/ui/Text";
 import { batchText, foodBadge, STATUS_TONES } from "./foodWording";
 import { useRouteFoodLog } from "./hooks/useRouteFoodLog";
-
-const SYNC_NOTES = { sent: "", waiting: " · Waiting to sync", failed: " · Not sent" };
 
 type ReadingRowProps = { log: FoodLog; reading: StandingFoodReading; readOnly: boolean };
 
 function ReadingRow({ log, reading, readOnly }: ReadingRowProps) {
   const nameOf = useNames();
   const { momentText } = useStoreClock(log.storeId);
-  const sync = useSyncState(reading.id);
   const { original, replaced, note } = reading;
   const correct = () => router.navigate(`/food/${log.id}/reading?corrects=${original.id}`);
   return (
     <ListCard
       title={foodReadingText(reading)}
-      detail={`${momentText(original.at)} · ${nameOf(original.userId)}${SYNC_NOTES[sync]}`}
+      detail={`${momentText(original.at)} · ${nameOf(original.userId)}`}
       trailing={!readOnly && <Button variant="link" label="Correct" onPress={correct} />}
     >
       {replaced.map((earlier) => (
@@ -53,17 +52,19 @@ function ReadingRow({ log, reading, readOnly }: ReadingRowProps) {
         <Hint>{`Corrected by ${nameOf(reading.userId)} · ${momentText(reading.at)}`}</Hint>
       )}
       {note ? <Hint>{`“${note}”`}</Hint> : null}
+      <UnsentHint workId={reading.id} />
     </ListCard>
   );
 }
 
 export function FoodLogScreen() {
   const { log, store, error } = useRouteFoodLog();
+  const me = useMe();
   const now = useNow();
   const online = useOnline();
   const unit = usePreferencesStore((preferences) => preferences.unit);
   const readOnly = usePlanRefusal("write") !== null;
-  if (!log || !store) return <Awaiting title="Food" error={error} />;
+  if (!log || !store) return <AwaitingScreen title="Food" error={error} />;
   const waiting = awaitsReading(log);
   return (
     <PushedScreen
@@ -103,6 +104,14 @@ export function FoodLogScreen() {
           <ReadingRow key={reading.id} log={log} reading={reading} readOnly={readOnly} />
         ))}
       </Section>
+      <PhotoStrip
+        storeId={log.storeId}
+        ownerType="log"
+        ownerId={log.id}
+        label={log.food}
+        canAdd={me.id === log.userId && !readOnly}
+        expected={false}
+      />
     </PushedScreen>
   );
 }

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import BookOpenCheck from "lucide-react-native/icons/book-open-check";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import Pencil from "lucide-react-native/icons/pencil";
+import { View } from "react-native";
 import { BINDER_DAYS } from "@/domain/binder/binder";
 import { StartInspectionButton } from "@/features/inspection/components/StartInspectionButton";
 import { useRouteStore } from "@/hooks/useRouteStore";
@@ -36,19 +37,21 @@ export function StoreDetailScreen() {
     >
       {store ? (
         <>
-          <Hint>{`Store ${store.code} · ${zoneLabel(store.timezone)}${store.archived ? " · Archived" : ""}`}</Hint>
-          <ListCard
-            leading={<BookOpenCheck size={24} color={COLOURS.ink} />}
-            title="Inspector’s binder"
-            detail={`The last ${BINDER_DAYS} days’ food-safety record`}
-            onPress={() => router.navigate(`/stores/${store.id}/binder`)}
-          />
-          <ListCard
-            leading={<CalendarClock size={24} color={COLOURS.ink} />}
-            title="Replay a day"
-            detail="What was recorded, and what was missed"
-            onPress={() => router.navigate(`/replay?store=${store.id}`)}
-          />
+          <View className="gap-2">
+            <Hint>{`Store ${store.code} · ${zoneLabel(store.timezone)}${store.archived ? " · Archived" : ""}`}</Hint>
+            <ListCard
+              leading={<BookOpenCheck size={24} color={COLOURS.ink} />}
+              title="Inspector’s binder"
+              detail={`The last ${BINDER_DAYS} days’ food-safety record`}
+              onPress={() => router.navigate(`/stores/${store.id}/binder`)}
+            />
+            <ListCard
+              leading={<CalendarClock size={24} color={COLOURS.ink} />}
+              title="Replay a day"
+              detail="What was recorded or missed"
+              onPress={() => router.navigate(`/replay?store=${store.id}`)}
+            />
+          </View>
           <StoreActivity store={store} />
         </>
       ) : (

@@ -9,13 +9,13 @@ import {
 import { CATEGORIES, CATEGORY_NAMES, templateSizeProblem, type Category } from "@/domain/template";
 import { counted } from "@/domain/wording";
 import { adminOnly } from "@/features/settings/adminOnly";
-import { AwaitingScreen } from "@/features/settings/components/AwaitingScreen";
 import { useTemplateItems } from "@/features/settings/hooks/useTemplateItems";
+import { AwaitingScreen } from "@/features/shell/AwaitingScreen";
 import { callServer } from "@/services/callServer";
 import { Chip, ChipRow } from "@/ui/Chip";
+import { ChoiceField } from "@/ui/ChoiceField";
 import { ask } from "@/ui/Dialog";
 import { Hint } from "@/ui/Hint";
-import { ChoiceField } from "./components/ChoiceField";
 import { ImportFlow } from "./components/ImportFlow";
 import { withOutcome } from "./components/OutcomeList";
 import type { ImportWords } from "./components/SourceForm";

@@ -6,7 +6,7 @@ import { AppError, errorMessage } from "@/domain/errors";
 import { planStores, STORE_SHAPE, storesTable } from "@/domain/imports/storeImport";
 import { counted } from "@/domain/wording";
 import { adminOnly } from "@/features/settings/adminOnly";
-import { AwaitingScreen } from "@/features/settings/components/AwaitingScreen";
+import { AwaitingScreen } from "@/features/shell/AwaitingScreen";
 import { PresetChecks } from "@/features/stores/components/PresetChecks";
 import { useAllStores } from "@/features/stores/hooks/useAllStores";
 import { announceFailure } from "@/hooks/announceFailure";

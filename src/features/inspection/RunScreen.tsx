@@ -1,10 +1,8 @@
 import { Redirect, useLocalSearchParams } from "expo-router";
 import { useEffect } from "react";
-import { useWaitingError } from "@/hooks/useWaitingError";
+import { AwaitingScreen } from "@/features/shell/AwaitingScreen";
 import { queueDraftsSoon } from "@/stores/draftSync";
 import { useDraftsStore } from "@/stores/useDraftsStore";
-import { PushedScreen } from "@/ui/PushedScreen";
-import { Unavailable } from "@/ui/Unavailable";
 import { InspectionForm } from "./components/InspectionForm";
 import { useTemplateVersion } from "./hooks/useTemplateVersion";
 
@@ -14,16 +12,10 @@ export function RunScreen() {
   const template = useTemplateVersion(
     useDraftsStore(({ drafts }) => drafts[inspectionId]?.templateVersionId),
   );
-  const error = useWaitingError(!template);
   // The next screen must count the last answers among what is unsent.
   useEffect(() => () => queueDraftsSoon.flush(), []);
   // Once submitted, here or on another device, it is no longer a draft.
   if (!storeId) return <Redirect href={`/inspections/${inspectionId}`} />;
-  if (template)
-    return <InspectionForm draftId={inspectionId} storeId={storeId} template={template} />;
-  return (
-    <PushedScreen title="Inspection">
-      <Unavailable error={error} />
-    </PushedScreen>
-  );
+  if (!template) return <AwaitingScreen title="Inspection" />;
+  return <InspectionForm draftId={inspectionId} storeId={storeId} template={template} />;
 }

@@ -9,16 +9,14 @@ import type { Role } from "@/domain/people";
 import { counted } from "@/domain/wording";
 import { AccessFields } from "@/features/people/components/AccessFields";
 import { adminOnly } from "@/features/settings/adminOnly";
-import { AwaitingScreen } from "@/features/settings/components/AwaitingScreen";
+import { AwaitingScreen } from "@/features/shell/AwaitingScreen";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { callServer } from "@/services/callServer";
 import { useWorkableStores } from "@/stores/chain";
 import { useStoreListStore } from "@/stores/chainMirrors";
-import { Button } from "@/ui/Button";
 import { ask } from "@/ui/Dialog";
 import { FormField } from "@/ui/FormField";
-import { Notice } from "@/ui/Notice";
-import { PushedScreen } from "@/ui/PushedScreen";
+import { FormScreen } from "@/ui/FormScreen";
 import { toast } from "@/ui/toast";
 import { AddressPreview } from "./components/AddressPreview";
 
@@ -45,7 +43,7 @@ function outcomeText({ invited, members, failed }: InvitationOutcome): string {
 function InviteForm() {
   const stores = useWorkableStores().map(({ id }) => id);
   const [unsent, setUnsent] = useState<string[] | null>(null);
-  const { control, setValue, submit, busy, error } = useSchemaForm(
+  const { control, setValue, ...form } = useSchemaForm(
     inviteFormSchema,
     { pasted: "", role: "inspector" as Role, storeIds: stores.length === 1 ? stores : [] },
     async ({ pasted, ...access }, leave) => {
@@ -79,18 +77,10 @@ function InviteForm() {
   }, [unsent, setValue]);
   const addresses = pastedAddresses(useWatch({ control, name: "pasted" }));
   return (
-    <PushedScreen
+    <FormScreen
       title={TITLE}
-      footer={
-        <>
-          <Notice message={error?.message} />
-          <Button
-            label={`Send ${addresses.length > 1 ? counted(addresses.length, "invitation") : "invitation"}`}
-            busy={busy}
-            onPress={submit}
-          />
-        </>
-      }
+      saveLabel={`Send ${addresses.length > 1 ? counted(addresses.length, "invitation") : "invitation"}`}
+      form={form}
     >
       <FormField
         control={control}
@@ -107,7 +97,7 @@ function InviteForm() {
       />
       <AddressPreview addresses={addresses} />
       <AccessFields control={control} />
-    </PushedScreen>
+    </FormScreen>
   );
 }
 

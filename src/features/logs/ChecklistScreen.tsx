@@ -6,6 +6,7 @@ import { errorMessage } from "@/domain/errors";
 import { dateField } from "@/domain/fields";
 import type { Store } from "@/domain/store";
 import { PhotoStrip } from "@/features/photos/components/PhotoStrip";
+import { AwaitingScreen } from "@/features/shell/AwaitingScreen";
 import { SyncPill } from "@/features/sync/components/SyncPill";
 import { NOT_FOUND } from "@/hooks/useLiveRecords";
 import { useRouteStore } from "@/hooks/useRouteStore";
@@ -16,7 +17,6 @@ import { useNow } from "@/stores/useDeviceStore";
 import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
 import { goBack, PushedScreen } from "@/ui/PushedScreen";
-import { Awaiting } from "./components/Awaiting";
 import { ChecklistProgress } from "./components/ChecklistProgress";
 import { ChecklistRow } from "./components/ChecklistRow";
 import { useChecklist } from "./hooks/useChecklist";
@@ -39,7 +39,7 @@ function DayChecklist({ store, date, kind }: DayChecklistProps) {
   const locked = refusal
     ? errorMessage(refusal)
     : checklist && whyLocked(store, checklist, today, now);
-  if (!checklist || (locked && !loaded)) return <Awaiting title={title} error={error} />;
+  if (!checklist || (locked && !loaded)) return <AwaitingScreen title={title} error={error} />;
 
   const { log } = checklist;
   const left = log.items.filter(({ done }) => !done).length;
@@ -95,6 +95,6 @@ export function ChecklistScreen() {
   const date = dateField.safeParse(params.date).data;
   const kind = CHECKLIST_KINDS.find((each) => each === params.kind);
   if (!store || !date || !kind)
-    return <Awaiting title="Checklist" error={store ? NOT_FOUND : error} />;
+    return <AwaitingScreen title="Checklist" error={store ? NOT_FOUND : error} />;
   return <DayChecklist store={store} date={date} kind={kind} />;
 }

@@ -1,15 +1,15 @@
 import { correctionOf } from "@/domain/readingEntry";
 import { readingText } from "@/domain/tempLog";
+import { AwaitingScreen } from "@/features/shell/AwaitingScreen";
 import { saveCorrection } from "@/stores/useTempLogsStore";
 import { Hint } from "@/ui/Hint";
 import { toast } from "@/ui/toast";
-import { Awaiting } from "./components/Awaiting";
 import { ReadingForm } from "./components/ReadingForm";
 import { useRouteReading } from "./hooks/useRouteReading";
 
 export function CorrectionScreen() {
   const { store, reading, error } = useRouteReading();
-  if (!store || !reading) return <Awaiting title="Correction" error={error} />;
+  if (!store || !reading) return <AwaitingScreen title="Correction" error={error} />;
   return (
     <ReadingForm
       store={store}

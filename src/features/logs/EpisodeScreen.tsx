@@ -1,13 +1,14 @@
 import { compact } from "es-toolkit/array";
 import FlagOff from "lucide-react-native/icons/flag-off";
 import { router } from "expo-router";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import { recheckDueAt, type Episode } from "@/domain/episodes";
 import { exposureOf, exposureText, outcomeText } from "@/domain/exposure";
 import type { Store } from "@/domain/store";
 import type { StandingReading } from "@/domain/tempLog";
 import { counted } from "@/domain/wording";
 import { ActionCard } from "@/features/actions/components/ActionCard";
+import { AwaitingScreen } from "@/features/shell/AwaitingScreen";
 import { useStoreClock } from "@/hooks/useStoreClock";
 import { useActiveEquipment } from "@/stores/chain";
 import { usePlanRefusal } from "@/stores/plan";
@@ -18,8 +19,8 @@ import { Hint } from "@/ui/Hint";
 import { Pill } from "@/ui/Pill";
 import { PushedScreen } from "@/ui/PushedScreen";
 import { Section } from "@/ui/Section";
+import { Text } from "@/ui/Text";
 import { TONES } from "@/ui/theme";
-import { Awaiting } from "./components/Awaiting";
 import { episodeBadge } from "./components/EpisodeCard";
 import { EpisodeSteps } from "./components/EpisodeSteps";
 import { FourHourWarning } from "./components/ExposureClock";
@@ -91,8 +92,8 @@ type ReadingEpisodeProps = { store: Store; reading: StandingReading };
 
 function ReadingEpisode({ store, reading }: ReadingEpisodeProps) {
   const { episode, running, error } = useEpisode(store, reading);
-  if (episode) return <EpisodeStory {...{ store, episode, running }} />;
-  if (reading.outOfRange) return <Awaiting title={TITLE} error={error} />;
+  if (episode) return <EpisodeStory store={store} episode={episode} running={running} />;
+  if (reading.outOfRange) return <AwaitingScreen title={TITLE} error={error} />;
   return (
     <PushedScreen title={TITLE}>
       <ReadingCard log={reading} />
@@ -107,6 +108,6 @@ function ReadingEpisode({ store, reading }: ReadingEpisodeProps) {
 
 export function EpisodeScreen() {
   const { store, reading, error } = useRouteReading();
-  if (!store || !reading) return <Awaiting title={TITLE} error={error} />;
+  if (!store || !reading) return <AwaitingScreen title={TITLE} error={error} />;
   return <ReadingEpisode store={store} reading={reading} />;
 }

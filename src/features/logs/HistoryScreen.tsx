@@ -3,13 +3,13 @@ import { View } from "react-native";
 import { dateText } from "@/domain/calendar";
 import type { Equipment } from "@/domain/equipment";
 import type { Store } from "@/domain/store";
+import { AwaitingScreen } from "@/features/shell/AwaitingScreen";
 import { CardList } from "@/ui/CardList";
 import { Chip, ChipRow } from "@/ui/Chip";
 import { Hint } from "@/ui/Hint";
 import { Notice } from "@/ui/Notice";
 import { PushedScreen } from "@/ui/PushedScreen";
 import { Unavailable } from "@/ui/Unavailable";
-import { Awaiting } from "./components/Awaiting";
 import { HistoryChart } from "./components/HistoryChart";
 import { ReadingCard } from "./components/ReadingCard";
 import { LONGEST_HISTORY, useEquipmentHistory } from "./hooks/useEquipmentHistory";
@@ -55,7 +55,7 @@ function RecentReadings({ store, equipment }: RecentReadingsProps) {
 
 export function HistoryScreen() {
   const { store, equipment, error } = useRouteEquipment();
-  if (!store || !equipment) return <Awaiting title="History" error={error} />;
+  if (!store || !equipment) return <AwaitingScreen title="History" error={error} />;
   return (
     <PushedScreen title={equipment.name} scrolls={false}>
       <RecentReadings store={store} equipment={equipment} />

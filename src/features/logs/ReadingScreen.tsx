@@ -1,19 +1,19 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { Text } from "react-native";
 import type { Equipment } from "@/domain/equipment";
 import type { ReadingFields } from "@/domain/readingEntry";
 import { awaitedCheck, leftToRead, nextInRound } from "@/domain/rounds";
 import type { Store } from "@/domain/store";
 import { readingText, type TempLog } from "@/domain/tempLog";
+import { AwaitingScreen } from "@/features/shell/AwaitingScreen";
 import { useActiveEquipment } from "@/stores/chain";
 import { useDueLogs } from "@/stores/dueLogs";
 import { useNow } from "@/stores/useDeviceStore";
 import { saveReading } from "@/stores/useTempLogsStore";
 import { useAnnouncement } from "@/ui/announce";
+import { Text } from "@/ui/Text";
 import { TONES } from "@/ui/theme";
 import { toast } from "@/ui/toast";
-import { Awaiting } from "./components/Awaiting";
 import { ReadingForm } from "./components/ReadingForm";
 import { useRechecks } from "./hooks/useRechecks";
 import { useRouteEquipment } from "./hooks/useRouteEquipment";
@@ -72,6 +72,6 @@ function RoundStep({ store, equipment }: RoundStepProps) {
 
 export function ReadingScreen() {
   const { store, equipment, error } = useRouteEquipment();
-  if (!store || !equipment) return <Awaiting title="Temperature" error={error} />;
+  if (!store || !equipment) return <AwaitingScreen title="Temperature" error={error} />;
   return <RoundStep store={store} equipment={equipment} />;
 }

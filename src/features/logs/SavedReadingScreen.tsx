@@ -1,12 +1,12 @@
 import { router } from "expo-router";
-import { View } from "react-native";
+import { AwaitingScreen } from "@/features/shell/AwaitingScreen";
 import { useEquipmentStore } from "@/stores/chainMirrors";
 import { usePlanRefusal } from "@/stores/plan";
 import { Button } from "@/ui/Button";
+import { ButtonGrid } from "@/ui/ButtonGrid";
 import { ListCard } from "@/ui/ListCard";
 import { PushedScreen } from "@/ui/PushedScreen";
 import { Section } from "@/ui/Section";
-import { Awaiting } from "./components/Awaiting";
 import { EpisodeCard, SavedExposure } from "./components/EpisodeCard";
 import { ReadingVersion } from "./components/ReadingVersion";
 import { useRouteReading } from "./hooks/useRouteReading";
@@ -15,24 +15,20 @@ export function SavedReadingScreen() {
   const { store, reading, error } = useRouteReading();
   const lapsed = usePlanRefusal("write") !== null;
   const equipment = useEquipmentStore((mirror) => mirror.byId.get(reading?.equipmentId ?? ""));
-  if (!store || !reading) return <Awaiting title="Reading" error={error} />;
+  if (!store || !reading) return <AwaitingScreen title="Reading" error={error} />;
 
   const steps = (
-    <View className="flex-row gap-2">
+    <ButtonGrid>
       <Button
         variant="secondary"
-        className="flex-1"
+
         label="Correct"
         onPress={() => router.navigate(`/readings/${reading.id}/correct`)}
       />
       {equipment?.archived === false && (
-        <Button
-          className="flex-1"
-          label="New reading"
-          onPress={() => router.replace(`/reading/${equipment.id}`)}
-        />
+        <Button label="New reading" onPress={() => router.replace(`/reading/${equipment.id}`)} />
       )}
-    </View>
+    </ButtonGrid>
   );
   return (
     <PushedScreen title={reading.equipmentName} footer={!lapsed && !store.archived && steps}>

@@ -1,11 +1,10 @@
 import { useLocalSearchParams } from "expo-router";
 import { adminOnly } from "@/features/settings/adminOnly";
+import { AwaitingScreen } from "@/features/shell/AwaitingScreen";
 import { NOT_FOUND, useLiveRecords } from "@/hooks/useLiveRecords";
 import { usePeopleStore } from "@/stores/chainMirrors";
 import { peopleWithIds } from "@/stores/peopleQueries";
 import { useMe } from "@/stores/useSessionStore";
-import { PushedScreen } from "@/ui/PushedScreen";
-import { Unavailable } from "@/ui/Unavailable";
 import { AccessForm } from "./components/AccessForm";
 import { RemovedPerson } from "./components/RemovedPerson";
 
@@ -15,11 +14,7 @@ function Person() {
   const { records, error } = useLiveRecords(peopleWithIds(useMe().orgId, [userId]));
   const person = records ? records[0] : kept;
   if (person?.deletionRequestedAt !== null) {
-    return (
-      <PushedScreen title="Person">
-        <Unavailable error={records ? NOT_FOUND : error} />
-      </PushedScreen>
-    );
+    return <AwaitingScreen title="Person" error={records ? NOT_FOUND : error} />;
   }
   return person.disabled ? <RemovedPerson person={person} /> : <AccessForm person={person} />;
 }

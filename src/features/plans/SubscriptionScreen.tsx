@@ -1,12 +1,11 @@
 import { planAt } from "@/domain/entitlement";
 import { adminOnly } from "@/features/settings/adminOnly";
-import { useWaitingError } from "@/hooks/useWaitingError";
+import { AwaitingScreen } from "@/features/shell/AwaitingScreen";
 import { useOrganisation, useWorkableStores } from "@/stores/chain";
 import { useNow } from "@/stores/useDeviceStore";
 import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
 import { PushedScreen } from "@/ui/PushedScreen";
-import { Unavailable } from "@/ui/Unavailable";
 import { ChooseStoresNotice } from "./components/ChooseStoresNotice";
 import { CurrentPlan } from "./components/CurrentPlan";
 import { PlanOffer } from "./components/PlanOffer";
@@ -20,14 +19,7 @@ function Subscription() {
   const activeStores = useWorkableStores().length;
   const current = org ? planAt(org, now) : "lapsed";
   const { order, underWay, error, canRestore } = usePurchase(current, activeStores);
-  const waitingError = useWaitingError(!org);
-  if (!org) {
-    return (
-      <PushedScreen title="Subscription">
-        <Unavailable error={waitingError} />
-      </PushedScreen>
-    );
-  }
+  if (!org) return <AwaitingScreen title="Subscription" />;
   const unconfirmed = error?.code === "purchase-unconfirmed";
   return (
     <PushedScreen

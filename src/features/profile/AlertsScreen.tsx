@@ -7,11 +7,9 @@ import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { callServer } from "@/services/callServer";
 import { requireConnection } from "@/stores/requireConnection";
 import { useMe } from "@/stores/useSessionStore";
-import { Button } from "@/ui/Button";
 import { CheckRow } from "@/ui/CheckRow";
+import { FormScreen } from "@/ui/FormScreen";
 import { Hint } from "@/ui/Hint";
-import { Notice } from "@/ui/Notice";
-import { PushedScreen } from "@/ui/PushedScreen";
 import { toast } from "@/ui/toast";
 
 const WORDING: Record<AlertKind, { label: string; detail: string }> = {
@@ -33,7 +31,7 @@ const WORDING: Record<AlertKind, { label: string; detail: string }> = {
 
 export function AlertsScreen() {
   const me = useMe();
-  const { control, submit, busy, error } = useSchemaForm(
+  const { control, ...form } = useSchemaForm(
     alertChoicesSchema,
     { mutedAlerts: me.mutedAlerts ?? [] },
     async (choices, leave) => {
@@ -46,15 +44,7 @@ export function AlertsScreen() {
   );
   const { field: muted } = useController({ control, name: "mutedAlerts" });
   return (
-    <PushedScreen
-      title="Email alerts"
-      footer={
-        <>
-          <Notice message={error?.message} />
-          <Button label="Save alerts" busy={busy} onPress={submit} />
-        </>
-      }
-    >
+    <FormScreen title="Email alerts" saveLabel="Save alerts" form={form}>
       <Hint>Choose what is sent to {me.email}.</Hint>
       <View className="gap-2">
         {alertKindsFor(me).map((kind) => (
@@ -67,6 +57,6 @@ export function AlertsScreen() {
         ))}
       </View>
       <Hint>Sign-in links are always sent. Your actions stay in the app whatever you choose.</Hint>
-    </PushedScreen>
+    </FormScreen>
   );
 }

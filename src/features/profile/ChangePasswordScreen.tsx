@@ -1,17 +1,14 @@
 import { passwordChangeSchema } from "@/domain/profile";
+import { NEW_PASSWORD_INPUT, PASSWORD_INPUT } from "@/features/account/inputs";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { changePassword } from "@/services/profile";
-import { Button } from "@/ui/Button";
 import { FormField } from "@/ui/FormField";
-import { Notice } from "@/ui/Notice";
-import { PushedScreen } from "@/ui/PushedScreen";
+import { FormScreen } from "@/ui/FormScreen";
 import { toast } from "@/ui/toast";
 import { PasswordByMail } from "./components/PasswordByMail";
 
-const SECRET = { secureTextEntry: true, autoCapitalize: "none" } as const;
-
 export function ChangePasswordScreen() {
-  const { control, submit, busy, error } = useSchemaForm(
+  const { control, ...form } = useSchemaForm(
     passwordChangeSchema,
     { currentPassword: "", password: "" },
     async (change, leave) => {
@@ -21,32 +18,22 @@ export function ChangePasswordScreen() {
     },
   );
   return (
-    <PushedScreen
-      title="Change password"
-      footer={
-        <>
-          <Notice message={error?.message} />
-          <Button label="Save password" busy={busy} onPress={submit} />
-        </>
-      }
-    >
+    <FormScreen title="Change password" saveLabel="Save password" form={form}>
       <FormField
         control={control}
         name="currentPassword"
         label="Current password"
-        autoComplete="current-password"
-        {...SECRET}
+        {...PASSWORD_INPUT}
       />
       <FormField
         control={control}
         name="password"
         label="New password"
-        autoComplete="new-password"
+        {...NEW_PASSWORD_INPUT}
         hint="At least 8 characters. Your other devices will ask for it."
-        onSubmitEditing={() => submit()}
-        {...SECRET}
+        onSubmitEditing={() => form.submit()}
       />
       <PasswordByMail />
-    </PushedScreen>
+    </FormScreen>
   );
 }

@@ -5,6 +5,7 @@ import { AppError } from "@/domain/errors";
 import { useEveryone } from "@/features/people/hooks/usePeople";
 import { useTask } from "@/hooks/useTask";
 import { useOrganisation } from "@/stores/chain";
+import { usePeopleStore } from "@/stores/chainMirrors";
 import { deleteMyData, sendAllWork } from "@/stores/deleting";
 import { requireConnection } from "@/stores/requireConnection";
 import { useMe } from "@/stores/useSessionStore";
@@ -26,10 +27,19 @@ const CONSEQUENCES = {
 export function DeletionScreen() {
   const me = useMe();
   const orgName = useOrganisation()?.name ?? "your organisation";
-  const { people, complete, loading, error: peopleError } = useEveryone(me.role === "admin");
+  const {
+    people,
+    complete,
+    loading,
+    caveat,
+    error: peopleError,
+  } = useEveryone(me.role === "admin");
   const unsentWarning = useUnsentWarning();
   const [successorId, setSuccessorId] = useState<string | null>(null);
-  const needs = complete ? leavingNeeds(me, people) : null;
+  const knowsAdmins = usePeopleStore((mirror) => mirror.live);
+  const apparent = leavingNeeds(me, people);
+  // Only the finding that nobody else is left has to wait for the whole chain's people.
+  const needs = complete || (knowsAdmins && apparent !== "closure") ? apparent : null;
   const closeOrganisation = needs === "closure";
   const closureWarning = closeOrganisation
     ? `You are the only member, so ${orgName} closes too. Nobody will be able to open its records again. Cancel any subscription where you bought it.`
@@ -73,6 +83,7 @@ export function DeletionScreen() {
       {needs === "successor" && (
         <SuccessorField
           candidates={activeColleagues(me, people)}
+          caveat={caveat}
           value={successorId}
           onChange={setSuccessorId}
           insists={aboutSuccessor}

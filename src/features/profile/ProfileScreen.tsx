@@ -7,12 +7,10 @@ import { saveDisplayName } from "@/services/profile";
 import { requireConnection } from "@/stores/requireConnection";
 import { prefer, usePreferencesStore } from "@/stores/usePreferencesStore";
 import { useMe } from "@/stores/useSessionStore";
-import { Button } from "@/ui/Button";
 import { Chip, ChipRow } from "@/ui/Chip";
 import { FormField } from "@/ui/FormField";
+import { FormScreen } from "@/ui/FormScreen";
 import { ListCard } from "@/ui/ListCard";
-import { Notice } from "@/ui/Notice";
-import { PushedScreen } from "@/ui/PushedScreen";
 import { Section } from "@/ui/Section";
 import { toast } from "@/ui/toast";
 
@@ -21,7 +19,7 @@ const UNIT_NAMES: Record<Unit, string> = { F: "Fahrenheit (Â°F)", C: "Celsius (Â
 export function ProfileScreen() {
   const me = useMe();
   const preferred = usePreferencesStore((preferences) => preferences.unit);
-  const { control, submit, busy, error } = useSchemaForm(
+  const { control, ...form } = useSchemaForm(
     nameChangeSchema,
     { displayName: me.displayName },
     async ({ displayName }, leave) => {
@@ -35,15 +33,7 @@ export function ProfileScreen() {
     "guarded",
   );
   return (
-    <PushedScreen
-      title="Profile"
-      footer={
-        <>
-          <Notice message={error?.message} />
-          <Button label="Save profile" busy={busy} onPress={submit} />
-        </>
-      }
-    >
+    <FormScreen title="Profile" saveLabel="Save profile" form={form}>
       <PersonHeading person={me} />
       <FormField control={control} name="displayName" label="Your name" autoComplete="name" />
       <Section title="Temperatures">
@@ -64,6 +54,6 @@ export function ProfileScreen() {
       <Section title="Signing in">
         <ListCard title="Change password" onPress={() => router.navigate("/settings/password")} />
       </Section>
-    </PushedScreen>
+    </FormScreen>
   );
 }

@@ -18,8 +18,8 @@ import { ReportBody } from "./components/ReportBody";
 import { ReportSheet, type SheetName } from "./components/ReportSheet";
 import { useReport } from "./hooks/useReport";
 
-/** Room for the trend beside a table of seven columns, at the usual text size. */
-const TWO_COLUMNS_FROM = 1024;
+/** Room for the tabs, the trend and a table of seven columns, at the usual text size. */
+const TWO_COLUMNS_FROM = 1124;
 
 function scopeText(stores: readonly Store[]): string {
   const active = stores.filter((store) => !store.archived).length;
@@ -60,7 +60,13 @@ function Reports() {
         {wide && <View className="w-80">{scopeLine}</View>}
       </View>
       {report ? (
-        <ReportBody {...{ report, filter, wide, scopeLine }} onOpen={setSheet} />
+        <ReportBody
+          report={report}
+          filter={filter}
+          wide={wide}
+          scopeLine={scopeLine}
+          onOpen={setSheet}
+        />
       ) : (
         <ScrollView contentContainerClassName="grow px-4">
           {!wide && scopeLine}

@@ -30,7 +30,9 @@ function holdFigures(rate: Compared<HoldRate>, narrowed: Omit<Selection, "show">
 
 export function storeFixRows(report: Report): Row[] {
   return holdRatesByStore(report).map(({ store: { id, name, code }, rate }) => ({
-    ...{ id, title: name, detail: code },
+    id,
+    title: name,
+    detail: code,
     figures: holdFigures(rate, { at: id }),
   }));
 }
@@ -47,7 +49,9 @@ export function subjectFixRows(report: Report, names: ReportNames): Row[] {
 /** Counts alone, with no colour and no arrow: a signal is not a fault. */
 export function signalRows(report: Report): Row[] {
   return signalsByStore(report).map(({ store: { id, name, code }, signals }) => ({
-    ...{ id, title: name, detail: code },
+    id,
+    title: name,
+    detail: code,
     figures: SIGNAL_KINDS.map((show) =>
       figureOf(
         { label: SIGNAL_NAMES[show], text: grouped },

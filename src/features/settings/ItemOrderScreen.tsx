@@ -3,6 +3,7 @@ import { useController } from "react-hook-form";
 import { View } from "react-native";
 import { CATEGORY_NAMES, type Category, type TemplateItem } from "@/domain/template";
 import { activeIn, itemOrderSchema, reorderTemplate } from "@/domain/templateEditing";
+import { AwaitingScreen } from "@/features/shell/AwaitingScreen";
 import { callServer } from "@/services/callServer";
 import { CardList } from "@/ui/CardList";
 import { Hint } from "@/ui/Hint";
@@ -10,7 +11,6 @@ import { ListCard } from "@/ui/ListCard";
 import { PickerSheet } from "@/ui/PickerSheet";
 import { PushedScreen } from "@/ui/PushedScreen";
 import { adminOnly } from "./adminOnly";
-import { AwaitingScreen } from "./components/AwaitingScreen";
 import { MoveButtons } from "./components/MoveButtons";
 import { SaveFooter } from "./components/SaveFooter";
 import { useEditForm } from "./hooks/useEditForm";
@@ -48,12 +48,11 @@ function OrderForm({ category, items }: OrderFormProps) {
       <CardList
         data={rows}
         renderItem={({ item: { id, label }, index }) => (
-          <View className="flex-row items-center rounded-xl bg-gray-100">
-            <View className="flex-1">
-              <ListCard title={label} trailing={false} onPress={() => setLiftedId(id)} />
-            </View>
-            <MoveButtons name={label} index={index} count={rows.length} onMove={move} />
-          </View>
+          <ListCard
+            title={label}
+            onPress={() => setLiftedId(id)}
+            tools={<MoveButtons name={label} index={index} count={rows.length} onMove={move} />}
+          />
         )}
       />
       {liftedId && (

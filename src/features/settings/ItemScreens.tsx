@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { addTemplateItem, editTemplateItem, itemDetails } from "@/domain/templateEditing";
+import { AwaitingScreen } from "@/features/shell/AwaitingScreen";
 import { NOT_FOUND, useLiveRecords } from "@/hooks/useLiveRecords";
 import { randomId } from "@/lib/ids";
 import { callServer } from "@/services/callServer";
 import { useMe } from "@/stores/useSessionStore";
 import { adminOnly } from "./adminOnly";
-import { AwaitingScreen } from "./components/AwaitingScreen";
 import { ItemForm } from "./components/ItemForm";
 import { useRouteCategory } from "./hooks/useRouteCategory";
 

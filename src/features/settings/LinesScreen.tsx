@@ -2,10 +2,11 @@ import { useLocalSearchParams } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import Trash from "lucide-react-native/icons/trash";
 import { useFieldArray } from "react-hook-form";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import { editChecklistLines, linesSchema, TOO_MANY_LINES } from "@/domain/chainSettings";
 import { CHECKLIST_DEADLINES, CHECKLIST_NAMES, type ChecklistTemplate } from "@/domain/checklist";
 import { LIMITS } from "@/domain/limits";
+import { AwaitingScreen } from "@/features/shell/AwaitingScreen";
 import { NOT_FOUND } from "@/hooks/useLiveRecords";
 import { randomId } from "@/lib/ids";
 import { callServer } from "@/services/callServer";
@@ -16,8 +17,9 @@ import { FormField } from "@/ui/FormField";
 import { Hint } from "@/ui/Hint";
 import { IconButton } from "@/ui/IconButton";
 import { PushedScreen } from "@/ui/PushedScreen";
+import { Text } from "@/ui/Text";
+import { SENTENCE_INPUT } from "@/ui/TextField";
 import { adminOnly } from "./adminOnly";
-import { AwaitingScreen } from "./components/AwaitingScreen";
 import { MoveButtons } from "./components/MoveButtons";
 import { SaveFooter } from "./components/SaveFooter";
 import { useEditForm } from "./hooks/useEditForm";
@@ -72,8 +74,7 @@ function LinesForm({ checklist: { kind, lines } }: { checklist: ChecklistTemplat
                 name={`lines.${index}.text`}
                 label={name}
                 hideLabel
-                multiline
-                submitBehavior="blurAndSubmit"
+                {...SENTENCE_INPUT}
               />
             </View>
           );

@@ -1,5 +1,6 @@
 import { editOrganisation, organisationDetailsSchema } from "@/domain/chainSettings";
 import type { Organisation } from "@/domain/organisation";
+import { AwaitingScreen } from "@/features/shell/AwaitingScreen";
 import { callServer } from "@/services/callServer";
 import { useOrganisation } from "@/stores/chain";
 import { FormField } from "@/ui/FormField";
@@ -7,7 +8,6 @@ import { Hint } from "@/ui/Hint";
 import { PushedScreen } from "@/ui/PushedScreen";
 import { TimezoneField } from "@/ui/TimezoneField";
 import { adminOnly } from "./adminOnly";
-import { AwaitingScreen } from "./components/AwaitingScreen";
 import { SaveFooter } from "./components/SaveFooter";
 import { useEditForm } from "./hooks/useEditForm";
 

@@ -1,11 +1,11 @@
 import { editTargets, targetsByLane, targetsSchema } from "@/domain/chainSettings";
 import { LANE_NAMES, LANES, type TimerTarget } from "@/domain/timing";
+import { AwaitingScreen } from "@/features/shell/AwaitingScreen";
 import { callServer } from "@/services/callServer";
 import { useTimerTargetsStore } from "@/stores/chainMirrors";
 import { Hint } from "@/ui/Hint";
 import { PushedScreen } from "@/ui/PushedScreen";
 import { adminOnly } from "./adminOnly";
-import { AwaitingScreen } from "./components/AwaitingScreen";
 import { NumberField } from "./components/NumberField";
 import { SaveFooter } from "./components/SaveFooter";
 import { useEditForm } from "./hooks/useEditForm";
@@ -13,7 +13,8 @@ import { useEditForm } from "./hooks/useEditForm";
 const TITLE = "Timer targets";
 
 const parseSeconds = (text: string) => (/^\s*\d+\s*$/.test(text) ? Number(text) : NaN);
-const inMinutes = (seconds: number) => `${Math.floor(seconds / 60)} min ${seconds % 60} s`;
+const inMinutes = (seconds: number) =>
+  `${Math.floor(seconds / 60)} min${seconds % 60 ? ` ${seconds % 60} s` : ""}`;
 
 function TargetsForm({ targets }: { targets: TimerTarget[] }) {
   const { control, saving } = useEditForm(

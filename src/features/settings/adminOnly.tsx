@@ -1,7 +1,6 @@
-import Lock from "lucide-react-native/icons/lock";
 import type { ComponentType } from "react";
 import { useMe } from "@/stores/useSessionStore";
-import { EmptyState } from "@/ui/EmptyState";
+import { ForRoleOnly } from "@/ui/ForRoleOnly";
 import { PushedScreen } from "@/ui/PushedScreen";
 
 /** The screen for admins, and a plain refusal for anyone else, who never runs its queries. */
@@ -10,9 +9,8 @@ export function adminOnly(Screen: ComponentType) {
     if (useMe().role === "admin") return <Screen />;
     return (
       <PushedScreen title="Settings">
-        <EmptyState
-          icon={Lock}
-          title="Admins only"
+        <ForRoleOnly
+          needs="admin"
           message="Only an admin can open this. Ask yours if something here needs changing."
         />
       </PushedScreen>

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { hasRole } from "@/domain/people";
 import { useMe } from "@/stores/useSessionStore";
 import { COLOURS } from "@/ui/theme";
+import { useRoomy } from "@/ui/useRoomy";
 import { hideWhileCovered } from "./coveredScreens";
 
 function tab(title: string, icon: ComponentProps<typeof Ionicons>["name"]) {
@@ -18,8 +19,18 @@ function tab(title: string, icon: ComponentProps<typeof Ionicons>["name"]) {
   };
 }
 
+const SURFACE = { backgroundColor: COLOURS.surface, borderColor: COLOURS.line };
+
+const SIDE_RAIL = {
+  tabBarPosition: "left",
+  tabBarVariant: "material",
+  tabBarLabelPosition: "below-icon",
+  tabBarStyle: { ...SURFACE, width: 100 },
+} as const;
+
 export function MainTabs() {
   const insets = useSafeAreaInsets();
+  const roomy = useRoomy();
   const forManagers = hasRole(useMe(), "manager") ? {} : { href: null };
   return (
     <Tabs
@@ -28,13 +39,11 @@ export function MainTabs() {
         headerShown: false,
         tabBarActiveTintColor: COLOURS.accent,
         tabBarInactiveTintColor: COLOURS.muted,
-        tabBarStyle: {
-          backgroundColor: COLOURS.surface,
-          borderColor: COLOURS.line,
-          height: 64 + insets.bottom,
-          paddingTop: 4,
-        },
+        tabBarStyle: { ...SURFACE, height: 64 + insets.bottom, paddingTop: 4 },
         tabBarLabelStyle: { fontSize: 12, fontWeight: "500" },
+        // Five labels fill a phone's width as it is.
+        tabBarAllowFontScaling: false,
+        ...(roomy && SIDE_RAIL),
       }}
     >
       <Tabs.Screen name="index" options={tab("Home", "home-outline")} />

@@ -1,11 +1,6 @@
 import { NOT_FOUND } from "@/hooks/useLiveRecords";
-import { PushedScreen } from "@/ui/PushedScreen";
-import { Unavailable } from "@/ui/Unavailable";
+import { AwaitingScreen } from "./AwaitingScreen";
 
 export function MissingScreen() {
-  return (
-    <PushedScreen title="Linewalk">
-      <Unavailable error={NOT_FOUND} />
-    </PushedScreen>
-  );
+  return <AwaitingScreen title="Linewalk" error={NOT_FOUND} />;
 }

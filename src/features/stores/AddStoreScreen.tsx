@@ -9,9 +9,7 @@ import { randomId } from "@/lib/ids";
 import { callServer } from "@/services/callServer";
 import { useOrganisation } from "@/stores/chain";
 import { switchStore } from "@/stores/usePreferencesStore";
-import { Button } from "@/ui/Button";
-import { Notice } from "@/ui/Notice";
-import { PushedScreen } from "@/ui/PushedScreen";
+import { FormScreen } from "@/ui/FormScreen";
 import { toast } from "@/ui/toast";
 import { PresetChecks } from "./components/PresetChecks";
 import { StoreNameFields } from "./components/StoreNameFields";
@@ -19,7 +17,7 @@ import { StoreNameFields } from "./components/StoreNameFields";
 function AddStore() {
   const timezone = useOrganisation()?.timezone ?? deviceZone();
   const [requestId] = useState(randomId);
-  const { control, submit, busy, error } = useSchemaForm(
+  const { control, ...form } = useSchemaForm(
     addStore.input,
     { requestId, name: "", code: "", timezone, presets: [...PRESET_IDS] },
     async (store, leave) => {
@@ -30,22 +28,14 @@ function AddStore() {
     "guarded",
   );
   return (
-    <PushedScreen
-      title="Add store"
-      footer={
-        <>
-          <Notice message={error?.message} />
-          <Button label="Save store" busy={busy} onPress={submit} />
-        </>
-      }
-    >
+    <FormScreen title="Add store" saveLabel="Save store" form={form}>
       <StoreNameFields control={control} />
       <Controller
         control={control}
         name="presets"
         render={({ field }) => <PresetChecks value={field.value} onChange={field.onChange} />}
       />
-    </PushedScreen>
+    </FormScreen>
   );
 }
 

@@ -9,7 +9,7 @@ import { LIMITS } from "@/domain/limits";
 import type { Store } from "@/domain/store";
 import { counted, grouped } from "@/domain/wording";
 import { adminOnly } from "@/features/settings/adminOnly";
-import { AwaitingScreen } from "@/features/settings/components/AwaitingScreen";
+import { AwaitingScreen } from "@/features/shell/AwaitingScreen";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { callServer } from "@/services/callServer";
 import { useEquipmentStore, useStoreListStore } from "@/stores/chainMirrors";
@@ -26,7 +26,7 @@ import { Section } from "@/ui/Section";
 import { toast } from "@/ui/toast";
 import { StoresField } from "./components/StoresField";
 import { equipmentSummary } from "./equipmentSummary";
-import { useRouteEquipment } from "./hooks/useRouteEquipment";
+import { useStoreEquipment } from "./hooks/useStoreEquipment";
 
 const TITLE = "Copy equipment";
 
@@ -130,7 +130,7 @@ function CopyForm({ store, pieces }: { store: Store; pieces: Equipment[] }) {
 }
 
 export const CopyEquipmentScreen = adminOnly(function CopyLoader() {
-  const { store, pieces, error } = useRouteEquipment();
+  const { store, pieces, error } = useStoreEquipment();
   if (!store || !pieces) return <AwaitingScreen title={TITLE} error={error} />;
   return <CopyForm store={store} pieces={pieces.filter(({ archived }) => !archived)} />;
 });

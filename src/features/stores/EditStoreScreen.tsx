@@ -8,10 +8,10 @@ import {
   storeDetailsSchema,
 } from "@/domain/storeEditing";
 import { adminOnly } from "@/features/settings/adminOnly";
-import { AwaitingScreen } from "@/features/settings/components/AwaitingScreen";
 import { SaveFooter } from "@/features/settings/components/SaveFooter";
 import { SettingRow } from "@/features/settings/components/SettingRow";
 import { useEditForm } from "@/features/settings/hooks/useEditForm";
+import { AwaitingScreen } from "@/features/shell/AwaitingScreen";
 import { useRouteStore } from "@/hooks/useRouteStore";
 import { callServer } from "@/services/callServer";
 import { Notice } from "@/ui/Notice";

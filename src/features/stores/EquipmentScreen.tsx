@@ -2,28 +2,26 @@ import { router } from "expo-router";
 import Copy from "lucide-react-native/icons/copy";
 import Plus from "lucide-react-native/icons/plus";
 import Thermometer from "lucide-react-native/icons/thermometer";
-import { useState } from "react";
 import { View } from "react-native";
 import { adminOnly } from "@/features/settings/adminOnly";
-import { AwaitingScreen } from "@/features/settings/components/AwaitingScreen";
+import { AwaitingScreen } from "@/features/shell/AwaitingScreen";
 import { useWorkableStores } from "@/stores/chain";
 import { usePreferencesStore } from "@/stores/usePreferencesStore";
 import { Button } from "@/ui/Button";
 import { CardList } from "@/ui/CardList";
+import { ChoiceField } from "@/ui/ChoiceField";
 import { EmptyState } from "@/ui/EmptyState";
 import { ListCard } from "@/ui/ListCard";
-import { PickerSheet } from "@/ui/PickerSheet";
 import { Pill } from "@/ui/Pill";
 import { PushedScreen } from "@/ui/PushedScreen";
-import { SelectField } from "@/ui/SelectField";
 import { equipmentSummary } from "./equipmentSummary";
-import { useRouteEquipment } from "./hooks/useRouteEquipment";
+import { useStoreEquipment } from "./hooks/useStoreEquipment";
+import { storeChoice } from "./storeChoice";
 
 function StoreEquipment() {
-  const { store, pieces, error } = useRouteEquipment();
+  const { store, pieces, error } = useStoreEquipment();
   const stores = useWorkableStores();
   const unit = usePreferencesStore((preferences) => preferences.unit);
-  const [switching, setSwitching] = useState(false);
   if (!store || !pieces) return <AwaitingScreen title="Equipment" error={error} />;
 
   const open = (page: string) => router.navigate(`/stores/${store.id}/equipment/${page}`);
@@ -45,7 +43,13 @@ function StoreEquipment() {
   return (
     <PushedScreen title="Equipment" scrolls={false} footer={footer}>
       <View className="px-4 pt-4">
-        <SelectField label="Store" value={store.name} onPress={() => setSwitching(true)} />
+        <ChoiceField
+          label="Store"
+          placeholder={store.name}
+          choices={stores.map(storeChoice)}
+          value={store.id}
+          onChange={(storeId) => router.setParams({ storeId })}
+        />
       </View>
       <CardList
         data={pieces}
@@ -65,15 +69,6 @@ function StoreEquipment() {
           />
         }
       />
-      {switching && (
-        <PickerSheet
-          title="Store"
-          choices={stores.map(({ id, name, code }) => ({ id, label: name, detail: code }))}
-          selectedIds={[store.id]}
-          onPick={(storeId) => router.setParams({ storeId })}
-          onClose={() => setSwitching(false)}
-        />
-      )}
     </PushedScreen>
   );
 }

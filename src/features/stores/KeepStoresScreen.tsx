@@ -8,7 +8,7 @@ import type { Store } from "@/domain/store";
 import { keepStores } from "@/domain/storeEditing";
 import { counted } from "@/domain/wording";
 import { adminOnly } from "@/features/settings/adminOnly";
-import { AwaitingScreen } from "@/features/settings/components/AwaitingScreen";
+import { AwaitingScreen } from "@/features/shell/AwaitingScreen";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { callServer } from "@/services/callServer";
 import { useOrganisation } from "@/stores/chain";

@@ -9,14 +9,14 @@ import {
   restoreEquipment,
 } from "@/domain/equipmentEditing";
 import { adminOnly } from "@/features/settings/adminOnly";
-import { AwaitingScreen } from "@/features/settings/components/AwaitingScreen";
+import { AwaitingScreen } from "@/features/shell/AwaitingScreen";
 import { NOT_FOUND } from "@/hooks/useLiveRecords";
 import { useRouteStore } from "@/hooks/useRouteStore";
 import { randomId } from "@/lib/ids";
 import { callServer } from "@/services/callServer";
 import { ArchiveControl } from "./components/ArchiveControl";
 import { EquipmentForm } from "./components/EquipmentForm";
-import { useRouteEquipment } from "./hooks/useRouteEquipment";
+import { useStoreEquipment } from "./hooks/useStoreEquipment";
 
 /** Starts as cold holding, the most common kind. */
 const NEW_PIECE = { ...EQUIPMENT_PRESETS.cooler, name: "", checkTimes: DEFAULT_CHECK_TIMES };
@@ -38,7 +38,7 @@ export const AddPieceScreen = adminOnly(function AddPiece() {
 
 export const EditPieceScreen = adminOnly(function EditPiece() {
   const { equipmentId } = useLocalSearchParams<{ equipmentId: string }>();
-  const { pieces, error } = useRouteEquipment();
+  const { pieces, error } = useStoreEquipment();
   const piece = pieces?.find(({ id }) => id === equipmentId);
   if (!piece) return <AwaitingScreen title="Edit equipment" error={pieces ? NOT_FOUND : error} />;
   return (

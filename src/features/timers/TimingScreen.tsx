@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from "expo-router";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import { LANE_NAMES, secondsText, type TimerSession } from "@/domain/timing";
 import { SyncNotice } from "@/features/sync/components/SyncNotice";
 import { useLiveRecord } from "@/hooks/useLiveRecord";
@@ -9,6 +9,7 @@ import { useTimings } from "@/stores/useTimingsStore";
 import { ListCard } from "@/ui/ListCard";
 import { Notice } from "@/ui/Notice";
 import { PushedScreen } from "@/ui/PushedScreen";
+import { Text } from "@/ui/Text";
 import { TONES } from "@/ui/theme";
 import { Unavailable } from "@/ui/Unavailable";
 import { paceOf } from "./pace";

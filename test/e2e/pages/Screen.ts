@@ -54,6 +54,13 @@ export class Screen {
     await expect.poll(() => shown.evaluate((texts) => [...texts].join("\n"))).toContain(words);
   }
 
+  /** The browser's own Back. Unlike page.goBack, it does not wait for the page to leave. */
+  async browserBack() {
+    const devTools = await this.page.context().newCDPSession(this.page);
+    const { entries, currentIndex } = await devTools.send("Page.getNavigationHistory");
+    await devTools.send("Page.navigateToHistoryEntry", { entryId: entries[currentIndex - 1].id });
+  }
+
   /** Answers the open dialog or sheet. */
   confirm(name) {
     return this.page.getByRole("dialog").getByRole("button", { name, exact: true }).click();

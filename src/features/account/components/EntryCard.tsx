@@ -1,8 +1,9 @@
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView, Text, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BrandMark } from "@/ui/BrandMark";
+import { Text } from "@/ui/Text";
 
 type EntryCardProps = { title: string; subtitle?: string; children: ReactNode };
 

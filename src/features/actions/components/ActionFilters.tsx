@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { ACTION_VIEWS, type ActionFilter, type ActionView } from "@/domain/actionFilter";
-import { storeChoice } from "@/features/home/components/StoreSwitcher";
+import { storeChoice } from "@/features/stores/storeChoice";
 import { useNames, useStoreById, useWorkableStores } from "@/stores/chain";
 import { useMe } from "@/stores/useSessionStore";
 import { Chip, ChipRow } from "@/ui/Chip";

@@ -1,6 +1,5 @@
 import { compact } from "es-toolkit/array";
 import { useState } from "react";
-import { Text } from "react-native";
 import type { Action, HistoryEntry } from "@/domain/action";
 import { foldAction } from "@/domain/actionFold";
 import { automaticName, EVENT_NAMES, isHandOver, whyNotApplied } from "@/domain/actionHistory";
@@ -12,6 +11,7 @@ import { Button } from "@/ui/Button";
 import { Hint } from "@/ui/Hint";
 import { ListCard } from "@/ui/ListCard";
 import { Section } from "@/ui/Section";
+import { Text } from "@/ui/Text";
 import { Unavailable } from "@/ui/Unavailable";
 
 type EntryCardProps = { entry: HistoryEntry; refusal: string | null };

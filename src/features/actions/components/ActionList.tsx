@@ -12,7 +12,7 @@ import { ActionCard } from "./ActionCard";
 
 const PAGE = 30;
 const OFFLINE = "No connection. Other stores' actions and verified ones may be missing.";
-const HOW_TO_RAISE = "Raise an action from a failed inspection item, or add one with +.";
+const HOW_TO_RAISE = "Raise an action from a failed inspection item, or tap + to add one.";
 const WHEN_EMPTY: Record<ActionView, { title: string; message: string }> = {
   active: { title: "Nothing to do", message: HOW_TO_RAISE },
   overdue: { title: "Nothing is overdue", message: "See To do for what is due next." },

@@ -1,10 +1,11 @@
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import { isOverdue } from "@/domain/action";
 import { durationText } from "@/domain/wording";
 import { useStoreClock } from "@/hooks/useStoreClock";
 import { useNames } from "@/stores/chain";
 import { useNow } from "@/stores/useDeviceStore";
 import { Pill } from "@/ui/Pill";
+import { Text } from "@/ui/Text";
 import type { ActionInStore } from "../hooks/useRouteAction";
 import { StatusPill } from "./StatusPill";
 

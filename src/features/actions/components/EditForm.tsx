@@ -2,8 +2,8 @@ import { useState } from "react";
 import { actionFormSchema, changedTerms, formFor } from "@/domain/actionSteps";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { takeStep } from "@/stores/acting";
+import { FormScreen } from "@/ui/FormScreen";
 import type { ActionInStore } from "../hooks/useRouteAction";
-import { FormScreen } from "./FormScreen";
 import { TermsFields } from "./TermsFields";
 
 export function EditForm({ action, store }: ActionInStore) {

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import type { Store } from "@/domain/store";
-import { storeChoice } from "@/features/home/components/StoreSwitcher";
+import { storeChoice } from "@/features/stores/storeChoice";
 import { useTask } from "@/hooks/useTask";
 import { byRecentUse } from "@/stores/chain";
 import { requirePlan } from "@/stores/plan";

@@ -1,5 +1,4 @@
 import { router } from "expo-router";
-import { View } from "react-native";
 import { canTake } from "@/domain/actionSteps";
 import { errorMessage } from "@/domain/errors";
 import { useTask } from "@/hooks/useTask";
@@ -9,6 +8,7 @@ import { usePlanRefusal } from "@/stores/plan";
 import { useMe } from "@/stores/useSessionStore";
 import { announce } from "@/ui/announce";
 import { Button } from "@/ui/Button";
+import { ButtonGrid } from "@/ui/ButtonGrid";
 import { Notice } from "@/ui/Notice";
 import type { ActionInStore } from "../hooks/useRouteAction";
 
@@ -43,16 +43,15 @@ export function NextSteps({ action, store }: ActionInStore) {
     return <Notice tone="neutral" message={waiting[action.status]} />;
   }
   return (
-    <View className="flex-row gap-2">
+    <ButtonGrid>
       {offered.map(({ step, ...button }) => (
         <Button
           key={step}
           {...button}
           variant={step !== "reopened" && step === offered.at(-1)?.step ? "primary" : "secondary"}
           disabled={take.busy}
-          className="flex-1"
         />
       ))}
-    </View>
+    </ButtonGrid>
   );
 }

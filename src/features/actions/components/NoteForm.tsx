@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { Text } from "react-native";
 import { STEP_NOTES, type NotedStep } from "@/domain/actionSteps";
 import { PhotoStrip } from "@/features/photos/components/PhotoStrip";
 import { useFormPhotos } from "@/features/photos/hooks/useFormPhotos";
@@ -7,9 +6,10 @@ import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { takeStep } from "@/stores/acting";
 import { newRecordId } from "@/stores/ownRecords";
 import { FormField } from "@/ui/FormField";
+import { FormScreen } from "@/ui/FormScreen";
+import { Text } from "@/ui/Text";
+import { NOTE_INPUT } from "@/ui/TextField";
 import type { ActionInStore } from "../hooks/useRouteAction";
-import { FormScreen } from "./FormScreen";
-import { NOTE_INPUT } from "./TermsFields";
 
 const WORDS = {
   done: {

@@ -1,18 +1,11 @@
 import { useState } from "react";
-import { Controller, useController, type Control } from "react-hook-form";
+import { useController, type Control } from "react-hook-form";
 import type { ActionForm } from "@/domain/actionSteps";
 import { useNames } from "@/stores/chain";
-import { DateTimeField } from "@/ui/DateTimeField";
-import { FormField } from "@/ui/FormField";
+import { FormDateTimeField, FormField } from "@/ui/FormField";
 import { SelectField } from "@/ui/SelectField";
+import { NOTE_INPUT, SENTENCE_INPUT } from "@/ui/TextField";
 import { AssigneeSheet } from "./AssigneeSheet";
-
-export const NOTE_INPUT = { multiline: true, numberOfLines: 3, textAlignVertical: "top" } as const;
-
-const DUE_FIELDS = [
-  { name: "dueDate", mode: "date", label: "Due date" },
-  { name: "dueTime", mode: "time", label: "Due time at the store" },
-] as const;
 
 type TermsFieldsProps = {
   control: Control<ActionForm, unknown, ActionForm>;
@@ -29,23 +22,15 @@ export function TermsFields({ control, storeId, noteLabel }: TermsFieldsProps) {
   }).field;
   return (
     <>
-      <FormField control={control} name="title" label="What needs doing?" />
+      <FormField control={control} name="title" label="What needs doing?" {...SENTENCE_INPUT} />
       <SelectField label="Assignee" value={nameOf(assigneeId)} onPress={() => setPicking(true)} />
-      {DUE_FIELDS.map(({ name, ...look }) => (
-        <Controller
-          key={name}
-          control={control}
-          name={name}
-          render={({ field, fieldState }) => (
-            <DateTimeField
-              {...look}
-              value={field.value}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
-        />
-      ))}
+      <FormDateTimeField control={control} name="dueDate" mode="date" label="Due date" />
+      <FormDateTimeField
+        control={control}
+        name="dueTime"
+        mode="time"
+        label="Due time at the store"
+      />
       <FormField control={control} name="note" label={noteLabel} {...NOTE_INPUT} />
       {picking && (
         <AssigneeSheet

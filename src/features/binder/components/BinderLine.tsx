@@ -1,11 +1,12 @@
 import { compact } from "es-toolkit/array";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import type { Binder } from "@/domain/binder/binder";
 import { correctionText, entryTime, followUpLines } from "@/domain/binder/binderText";
 import type { BinderEntry } from "@/domain/binder/entry";
 import { useNames } from "@/stores/chain";
 import { Hint } from "@/ui/Hint";
 import { Pill } from "@/ui/Pill";
+import { Text } from "@/ui/Text";
 import { TONES } from "@/ui/theme";
 
 type BinderLineProps = { binder: Binder; entry: BinderEntry };
@@ -22,8 +23,8 @@ export function BinderLine({ binder, entry }: BinderLineProps) {
       : `border-transparent ${TONES[verdict.tone === "bad" ? "bad" : "neutral"].card}`;
   return (
     <View role="article" className={`rounded-xl border px-4 py-2 ${look}`}>
-      <View className="flex-row items-center gap-3">
-        <Text className="flex-1 text-base font-semibold text-gray-900">
+      <View className="flex-row flex-wrap items-center gap-x-3">
+        <Text className="shrink grow basis-40 text-base font-semibold text-gray-900">
           {compact([title, value]).join(" · ")}
         </Text>
         <Pill {...verdict} />

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import {
   BINDER_PART_NAMES,
   BINDER_PARTS,
@@ -14,6 +14,7 @@ import { CardList } from "@/ui/CardList";
 import { Chip, ChipRow } from "@/ui/Chip";
 import { Hint } from "@/ui/Hint";
 import { Section } from "@/ui/Section";
+import { Text } from "@/ui/Text";
 import { TONES } from "@/ui/theme";
 import { BinderLine } from "./BinderLine";
 

@@ -28,7 +28,12 @@ export function useDeviceRecords(store: Store, range: DateRange) {
   const foodFrom = datesIn(range).find((date) => holdsLogsSince(food, store, date)) ?? null;
   const coverage: Coverage = { from, foodFrom, upTo, source: "device" };
   return {
-    ...{ coverage, equipment: pieces.records, templates: lines.records, foodLogs: food.records },
-    ...{ tempLogs: readings.records, checklistLogs: checklists.records, actions },
+    coverage,
+    equipment: pieces.records,
+    templates: lines.records,
+    foodLogs: food.records,
+    tempLogs: readings.records,
+    checklistLogs: checklists.records,
+    actions,
   };
 }

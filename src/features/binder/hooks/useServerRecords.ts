@@ -38,12 +38,19 @@ export function useServerRecords({ id, orgId }: Store, range: DateRange) {
     return cutOn && cutOn >= range.from ? addDays(cutOn, 1) : range.from;
   }
   const coverage: Coverage = {
-    ...{ from: wholeFrom(readings.records), foodFrom: wholeFrom(food.records) },
-    ...{ upTo: askedAt, source: "server" },
+    from: wholeFrom(readings.records),
+    foodFrom: wholeFrom(food.records),
+    upTo: askedAt,
+    source: "server",
   };
   const found = {
-    ...{ coverage, equipment: pieces.records, templates: lines.records, foodLogs: food.records },
-    ...{ tempLogs: readings.records, checklistLogs: checklists.records, actions: flags.records },
+    coverage,
+    equipment: pieces.records,
+    templates: lines.records,
+    foodLogs: food.records,
+    tempLogs: readings.records,
+    checklistLogs: checklists.records,
+    actions: flags.records,
   };
   return { found, error };
 }

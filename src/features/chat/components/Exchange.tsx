@@ -1,4 +1,4 @@
-import { ActivityIndicator, Text, View } from "react-native";
+import { ActivityIndicator, View } from "react-native";
 import type { Asking } from "@/domain/chat/chatCall";
 import type { CoachNote } from "@/domain/coachNote";
 import { NoteText } from "@/features/coach/components/NoteText";
@@ -6,6 +6,7 @@ import { useTask } from "@/hooks/useTask";
 import { sendQuestion } from "@/stores/askingCoach";
 import { Hint } from "@/ui/Hint";
 import { Notice } from "@/ui/Notice";
+import { Text } from "@/ui/Text";
 import { COLOURS } from "@/ui/theme";
 
 type ExchangeProps = {

@@ -1,8 +1,9 @@
 import { Link, type Href } from "expo-router";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import Markdown, { type RenderFunction, type RenderRules } from "react-native-markdown-display";
 import { noteParser, personIn } from "@/domain/coach/noteMarkdown";
 import { useNames } from "@/stores/chain";
+import { keepingUnits, Text } from "@/ui/Text";
 
 type PersonNameProps = { userId: string };
 
@@ -47,7 +48,7 @@ const RULES: RenderRules = {
       {children}
     </Text>
   ),
-  text: ({ content }) => content,
+  text: ({ content }) => keepingUnits(content),
   strong: ({ key }, children) => (
     <Text key={key} className="font-semibold">
       {children}

@@ -1,12 +1,13 @@
 import { router, type Href } from "expo-router";
 import Check from "lucide-react-native/icons/check";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { Pressable, Text, View } from "react-native";
+import { Pressable, View } from "react-native";
 import { isMet, type PlanStep } from "@/domain/coach/planStep";
 import type { Store } from "@/domain/store";
 import { useStartInspection } from "@/features/inspection/hooks/useStartInspection";
 import { Button } from "@/ui/Button";
 import { Pill } from "@/ui/Pill";
+import { Text } from "@/ui/Text";
 import { COLOURS, TONES } from "@/ui/theme";
 import { usePlanProgress } from "../hooks/usePlanProgress";
 

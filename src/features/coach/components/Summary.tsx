@@ -1,7 +1,8 @@
 import RotateCw from "lucide-react-native/icons/rotate-cw";
-import { ActivityIndicator, Text, View } from "react-native";
+import { ActivityIndicator, View } from "react-native";
 import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
+import { Text } from "@/ui/Text";
 import { COLOURS } from "@/ui/theme";
 import type { FollowedNote } from "../hooks/useNote";
 import { NoteText } from "./NoteText";

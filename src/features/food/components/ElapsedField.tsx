@@ -18,6 +18,7 @@ type ElapsedFieldProps = {
 };
 
 export function ElapsedField({ terms, unit, value, onChange, error }: ElapsedFieldProps) {
+  const tooLong = terms.firstMinutes + 1;
   return (
     <Section title={`When was it last ${limitsText(atLeast(terms.fromC), unit)}?`}>
       <FieldError message={error} />
@@ -30,6 +31,11 @@ export function ElapsedField({ terms, unit, value, onChange, error }: ElapsedFie
             onPress={() => onChange(minutes)}
           />
         ))}
+        <Chip
+          label={`Over ${durationText(terms.firstMinutes * MINUTE)} ago`}
+          selected={value === tooLong}
+          onPress={() => onChange(tooLong)}
+        />
       </ChipRow>
     </Section>
   );

@@ -1,5 +1,5 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { Pressable, Text, View } from "react-native";
+import { Pressable, View } from "react-native";
 import { localDate, relativeDayText } from "@/domain/calendar";
 import type { Store } from "@/domain/store";
 import { percentText } from "@/domain/wording";
@@ -8,6 +8,7 @@ import { useInspectionsStore, useRecentInspections } from "@/stores/useInspectio
 import { Change } from "@/ui/Change";
 import { GradeBadge } from "@/ui/GradeBadge";
 import { Hint } from "@/ui/Hint";
+import { Text } from "@/ui/Text";
 import { COLOURS } from "@/ui/theme";
 
 type LatestGradeCardProps = { store: Store; onPress: () => void };

@@ -27,6 +27,10 @@ export function NoStore() {
       title="Add your first store"
       message="Name it, tick its equipment, and it is ready for its first inspection."
       action={{ label: "Add store", onPress: () => router.navigate("/stores/new") }}
+      alternative={{
+        label: "Import from a spreadsheet",
+        onPress: () => router.navigate("/import/stores"),
+      }}
     />
   );
 }

@@ -2,20 +2,16 @@ import { router } from "expo-router";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
-import { Pressable, Text } from "react-native";
+import { Pressable } from "react-native";
 import type { Store } from "@/domain/store";
+import { storeChoice } from "@/features/stores/storeChoice";
 import { useWorkableStores } from "@/stores/chain";
 import { switchStore } from "@/stores/usePreferencesStore";
 import { useMe } from "@/stores/useSessionStore";
 import { Button } from "@/ui/Button";
-import { PickerSheet, type Choice } from "@/ui/PickerSheet";
+import { PickerSheet } from "@/ui/PickerSheet";
+import { Text } from "@/ui/Text";
 import { COLOURS } from "@/ui/theme";
-
-export const storeChoice = ({ id, name, code }: Store): Choice => ({
-  id,
-  label: name,
-  detail: code,
-});
 
 type StoreSwitcherProps = { current: Store };
 

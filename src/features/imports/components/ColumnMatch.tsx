@@ -1,8 +1,8 @@
 import { fieldsOf, layoutUnder, NO_HEADER } from "@/domain/imports/layout";
 import { findTable } from "@/domain/imports/readRows";
 import { tidy, TOP_ROWS, type Cell } from "@/domain/imports/sheet";
+import { ChoiceField } from "@/ui/ChoiceField";
 import type { ImportSource } from "../hooks/useImportSource";
-import { ChoiceField } from "./ChoiceField";
 import { Foldout } from "./Foldout";
 
 const NO_COLUMN = "none";

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import type { CsvCell } from "@/domain/csv";
 import type { PreviewEntry } from "@/domain/imports/preview";
 import { counted, grouped } from "@/domain/wording";
@@ -12,6 +12,7 @@ import { Notice } from "@/ui/Notice";
 import { ProgressBar } from "@/ui/ProgressBar";
 import { PushedScreen } from "@/ui/PushedScreen";
 import { Section } from "@/ui/Section";
+import { Text } from "@/ui/Text";
 import type { ImportSource } from "../hooks/useImportSource";
 import { ColumnMatch } from "./ColumnMatch";
 import { OutcomeList, withOutcome } from "./OutcomeList";

@@ -20,7 +20,15 @@ export function useImportSource<Row>(shape: ImportShape<Row>) {
   const pasting = useTask(async () => open(await pastedSpreadsheet(shape, pasted)), "inline");
   const reading = readRows(shape, table);
   return {
-    ...{ shape, pasted, setPasted, picking, pasting },
-    ...{ spreadsheet, table, setTable, reading, close: () => open(null) },
+    shape,
+    pasted,
+    setPasted,
+    picking,
+    pasting,
+    spreadsheet,
+    table,
+    setTable,
+    reading,
+    close: () => open(null),
   };
 }

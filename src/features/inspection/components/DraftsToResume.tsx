@@ -1,6 +1,5 @@
 import { router, useIsFocused } from "expo-router";
 import Trash from "lucide-react-native/icons/trash";
-import { View } from "react-native";
 import type { Draft } from "@/domain/draft";
 import { counted } from "@/domain/wording";
 import { useStoreClock } from "@/hooks/useStoreClock";
@@ -38,17 +37,19 @@ function DraftCard({ draft }: { draft: Draft }) {
     }
   });
   return (
-    <View className="flex-row items-center rounded-xl bg-blue-50 pr-1">
-      <View className="flex-1">
-        <ListCard
-          tone="info"
-          title={storeName}
-          detail={`${answers} · started ${dayText(draft.startedAt)}`}
-          onPress={() => router.navigate(`/inspections/${draft.id}/run`)}
+    <ListCard
+      tone="info"
+      title={storeName}
+      detail={`${answers} · started ${dayText(draft.startedAt)}`}
+      onPress={() => router.navigate(`/inspections/${draft.id}/run`)}
+      tools={
+        <IconButton
+          icon={Trash}
+          label={`Discard the draft for ${storeName}`}
+          onPress={discard.run}
         />
-      </View>
-      <IconButton icon={Trash} label={`Discard the draft for ${storeName}`} onPress={discard.run} />
-    </View>
+      }
+    />
   );
 }
 

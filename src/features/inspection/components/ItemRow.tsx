@@ -1,6 +1,6 @@
 import { useRecyclingState } from "@shopify/flash-list";
 import MessageSquarePlus from "lucide-react-native/icons/message-square-plus";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import type { LastFail } from "@/domain/lastFail";
 import { RESULTS } from "@/domain/scoring";
 import type { Question } from "@/domain/template";
@@ -10,6 +10,7 @@ import { FieldError } from "@/ui/FieldError";
 import { Hint } from "@/ui/Hint";
 import { IconButton } from "@/ui/IconButton";
 import { Pill } from "@/ui/Pill";
+import { Text } from "@/ui/Text";
 import { AnswerButton } from "./AnswerButton";
 import { ItemEvidence } from "./ItemEvidence";
 
@@ -48,15 +49,15 @@ export function ItemRow({ draftId, item, lastFail, pointedAt }: ItemRowProps) {
       className={`gap-2 rounded-xl p-3 web:overflow-hidden ${failed ? "bg-red-50" : "bg-gray-100"}`}
     >
       <View className="flex-row items-center gap-2">
-        <Text className="flex-1 text-base font-semibold text-gray-900">{item.text}</Text>
-        {lastFail ? (
-          <View className="max-w-[45%] items-end gap-1">
-            {weight}
-            <Pill label={lastFail.label} tone="warn" />
-          </View>
-        ) : (
-          weight
-        )}
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <Text
+            className={`shrink grow text-base font-semibold text-gray-900 ${lastFail ? "basis-full" : "basis-40"}`}
+          >
+            {item.text}
+          </Text>
+          {weight}
+          {lastFail && <Pill label={lastFail.label} tone="warn" />}
+        </View>
         {!showsEvidence && (
           <View className="-m-2">
             <IconButton

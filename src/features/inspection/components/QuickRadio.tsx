@@ -1,4 +1,5 @@
-import { Pressable, Text } from "react-native";
+import { Pressable } from "react-native";
+import { Text } from "@/ui/Text";
 import type { QuickRadioProps } from "./QuickRadio.types";
 
 export function QuickRadio({ label, chosen, textClassName, children, ...rest }: QuickRadioProps) {

@@ -1,4 +1,4 @@
-import { Text } from "react-native";
+import { Text } from "@/ui/Text";
 import type { QuickTextProps } from "./QuickText.types";
 
 export function QuickText({ widest: _widest, ...text }: QuickTextProps) {

@@ -1,8 +1,9 @@
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import { percentText } from "@/domain/wording";
 import { useDraftsStore } from "@/stores/useDraftsStore";
 import { GradeBadge } from "@/ui/GradeBadge";
 import { ProgressBar } from "@/ui/ProgressBar";
+import { Text } from "@/ui/Text";
 import { useRunCount, useRunProgress, type Run } from "../hooks/useRunProgress";
 import { QuickText } from "./QuickText";
 

@@ -1,4 +1,4 @@
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import { gradeFor, isPassing } from "@/domain/scoring";
 import { CATEGORIES, CATEGORY_NAMES } from "@/domain/template";
 import { percentText } from "@/domain/wording";
@@ -11,6 +11,7 @@ import { Notice } from "@/ui/Notice";
 import { Pill } from "@/ui/Pill";
 import { ProgressBar } from "@/ui/ProgressBar";
 import { Section } from "@/ui/Section";
+import { Text } from "@/ui/Text";
 
 type ScoreSummaryProps = { inspection: ScoredInspection };
 

@@ -1,4 +1,4 @@
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import { dateText } from "@/domain/calendar";
 import { CHECKLIST_DEADLINES } from "@/domain/checklist";
 import type { DueChecklist } from "@/domain/dueLogs";
@@ -7,6 +7,7 @@ import { useNow } from "@/stores/useDeviceStore";
 import { Hint } from "@/ui/Hint";
 import { Pill } from "@/ui/Pill";
 import { ProgressBar } from "@/ui/ProgressBar";
+import { Text } from "@/ui/Text";
 import { checklistBadge } from "../dutyBadge";
 
 type ChecklistProgressProps = { store: Store; checklist: DueChecklist; loaded: boolean };

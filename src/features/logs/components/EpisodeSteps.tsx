@@ -4,7 +4,6 @@ import { canTake, STEP_NOTES, type ActionStep } from "@/domain/actionSteps";
 import type { Store } from "@/domain/store";
 import { counted } from "@/domain/wording";
 import { AssigneeSheet } from "@/features/actions/components/AssigneeSheet";
-import { NOTE_INPUT } from "@/features/actions/components/TermsFields";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { useTask } from "@/hooks/useTask";
 import { allFinished } from "@/lib/allFinished";
@@ -14,6 +13,7 @@ import { announce } from "@/ui/announce";
 import { Button } from "@/ui/Button";
 import { FormField } from "@/ui/FormField";
 import { Notice } from "@/ui/Notice";
+import { NOTE_INPUT } from "@/ui/TextField";
 
 type EpisodeStepsProps = { store: Store; actions: Action[] };
 

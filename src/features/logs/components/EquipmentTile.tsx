@@ -1,8 +1,9 @@
 import { router, type Href } from "expo-router";
-import { Pressable, Text, useWindowDimensions, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 import { localClock } from "@/domain/calendar";
 import { breachText } from "@/domain/temperature";
 import { readingText, type StandingReading } from "@/domain/tempLog";
+import { Text } from "@/ui/Text";
 import { TONES } from "@/ui/theme";
 import type { Badge } from "../dutyBadge";
 

@@ -1,11 +1,12 @@
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import { localDate } from "@/domain/calendar";
 import { exposureIfFlagged, exposureText, type Exposure } from "@/domain/exposure";
 import type { ReadingSubject } from "@/domain/readingEntry";
 import type { Store } from "@/domain/store";
 import { useNow } from "@/stores/useDeviceStore";
 import { useAnnouncement } from "@/ui/announce";
+import { Text } from "@/ui/Text";
 import { COLOURS } from "@/ui/theme";
 import { useReadingsAround } from "../hooks/useEpisode";
 

@@ -1,5 +1,5 @@
 import { uniq } from "es-toolkit/array";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import { addDays, dateText, daysBetween } from "@/domain/calendar";
 import type { Equipment } from "@/domain/equipment";
 import type { EquipmentHistory } from "@/domain/equipmentHistory";
@@ -10,6 +10,7 @@ import { counted } from "@/domain/wording";
 import { usePreferencesStore } from "@/stores/usePreferencesStore";
 import { Hint } from "@/ui/Hint";
 import { LineChart } from "@/ui/LineChart";
+import { Text } from "@/ui/Text";
 
 const DAY_MARKS = ["06:00", "12:00", "18:00"];
 

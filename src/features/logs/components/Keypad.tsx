@@ -1,9 +1,11 @@
 import Delete from "lucide-react-native/icons/delete";
 import type { ReactNode } from "react";
-import { Pressable, Text, View } from "react-native";
+import { Pressable, View } from "react-native";
 import type { Key } from "@/domain/keypad";
 import { tick } from "@/lib/haptics";
+import { Text } from "@/ui/Text";
 import { COLOURS } from "@/ui/theme";
+import { useTypedKeys } from "../hooks/useTypedKeys";
 
 const DIGIT_ROWS: Key[][] = [
   ["1", "2", "3"],
@@ -15,6 +17,7 @@ type KeypadProps = { compact?: boolean; onKey: (key: Key) => void };
 
 /** Phones' own number pads have no minus key, and small keys for gloves. */
 export function Keypad({ compact, onKey }: KeypadProps) {
+  useTypedKeys(onKey);
   const button = (key: Key, label: string = key, face: ReactNode = key) => (
     <Pressable
       key={key}

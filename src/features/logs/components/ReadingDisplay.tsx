@@ -18,7 +18,9 @@ export function ReadingDisplay({ typed, reading, error, children }: ReadingDispl
   const tone = flagged ? "bad" : "good";
   return (
     <DegreesDisplay
-      {...{ typed, unit, error }}
+      typed={typed}
+      unit={unit}
+      error={error}
       onUnit={(chosen) => prefer({ unit: chosen })}
       tone={judgement ? tone : "neutral"}
       verdict={`${judgement ? `${judgement}: the` : "The"} limit is ${limitsText(reading, unit)}`}

@@ -67,7 +67,10 @@ export function ReadingForm({
   const scroller = useRef<ScrollView>(null);
   const tops = useRef({ remedy: 0, reason: 0 });
   const photos = useFormPhotos({
-    ...{ storeId: store.id, workId: id, ownerId: id, label: subject.equipmentName },
+    storeId: store.id,
+    workId: id,
+    ownerId: id,
+    label: subject.equipmentName,
     form: `reading/${subject.correctsId ?? subject.equipmentId}`,
     ownerType: "log",
   });
@@ -122,7 +125,7 @@ export function ReadingForm({
         {children}
         {inUse && (
           <ReadingDisplay typed={typed} reading={fields} error={errors?.typed}>
-            {fields.outOfRange && <TypedExposure {...{ store, subject, date }} />}
+            {fields.outOfRange && <TypedExposure store={store} subject={subject} date={date} />}
           </ReadingDisplay>
         )}
         {fields.correctiveNote !== null && (

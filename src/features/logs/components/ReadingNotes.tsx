@@ -1,14 +1,11 @@
-import { Text } from "react-native";
 import { readingText, type TempLog } from "@/domain/tempLog";
-import { useSyncState } from "@/stores/ownRecords";
+import { UnsentHint } from "@/features/sync/components/UnsentHint";
 import { Hint } from "@/ui/Hint";
-
-const UNSENT_WORDS = { waiting: "Not sent yet", failed: "Could not be sent", sent: null };
+import { Text } from "@/ui/Text";
 
 type ReadingNotesProps = { log: TempLog; replaced?: TempLog[] };
 
 export function ReadingNotes({ log, replaced }: ReadingNotesProps) {
-  const unsent = UNSENT_WORDS[useSyncState(log.id)];
   return (
     <>
       {replaced?.map((earlier) => (
@@ -20,7 +17,7 @@ export function ReadingNotes({ log, replaced }: ReadingNotesProps) {
         <Hint>{log.correctsId ? `Corrected: ${log.reason}` : log.reason}</Hint>
       )}
       {log.correctiveNote !== null && <Hint>{log.correctiveNote}</Hint>}
-      {unsent && <Hint>{unsent}</Hint>}
+      <UnsentHint workId={log.id} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { upperFirst } from "es-toolkit/string";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import { actionIdFor } from "@/domain/action";
 import { limitsText } from "@/domain/temperature";
 import { readingText, type TempLog } from "@/domain/tempLog";
@@ -13,6 +13,7 @@ import { useMe } from "@/stores/useSessionStore";
 import { Button } from "@/ui/Button";
 import { Hint } from "@/ui/Hint";
 import { Pill } from "@/ui/Pill";
+import { Text } from "@/ui/Text";
 import { TONES } from "@/ui/theme";
 import { ReadingNotes } from "./ReadingNotes";
 import { VerdictPill } from "./VerdictPill";

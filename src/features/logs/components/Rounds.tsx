@@ -55,7 +55,9 @@ export function Rounds({ days, equipment, zone }: RoundsProps) {
     return (
       <EquipmentTile
         key={id}
-        {...{ name, badge, among }}
+        name={name}
+        badge={badge}
+        among={among}
         reading={latest}
         opens={`/reading/${id}`}
       />

@@ -11,7 +11,9 @@ export function useChecklist(store: Store, date: string, kind: ChecklistKind) {
   const kept = useChecklistLogsStore();
   const knowsLines = useChecklistTemplatesStore((mirror) => mirror.syncedAt !== null);
   const live = useLiveRecords({
-    ...{ orgId: store.orgId, storeIds: [store.id], limit: 1 },
+    orgId: store.orgId,
+    storeIds: [store.id],
+    limit: 1,
     collection: "checklistLogs",
     where: [
       ["date", "==", date],

@@ -19,8 +19,10 @@ const MOST_READINGS = 2000;
 export function useReadingsAround(store: Store, equipmentId: string, date: string) {
   const kept = useTempLogsStore();
   const days = {
-    ...{ orgId: store.orgId, storeIds: [store.id] },
-    ...{ from: addDays(date, -REACH_DAYS), to: addDays(date, REACH_DAYS) },
+    orgId: store.orgId,
+    storeIds: [store.id],
+    from: addDays(date, -REACH_DAYS),
+    to: addDays(date, REACH_DAYS),
   };
   const around = datedWithin("tempLogs", days, [["equipmentId", "==", equipmentId]]);
   const enough = holdsLogsSince(kept, store, addDays(date, -ENOUGH_DAYS));

@@ -18,7 +18,9 @@ export function useEquipmentHistory(store: Store, piece: Equipment, days: number
   const to = localDate(now, store.timezone);
   const kept = useTempLogsStore();
   const live = useLiveRecords({
-    ...{ orgId: store.orgId, storeIds: [store.id], limit: MOST_READINGS },
+    orgId: store.orgId,
+    storeIds: [store.id],
+    limit: MOST_READINGS,
     collection: "tempLogs",
     where: [
       ["equipmentId", "==", piece.id],

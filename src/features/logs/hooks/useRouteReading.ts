@@ -21,7 +21,9 @@ export function useRouteReading() {
   const named = onDevice ?? live.record;
   const sameDay = useLiveRecords(
     named && {
-      ...{ orgId: named.orgId, storeIds: [named.storeId], limit: MOST_A_DAY },
+      orgId: named.orgId,
+      storeIds: [named.storeId],
+      limit: MOST_A_DAY,
       collection: "tempLogs",
       where: [
         ["equipmentId", "==", named.equipmentId],

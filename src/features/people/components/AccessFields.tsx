@@ -1,9 +1,10 @@
 import { useController, type Control, type FieldPath } from "react-hook-form";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import { ROLE_DUTIES, type RoleAndStores } from "@/domain/access";
 import { ROLE_NAMES, ROLES } from "@/domain/people";
 import { StoresField } from "@/features/stores/components/StoresField";
 import { CheckRow } from "@/ui/CheckRow";
+import { FieldLabel } from "@/ui/FieldLabel";
 import { Hint } from "@/ui/Hint";
 
 type AccessFieldsProps<Values extends RoleAndStores, Parsed> = {
@@ -19,7 +20,7 @@ export function AccessFields<Values extends RoleAndStores, Parsed>({
   return (
     <>
       <View role="radiogroup" aria-label="Role" className="gap-2">
-        <Text className="text-sm font-medium text-gray-600">Role</Text>
+        <FieldLabel>Role</FieldLabel>
         {ROLES.map((each) => (
           <CheckRow
             key={each}

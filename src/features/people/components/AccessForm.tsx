@@ -8,9 +8,8 @@ import { callServer } from "@/services/callServer";
 import { useMe } from "@/stores/useSessionStore";
 import { Button } from "@/ui/Button";
 import { ask } from "@/ui/Dialog";
+import { FormScreen } from "@/ui/FormScreen";
 import { Hint } from "@/ui/Hint";
-import { Notice } from "@/ui/Notice";
-import { PushedScreen } from "@/ui/PushedScreen";
 import { toast } from "@/ui/toast";
 import { AccessFields } from "./AccessFields";
 import { PersonHeading } from "./PersonHeading";
@@ -28,7 +27,7 @@ type AccessFormProps = { person: User };
 export function AccessForm({ person }: AccessFormProps) {
   const { id: userId, displayName, role, storeIds } = person;
   const isMe = useMe().id === userId;
-  const { control, submit, busy, error, isDirty, reset } = useSchemaForm(
+  const { control, isDirty, reset, ...form } = useSchemaForm(
     changeAccess.input,
     { userId, role, storeIds },
     async (access, leave) => {
@@ -57,15 +56,7 @@ export function AccessForm({ person }: AccessFormProps) {
   });
 
   return (
-    <PushedScreen
-      title="Role and stores"
-      footer={
-        <>
-          <Notice message={error?.message} />
-          <Button label="Save" busy={busy} onPress={submit} />
-        </>
-      }
-    >
+    <FormScreen title="Role and stores" saveLabel="Save" form={form}>
       <PersonHeading person={person} />
       <AccessFields control={control} />
       <Hint>{"Open actions at a store that you take away go to that store's manager."}</Hint>
@@ -78,6 +69,6 @@ export function AccessForm({ person }: AccessFormProps) {
           onPress={removal.run}
         />
       )}
-    </PushedScreen>
+    </FormScreen>
   );
 }

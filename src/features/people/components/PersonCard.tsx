@@ -1,11 +1,11 @@
 import { router } from "expo-router";
-import { Text } from "react-native";
 import { ROLE_NAMES, type User } from "@/domain/people";
 import type { Store } from "@/domain/store";
 import { counted } from "@/domain/wording";
 import { useMe } from "@/stores/useSessionStore";
 import { ListCard } from "@/ui/ListCard";
 import { Pill } from "@/ui/Pill";
+import { Text } from "@/ui/Text";
 
 const MOST_NAMED = 2;
 

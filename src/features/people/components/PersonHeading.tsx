@@ -1,6 +1,7 @@
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import type { User } from "@/domain/people";
 import { Hint } from "@/ui/Hint";
+import { Text } from "@/ui/Text";
 
 type PersonHeadingProps = { person: User };
 

@@ -1,9 +1,10 @@
 import { CameraView } from "expo-camera";
 import { useRef, useState } from "react";
-import { Pressable, StyleSheet, Text, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { tick } from "@/lib/haptics";
 import type { Picture } from "@/lib/photoLibrary";
 import { Notice } from "@/ui/Notice";
+import { Text } from "@/ui/Text";
 import { DarkScreen } from "./DarkScreen";
 
 type CameraState = "starting" | "ready" | "taking" | "missed" | "broken";

@@ -1,10 +1,11 @@
 import { StatusBar } from "expo-status-bar";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
-import { Modal, Text, View } from "react-native";
+import { Modal, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { DialogHost } from "@/ui/Dialog";
 import { IconButton } from "@/ui/IconButton";
+import { Text } from "@/ui/Text";
 import { columnClass } from "@/ui/theme";
 
 type DarkScreenProps = {

@@ -1,10 +1,11 @@
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import { planAt, TRIAL_LENGTH } from "@/domain/entitlement";
 import type { Organisation, Plan } from "@/domain/organisation";
 import { PLAN_NAMES, planTerm } from "@/domain/subscription";
 import { counted } from "@/domain/wording";
 import { Hint } from "@/ui/Hint";
 import { ProgressBar } from "@/ui/ProgressBar";
+import { Text } from "@/ui/Text";
 import { TONES, type Tone } from "@/ui/theme";
 
 const LOOKS: Record<Plan, { tone: Tone; note?: string }> = {

@@ -17,7 +17,7 @@ export function PlanNotice() {
   const { role } = useMe();
   const now = useNow();
   if (!org) return null;
-  if (trialIsEnding(org, now)) {
+  if (role === "admin" && trialIsEnding(org, now)) {
     return (
       <Notice
         tone="warn"

@@ -1,10 +1,11 @@
 import Check from "lucide-react-native/icons/check";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import type { PaidPlan, Plan } from "@/domain/organisation";
 import { PLAN_FEATURES, PLAN_NAMES } from "@/domain/subscription";
 import { Button } from "@/ui/Button";
 import { Pill } from "@/ui/Pill";
 import { Section } from "@/ui/Section";
+import { Text } from "@/ui/Text";
 import { TONES } from "@/ui/theme";
 
 type PlanOfferProps = { plan: PaidPlan; current: Plan; busy: boolean; onChoose: () => void };

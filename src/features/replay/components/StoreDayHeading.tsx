@@ -1,12 +1,13 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { useState } from "react";
-import { Pressable, Text, View } from "react-native";
+import { Pressable, View } from "react-native";
 import { dateText } from "@/domain/calendar";
 import type { Store } from "@/domain/store";
-import { storeChoice } from "@/features/home/components/StoreSwitcher";
 import { useAllStores } from "@/features/stores/hooks/useAllStores";
+import { storeChoice } from "@/features/stores/storeChoice";
 import { Hint } from "@/ui/Hint";
 import { PickerSheet } from "@/ui/PickerSheet";
+import { Text } from "@/ui/Text";
 import { COLOURS } from "@/ui/theme";
 
 type StoreDayHeadingProps = {
@@ -18,10 +19,7 @@ type StoreDayHeadingProps = {
 /** Names what is being replayed, and offers the other stores. An archived one still has its past. */
 export function StoreDayHeading({ store, date, onStore }: StoreDayHeadingProps) {
   const [picking, setPicking] = useState(false);
-  const choices = (useAllStores() ?? []).map((each) => ({
-    ...storeChoice(each),
-    ...(each.archived && { detail: `${each.code} · Archived` }),
-  }));
+  const stores = useAllStores() ?? [];
   return (
     <View>
       <Hint>{date ? `${dateText(date, "dddd, MMMM D")} · store time` : "No day chosen"}</Hint>
@@ -39,7 +37,7 @@ export function StoreDayHeading({ store, date, onStore }: StoreDayHeadingProps) 
       {picking && (
         <PickerSheet
           title="Store"
-          choices={choices}
+          choices={stores.map(storeChoice)}
           selectedIds={[store.id]}
           onPick={onStore}
           onClose={() => setPicking(false)}

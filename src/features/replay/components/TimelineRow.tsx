@@ -9,7 +9,7 @@ import ListChecks from "lucide-react-native/icons/list-checks";
 import Thermometer from "lucide-react-native/icons/thermometer";
 import Timer from "lucide-react-native/icons/timer";
 import Wrench from "lucide-react-native/icons/wrench";
-import { Pressable, Text, View } from "react-native";
+import { Pressable, View } from "react-native";
 import { dateText } from "@/domain/calendar";
 import type { ReplayRow } from "@/domain/replay";
 import type { Store } from "@/domain/store";
@@ -18,6 +18,7 @@ import { ReadingNotes } from "@/features/logs/components/ReadingNotes";
 import { useNames } from "@/stores/chain";
 import { Hint } from "@/ui/Hint";
 import { Pill } from "@/ui/Pill";
+import { Text } from "@/ui/Text";
 import { COLOURS, TONES } from "@/ui/theme";
 import { rowCard } from "../rowCard";
 

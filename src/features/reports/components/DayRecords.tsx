@@ -23,12 +23,11 @@ import { useStoreById } from "@/stores/chain";
 import { isScored } from "@/stores/useInspectionsStore";
 import { useMe } from "@/stores/useSessionStore";
 import { ListCard } from "@/ui/ListCard";
+import { LoadingCards } from "@/ui/LoadingCards";
 import { Notice } from "@/ui/Notice";
 import { Section } from "@/ui/Section";
 import { countText } from "../recordLists";
 import { DaySignals } from "./DaySignals";
-
-const CARD_HEIGHT = 68;
 
 type DatedCollection = "inspections" | "tempLogs" | "timerSessions" | "actions" | "foodLogs";
 
@@ -54,7 +53,7 @@ function Cards<Name extends DatedCollection>({
   });
   if (records) return children(records);
   if (error) return <Notice message={error.message} />;
-  return <View className="rounded-xl bg-gray-100" style={{ height: day.count * CARD_HEIGHT }} />;
+  return <LoadingCards cards={day.count} />;
 }
 
 type DayRecordsProps = { day: SelectedDay; selection: Selection };

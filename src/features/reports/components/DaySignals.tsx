@@ -14,6 +14,7 @@ import { useOrganisation } from "@/stores/chain";
 import { isScored } from "@/stores/useInspectionsStore";
 import { Button } from "@/ui/Button";
 import { ListCard } from "@/ui/ListCard";
+import { LoadingCards } from "@/ui/LoadingCards";
 import { Notice } from "@/ui/Notice";
 
 const SHOWN_AT_FIRST = 4;
@@ -76,7 +77,7 @@ export function DaySignals({ store, date, kind }: DaySignalsProps) {
   const error = loads.find((load) => load.error)?.error;
   if (error) return <Notice message={error.message} />;
   const waiting = Object.values(queries).some((query, index) => query && !loads[index]?.records);
-  if (waiting || !org) return <View className="h-28 rounded-xl bg-gray-100" />;
+  if (waiting || !org) return <LoadingCards cards={2} />;
 
   const [tempLogs, inspections, timerSessions, equipment] = loads;
   const records = {

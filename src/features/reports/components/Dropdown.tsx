@@ -1,5 +1,6 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import { Pressable, Text } from "react-native";
+import { Pressable } from "react-native";
+import { Text } from "@/ui/Text";
 import { COLOURS } from "@/ui/theme";
 
 type DropdownProps = { name: string; value: string; onPress: () => void };

@@ -1,5 +1,5 @@
 import Download from "lucide-react-native/icons/download";
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 import { REPORT_CSV } from "@/domain/reportCsv";
 import { rangeText, REPORT_VIEWS, type ReportView } from "@/domain/reportFilter";
 import { namesItems } from "@/domain/reportRows";
@@ -8,6 +8,7 @@ import { useTask } from "@/hooks/useTask";
 import { shareCsv } from "@/services/spreadsheets";
 import { everyName } from "@/stores/exporting";
 import { Button } from "@/ui/Button";
+import { ButtonGrid } from "@/ui/ButtonGrid";
 import { Hint } from "@/ui/Hint";
 import { Notice } from "@/ui/Notice";
 import { Section } from "@/ui/Section";
@@ -34,19 +35,19 @@ export function ExportSheet({ load, scope, onClose }: ExportSheetProps) {
         <ScrollView contentContainerClassName="gap-4 p-4 pt-0">
           <Hint>{`${scope} · ${rangeText(range, today)}`}</Hint>
           <Section title="Tables">
-            <View className="flex-row flex-wrap gap-2">
+            <ButtonGrid>
               {REPORT_VIEWS.map((view) => (
                 <Button
                   key={view}
                   variant="secondary"
-                  className="grow basis-40"
+
                   icon={Download}
                   label={VIEWS[view].name}
                   disabled={namesItems(view) && !names.ready}
                   onPress={() => exporting.run(view)}
                 />
               ))}
-            </View>
+            </ButtonGrid>
             <Notice message={exporting.error?.message} />
           </Section>
           <Section title="Records">

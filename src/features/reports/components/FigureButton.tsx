@@ -1,5 +1,6 @@
-import { Pressable, Text, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 import { Change, changeWords } from "@/ui/Change";
+import { Text } from "@/ui/Text";
 import { TONES } from "@/ui/theme";
 import type { Figure } from "../figures";
 import { useOpenRecords } from "../hooks/useOpenRecords";
@@ -53,10 +54,11 @@ export function FigureButton({ figure, of, look }: FigureButtonProps) {
 type FigureGridProps = { figures: Figure[]; of?: string };
 
 export function FigureGrid({ figures, of }: FigureGridProps) {
+  const column = useWindowDimensions().fontScale > 1.2 ? "w-1/2" : "w-1/3";
   return (
-    <View className="-mr-3 flex-row flex-wrap gap-y-3">
+    <View className="-mr-4 flex-row flex-wrap gap-y-3">
       {figures.map((figure) => (
-        <View key={figure.label} className="w-1/3 pr-1">
+        <View key={figure.label} className={`pr-2 ${column}`}>
           <FigureButton look="tile" figure={figure} of={of} />
         </View>
       ))}

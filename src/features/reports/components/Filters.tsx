@@ -1,7 +1,8 @@
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import { isCustom, RANGE_PRESETS, rangeText, type ReportFilter } from "@/domain/reportFilter";
 import { periodBefore } from "@/domain/reports/period";
 import { Chip, ChipRow } from "@/ui/Chip";
+import { Text } from "@/ui/Text";
 import { changeFilter } from "../changeFilter";
 import type { ReportLoad } from "../hooks/useReport";
 import { Dropdown } from "./Dropdown";

@@ -1,6 +1,6 @@
 import CalendarX from "lucide-react-native/icons/calendar-x";
-import Lock from "lucide-react-native/icons/lock";
 import { EmptyState } from "@/ui/EmptyState";
+import { ForRoleOnly } from "@/ui/ForRoleOnly";
 import { Unavailable } from "@/ui/Unavailable";
 import type { ReportLoad } from "../hooks/useReport";
 
@@ -13,9 +13,8 @@ export function NoReport({ load: { problem, error, retry } }: NoReportProps) {
 
 export function ManagersOnly() {
   return (
-    <EmptyState
-      icon={Lock}
-      title="Managers only"
+    <ForRoleOnly
+      needs="manager"
       message="Reports are for managers and admins. Ask your admin if you need them."
     />
   );

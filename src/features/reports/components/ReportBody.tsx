@@ -59,7 +59,13 @@ export function ReportBody({ report, filter, wide, scopeLine, onOpen }: ReportBo
     ),
   };
   const trendCard = (
-    <TrendCard {...{ report, trend, category, wide }} onChooseCategory={() => onOpen("category")} />
+    <TrendCard
+      report={report}
+      trend={trend}
+      category={category}
+      wide={wide}
+      onChooseCategory={() => onOpen("category")}
+    />
   );
   const viewChips = <ViewChips chosen={view} atRisk={atRisk} />;
   const top = entries?.[0];

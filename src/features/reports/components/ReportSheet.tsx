@@ -3,6 +3,7 @@ import { RANKINGS } from "@/domain/reports/ranking";
 import type { Store } from "@/domain/store";
 import { CATEGORIES, CATEGORY_NAMES } from "@/domain/template";
 import { compareNames } from "@/domain/wording";
+import { storeChoice } from "@/features/stores/storeChoice";
 import { PickerSheet, type Choice } from "@/ui/PickerSheet";
 import { changeFilter } from "../changeFilter";
 import { RANKED } from "../figures";
@@ -16,11 +17,7 @@ export type SheetName = "range" | "store" | "category" | "sort" | "export";
 function storeChoices(stores: readonly Store[]): Choice[] {
   return [...stores]
     .sort((a, b) => Number(a.archived) - Number(b.archived) || compareNames(a.name, b.name))
-    .map(({ id, name, code, archived }) => ({
-      id,
-      label: name,
-      detail: archived ? `${code} · Archived` : code,
-    }));
+    .map(storeChoice);
 }
 
 type ReportSheetProps = { name: SheetName; load: ReportLoad; scope: string; onClose: () => void };

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { Pressable, Text, View } from "react-native";
+import { Pressable, View } from "react-native";
 import { comparedIf } from "@/domain/reportRows";
 import { changeOf } from "@/domain/reports/period";
 import type { RiskKind, StoreAtRisk } from "@/domain/reports/risk";
@@ -9,6 +9,7 @@ import { Change, changeWords } from "@/ui/Change";
 import { GradeBadge } from "@/ui/GradeBadge";
 import { Hint } from "@/ui/Hint";
 import { Pill } from "@/ui/Pill";
+import { Text } from "@/ui/Text";
 import { COLOURS, TONES, type Tone } from "@/ui/theme";
 import { useOpenRecords } from "../hooks/useOpenRecords";
 

@@ -1,8 +1,9 @@
 import { router } from "expo-router";
-import { Pressable, Text, View } from "react-native";
+import { Pressable, View } from "react-native";
 import type { ReportFilter } from "@/domain/reportFilter";
 import { RANKINGS } from "@/domain/reports/ranking";
 import { Hint } from "@/ui/Hint";
+import { Text } from "@/ui/Text";
 import { sortBy } from "../changeFilter";
 import { VIEWS, type Row } from "../tables";
 import { FigureButton, FigureGrid } from "./FigureButton";

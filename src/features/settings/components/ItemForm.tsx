@@ -8,6 +8,7 @@ import { FormField } from "@/ui/FormField";
 import { Hint } from "@/ui/Hint";
 import { PushedScreen } from "@/ui/PushedScreen";
 import { Section } from "@/ui/Section";
+import { SENTENCE_INPUT } from "@/ui/TextField";
 import { useEditForm } from "../hooks/useEditForm";
 import { SaveFooter } from "./SaveFooter";
 
@@ -40,13 +41,7 @@ export function ItemForm({ title, item, onSave }: ItemFormProps) {
   const { control, saving } = useEditForm(itemDetailsSchema, item, onSave, "Item saved");
   return (
     <PushedScreen title={title} footer={<SaveFooter label="Save item" saving={saving} />}>
-      <FormField
-        control={control}
-        name="text"
-        label="What to check"
-        multiline
-        submitBehavior="blurAndSubmit"
-      />
+      <FormField control={control} name="text" label="What to check" {...SENTENCE_INPUT} />
       {CHOICES.map(({ name, title: group, options }) => (
         <Section key={name} title={group}>
           <Controller

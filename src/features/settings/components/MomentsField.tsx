@@ -2,7 +2,7 @@ import { union, without } from "es-toolkit/array";
 import Plus from "lucide-react-native/icons/plus";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import { dateText } from "@/domain/calendar";
 import { PAST_DATE } from "@/domain/storeEditing";
 import { Button } from "@/ui/Button";
@@ -10,6 +10,7 @@ import { DateTimeField } from "@/ui/DateTimeField";
 import { FieldError } from "@/ui/FieldError";
 import { IconButton } from "@/ui/IconButton";
 import { Sheet } from "@/ui/Sheet";
+import { Text } from "@/ui/Text";
 
 type MomentsFieldProps = {
   /** What one of them is called: "check time". */

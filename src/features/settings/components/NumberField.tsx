@@ -1,8 +1,9 @@
 import Diff from "lucide-react-native/icons/diff";
 import { useState } from "react";
 import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import { afterKey } from "@/domain/keypad";
+import { FieldLabel } from "@/ui/FieldLabel";
 import { IconButton } from "@/ui/IconButton";
 import { TextField } from "@/ui/TextField";
 
@@ -14,8 +15,8 @@ type NumberFieldProps<Values extends FieldValues> = {
   parse: (text: string) => number;
   show: (value: number) => string;
   hint?: (value: number) => string;
-  /** Offers a decimal point, and the minus that phones' number pads lack. */
-  signed?: boolean;
+  /** A signed decimal gets a button for the minus that phones' number pads lack. */
+  takes?: "whole" | "decimal" | "signed";
   /** Another field whose error a change here may mend. */
   affects?: FieldPath<Values>;
 };
@@ -28,7 +29,7 @@ export function NumberField<Values extends FieldValues>({
   parse,
   show,
   hint,
-  signed,
+  takes = "whole",
   affects,
 }: NumberFieldProps<Values>) {
   const {
@@ -42,8 +43,8 @@ export function NumberField<Values extends FieldValues>({
     onChange(parse(next));
   }
   return (
-    <View className="gap-1">
-      <Text className="text-sm font-medium text-gray-600">{label}</Text>
+    <View className="gap-1 pb-1">
+      <FieldLabel>{label}</FieldLabel>
       <View className="flex-row items-start gap-2">
         <View className="flex-1">
           <TextField
@@ -52,12 +53,12 @@ export function NumberField<Values extends FieldValues>({
             hideLabel
             value={text}
             onChangeText={type}
-            inputMode={signed ? "decimal" : "numeric"}
+            inputMode={takes === "whole" ? "numeric" : "decimal"}
             hint={Number.isNaN(value) ? undefined : hint?.(value)}
             error={fieldState.error?.message}
           />
         </View>
-        {signed && (
+        {takes === "signed" && (
           <View className="rounded-lg border border-gray-300 bg-gray-100">
             <IconButton
               icon={Diff}

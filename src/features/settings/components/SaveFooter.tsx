@@ -1,7 +1,7 @@
-import { View } from "react-native";
 import { errorMessage } from "@/domain/errors";
 import { usePlanRefusal } from "@/stores/plan";
 import { Button } from "@/ui/Button";
+import { ButtonGrid } from "@/ui/ButtonGrid";
 import { Notice } from "@/ui/Notice";
 import type { Saving } from "../hooks/useEditForm";
 
@@ -13,15 +13,15 @@ export function SaveFooter({ label, saving }: SaveFooterProps) {
     return (
       <>
         <Notice message="Another admin changed this while you were editing. Show their version in place of yours, or save yours over it." />
-        <View className="flex-row gap-2">
+        <ButtonGrid>
           <Button
             label="Show theirs"
             variant="secondary"
-            className="flex-1"
+
             onPress={saving.showTheirs}
           />
-          <Button label="Save mine" className="flex-1" onPress={saving.saveOverTheirs} />
-        </View>
+          <Button label="Save mine" onPress={saving.saveOverTheirs} />
+        </ButtonGrid>
       </>
     );
   }

@@ -35,7 +35,7 @@ export function EquipmentForm({ title, piece, onSave, children }: EquipmentFormP
       <Section title="Safe range">
         <UnitChips unit={unit} onChange={setUnit} />
         <NumberField
-          signed
+          takes="signed"
           control={control}
           name="minC"
           affects="maxC"
@@ -43,7 +43,7 @@ export function EquipmentForm({ title, piece, onSave, children }: EquipmentFormP
           {...inUnit}
         />
         <NumberField
-          signed
+          takes="signed"
           control={control}
           name="maxC"
           label={`Highest (°${unit})`}

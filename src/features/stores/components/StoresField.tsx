@@ -7,6 +7,7 @@ import { useWorkableStores } from "@/stores/chain";
 import { Button } from "@/ui/Button";
 import { PickerSheet } from "@/ui/PickerSheet";
 import { SelectField } from "@/ui/SelectField";
+import { storeChoice } from "../storeChoice";
 
 const MOST_NAMED = 2;
 
@@ -53,7 +54,7 @@ export function StoresField({
         <PickerSheet
           multiple
           title={label}
-          choices={stores.map(({ id, name, code }) => ({ id, label: name, detail: code }))}
+          choices={stores.map(storeChoice)}
           selectedIds={value}
           onPick={(id) => onChange(xor(value, [id]))}
           onClose={() => setPicking(false)}

@@ -1,9 +1,10 @@
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import { grouped } from "@/domain/wording";
 import type { UnsentItem } from "@/stores/unsentWork";
 import { useOnline } from "@/stores/useDeviceStore";
 import { useSentStore } from "@/stores/useSentStore";
 import { ProgressBar } from "@/ui/ProgressBar";
+import { Text } from "@/ui/Text";
 
 type SendingProgressProps = { items: UnsentItem[] };
 

@@ -14,7 +14,7 @@ export function SyncPill() {
     <Pressable
       role="button"
       onPress={() => router.navigate("/sync")}
-      className="min-h-12 justify-center gap-1 active:opacity-70"
+      className="min-h-12 justify-center gap-1 px-1 active:opacity-70"
     >
       {failed > 0 && <Pill label={`${grouped(failed)} failed`} tone="bad" />}
       {waiting > 0 && <Pill label={`${grouped(waiting)} waiting`} tone="warn" />}

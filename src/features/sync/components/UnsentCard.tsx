@@ -1,4 +1,4 @@
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import { localText } from "@/domain/calendar";
 import { counted } from "@/domain/wording";
 import { useTask } from "@/hooks/useTask";
@@ -10,6 +10,7 @@ import { Button } from "@/ui/Button";
 import { ask } from "@/ui/Dialog";
 import { ListCard } from "@/ui/ListCard";
 import { Pill } from "@/ui/Pill";
+import { Text } from "@/ui/Text";
 
 type UnsentCardProps = { item: UnsentItem };
 

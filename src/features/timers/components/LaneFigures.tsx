@@ -1,15 +1,23 @@
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import { LANE_NAMES, LANES, secondsText, timingFigures, type TimerSession } from "@/domain/timing";
 import { grouped, percentText } from "@/domain/wording";
+import { Text } from "@/ui/Text";
+
+const COLUMNS = [
+  "flex-[1.2]",
+  "flex-[0.85] text-right",
+  "flex-[1.1] text-right",
+  "flex-[1.2] text-right",
+];
 
 function Row({ cells, heading }: { cells: string[]; heading?: boolean }) {
   return (
-    <View role="row" className="flex-row gap-2">
+    <View role="row" className="flex-row gap-1">
       {cells.map((cell, column) => (
         <Text
           key={column}
           role={heading ? "columnheader" : "cell"}
-          className={`${column === 0 ? "flex-[1.3]" : "flex-1 text-right"} ${heading ? "text-xs text-gray-600" : "text-sm font-semibold text-gray-900"}`}
+          className={`${COLUMNS[column]} ${heading ? "text-xs text-gray-600" : "text-sm font-semibold text-gray-900"}`}
         >
           {cell}
         </Text>

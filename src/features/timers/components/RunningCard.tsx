@@ -1,6 +1,6 @@
 import { useKeepAwake } from "expo-keep-awake";
 import X from "lucide-react-native/icons/x";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import { noteProblem } from "@/domain/fields";
 import { LANE_NAMES, secondsText } from "@/domain/timing";
 import { useTask } from "@/hooks/useTask";
@@ -11,6 +11,7 @@ import { ask } from "@/ui/Dialog";
 import { Hint } from "@/ui/Hint";
 import { IconButton } from "@/ui/IconButton";
 import { ProgressBar } from "@/ui/ProgressBar";
+import { Text } from "@/ui/Text";
 import { TextField } from "@/ui/TextField";
 import { TONES } from "@/ui/theme";
 import { useElapsed } from "../hooks/useElapsed";

@@ -3,11 +3,11 @@ import { useState } from "react";
 import { View } from "react-native";
 import type { Store } from "@/domain/store";
 import { LANE_NAMES, LANES, secondsText } from "@/domain/timing";
+import { useDraftIdIn } from "@/features/inspection/hooks/useDraftIdIn";
 import { useStoreClock } from "@/hooks/useStoreClock";
 import { useTask } from "@/hooks/useTask";
 import { tick } from "@/lib/haptics";
 import { useOnline } from "@/stores/useDeviceStore";
-import { useDraftsStore } from "@/stores/useDraftsStore";
 import { prefer, usePreferencesStore } from "@/stores/usePreferencesStore";
 import { startTimer, useTimersStore, useTimerTarget } from "@/stores/useTimersStore";
 import { useTimings } from "@/stores/useTimingsStore";
@@ -28,9 +28,7 @@ export function TimerBoard({ store }: TimerBoardProps) {
   const lane = usePreferencesStore((preferences) => preferences.lane);
   const targetSeconds = useTimerTarget(lane);
   const timers = useTimersStore((state) => state.timers);
-  const draftId = useDraftsStore(
-    ({ drafts }) => Object.values(drafts).find((draft) => draft.storeId === store.id)?.id ?? null,
-  );
+  const draftId = useDraftIdIn(store.id);
   const [attaching, setAttaching] = useState(true);
   const online = useOnline();
   const { today } = useStoreClock(store.id);

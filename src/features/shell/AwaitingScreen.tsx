@@ -5,7 +5,7 @@ import { Unavailable } from "@/ui/Unavailable";
 
 type AwaitingScreenProps = { title: string; error?: AppError | null };
 
-/** Stands for a form until what it edits has arrived. */
+/** Stands for a screen until what it shows has arrived. */
 export function AwaitingScreen({ title, error }: AwaitingScreenProps) {
   const waitingError = useWaitingError(true);
   return (

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import type { AppError } from "@/domain/errors";
-import { Button } from "@/ui/Button";
-import { Notice } from "@/ui/Notice";
-import { PushedScreen } from "@/ui/PushedScreen";
+import { Button } from "./Button";
+import { Notice } from "./Notice";
+import { PushedScreen } from "./PushedScreen";
 
 type FormScreenProps = {
   title: string;
@@ -11,6 +11,7 @@ type FormScreenProps = {
   children: ReactNode;
 };
 
+/** A form from useSchemaForm, with its button and any failure pinned at the foot. */
 export function FormScreen({ title, saveLabel, form, children }: FormScreenProps) {
   return (
     <PushedScreen

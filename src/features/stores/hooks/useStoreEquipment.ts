@@ -7,7 +7,7 @@ import { useRouteStore } from "@/hooks/useRouteStore";
 const MOST_PIECES = 10 * LIMITS.equipmentPerStore;
 
 /** The route's store and its equipment, in the order of the round with archived pieces last. */
-export function useRouteEquipment() {
+export function useStoreEquipment() {
   const { store, error: storeError } = useRouteStore();
   const { records, error } = useLiveRecords(
     store && {
@@ -20,6 +20,6 @@ export function useRouteEquipment() {
   return {
     store,
     pieces: records && sortBy(records, [({ archived }) => Number(archived), "position"]),
-    error: store ? error : storeError,
+    error: storeError ?? error,
   };
 }
