@@ -26,14 +26,14 @@ const draftsOf = ({ id }: User) =>
 
 /**
  * Nobody is left to act for the people that a closed organisation removed or invited, so their
- * details go too. They can be too many for the transaction that closed it.
+ * details go with those of the person who closed it. They can be too many for the closing itself.
  */
-async function forgetOthersIfClosed({ orgId }: User) {
-  const closedAt = (await findInOrg("organisations", orgId, orgId))?.closedAt;
-  if (!closedAt) return;
+async function forgetOthersIfClosed({ orgId, deletionRequestedAt }: User) {
+  const org = await findInOrg("organisations", orgId, orgId);
+  if (org?.closedAt !== deletionRequestedAt) return;
   const others = recordsOfOrg("users", orgId).where("deletionRequestedAt", "==", null);
   for await (const page of pagesOf(others.select()))
-    await inBatches(page, (batch, { ref }) => batch.update(ref, deletionMarks(closedAt)));
+    await inBatches(page, (batch, { ref }) => batch.update(ref, deletionMarks(Date.now())));
   await deleteAll(recordsOfOrg("invitations", orgId));
 }
 
