@@ -1,5 +1,6 @@
 import { mkdirSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
+import { unpackUnit } from "@/services/outbox/storedUnit";
 
 const FOLDER = path.join(__dirname, "recorded");
 const versions = () =>
@@ -26,7 +27,9 @@ export function loadFixtures() {
       all: (name) =>
         documents.filter(({ collection }) => collection === name).map(({ data }) => data),
       onShelf: (name) =>
-        rows.filter(({ key }) => key.split("/")[2] === name).map(({ row }) => row.value),
+        rows
+          .filter(({ key }) => key.split("/")[2] === name)
+          .map(({ row }) => (name === "outbox" ? unpackUnit(row.value) : row.value)),
     };
   });
 }
