@@ -4,6 +4,7 @@ import { pagesOf } from "./database";
 
 const BATCH_SIZE = 250;
 const BATCHES_AT_ONCE = { concurrency: 4 };
+const DELETES_AT_ONCE = { concurrency: 50 };
 
 /** Any number of writes. They are not all or none, so the caller must be safe to repeat. */
 export async function inBatches<Item>(
@@ -18,9 +19,10 @@ export async function inBatches<Item>(
   await forEachAsync(chunk(items, BATCH_SIZE), commit, BATCHES_AT_ONCE);
 }
 
+/** One by one, since the size of what a batch deletes counts against its limit. */
 export async function deleteAll<Record>(query: Query<Record>): Promise<void> {
   for await (const page of pagesOf(query.select()))
-    await inBatches(page, (batch, { ref }) => batch.delete(ref));
+    await forEachAsync(page, async ({ ref }) => void (await ref.delete()), DELETES_AT_ONCE);
 }
 
 /** False if the write was refused because its document had changed since it was read. */
