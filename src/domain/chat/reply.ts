@@ -138,17 +138,16 @@ async function replyToClause(text: string, earlier: Thread | null, desk: Desk): 
   } catch (error) {
     if (!(error instanceof Declined)) throw error;
     const { prompts = STARTER_PROMPTS.slice(0, 3), strangeWords = [], awaitsReply } = error.help;
+    const focus = pick({ ...earlier?.focus, ...earlier?.meaning.facets, ...asked?.facets }, [
+      "store",
+    ]);
     return {
       ...{ outcome: awaitsReply ? "asked" : "declined", prompts, strangeWords },
       sections: [paragraph(remark(error.says))],
       thread:
         awaitsReply && asked
-          ? {
-              meaning: asked,
-              focus: pick({ ...earlier?.focus, ...earlier?.meaning.facets }, ["store"]),
-              awaitsReply,
-            }
-          : { meaning: emptyMeaning(), focus: {}, declined: true },
+          ? { meaning: asked, focus, awaitsReply }
+          : { meaning: emptyMeaning(), focus, declined: true },
     };
   }
 }

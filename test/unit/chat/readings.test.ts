@@ -29,6 +29,7 @@ const WORDINGS = {
   "is Harbor the only store with overdue actions": "which stores have overdue actions",
   "how is Elm looking this morning": "how is Elm today",
   "anything I should know about Midway": "how is Midway",
+  "has Lakeview had a critical fail": "did Lakeview ever have a critical fail",
   "how many readings came back out of range": "how many flags",
 };
 
@@ -55,6 +56,11 @@ const FOLLOW_UPS = {
   "Midway's window time > who's the best": "which store has the best window time",
   "Midway's grade > and the score before that": "Midway's last 2 inspections",
   "most failed item > at which store most": "which store failed nozzles most",
+  "Elm's current grade > and Harbor": "Harbor's grade",
+  "how many flags in May > has that improved": "how many flags in May vs July",
+  "Elm's score > sales > how many flags > the same store": "how many flags at Elm",
+  "Elm's lowest score > when was that > who did it": "Elm's lowest score",
+  "missed closings in June > which store missed the most": "who missed the most closings in June",
   "kitchen target > is Harbor meeting it": "is Harbor meeting the kitchen target",
   "cleanliness score at Elm > and overall": "score at Elm",
   "flags at Elm in June > no, I meant Harbor > not June, May": "flags at Harbor in May",
@@ -87,6 +93,7 @@ test.each([
   "sales at Elm > what about their score",
   "score in June > and the week before",
   "flags at Harbor > is it fixed",
+  "what failed at Elm last time > were those repeats",
   "best store on speed > why",
   "last flag at Harbor > was an action raised",
   "critical fails at Harbor > has that happened before",

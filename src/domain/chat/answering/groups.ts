@@ -168,7 +168,7 @@ export async function groupsAnswer(asked: GroupsQuery, desk: Desk): Promise<Answ
   const { query, total, groups, test, ranked } = await rankedGroups(asked, desk);
   const { by, first, most, having = [], stat, spotlight } = query;
   // One of anything is both the highest and the lowest.
-  if (first && groups.length === 1 && (isTime(by) || by === "piece")) notFollowed();
+  if (first && groups.length === 1 && isTime(by)) notFollowed();
   const isEmpty = total.hits === 0 && stat === "count" && first === "highest";
   const leader =
     isEmpty || (by === "store" && groups.length === 1) ? null : leaderText(ranked, query, desk);

@@ -55,7 +55,7 @@ const ASKS: Entry[] = [
     "ask:help",
   ],
   [
-    `(at |high |)risk(s|y|), riskiest, any red flags, riskier( than|), (need|needs|needing) (the most |most |more |my |some |)(attention|help|work|me|support), struggl(e|es|ing), in trouble, (worry|worried|worrying|concern|concerns|concerned|concerning), underperform(ing|s|), (problem|trouble) (${STORE}|${STORES}|child|spots)`,
+    `(at |high |medium |)risk(s|y|), riskiest, any red flags, riskier( than|), (need|needs|needing) (the most |most |more |my |some |)(attention|help|work|me|support), struggl(e|es|ing), in trouble, (worry|worried|worrying|concern|concerns|concerned|concerning), underperform(ing|s|), (problem|trouble) (${STORE}|${STORES}|child|spots)`,
     "noun:risk",
   ],
   ["number 1 (problem|issue)", "order:top", "noun:problem"],
@@ -297,7 +297,7 @@ const FILLERS: Entry = [
 /** Real words that the records know nothing of, listed so that none is taken for a typo. */
 const FOREIGN: Entry = [
   `sale(s|), sell, sold, revenue, profit(s|), cost(s|), labor, labour, payroll, wage(s|), pay, paid, price(s|), money, budget, $, €, £, inventory, supplier(s|), schedule(s|d|), shift(s|), hire(d|), fire(d|), quit, turnover, train(ed|ing), overtime, weather, review(s|), customer(s|), guests, complaint(s|), satisfaction, traffic, busiest, busy, food waste, wasted, health (department|inspector|inspection),
-  predict(ion|), forecast, expect(ed|), likely, next, future, will, as of, need(s|), going to, may (be|have|need), median, percentile, deviation, variance, photo(s|), note(s|), comment(s|), password, email, phone, address, delete, send, assign, schedule, stole, lease, worth, state, plan, stop, start(ed|), store hours, (do|done|doing) about, how to, up to, the only, only (fail|fails|failed|happen|happens), first (and|vs|versus|to) (the |its |)(last|latest)`,
+  predict(ion|), forecast, expect(ed|), likely, next, future, will, as of, need(s|), going to, may (be|have|need), median, percentile, deviation, variance, photo(s|), note(s|), comment(s|), password, email, phone, address, delete, send, assign, schedule, stole, lease, worth, state, plan, stop, start(ed|), store hours, (do|done|doing) about, how to, up to, in progress, the only, only (fail|fails|failed|happen|happens), first (and|vs|versus|to) (the |its |)(last|latest)`,
   "foreign",
 ];
 

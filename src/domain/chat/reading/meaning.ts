@@ -68,6 +68,7 @@ export const HINTS = [
   // Its tense and voice.
   "past",
   "present",
+  "perfect",
   "did",
   "iDid",
   "should",

@@ -42,6 +42,11 @@ export function meaningOf(tokens: readonly Token[], sources: ChatSources): Meani
   const text = tokens.map((token) => token.text).join(" ");
   if (/\b(how many|which) (inspection|audit|visit)s? (had|has|have|with|failed|found)\b/.test(text))
     marks.push("ofVisits");
+  if (
+    /\b(has|have)\b.*\b(had|failed|been|gotten)\b/.test(text) &&
+    !/recent|lately|still/.test(text)
+  )
+    marks.push("perfect");
   let negating = false;
   let excepting: Dimension | "next" | null = null;
 

@@ -109,6 +109,9 @@ const REPHRASINGS: [RegExp, string][] = [
   [/\blogs (?=(?:the )?(?:most|fewest|least) \w)/, "logged "],
   [/^what is the (?:1|first|main) thing (.+) should (?:fix|do|work on|focus on)/, "advice $1"],
   [/^(why .+) (?:so )?(?<!too |running )(warm|hot)$/, "$1 too $2"],
+  [/\bthe (first|last) 1 \1$/, "the $1 1"],
+  [/^(and|what about) the (second|third|fourth|fifth)$/, "$1 the $2 1"],
+  [/\b((?:cooling|batches).*) in progress/, "$1 now"],
   [/^why not$/, "why"],
   [
     /\b(is|was|does|advice|fix) (?:that\b(?! (?:store|location|restaurant|item|person|1|day|week|month|same))|this$)/,

@@ -30,12 +30,12 @@ function pointedAt({ focus, subject, listed }: Thread, clues: Clues) {
     !namesTopic(clues.meaning) &&
     !clues.has("each", "also", "rank", "chain", "compare", "none");
   // "How many times?", after one thing was put first.
-  const { facets, periods, bounds, marks } = clues.meaning;
+  const { facets, bounds, marks } = clues.meaning;
   const asksItsFigure =
     Boolean(listed?.length) &&
     clues.hasAny("stat") &&
     !namesTopic(clues.meaning) &&
-    dimensionsOf(facets).length + periods.length + bounds.length === 0 &&
+    dimensionsOf(facets).length + bounds.length === 0 &&
     marks.every(
       (mark) =>
         isOf(mark, "stat") || isOf(mark, "refer") || ["ask:which", "past", "also"].includes(mark),

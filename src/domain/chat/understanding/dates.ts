@@ -93,7 +93,13 @@ export function datesOf(clues: Clues, horizon: Horizon): Dates {
   clues.take("yardstick");
   const asked = orderBy(periodsAsked(clues, horizon), ["from"], ["desc"]);
   const [range, against, third] = asked.map((period) => recorded(period, horizon));
-  const isEver = clues.take("ever") || clues.has("by:month", "order:earliest", "always");
+  // "Has it had a critical fail?" asks about something too rare for the usual days.
+  const isRare =
+    clues.has("perfect") &&
+    (clues.says("critical") || clues.touches("grade")) &&
+    !clues.has("noun:action") &&
+    !clues.hasAny("change");
+  const isEver = clues.take("ever") || isRare || clues.has("by:month", "order:earliest", "always");
   if (!range)
     return {
       range: isEver ? allTime(horizon) : lastDays(USUAL_DAYS, horizon.today),

@@ -18,6 +18,16 @@ const hasOwnNoun = (clues: Clues) =>
     .all("noun")
     .some((noun) => noun !== "age" && (noun !== "target" || clues.meaning.conditions.length === 0));
 
+/** After missed checklists, "which store missed the most?" is still about checklists. */
+function testsTheSame({ conditions, facets }: Meaning, { meaning, subject }: Thread): boolean {
+  const states = meaning.conditions.map(({ state }) => state);
+  if (subject && isDuty(subject)) states.push("missed", "late", "onTime", "done");
+  const namesNoOther = dimensionsOf(facets).every((each) => each === "store");
+  return (
+    namesNoOther && conditions.length > 0 && conditions.every(({ state }) => states.includes(state))
+  );
+}
+
 function followsOn(clues: Clues, thread: Thread): boolean {
   const { meaning } = clues;
   const asks = clues.hasAny("ask", "stat");
@@ -36,6 +46,7 @@ function followsOn(clues: Clues, thread: Thread): boolean {
   if (namesTopic(meaning)) {
     // "How many are overdue?" and "at the window?" lack a noun of their own.
     if (!hasOwnNoun(clues) && clues.has("stat:count", "stat:rate") && thread.subject) return true;
+    if (!hasOwnNoun(clues) && testsTheSame(meaning, thread)) return true;
     const isPartial =
       !hasOwnNoun(clues) && !clues.touches("store", "person") && !clues.has("chain");
     return (
@@ -123,9 +134,10 @@ function inSameScope(clues: Clues, thread: Thread): Meaning[] {
   const periods = isOfThen ? thread.meaning.periods : [];
   if (isOfAll) return withNewTopic({ ...emptyMeaning(), periods }, meaning, thread, false);
 
+  const wasPicked = thread.declined || (thread.subject && thread.listed?.length);
   const isUnsure = thread.meaning.facets.store
     ? meaning.periods.length > 0
-    : thread.subject && thread.focus.store && thread.listed?.length && !clues.has("ask:fix");
+    : wasPicked && thread.focus.store && !clues.has("ask:fix");
   if (isUnsure)
     askBack("For the same store as before, or for all your stores?", [
       "The same store",
@@ -202,7 +214,7 @@ export function readingsOf(said: Meaning, thread: Thread | null, today: string):
     throw new Declined(
       "I can’t answer that, since it builds on a question that I did not answer. Ask it in full.",
     );
-  if (!thread || thread.declined) return [requireReferents(meaning)];
-  if (!followsOn(clues, thread)) return inSameScope(clues, thread);
+  if (!thread) return [requireReferents(meaning)];
+  if (thread.declined || !followsOn(clues, thread)) return inSameScope(clues, thread);
   return thread.awaitsReply ? [completed(clues, thread)] : followUpReadings(clues, thread, today);
 }

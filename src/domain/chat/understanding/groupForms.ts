@@ -100,7 +100,8 @@ export function groupsForm(
   const isAlways = isTested(measure) && !clues.has("none") && clues.take("always");
   if (isAlways) having.push(ALL);
   else if (clues.take("none")) having.push(NONE);
-  else if (clues.take("repeat")) having.push(measure.stat === "count" ? REPEATED : notFollowed());
+  else if (clues.take("repeat"))
+    having.push(measure.stat === "count" && measure.latestEach !== 1 ? REPEATED : notFollowed());
   else if (
     measure.stat === "count" &&
     !first &&

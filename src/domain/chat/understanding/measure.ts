@@ -120,7 +120,7 @@ function meansLatest(measure: Measure, clues: Clues, dates: Dates): boolean {
     clues.has("present") &&
     isPlain &&
     isTested(measure) &&
-    clues.touches("equipment") &&
+    clues.touches("equipment", "piece") &&
     !clues.has("always", "repeat");
   if (clues.take("now") || isOfNow) return true;
   const asksValue =

@@ -121,6 +121,14 @@ export function joined(earlier: Meaning, later: Meaning, today: string): Meaning
     };
   }
   if (!compares) return later;
+  // After May, "has that improved?" means since.
+  const isSince =
+    clues.has("ask:whether") &&
+    clues.hasAny("change") &&
+    !clues.has("past") &&
+    later.periods.length === 0;
+  if (isSince && period.to < today)
+    return { ...later, periods: [period.unit ? whole(period.unit, today) : notFollowed(), period] };
   const facets = { ...later.facets };
   for (const each of dimensionsOf(facets)) {
     const named = facets[each] ?? [];

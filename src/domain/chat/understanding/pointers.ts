@@ -4,13 +4,24 @@ import { isEqual } from "es-toolkit/predicate";
 import { daysBetween } from "../../calendar";
 import { askBack, notFollowed } from "../declined";
 import { dimensionsOf, isTime, type Facets } from "../query";
-import { isOf, type Mark, type Meaning } from "../reading/meaning";
+import { emptyMeaning, isOf, type Mark, type Meaning } from "../reading/meaning";
 import { whole } from "../reading/periods";
 import { Clues } from "./clues";
 import { USUAL_DAYS } from "./dates";
 import { namesTopic, over } from "./merging";
 import { fittingSubject } from "./subjects";
 import type { Thread } from "./thread";
+
+const OF_A_RECORD: Mark[] = [
+  "ask:when",
+  "ask:who",
+  "ask:which",
+  "by:store",
+  "refer:thing",
+  "past",
+  "did",
+  "also",
+];
 
 const adding = (meaning: Meaning, facets: Facets, ...marks: Mark[]): Meaning => ({
   ...meaning,
@@ -107,6 +118,17 @@ function withBefore(meaning: Meaning, { subject, meaning: earlier }: Thread): Me
   return !lengths || lengths.includes(days) ? meaning : notFollowed();
 }
 
+/** "When was that?" and "who did it?" are answered by the line about the one record. */
+function withRecord(meaning: Meaning, { focus }: Thread): Meaning {
+  const clues = new Clues(meaning);
+  const isBare = isEqual(
+    { ...meaning, marks: without(meaning.marks, ...OF_A_RECORD) },
+    emptyMeaning(),
+  );
+  const isOfIt = focus.day && focus.store && isBare && clues.has("ask:when", "ask:who", "by:store");
+  return isOfIt ? adding(emptyMeaning(), {}, "also") : meaning;
+}
+
 /** "What failed?", after one inspection was picked out. */
 function withVisit(meaning: Meaning, { focus, subject, meaning: earlier }: Thread): Meaning {
   const clues = new Clues(meaning);
@@ -131,7 +153,7 @@ function withDetails(meaning: Meaning, { subject, meaning: earlier }: Thread): M
   if (clues.dimensions().length + meaning.periods.length > 0 || clues.has("chain", "us"))
     return meaning;
   if (
-    subject === "inspections" &&
+    (subject === "inspections" || (subject === "items" && meaning.conditions.length === 0)) &&
     fittingSubject(clues) === "items" &&
     !clues.says("passed", "critical") &&
     !clues.hasAny("order")
@@ -164,7 +186,7 @@ function withDetails(meaning: Meaning, { subject, meaning: earlier }: Thread): M
 export function withPointersResolved(said: Meaning, thread: Thread | null): Meaning {
   const meaning = withPlace(said, thread?.listed ?? []);
   return thread
-    ? [withPair, withDates, withBefore, withVisit, withDetails].reduce(
+    ? [withPair, withDates, withBefore, withRecord, withVisit, withDetails].reduce(
         (soFar, resolve) => resolve(soFar, thread),
         meaning,
       )

@@ -1,4 +1,4 @@
-import { orderBy, uniq, uniqWith } from "es-toolkit/array";
+import { orderBy, uniq, uniqWith, without } from "es-toolkit/array";
 import { omit } from "es-toolkit/object";
 import { isEqual } from "es-toolkit/predicate";
 import { dimensionsOf, type Facets, type Query, type Subject } from "../query";
@@ -38,10 +38,11 @@ function pairOf(earlier: Thread | null, { facets, marks }: Meaning): Facets[] {
 
 /** Writes in what the query took for granted, so that a follow-up does not lose it. */
 function speltOut(meaning: Meaning, query: Query): Meaning {
-  const [marks, periods] = [[...meaning.marks], [...meaning.periods]];
+  let marks = [...meaning.marks];
+  const periods = [...meaning.periods];
   if ("subject" in query && query.subject === "items") marks.push("noun:item");
   if ("subject" in query && query.subject === "inspections" && query.latestEach)
-    marks.push("lastVisit");
+    marks = [...without(marks, "now"), "lastVisit"];
   const [named, another] = periods;
   if (named?.unit && !another && "against" in query && query.range.from > named.to)
     periods.push(whole(named.unit, query.range.from));
