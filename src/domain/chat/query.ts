@@ -173,6 +173,10 @@ export function isTested({ conditions, bounds, grades }: Measure): boolean {
   return conditions.length + bounds.length > 0 || grades !== undefined;
 }
 
+/** "Priya's last inspection" is one, however many stores she visits. */
+export const isOfInspector = ({ subject, facets }: Measure) =>
+  subject !== "readings" && facets.person !== undefined && !facets.store;
+
 export function standsNow({ frame }: Pick<Measure, "frame">): boolean {
   return frame === "open" || frame === "unverified";
 }

@@ -61,6 +61,7 @@ const FOLLOW_UPS = {
   "Elm's score > sales > how many flags > the same store": "how many flags at Elm",
   "Elm's lowest score > when was that > who did it": "Elm's lowest score",
   "missed closings in June > which store missed the most": "who missed the most closings in June",
+  "how's Elm this month > what's the window time": "window time at Elm this month",
   "kitchen target > is Harbor meeting it": "is Harbor meeting the kitchen target",
   "cleanliness score at Elm > and overall": "score at Elm",
   "flags at Elm in June > no, I meant Harbor > not June, May": "flags at Harbor in May",
@@ -99,6 +100,11 @@ test.each([
   "critical fails at Harbor > has that happened before",
 ])("“%s” is declined, since the nearest figure answers something else", async (turns) => {
   expect((await answerTo(turns)).outcome).toBe("declined");
+});
+
+test("an inspector's last inspection is one, and not one of each store", async () => {
+  const { text } = await askSample("Priya's last inspection");
+  expect(text.match(/^• \w+, \w+ \d+/gm)).toEqual(["• Lakeview, Jul 15"]);
 });
 
 test("fewer flags in a shorter period are not called better", async () => {

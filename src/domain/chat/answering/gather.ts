@@ -2,6 +2,7 @@ import { groupBy, orderBy, uniqBy } from "es-toolkit/array";
 import { pick } from "es-toolkit/object";
 import {
   dimensionsOf,
+  isOfInspector,
   OF_EVERY_RECORD,
   type Dimension,
   type Measure,
@@ -53,9 +54,11 @@ function needsRecords(query: MeasureQuery): boolean {
 
 const holderOf = ({ storeId, keys }: Entry) => keys.piece ?? storeId;
 
-function latest(entries: Entry[], { latestEach }: Measure): Entry[] {
+function latest(entries: Entry[], measure: Measure): Entry[] {
+  const { latestEach } = measure;
   if (!latestEach) return entries;
-  return Object.values(groupBy(entries, holderOf)).flatMap((ofOne) =>
+  const ownerOf = isOfInspector(measure) ? ({ keys }: Entry) => keys.person ?? "" : holderOf;
+  return Object.values(groupBy(entries, ownerOf)).flatMap((ofOne) =>
     orderBy(ofOne, [({ record }) => record?.at], ["desc"]).slice(0, latestEach),
   );
 }

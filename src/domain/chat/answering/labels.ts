@@ -13,7 +13,15 @@ import { CATEGORIES, CATEGORY_NAMES, type Category } from "../../template";
 import { LANE_NAMES, LANES, type Lane } from "../../timing";
 import { SIGNAL_NAMES, type SignalKind } from "../../trustSignals";
 import { grouped } from "../../wording";
-import { allows, dimensionsOf, isTime, type Dimension, type Measure, type Scope } from "../query";
+import {
+  allows,
+  dimensionsOf,
+  isOfInspector,
+  isTime,
+  type Dimension,
+  type Measure,
+  type Scope,
+} from "../query";
 import { WEEKDAYS, whole } from "../reading/periods";
 import type { Desk } from "./desk";
 
@@ -164,7 +172,8 @@ export function narrowings(measure: Measure, desk: Desk, apartFrom?: Dimension):
       );
   const record = subject === "readings" ? "reading" : "inspection";
   const onlyLatest = latestEach === 1 ? `latest ${record}` : `latest ${latestEach} ${record}s`;
-  const isOfEach = subject === "readings" || desk.storesIn(measure).length > 1;
+  const isOfEach =
+    subject === "readings" || (desk.storesIn(measure).length > 1 && !isOfInspector(measure));
   return [
     ...told(facets, ""),
     ...told(except, "except "),

@@ -115,7 +115,7 @@ function withNewTopic(
 }
 
 /** A whole question that names no stores is still about those under discussion. */
-function inSameScope(clues: Clues, thread: Thread): Meaning[] {
+function inSameScope(clues: Clues, thread: Thread, today: string): Meaning[] {
   const { meaning } = clues;
   const isOrdered =
     clues.all("order").some((order) => order !== "latest" && order !== "earliest") &&
@@ -130,8 +130,14 @@ function inSameScope(clues: Clues, thread: Thread): Meaning[] {
       (clues.has("ask:who") || !isOfParts) &&
       thread.meaning.facets.store?.length === 1);
   if (thread.awaitsReply || meaning.facets.store || meaning.facets.person) return [meaning];
-  const isOfThen = clues.has("past") || clues.says("failed") || !clues.hasAny("ask", "stat");
-  const periods = isOfThen ? thread.meaning.periods : [];
+  const isOfThen =
+    clues.has("past", "comparative") || clues.says("failed") || !clues.hasAny("ask", "stat");
+  // "This month" still holds in the present tense, except for a grade or a temperature.
+  const wantsLatest =
+    clues.has("noun:grade", "noun:temperature") && meaning.conditions.length === 0;
+  const periods = thread.meaning.periods.filter(
+    ({ from, to }) => isOfThen || (!wantsLatest && from < to && to >= today),
+  );
   if (isOfAll) return withNewTopic({ ...emptyMeaning(), periods }, meaning, thread, false);
 
   const wasPicked = thread.declined || (thread.subject && thread.listed?.length);
@@ -215,6 +221,6 @@ export function readingsOf(said: Meaning, thread: Thread | null, today: string):
       "I can’t answer that, since it builds on a question that I did not answer. Ask it in full.",
     );
   if (!thread) return [requireReferents(meaning)];
-  if (thread.declined || !followsOn(clues, thread)) return inSameScope(clues, thread);
+  if (thread.declined || !followsOn(clues, thread)) return inSameScope(clues, thread, today);
   return thread.awaitsReply ? [completed(clues, thread)] : followUpReadings(clues, thread, today);
 }
