@@ -15,7 +15,7 @@ const LABEL = {
 const DOT = symbol(symbolCircle, 24)() ?? "";
 const FLAG = symbol(symbolTriangle, 70)() ?? "";
 
-export interface ChartPoint {
+interface ChartPoint {
   x: number;
   /** Null breaks the line. */
   y: number | null;

@@ -3,7 +3,7 @@ import { ScrollView, View } from "react-native";
 import { CardList } from "./CardList";
 import { CheckRow } from "./CheckRow";
 import { Hint } from "./Hint";
-import { matchesSearch, SearchField } from "./SearchField";
+import { hasEveryWord, SearchField } from "./SearchField";
 import { Sheet } from "./Sheet";
 
 const SEARCH_FROM = 6;
@@ -40,7 +40,7 @@ export function PickerSheet({
   const [search, setSearch] = useState("");
   const long = choices.length >= SEARCH_FROM;
   const shown = choices.filter(({ label, detail = "" }) =>
-    matchesSearch(`${label} ${detail}`, search),
+    hasEveryWord(`${label} ${detail}`, search),
   );
   const row = ({ id, label, detail }: Choice) => (
     <CheckRow

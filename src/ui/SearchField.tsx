@@ -9,7 +9,7 @@ import { COLOURS } from "./theme";
 const plain = (text: string) => deburr(text).toLowerCase();
 
 /** Whether every word searched for is somewhere in the text, whatever its case or accents. */
-export function matchesSearch(text: string, search: string): boolean {
+export function hasEveryWord(text: string, search: string): boolean {
   if (search === "") return true;
   const haystack = plain(text);
   return plain(search)

@@ -4,7 +4,8 @@ import { LARGEST_TEXT } from "./theme";
 
 /** Keeps "45 °F" on one line. A page does it by style, so that copied text has plain spaces. */
 export function keepingUnits(text: string): ReactNode {
-  if (!text.includes(" °")) return text;
+  // One that stands alone breaks only where it would otherwise spill out of its tile.
+  if (!text.includes(" °") || text.split(" ").length === 2) return text;
   if (Platform.OS !== "web") return text.replaceAll(" °", "\u00a0°");
   return text.split(/([\d.−–]{1,12} °[CF])/).map((part, index) =>
     index % 2 ? (

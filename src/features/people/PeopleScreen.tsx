@@ -11,7 +11,7 @@ import { Button } from "@/ui/Button";
 import { CardList } from "@/ui/CardList";
 import { Hint } from "@/ui/Hint";
 import { PushedScreen } from "@/ui/PushedScreen";
-import { matchesSearch, SearchField } from "@/ui/SearchField";
+import { hasEveryWord, SearchField } from "@/ui/SearchField";
 import { Unavailable } from "@/ui/Unavailable";
 import { PersonCard } from "./components/PersonCard";
 import { useEveryone } from "./hooks/usePeople";
@@ -31,7 +31,7 @@ function People() {
   const matches = (person: User) => {
     const places = storesOf(person).flatMap(({ name, code }) => [name, code]);
     const words = [person.displayName, person.email, ROLE_NAMES[person.role], ...places];
-    return matchesSearch(words.join(" "), search);
+    return hasEveryWord(words.join(" "), search);
   };
   const shown = people
     .filter((person) => person.deletionRequestedAt === null && matches(person))

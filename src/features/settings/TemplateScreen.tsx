@@ -14,7 +14,7 @@ import { CardList } from "@/ui/CardList";
 import { Chip, ChipRow } from "@/ui/Chip";
 import { EmptyState } from "@/ui/EmptyState";
 import { PushedScreen } from "@/ui/PushedScreen";
-import { matchesSearch, SearchField } from "@/ui/SearchField";
+import { hasEveryWord, SearchField } from "@/ui/SearchField";
 import { adminOnly } from "./adminOnly";
 import { ImportLink } from "./components/ImportLink";
 import { TemplateItemCard } from "./components/TemplateItemCard";
@@ -31,7 +31,7 @@ function Template() {
   const searching = search.trim() !== "";
   const shown = sortBy(
     items.filter((item) =>
-      searching ? matchesSearch(item.text, search) : item.category === category,
+      searching ? hasEveryWord(item.text, search) : item.category === category,
     ),
     [({ active }) => Number(!active)],
   );

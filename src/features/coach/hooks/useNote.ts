@@ -6,7 +6,7 @@ import type { RecordFilter } from "@/services/recordQuery";
 import { useOnline } from "@/stores/useDeviceStore";
 import { useMe } from "@/stores/useSessionStore";
 
-export type NoteFilter = Omit<RecordFilter<"coachNotes">, "collection" | "orgId">;
+type NoteFilter = Omit<RecordFilter<"coachNotes">, "collection" | "orgId">;
 
 /**
  * Follows one note. `request` has the server write it: on Retry, and by itself whenever there is a

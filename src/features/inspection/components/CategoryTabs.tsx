@@ -2,7 +2,7 @@ import { CATEGORY_NAMES, type Category, type Question } from "@/domain/template"
 import { Chip, ChipRow } from "@/ui/Chip";
 import { useRunCount, type Run } from "../hooks/useRunProgress";
 
-export interface CategoryGroup {
+interface CategoryGroup {
   category: Category;
   items: Question[];
 }

@@ -1,7 +1,7 @@
 import type { Store } from "@/domain/store";
 import { compareNames } from "@/domain/wording";
 import { useStoreListStore } from "@/stores/chainMirrors";
-import { matchesSearch } from "@/ui/SearchField";
+import { hasEveryWord } from "@/ui/SearchField";
 
 /** Active and archived stores, by name. Null until the device knows them. */
 export function useAllStores(): Store[] | null {
@@ -10,5 +10,5 @@ export function useAllStores(): Store[] | null {
 }
 
 export function storesMatching(stores: readonly Store[], search: string): Store[] {
-  return stores.filter(({ name, code }) => matchesSearch(`${name} ${code}`, search));
+  return stores.filter(({ name, code }) => hasEveryWord(`${name} ${code}`, search));
 }
