@@ -2,7 +2,6 @@ import { chunk } from "es-toolkit/array";
 import { once } from "es-toolkit/function";
 import { seedAccount } from "../../dev/sample/seeding";
 import { freshEmail } from "../support/chain";
-import { trackStreams } from "../support/streams";
 import { LinkPage } from "./pages/LinkPage";
 import { addressesIn, longNamedChain, ROUTES } from "./support/everyScreen";
 import { expect, test } from "./support/fixtures";
@@ -130,17 +129,17 @@ for (const screens of chunk(Object.entries({ ...TABS, ...PUSHED }), 15)) {
   test(`${span}: each opens from a link, fits, is accessible and leads back`, async ({
     phone,
     page,
+    streams,
   }) => {
     test.slow();
     const chain = await sharedChain();
     const addressOf = await addressesIn(chain);
     const examine = examinerOf(phone);
-    const endStreams = trackStreams(page.context());
     await phone.signInAs(adminOf(chain));
     await phone.holdsShift();
     for (const [route, words] of screens) {
       await page.goto("about:blank");
-      await endStreams();
+      await streams.end();
       await phone.open(addressOf(route));
       await examine(route, words);
       await (route in TABS ? phone.openTab("Home") : phone.tap("Back"));

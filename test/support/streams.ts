@@ -1,50 +1,59 @@
-/** Notes what one request to a listen stream added and removed, once the emulator has taken it. */
-async function noteRequest(streams, response) {
-  const address = new URL(response.url());
-  const id = address.searchParams.get("SID") ?? /"c","([^"]+)"/.exec(await response.text())[1];
-  const stream = streams.get(id) ?? { address, targets: new Set(), sent: 0 };
-  streams.set(id, stream);
-  const form = new URLSearchParams(response.request().postData());
-  stream.sent = Math.max(stream.sent, Number(form.get("ofs")) + Number(form.get("count")));
-  for (const [name, message] of form) {
-    if (!name.endsWith("__data__")) continue;
-    const { database, addTarget, removeTarget } = JSON.parse(message);
-    stream.database = database;
-    if (addTarget) stream.targets.add(addTarget.targetId);
-    else stream.targets.delete(removeTarget);
-  }
+import { groupBy } from "es-toolkit/array";
+import { noop } from "es-toolkit/function";
+
+/** One request to a listen stream. The first learns the stream's id from its reply. */
+async function readPost(request) {
+  const address = new URL(request.url());
+  const form = new URLSearchParams(request.postData());
+  const id =
+    address.searchParams.get("SID") ??
+    /"c","([^"]+)"/.exec(await (await request.response()).text())[1];
+  address.search = new URLSearchParams({ VER: 8, SID: id, RID: 0, AID: 0 });
+  const messages = [...form]
+    .filter(([name]) => name.endsWith("__data__"))
+    .map(([, json], position) => [Number(form.get("ofs")) + position, JSON.parse(json)]);
+  return { id, address, messages };
 }
 
-async function endStream([SID, { address, database, targets, sent }]) {
-  if (targets.size === 0) return;
-  const removals = [...targets].map((removeTarget, position) => [
+async function removeListeners(posts) {
+  const byOffset = Object.fromEntries(posts.flatMap(({ messages }) => messages));
+  const sent = Object.values(byOffset);
+  const removals = sent
+    .filter(({ addTarget }) => addTarget)
+    .map(({ database, addTarget }) => ({ database, removeTarget: addTarget.targetId }))
+    .filter((removal) => !sent.some(({ removeTarget }) => removeTarget === removal.removeTarget));
+  if (removals.length === 0) return;
+  // The page's last messages may or may not have arrived. The emulator skips those that did.
+  const fields = [...sent, ...removals].map((message, position) => [
     `req${position}___data__`,
-    JSON.stringify({ database, removeTarget }),
+    JSON.stringify(message),
   ]);
-  await fetch(new URL(`?${new URLSearchParams({ VER: 8, SID, RID: 0, AID: 0 })}`, address), {
+  await fetch(posts[0].address, {
     method: "POST",
-    body: new URLSearchParams([["count", removals.length], ["ofs", sent], ...removals]),
+    body: new URLSearchParams([
+      ["count", fields.length],
+      ["ofs", Object.keys(byOffset)[0]],
+      ...fields,
+    ]),
     signal: AbortSignal.timeout(10_000),
   });
 }
 
 /**
- * The emulator runs a closed page's listeners again after every write, for ever, so it slows down
- * as a run goes on. Closing the stream does not stop that. Returns how to remove this browser's
- * listeners one by one, as the page would have.
+ * The emulator runs a closed stream's listeners again after every write, for ever, so it slows down
+ * as a run goes on. Returns how to remove those of this browser, one by one.
  */
 export function trackStreams(context) {
-  const streams = new Map();
-  const notes = [];
-  context.on("response", (response) => {
-    if (response.url().includes("/Listen/channel") && response.request().method() === "POST")
-      // A page can close before its reply is read.
-      notes.push(noteRequest(streams, response).catch(() => {}));
+  // The SDK ends a stream with a beacon, after which its listeners cannot be removed.
+  void context.addInitScript(() => (navigator.sendBeacon = () => true));
+  const posts = [];
+  context.on("request", (request) => {
+    if (request.url().includes("/Listen/channel") && request.method() === "POST")
+      // A stream that never opened has no id.
+      readPost(request).then((post) => posts.push(post), noop);
   });
   return async () => {
-    await Promise.all(notes.splice(0));
-    const open = [...streams];
-    streams.clear();
-    await Promise.allSettled(open.map(endStream));
+    const streams = groupBy(posts.splice(0), ({ id }) => id);
+    await Promise.allSettled(Object.values(streams).map(removeListeners));
   };
 }

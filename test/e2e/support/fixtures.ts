@@ -10,28 +10,29 @@ export const test = base.extend({
   chain: async ({ baseURL: _baseURL }, provide) => provide(await seedChain()),
 
   /** Outlives the contexts, so that no page is left to reconnect. */
-  watchStreams: [
+  streams: [
     async ({ browser: _browser }, provide) => {
       const endings = [];
-      await provide((context) => endings.push(trackStreams(context)));
-      await Promise.all(endings.map((end) => end()));
+      const end = () => Promise.all(endings.map((ending) => ending()));
+      await provide({ track: (context) => endings.push(trackStreams(context)), end });
+      await end();
     },
     { auto: true },
   ],
 
-  phone: async ({ page, watchStreams }, provide) => {
-    watchStreams(page.context());
+  phone: async ({ page, streams }, provide) => {
+    streams.track(page.context());
     const phone = new Phone(page);
     await provide(phone);
     expect(phone.crashes).toEqual([]);
   },
 
   /** Opens another device, with storage of its own. */
-  anotherPhone: async ({ browser, baseURL, watchStreams }, provide) => {
+  anotherPhone: async ({ browser, baseURL, streams }, provide) => {
     const phones = [];
     await provide(async (options = {}) => {
       const context = await browser.newContext({ ...PHONE, baseURL, ...options });
-      watchStreams(context);
+      streams.track(context);
       phones.push(new Phone(await context.newPage()));
       return phones.at(-1);
     });
