@@ -8,7 +8,7 @@ test("a bad reading or note is explained, and what was typed stays", async ({ ph
     await expect(reading.alert("Enter the reading")).toBeVisible();
   }
 
-  await reading.type("-450");
+  await phone.page.keyboard.type("-45x0");
   await reading.writeNote("x".repeat(5001));
   await reading.trySave();
   await expect(reading.alert("5,000 characters")).toBeVisible();

@@ -13,7 +13,7 @@ test("an admin adds a store past every slip, and switches between stores", async
   await home.fill({ "Store name": "Oak Avenue", "Store code": " 0101 " });
   await home.tap("Save store");
   await expect(home.alert("Another store already has this code.")).toBeVisible();
-  await home.tap("Back");
+  await home.browserBack();
   await home.confirm("Keep editing");
   await expect(home.field("Store name")).toHaveValue("Oak Avenue");
 
