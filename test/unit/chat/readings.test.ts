@@ -62,6 +62,7 @@ const FOLLOW_UPS = {
   "Elm's lowest score > when was that > who did it": "Elm's lowest score",
   "missed closings in June > which store missed the most": "who missed the most closings in June",
   "how's Elm this month > what's the window time": "window time at Elm this month",
+  "how's Elm > sales > who has the most overdue actions": "who has the most overdue actions",
   "kitchen target > is Harbor meeting it": "is Harbor meeting the kitchen target",
   "cleanliness score at Elm > and overall": "score at Elm",
   "flags at Elm in June > no, I meant Harbor > not June, May": "flags at Harbor in May",

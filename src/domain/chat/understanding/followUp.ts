@@ -128,7 +128,7 @@ function inSameScope(clues: Clues, thread: Thread, today: string): Meaning[] {
     (clues.has("overall") && !thread.meaning.facets.category) ||
     (isOrdered &&
       (clues.has("ask:who") || !isOfParts) &&
-      thread.meaning.facets.store?.length === 1);
+      (thread.meaning.facets.store?.length ?? 1) === 1);
   if (thread.awaitsReply || meaning.facets.store || meaning.facets.person) return [meaning];
   const isOfThen =
     clues.has("past", "comparative") || clues.says("failed") || !clues.hasAny("ask", "stat");
