@@ -93,8 +93,8 @@ test("an offline round with a flag, a unit not in use, a correction and an extra
   await expect(entry.alert("Say why you are correcting it.")).toBeVisible();
   await entry.check("Mistyped");
   await entry.trySave();
-  const original = phone.section("Corrected from").getByText("48 °F").locator("..");
-  await expect(original).toHaveCSS("text-decoration-line", "line-through");
+  const original = phone.section("Corrected from");
+  await expect(original.getByText("48 °F")).toHaveCSS("text-decoration-line", "line-through");
   await phone.tap("Open its action");
   await expect(phone.text("Walk-in cooler at 48 °F").first()).toBeVisible();
   await phone.tap("Back");
