@@ -1,7 +1,5 @@
 import { HOUR, localDate } from "@/domain/calendar";
-import { askCoach, QUESTIONS_AN_HOUR } from "@/domain/chat/chatCall";
-import type { Thread } from "@/domain/chat/understanding/thread";
-import type { User } from "@/domain/people";
+import { askCoach, QUESTIONS_AN_HOUR, threadFrom } from "@/domain/chat/chatCall";
 import { writeNote, type NoteKey } from "../coach/writeNote";
 import { requirePlan } from "../plans/requirePlan";
 import { derivedId, findInOrg } from "../platform/database";
@@ -12,16 +10,6 @@ import type { Subject } from "../platform/subject";
 import { loadSources } from "./loadSources";
 
 export const QUESTIONS: RateLimit = { what: "questions", most: QUESTIONS_AN_HOUR, per: HOUR };
-
-/** After this long a pause, a question is no longer about the stores of the one before. */
-const THREAD_LASTS = 2 * HOUR;
-
-/** Someone else's note is as good as none. */
-async function threadOf(noteId: string | null, me: User, now: number): Promise<Thread | null> {
-  const note = noteId ? await findInOrg("coachNotes", me.orgId, noteId) : null;
-  const isLive = note?.askerId === me.id && now - note.createdAt < THREAD_LASTS;
-  return isLive && note.thread ? (JSON.parse(note.thread) as Thread) : null;
-}
 
 export const answerQuestion = operation(askCoach, async (sent, { me, services, now }) => {
   const org = await requirePlan(me.orgId, "pro", now);
@@ -39,12 +27,12 @@ export const answerQuestion = operation(askCoach, async (sent, { me, services, n
     const [{ replyTo }, earlier, sources] = await Promise.all([
       // Building the vocabulary would slow the start of every other function.
       import("@/domain/chat/reply"),
-      threadOf(asking.followsId, me, now),
+      asking.followsId ? findInOrg("coachNotes", org.id, asking.followsId) : null,
       loadSources(me, org, asking.unit, now),
     ]);
     const { sections, footer, prompts, strangeWords, thread } = await inTurnIfLarge(
       sources.stores.length,
-      () => replyTo(asking.question, earlier, sources),
+      () => replyTo(asking.question, threadFrom(earlier, me.id, now), sources),
     );
     return {
       sections,

@@ -1,7 +1,9 @@
 import * as z from "zod/mini";
+import { HOUR } from "../calendar";
 import { idField, requiredText } from "../fields";
 import { serverCall } from "../serverCall";
 import { UNITS } from "../temperature";
+import type { Thread } from "./understanding/thread";
 
 export const QUESTION_LENGTH = 300;
 export const QUESTIONS_AN_HOUR = 60;
@@ -40,3 +42,14 @@ export const chatFields = z.partial(
     strangeWords: z.array(z.string()),
   }),
 ).shape;
+
+/** After this long a pause, a question is no longer about the stores of the one before. */
+const THREAD_LASTS = 2 * HOUR;
+
+type Earlier = { askerId?: string | null; createdAt: number; thread?: string | null };
+
+/** What a question may build on. Someone else's note is as good as none. */
+export function threadFrom(note: Earlier | null, askerId: string, now: number): Thread | null {
+  const isLive = note?.askerId === askerId && now - note.createdAt < THREAD_LASTS;
+  return isLive && note.thread ? (JSON.parse(note.thread) as Thread) : null;
+}

@@ -15,7 +15,12 @@ export function promptsAfter(query: Query, severalStores: boolean): string[] {
   }
   const { form, facets, subject, stat, latestEach, looksBack, frame } = query;
   const isDated =
-    !standsNow(query) && !latestEach && !looksBack && frame !== "due" && form !== "change";
+    !standsNow(query) &&
+    !latestEach &&
+    !looksBack &&
+    frame !== "due" &&
+    form !== "change" &&
+    form !== "record";
   const isPlain = form === "figure" && !(subject === "readings" && stat === "mean");
   return compact([
     isPlain && isDated && "Why?",

@@ -14,7 +14,10 @@ export type Subject =
   | "fixes"
   | "signals";
 
-/** "equipment" is a name that many stores share, and "piece" is one store's own. */
+/**
+ * "equipment" is a name that many stores share, and "piece" is one store's own. "food" is a kind of
+ * check, and "dish" is some words of a food's name.
+ */
 export type Dimension =
   | "store"
   | "person"
@@ -26,6 +29,7 @@ export type Dimension =
   | "round"
   | "checklist"
   | "food"
+  | "dish"
   | "signal"
   | "lane"
   | "part"
@@ -49,6 +53,7 @@ export type State =
   | "onTime"
   | "doneLate"
   | "missed"
+  | "toDo"
   | "overdue"
   | "acknowledged"
   | "verified"
@@ -97,6 +102,8 @@ export interface Measure extends Scope {
   clock?: "age" | "lateness" | "toDone";
   /** An action's person is who raised it, not who has it. */
   byRaiser?: boolean;
+  /** "What is overdue?" does not say actions, so logs in this state are counted beside them. */
+  orLogs?: "overdue" | "toDo";
 }
 
 export interface Grouping {
@@ -134,11 +141,14 @@ export interface Movement {
 export type MeasureQuery = Measure &
   (
     | { form: "figure" }
+    | { form: "record"; id: string; at: number }
     | ({ form: "groups" } & Grouping)
     | ({ form: "records" } & Listing)
     | ({ form: "change" } & Movement)
     | { form: "why"; against: DateRange; praises?: boolean; versus?: boolean }
   );
+
+export type RecordQuery = Extract<MeasureQuery, { form: "record" }>;
 
 export type StoreQuery = Scope &
   (

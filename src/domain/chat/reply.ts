@@ -5,6 +5,7 @@ import { dateText } from "../calendar";
 import type { FactSection } from "../coach/fact";
 import { data, say, type Phrase } from "../coach/phrase";
 import { rangeText } from "../reportFilter";
+import { UNITS } from "../temperature";
 import { listOfFirst, paragraph, type Answer } from "./answering/answer";
 import { changeAnswer } from "./answering/change";
 import { deskOf, type Desk } from "./answering/desk";
@@ -13,7 +14,7 @@ import { groupsAnswer } from "./answering/groups";
 import { labelOf, storesText } from "./answering/labels";
 import { overviewAnswer } from "./answering/overview";
 import { whyAnswer } from "./answering/reasons";
-import { figureAnswer, recordsAnswer } from "./answering/records";
+import { figureAnswer, recordAnswer, recordsAnswer } from "./answering/records";
 import { prioritiesAnswer, riskAnswer } from "./answering/risks";
 import { setUpAnswer } from "./answering/setUp";
 import { STARTER_PROMPTS } from "./chatCall";
@@ -26,6 +27,7 @@ import { meaningOf } from "./reading/meaningOf";
 import { tokensOf } from "./reading/tokens";
 import { allTime, horizonOf } from "./understanding/dates";
 import { readingsOf } from "./understanding/followUp";
+import { aboutTheRecord } from "./understanding/oneRecord";
 import { threadAfter, type Thread } from "./understanding/thread";
 import { understand } from "./understanding/understand";
 
@@ -33,6 +35,10 @@ const MOST_CHOICES = 6;
 const MOST_CLAUSES = 3;
 const CLAUSE_BREAK =
   /\?+\s+(?=\w)|(?<=\w\s+\w+),?\s+(?=and (?:why|which|who|when|where|what|how)\b)/i;
+
+const BY_ZONE = paragraph(
+  remark(say`A store has a timezone and no city, so this goes by timezone.`),
+);
 
 export interface Reply {
   outcome: "answered" | "asked" | "declined";
@@ -50,6 +56,8 @@ async function answerOf(query: Query, desk: Desk): Promise<Answer> {
       return figureAnswer(query, desk);
     case "groups":
       return groupsAnswer(query, desk);
+    case "record":
+      return recordAnswer(query, desk);
     case "records":
       return recordsAnswer(query, desk);
     case "change":
@@ -106,17 +114,43 @@ function whichOne(dimension: Dimension, keys: string[], meaning: Meaning, desk: 
   };
 }
 
-async function replyToClause(text: string, earlier: Thread | null, desk: Desk): Promise<Reply> {
+async function answered(
+  query: Query,
+  desk: Desk,
+  threadOf: (answer: Answer) => Thread,
+): Promise<Reply> {
+  // An earlier question may name a store that is no longer the asker's.
+  if (query.facets.store?.flat().some((id) => !desk.stores.has(id))) notRecorded();
+  const answer = await answerOf(query, desk);
+  const dates = answer.ranges.map((range) => rangeText(range, desk.today)).join(", against ");
+  return {
+    ...{ outcome: "answered", sections: answer.sections, strangeWords: [] },
+    footer: say`${storesText(query, desk)} · ${dates || `as of ${dateText(desk.today)}`}`,
+    prompts: promptsAfter(query, desk.stores.size > 1),
+    thread: threadOf(answer),
+  };
+}
+
+function inUnitAsked({ marks }: Meaning, desk: Desk): Desk {
+  const unit = UNITS.find((each) => marks.includes(`in${each}`)) ?? desk.sources.unit;
+  return { ...desk, sources: { ...desk.sources, unit } };
+}
+
+async function replyToClause(text: string, earlier: Thread | null, usual: Desk): Promise<Reply> {
   let asked: Meaning | undefined;
   try {
-    const tokens = await tokensOf(text, desk.sources, desk.today);
-    const said = meaningOf(tokens, desk.sources);
+    const tokens = await tokensOf(text, usual.sources, usual.today);
+    const said = meaningOf(tokens, usual.sources);
+    const desk = inUnitAsked(said, usual);
     const [unsure, alsoUnsure] = tokens
       .flatMap(({ tags }) => tags ?? [])
       .filter((tag) => holds(tag, "unsure"));
     if (alsoUnsure) notFollowed();
     if (unsure)
       said.facets[unsure.unsure] = said.facets[unsure.unsure] ? notFollowed() : [unsure.values];
+    const aside = earlier && aboutTheRecord(said, earlier);
+    if (aside) return await answered(aside, desk, () => earlier);
+
     asked = said;
     const readings = readingsOf(said, earlier, desk.today);
     asked = readings[0] ?? asked;
@@ -124,17 +158,11 @@ async function replyToClause(text: string, earlier: Thread | null, desk: Desk): 
 
     const { meaning, query } = firstUnderstood(readings, desk);
     asked = meaning;
-    // An earlier question may name a store that is no longer the asker's.
-    if (query.facets.store?.flat().some((id) => !desk.stores.has(id))) notRecorded();
-    const answer = await answerOf(query, desk);
-    const { sections, ranges } = answer;
-    const dates = ranges.map((range) => rangeText(range, desk.today)).join(", against ");
-    return {
-      ...{ outcome: "answered", sections, strangeWords: [] },
-      footer: say`${storesText(query, desk)} · ${dates || `as of ${dateText(desk.today)}`}`,
-      prompts: promptsAfter(query, desk.stores.size > 1),
-      thread: threadAfter(earlier, { said, meaning, query }, answer),
-    };
+    const reply = await answered(query, desk, (answer) =>
+      threadAfter(earlier, { said, meaning, query }, answer),
+    );
+    if (said.marks.includes("byZone")) reply.sections.push(BY_ZONE);
+    return reply;
   } catch (error) {
     if (!(error instanceof Declined)) throw error;
     const { prompts = STARTER_PROMPTS.slice(0, 3), strangeWords = [], awaitsReply } = error.help;

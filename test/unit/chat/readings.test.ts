@@ -31,6 +31,11 @@ const WORDINGS = {
   "anything I should know about Midway": "how is Midway",
   "has Lakeview had a critical fail": "did Lakeview ever have a critical fail",
   "how many readings came back out of range": "how many flags",
+  "is the window slower on weekends": "is the window slower on weekends than weekdays",
+  "what is Riverside doing right that Harbor isn't": "compare Riverside and Harbor",
+  "who closed Riverside last night": "who finished the closing checklist at Riverside yesterday",
+  "is Elm's walk-in ok": "Elm's walk-in temperature now",
+  "lakveiw score": "Lakeview score",
 };
 
 const FOLLOW_UPS = {
@@ -59,7 +64,18 @@ const FOLLOW_UPS = {
   "Elm's current grade > and Harbor": "Harbor's grade",
   "how many flags in May > has that improved": "how many flags in May vs July",
   "Elm's score > sales > how many flags > the same store": "how many flags at Elm",
-  "Elm's lowest score > when was that > who did it": "Elm's lowest score",
+  "Harbor's grade > who did that one > what did they miss":
+    "what failed on Harbor's last inspection",
+  "Harbor's grade > how many items failed on that inspection":
+    "how many items failed at Harbor on July 14",
+  "score in June > and May > which store improved most between those two months":
+    "which store improved most from May to June",
+  "which store improved most from May to June > why":
+    "why did Lakeview's score change from May to June",
+  "Harbor's score in May > what dragged it down since then":
+    "why did Harbor's score fall from May to July",
+  "which store should I visit tomorrow > why": "why is Harbor at risk",
+  "who manages Midway > how is her store doing": "how is Midway doing",
   "missed closings in June > which store missed the most": "who missed the most closings in June",
   "how's Elm this month > what's the window time": "window time at Elm this month",
   "how's Elm > sales > who has the most overdue actions": "who has the most overdue actions",
@@ -99,8 +115,32 @@ test.each([
   "best store on speed > why",
   "last flag at Harbor > was an action raised",
   "critical fails at Harbor > has that happened before",
+  "who did that inspection",
+  "last 3 flags > who logged those",
+  "oldest overdue action > who raised it",
+  "longest drive thru wait yesterday > was that over target",
+  "flags on those 3 days",
+  "which categories had no inspections",
 ])("“%s” is declined, since the nearest figure answers something else", async (turns) => {
   expect((await answerTo(turns)).outcome).toBe("declined");
+});
+
+test.each(
+  Object.entries({
+    "lowest score in June > who did that inspection":
+      /^• Harbor Road, Jun 30: .* by Morgan Diaz.*\n.*Jun 30$/,
+    "oldest overdue action > has it been acknowledged": /0 of 1 open action is acknowledged/,
+    "Riverside's average freezer temp last week > in celsius": /−21.1 °C over 21 readings/,
+    "what's due today at Elm": /2 open actions due.* 6 of 14 checks and checklists still to do/,
+    "actions due by tomorrow": /: 13 open actions due/,
+    "was any fried chicken undercooked": /Jul 13 at 11:29: Fried chicken \(Poultry\) 158 °F/,
+    "Chicago stores' score": /^Lakeview, Midway Plaza and Union Square: .*84.0%.*\n.*no city/,
+    "how is Zoe doing": /^Zoë Marchetti\n[^]*17 checklists[^]*no open actions/,
+    "Morgan's stores vs Priya's stores in June": /85.0% over 14 inspections[^]*82.2% over 12/,
+    "is anyone pencil whipping at Union": /^Union Square: 6 record signals[^]*Identical readings/,
+  }),
+)("“%s” says %s", async (turns, expected) => {
+  expect((await answerTo(turns)).text).toMatch(expected);
 });
 
 test("an inspector's last inspection is one, and not one of each store", async () => {

@@ -3,7 +3,8 @@ import type { Fact, FactSection } from "../../coach/fact";
 import { say } from "../../coach/phrase";
 import type { DateRange } from "../../reports/period";
 import { grouped } from "../../wording";
-import type { Facets } from "../query";
+import type { Facets, Measure, RecordQuery } from "../query";
+import type { Entry } from "./entry";
 import { remark } from "./figureText";
 
 const LONGEST_LIST = 20;
@@ -16,6 +17,21 @@ export interface Answer {
   focus?: Facets;
   /** The stores, people or things that it lists, in order. */
   listed?: Facets[];
+  /** The one record that it came down to. */
+  record?: RecordQuery;
+}
+
+/** How to find these entries' record again, if they are all of one. */
+export function onlyRecord(entries: Entry[], { subject, frame }: Measure): RecordQuery | undefined {
+  const [first] = entries;
+  if (!first?.record || subject === "fixes" || subject === "signals") return;
+  const { id, storeId, date, record } = first;
+  if (entries.some((each) => each.id !== id || each.record?.at !== record.at)) return;
+  return {
+    ...{ form: "record", id, at: record.at, stat: "count", conditions: [], bounds: [], frame },
+    ...{ facets: { store: [[storeId]] }, except: {}, range: { from: date, to: date } },
+    subject: subject === "items" ? "inspections" : subject,
+  };
 }
 
 type Maybe = Fact | false | null | undefined;

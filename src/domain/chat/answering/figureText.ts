@@ -55,6 +55,7 @@ const STATE_WORDS: Record<State, [is: string, isNot: string]> = {
   onTime: ["on time", "not on time"],
   doneLate: ["done late", "not done late"],
   missed: ["missed", "not missed"],
+  toDo: ["still to do", "no longer to do"],
   overdue: ["overdue", "not overdue"],
   acknowledged: ["acknowledged", "not acknowledged"],
   verified: ["verified", "not verified"],
@@ -140,6 +141,9 @@ function leadText(
   // Where only fails were read, there is no whole for them to be a part of.
   if (isOnlyFails(measure) && measure.stat === "count" && !measure.facets.item)
     return counted(hits, failNoun(measure));
+  // Nor where only open actions were.
+  if (measure.frame === "due" && test === "not done")
+    return counted(hits, "open action due", "open actions due");
   if (all === 0) return `no ${many}`;
   if (measure.stat === "mean") {
     if (mean === null) return `${counted(all, one, many)}, with no ${meanName(measure)} to average`;
@@ -178,7 +182,7 @@ function detailText({ entries, matching, all, mean }: Tally, measure: Measure, d
     inState("onTime"),
     inState("doneLate"),
     inState("missed"),
-    waiting > 0 && `${grouped(waiting)} overdue but still possible`,
+    waiting > 0 && inState("overdue") && `${grouped(waiting)} overdue but still possible`,
   ];
   const details: Record<Subject, (string | false)[]> = {
     ...{ checks: duties, checklists: duties, logs: duties },

@@ -10,6 +10,7 @@ import {
   type LoggedReading,
 } from "../../food/foodLog";
 import type { Measure } from "../query";
+import { wordsOf } from "../reading/words";
 import type { Desk } from "./desk";
 import { partAt, whereAndWhen, type Entry } from "./entry";
 
@@ -39,9 +40,13 @@ function foodEntry(
 
 /** One for each check or cooling batch. A batch is that of whoever began it. */
 export async function foodEntries(measure: Measure, desk: Desk): Promise<Entry[]> {
-  return (await desk.dated("foodLogs", measure)).flatMap((log) =>
-    foodEntry(log, { ...log, at: log.startedAt }, standingFoodReadings(log.readings), desk),
-  );
+  const dishes = [measure.facets, measure.except].flatMap(({ dish = [] }) => dish.flat());
+  return (await desk.dated("foodLogs", measure)).flatMap((log) => {
+    const dish = dishes.find((words) => ` ${wordsOf(log.food).join(" ")} `.includes(` ${words} `));
+    const readings = standingFoodReadings(log.readings);
+    const entries = foodEntry(log, { ...log, at: log.startedAt }, readings, desk);
+    return entries.map((entry) => ({ ...entry, keys: { ...entry.keys, dish } }));
+  });
 }
 
 /** One for each reading. A batch raises one flag, which goes with its last reading. */

@@ -2,6 +2,7 @@ import { groupBy, orderBy, uniqBy } from "es-toolkit/array";
 import { pick } from "es-toolkit/object";
 import {
   dimensionsOf,
+  hasCondition,
   isOfInspector,
   OF_EVERY_RECORD,
   type Dimension,
@@ -41,8 +42,8 @@ const countsPasses = ({ facets, stat, conditions }: Measure) =>
 function needsRecords(query: MeasureQuery): boolean {
   const { subject, form, bounds, conditions, stat } = query;
   const rolledUp = [...OF_EVERY_RECORD, ...(ROLLED_UP[subject] ?? [])];
-  if (form === "records" || dimensionsUsed(query).some((each) => !rolledUp.includes(each)))
-    return true;
+  if (form === "record" || form === "records" || hasCondition(conditions, "toDo")) return true;
+  if (dimensionsUsed(query).some((each) => !rolledUp.includes(each))) return true;
   if (subject === "inspections") return false;
   if (subject === "items") return countsPasses(query);
   const isOfDegrees =

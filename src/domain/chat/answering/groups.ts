@@ -5,7 +5,7 @@ import { shareOf } from "../../reports/figures";
 import { counted, grouped, percentText } from "../../wording";
 import { notFollowed } from "../declined";
 import { isTime, type Direction, type Measure, type MeasureQuery } from "../query";
-import { listOfFirst, paragraph, type Answer } from "./answer";
+import { listOfFirst, onlyRecord, paragraph, type Answer } from "./answer";
 import type { Desk } from "./desk";
 import { COMPARE, tallyOf, type Tally } from "./entry";
 import { factOf, figureName, fullFigure, linkedFigure, remark, valueText } from "./figureText";
@@ -90,7 +90,7 @@ function leaderText(ranked: Group[], query: GroupsQuery, desk: Desk): Phrase | n
   const step = other && stepOf({ current: leader.tally, before: other.tally }, query, desk);
   const gap = step ? ` The gap is ${stepSize(step, query, desk)}.` : "";
   if (tied.length === 1)
-    return say`${strong(leader.label)} has the ${first} ${name}: ${shown(leader)}.${gap}`;
+    return say`${strong(leader.label)} ${by === "weekday" || leader.keys.length > 1 ? "have" : "has"} the ${first} ${name}: ${shown(leader)}.${gap}`;
   const who =
     tied.length > NAMED_IN_A_TIE
       ? counted(tied.length, ...GROUP_NOUNS[by])
@@ -224,6 +224,7 @@ export async function groupsAnswer(asked: GroupsQuery, desk: Desk): Promise<Answ
       : {};
   return {
     ranges: rangesOf(query),
+    record: by === "item" || by === "category" ? onlyRecord(total.entries, query) : undefined,
     focus: focus ? facetsOf(by, focus, desk) : several,
     listed: worthListing.slice(0, shown).map(({ keys }) => facetsOf(by, keys, desk)),
     sections: [

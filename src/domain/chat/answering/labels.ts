@@ -35,6 +35,7 @@ export const GROUP_NOUNS: Record<Dimension, [string, string?]> = {
   round: ["round"],
   checklist: ["checklist"],
   food: ["kind of food check", "kinds of food check"],
+  dish: ["food"],
   signal: ["kind of signal", "kinds of signal"],
   lane: ["lane"],
   equipment: ["kind of equipment", "kinds of equipment"],
@@ -62,6 +63,8 @@ export function labelOf(
       return say`“${desk.itemText(key)}”`;
     case "equipment":
       return data(key);
+    case "dish":
+      return data(upperFirst(key));
     case "piece": {
       const { name = "", storeId = "" } = desk.pieces.get(key) ?? {};
       return say`${data(name)} at ${desk.storeName(storeId)}`;
@@ -97,12 +100,17 @@ export function labelOf(
   }
 }
 
+const RUNS_OF_DAYS: Record<string, string> = { "60": "Weekends", "12345": "Weekdays" };
+
 export const namesOf = (
   dimension: Dimension,
   keys: string[],
   scope: Pick<Scope, "range">,
   desk: Desk,
-) => listed(keys.map((key) => labelOf(dimension, key, scope, desk)));
+): Phrase => {
+  const days = dimension === "weekday" && RUNS_OF_DAYS[keys.join("")];
+  return days ? [days] : listed(keys.map((key) => labelOf(dimension, key, scope, desk)));
+};
 
 /** Every group that could have records, so that one with none can be named. */
 export function possibleKeys(by: Dimension, measure: Measure, desk: Desk): readonly string[] {

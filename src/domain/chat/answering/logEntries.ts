@@ -11,7 +11,7 @@ import { standingReadings } from "../../tempLog";
 import { LANE_NAMES, secondsText } from "../../timing";
 import { MOST_RECORDS } from "../chatSources";
 import { tooManyRecords } from "../declined";
-import type { Measure } from "../query";
+import { hasCondition, type Measure } from "../query";
 import type { Desk } from "./desk";
 import { partAt, whereAndWhen, type Entry } from "./entry";
 import { foodReadingEntries } from "./foodEntries";
@@ -19,7 +19,14 @@ import { foodReadingEntries } from "./foodEntries";
 /** A store-day holds about ten duties. */
 const MOST_DUTY_DAYS = MOST_RECORDS / 10;
 
-const OUTCOMES = { done: "on time", doneLate: "done late", late: "overdue", missed: "missed" };
+const OUTCOMES = {
+  upcoming: "due later",
+  due: "due now",
+  done: "on time",
+  doneLate: "done late",
+  late: "overdue",
+  missed: "missed",
+};
 
 async function equipmentEntries(measure: Measure, desk: Desk): Promise<Entry[]> {
   const [logs] = await Promise.all([desk.dated("tempLogs", measure), desk.equipment(measure)]);
@@ -92,10 +99,12 @@ type DutyDetails = Pick<Entry, "id" | "date" | "keys"> & {
 function dutyEntry(
   duty: Duty,
   { store, title, path, ...details }: DutyDetails,
+  { conditions }: Measure,
   now: number,
 ): Entry[] {
   const status = dutyStatus(duty, now);
-  if (status === "upcoming" || status === "due") return [];
+  const isAhead = status === "upcoming" || status === "due";
+  if (isAhead && !hasCondition(conditions, "toDo")) return [];
   const { date, keys } = details;
   const outcome = OUTCOMES[status];
   function line() {
@@ -105,11 +114,12 @@ function dutyEntry(
         : "";
     return say`${data(store.name)}, ${dateText(date)}: ${title}, ${link(outcome, path)}${done}`;
   }
-  const counts = ofDuties(countDuties([tallyDuties([duty])], now));
+  const { states } = ofDuties(countDuties([tallyDuties([duty])], now));
   return [
     {
       ...details,
-      ...counts,
+      count: 1,
+      states: { ...states, toDo: isAhead || status === "late" },
       storeId: store.id,
       record: { at: duty.doneAt ?? duty.dueAt, path, line },
     },
@@ -147,13 +157,20 @@ export async function dutyEntries(measure: Measure, desk: Desk): Promise<Entry[]
       };
       const path = reading ? `/readings/${reading.id}` : `/replay?store=${store.id}&date=${date}`;
       const title = say`${data(piece.name)} check of ${time}`;
-      return dutyEntry(duty, { id: (reading ?? piece).id, store, date, keys, path, title }, now);
+      return dutyEntry(
+        duty,
+        { id: (reading ?? piece).id, store, date, keys, path, title },
+        measure,
+        now,
+      );
     });
     const ofLists = checklists.flatMap(({ log, required, ...duty }) => {
       const keys = { checklist: log.kind, person: log.completedBy ?? undefined };
       const path = `/stores/${store.id}/checklists/${date}/${log.kind}`;
       const title = say`${CHECKLIST_NAMES[log.kind]} checklist`;
-      return required ? dutyEntry(duty, { id: log.id, store, date, keys, path, title }, now) : [];
+      return required
+        ? dutyEntry(duty, { id: log.id, store, date, keys, path, title }, measure, now)
+        : [];
     });
     return [...ofChecks, ...ofLists];
   }

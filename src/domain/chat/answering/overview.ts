@@ -1,13 +1,20 @@
 import type { FactSection } from "../../coach/fact";
 import { say, strong } from "../../coach/phrase";
 import { counted } from "../../wording";
-import { standsNow, type Measure, type Scope, type StoreQuery } from "../query";
+import {
+  standsNow,
+  type Facets,
+  type Measure,
+  type Scope,
+  type StoreQuery,
+  type Subject,
+} from "../query";
 import { paragraph, type Answer } from "./answer";
 import type { Desk } from "./desk";
 import { tallyOf } from "./entry";
 import { factOf, fullFigure, linkedFigure, remark, valueText } from "./figureText";
 import { gather } from "./gather";
-import { storesText } from "./labels";
+import { namesOf, storesText } from "./labels";
 import { plainMeasure } from "./reasons";
 import { inspectionEntries } from "./visitEntries";
 
@@ -23,6 +30,19 @@ function measuresOf(scope: Scope, safetyOnly: boolean): [string, Measure][] {
     ["Logs", { ...plainMeasure(scope, "logs", "onTime"), stat: "rate" }],
   ];
   if (safetyOnly) return safety;
+  const howMany = (subject: Subject): Measure => ({
+    ...plainMeasure(scope, subject),
+    stat: "count",
+  });
+  const now: [string, Measure] = ["Now", { ...howMany("actions"), frame: "open" }];
+  if (scope.facets.person)
+    return [
+      ["Inspections", howMany("inspections")],
+      ["Temperatures", plainMeasure(scope, "readings", "flagged")],
+      ["Checklists", plainMeasure(scope, "checklists", "onTime")],
+      ["Speed", howMany("timings")],
+      now,
+    ];
   return [
     ["Inspections", plainMeasure(scope, "inspections")],
     ...safety,
@@ -34,7 +54,7 @@ function measuresOf(scope: Scope, safetyOnly: boolean): [string, Measure][] {
         stat: "rate",
       },
     ],
-    ["Now", { ...plainMeasure(scope, "actions"), frame: "open", stat: "count" }],
+    now,
   ];
 }
 
@@ -51,24 +71,38 @@ async function summaryOf(
       if (standsNow(measure))
         return factOf(say`${title}: ${fullFigure(current, measure, desk)}`, measure, current);
       const before = await tally({ ...measure, range: against });
+      const isPartial = measure.stat === "count" && against.from < desk.firstDay;
       const was =
-        before.value === null || before.all === 0
+        before.value === null || before.all === 0 || isPartial
           ? ""
           : `; before, ${valueText(before.value, measure, desk)}`;
       return factOf(say`${title}: ${linkedFigure(current, measure, desk)}${was}`, measure, current);
     }),
   );
+  const people = scope.facets.person?.flat();
   const visits =
-    desk.storesIn(scope).length === 1
+    desk.storesIn(scope).length === 1 && !people
       ? (await desk.days(scope)).flatMap((day) => day.inspections)
       : [];
   const latest = inspectionEntries(visits.slice(-1), desk, false).map(({ id, record }) =>
     remark(say`Last inspection: ${record?.line() ?? ""}`, [id]),
   );
   return [
-    paragraph(remark(strong(storesText(scope, desk)))),
+    paragraph(
+      remark(strong(people ? namesOf("person", people, scope, desk) : storesText(scope, desk))),
+    ),
     { layout: "bullets", facts: [...facts, ...latest] },
   ];
+}
+
+function oneByOne(query: Overview, desk: Desk): Facets[] {
+  const { person, store = [] } = query.facets;
+  if (person) return person.map((each) => ({ ...query.facets, person: [each] }));
+  // "Morgan's stores against Priya's" is of two groups.
+  if (store.length > 1 && store.flat().length > store.length)
+    return store.map((ids) => ({ store: [ids] }));
+  const stores = desk.storesIn(query).filter(({ archived }) => !archived || store.length > 0);
+  return stores.map(({ id }) => ({ store: [[id]] }));
 }
 
 /** The headline figures of Reports, for the stores together or one after another. */
@@ -76,9 +110,8 @@ export async function overviewAnswer(query: Overview, desk: Desk): Promise<Answe
   // Every figure below is then taken from these reads.
   await desk.days(query);
   await desk.days({ ...query, range: query.against });
-  const stores = desk.storesIn(query).filter(({ archived }) => !archived || query.facets.store);
   const scopes = query.eachStore
-    ? stores.map(({ id }) => ({ ...query, facets: { store: [[id]] } }))
+    ? oneByOne(query, desk).map((facets) => ({ ...query, facets }))
     : [query];
   const summaries = await Promise.all(
     scopes.slice(0, STORES_SIDE_BY_SIDE).map((scope) => summaryOf(scope, query, desk)),

@@ -5,8 +5,10 @@ import type { Fact } from "../../coach/fact";
 import { say, strong } from "../../coach/phrase";
 import { secondsText } from "../../timing";
 import { counted } from "../../wording";
-import { isTested, type Measure, type MeasureQuery } from "../query";
-import { listOfFirst, paragraph, type Answer } from "./answer";
+import { notRecorded } from "../declined";
+import { isTested, type Measure, type MeasureQuery, type RecordQuery } from "../query";
+import { lastDays } from "../reading/periods";
+import { listOfFirst, onlyRecord, paragraph, type Answer } from "./answer";
 import type { Desk } from "./desk";
 import { keyOf, tallyOf, type Entry, type Tally } from "./entry";
 import { factOf, fullFigure, recordsName, remark } from "./figureText";
@@ -35,12 +37,30 @@ async function figureFact(measure: Measure, desk: Desk): Promise<Fact> {
   return factOf(say`${titleOf(query, desk)}: ${fullFigure(tally, query, desk)}.`, query, tally);
 }
 
+/** "What is due?" may also mean logs, and whatever was due earlier. */
+function alsoWaiting(measure: Measure, { today }: Desk): Measure[] {
+  const { facets, except, frame, orLogs: state } = measure;
+  if (!state) return [];
+  const logs: Measure = {
+    ...{ subject: "logs", stat: "count", conditions: [{ state }], bounds: [], except },
+    ...{ facets: omit(facets, ["person"]), range: lastDays(state === "overdue" ? 2 : 1, today) },
+  };
+  const overdue: Measure = { ...measure, frame: "open", conditions: [{ state: "overdue" }] };
+  return frame === "due" ? [overdue, logs] : [logs];
+}
+
 /** The other thing that the same words may have meant, or what the figure is judged by. */
 async function companion(measure: Measure, { entries }: Tally, desk: Desk): Promise<Fact | null> {
-  const { subject, facets, frame } = measure;
+  const { subject, facets, frame, range } = measure;
   const isMine = facets.person?.flat().join() === desk.sources.askerId;
-  if (subject === "actions" && isMine)
+  if (subject === "actions" && isMine && frame !== "due")
     return figureFact({ ...measure, facets: omit(facets, ["person"]) }, desk);
+  if (subject === "readings" && measure.stat === "mean" && range.to === desk.today) {
+    const [latest, another] = uniqBy(newestFirst(entries), ({ keys }) => keys.piece);
+    return latest?.record && !another
+      ? remark(say`The latest: ${latest.record.line()}.`, [latest.id])
+      : null;
+  }
   if (frame === "done" && !isTested(measure))
     return figureFact({ ...measure, frame: "raised", conditions: [{ state: "done" }] }, desk);
   if (subject === "checks" && measure.stat === "rate" && !facets.round)
@@ -63,6 +83,11 @@ async function companion(measure: Measure, { entries }: Tally, desk: Desk): Prom
   );
 }
 
+async function companions(measure: Measure, tally: Tally, desk: Desk) {
+  const waiting = alsoWaiting(measure, desk).map((each) => figureFact(each, desk));
+  return Promise.all([companion(measure, tally, desk), ...waiting]);
+}
+
 export async function figureAnswer(asked: Measure, desk: Desk): Promise<Answer> {
   if (asked.subject === "timings" && !asked.facets.lane)
     return groupsAnswer({ ...asked, form: "groups", by: "lane" }, desk);
@@ -75,9 +100,23 @@ export async function figureAnswer(asked: Measure, desk: Desk): Promise<Answer> 
   const isFew = examples.length <= EXAMPLES && examples.every(({ record }) => record);
   return {
     ranges: rangesOf(query),
+    record: onlyRecord(examples, query),
     sections: [
-      paragraph(headline(tally, query, desk), await companion(query, tally, desk)),
+      paragraph(headline(tally, query, desk), ...(await companions(query, tally, desk))),
       ...listOfFirst(isFew ? newestFirst(examples) : [], recordFact),
+    ],
+  };
+}
+
+export async function recordAnswer(query: RecordQuery, desk: Desk): Promise<Answer> {
+  const { entries } = await gather({ ...query, conditions: [] }, desk);
+  const found = entries.filter(({ id, record }) => id === query.id && record?.at === query.at);
+  if (found.length === 0) notRecorded();
+  return {
+    ranges: rangesOf(query),
+    sections: [
+      paragraph(isTested(query) && headline(tallyOf(found, query), query, desk)),
+      ...listOfFirst(found, recordFact),
     ],
   };
 }
@@ -128,6 +167,7 @@ export async function recordsAnswer(
   const daysAgo = day && query.looksBack && !query.explained ? daysBetween(day, desk.today) : 0;
   return {
     ranges: rangesOf(query),
+    record: onlyRecord(shown, query),
     focus: {
       ...(day && { day: [[day]] }),
       ...(storeId && !otherStore && { store: [[storeId]] }),
@@ -139,7 +179,7 @@ export async function recordsAnswer(
     sections: [
       isPicked
         ? paragraph(remark(say`${strong(titleOf(query, desk))}${order}`))
-        : paragraph(headline(tally, summary, desk), await companion(query, tally, desk)),
+        : paragraph(headline(tally, summary, desk), ...(await companions(query, tally, desk))),
       ...listOfFirst(shown, recordFact),
       ...listOfFirst(failed, recordFact, { heading: "What failed" }),
       paragraph(daysAgo > 0 && remark(say`That was ${counted(daysAgo, "day")} ago.`)),

@@ -5,7 +5,7 @@ const STORES = "(stores|locations|restaurants|sites|shops|branches)";
 const WE = "(i|we|they)";
 const GETTING = "(getting|got|gotten|get|gets|trending|become|becoming)";
 const MEND =
-  "(fix|do|tackle|address|prioritise|prioritize|improve|work on|focus on|focus|look at|start|worry about|be worried about|be focusing on|be working on|visit|go|pay attention to|spend my time|spend time|concentrate on|deal with)";
+  "(fix|do|tackle|address|prioritise|prioritize|improve|work on|focus on|focus|look at|start|worry about|be (most |)(worried|concerned) about|be focusing on|be working on|visit|go|pay attention to|spend my time|spend time|concentrate on|deal with)";
 
 const ASKS: Entry[] = [
   ["what, anything", "ask:what"],
@@ -44,7 +44,10 @@ const ASKS: Entry[] = [
     `(should|do|can|must) ${WE} (need to |have to |)${MEND}( first| next|), ${WE} (should|need to) ${MEND}( first| next|), (fix|tackle|address|improve|focus on|work on) (first|next), (to |)(focus|work) on, focus, (top |biggest |main |first |number 1 )priorit(y|ies), priorit(y|ies|ise|ize), recommend(ation|ations|), advice, suggest(ions|), (need|needs) (fixing|to be fixed), what to fix, things to fix, game plan`,
     "ask:fix",
   ],
-  ["fix, fixing, (anything|what is) (most |)urgent", "ask:fix"],
+  [
+    "fix, fixing, (need|needs) (me|my attention|attention|help) first, (anything|what is) (most |)urgent",
+    "ask:fix",
+  ],
   [
     `who (manages|runs|is running|is managing|is in charge( of|)), who (is|are) the (store |general |)(manager|managers|gm|gms)( of| at| for|), manage(s|), managed by, oversee(s|), cover(s|), look(s|) after`,
     "ask:manager",
@@ -84,7 +87,7 @@ const ORDERS: Entry[] = [
     "order:best",
   ],
   [
-    "worst( offender| offenders|), weakest, poorest, bottom, last place, dead last, lagging, (ranks|ranked|comes|came|is) last",
+    "worst( offender| offenders|), weakest, poorest, bottom, last place, dead last, lagging, killing (us|me)( most| the most|), (ranks|ranked|comes|came|is) last",
     "order:worst",
   ],
   ["weak(ness|nesses| spot| spots| point| points)", "order:worst", "by:category"],
@@ -102,6 +105,12 @@ const ORDERS: Entry[] = [
   ["(least|fewest)( often| common| times|), rarest", "order:least"],
   ["highest, max, maximum, peak", "order:highest"],
   ["lowest, min, minimum, smallest", "order:lowest"],
+  [
+    "(toughest|strictest|harshest) (inspector|auditor|grader)",
+    "by:person",
+    "order:lowest",
+    "noun:score",
+  ],
   ["fastest, quickest, speediest", "order:fastest"],
   ["slowest", "order:slowest"],
   ["bottleneck", "order:worst", "by:lane"],
@@ -257,6 +266,7 @@ const LINKS: Entry[] = [
     "refer:place",
   ],
   ["he, she, him, his, her, that person", "refer:person"],
+  [`(his|her) (${STORE}|${STORES}|district)`, "refer:person", "hisStores"],
   ["(of |)(those|these|them)", "refer:records"],
   ["it, that item", "refer:thing"],
   ["the other (1|store)", "refer:other"],
@@ -265,6 +275,8 @@ const LINKS: Entry[] = [
     `refer:${unit}`,
   ]),
   ["(the |)same (period|time|point|days|dates|stretch), this time, this point", "sameDays"],
+  ["since then", "sinceThen"],
+  ["(those 2|these 2|both) (days|weeks|months|periods)", "bothPeriods"],
   ["we, us, our", "us"],
   ["overall, in general, generally, combined", "overall"],
   ["all day, (the |)whole day", "allDay"],
@@ -291,13 +303,13 @@ const FILLERS: Entry = [
   me, you, your, this, that, all, some, just, only, so, then, still, yet, already, really, actually, very, exactly, whole, entire, different, distinct, specific, specifically, particular, recent, recently, lately, these days, ones,
   can, could, would, may i, please, pls, plz, thanks, thank you, thx, hey, hi, yo, good morning, coach, um, hmm, quick question, (a |)quick (look|1), (i |)(want|need|would like|like) to (know|see), i (want|need|wonder), let me (know|see), do you know, remind me, (can|could) i (see|get|have), i (would like|am curious|am wondering|was wondering), my (team|crew|guys|district|region), curious, if, whether, know, wondering, like, again, roughly, approximately, basically, even, either, quickly check, out, sorry, wait what, let us, lets,
   there is, that is, make, makes, manage to, managed to, end(ed|) up( with|), (come|came) (in at|out)(| as| at), show(s|ed|ing) up( in|), turn(s|ed) up, rack(ed|ing) up, showing, seeing, seen, saw, carrying, holding, holds, waiting on, system, the app, linewalk, line (of|on), side, front, mark, amount, value, figure, specific, period, stretch, calendar, actual, own, regards to, respect to, related to, throughout, amongst,
-  go, going, goes, gone, come, look, looks, looking, perform, performs, performing, performance, running, sitting at, stuck at, at all, thing, things, stuff, team, crew, guys, data, info, details, records, level, levels, number, receive, earn, happen, happening, occur, holding up, turn out, shaping up, after (being|we|they) fixed( it| them|)`,
+  go, going, goes, gone, come, look, looks, looking, perform, performs, performing, performance, running, sitting at, stuck at, at all, thing, things, stuff, team, crew, guys, data, info, details, records, level, levels, number, receive, earn, happen, happening, occur, holding up, turn out, shaping up, after (being|we|they) (fixed|verified)( it| them|), (sign|signs|evidence) of`,
 ];
 
 /** Real words that the records know nothing of, listed so that none is taken for a typo. */
 const FOREIGN: Entry = [
   `sale(s|), sell, sold, revenue, profit(s|), cost(s|), labor, labour, payroll, wage(s|), pay, paid, price(s|), money, budget, $, €, £, inventory, supplier(s|), schedule(s|d|), shift(s|), hire(d|), fire(d|), quit, turnover, train(ed|ing), overtime, weather, review(s|), customer(s|), guests, complaint(s|), satisfaction, traffic, busiest, busy, food waste, wasted, health (department|inspector|inspection),
-  predict(ion|), forecast, expect(ed|), likely, next, future, will, as of, need(s|), going to, may (be|have|need), median, percentile, deviation, variance, photo(s|), note(s|), comment(s|), password, email, phone, address, delete, send, assign, schedule, stole, lease, worth, state, plan, stop, start(ed|), store hours, (do|done|doing) about, how to, up to, in progress, the only, only (fail|fails|failed|happen|happens), first (and|vs|versus|to) (the |its |)(last|latest)`,
+  predict(ion|), forecast, expect(ed|), likely, next, future, will, as of, need(s|), going to, may (be|have|need), median, percentile, deviation, variance, photo(s|), note(s|), comment(s|), password, email, phone, address, delete, send, assign, schedule, stole, lease, worth, state, plan, stop, start(ed|), store hours, (a|the|my|our) meeting, (do|done|doing) about, how to, up to, in progress, the only, only (fail|fails|failed|happen|happens), first (and|vs|versus|to) (the |its |)(last|latest)`,
   "foreign",
 ];
 

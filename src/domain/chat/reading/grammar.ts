@@ -18,6 +18,8 @@ const ASIDES: Tag[] = [
   "ticket",
 ];
 const AMONG_OTHERS: Tag[] = ["rank", "compare", "peers", "except", "ask:fix"];
+const ONE_RECORD =
+  /(inspection|audit|visit|reading|temp|flag|action|task|batch|check|checklist|car|ticket|timing)$/;
 const FAULTS = ["failed", "missed", "flagged", "late", "overdue", "critical", "cameBack"];
 
 /** A tag, with the words that it came from and those on either side of them. */
@@ -54,6 +56,11 @@ const RULES: Rule[] = [
     !before &&
     !ahead.some((each) => holds(each.tag, "state") || isOf(each.tag, "noun"))
       ? ["also"]
+      : undefined,
+  // "that inspection"
+  ({ tag, text, before }) =>
+    isOf(tag, "noun") && /^(that|this)$/.test(before) && ONE_RECORD.test(text)
+      ? [tag, "refer:record"]
       : undefined,
   // "Chicken deliveries" are not poultry checks and deliveries.
   (here, { ahead: [next] }) => {
@@ -197,8 +204,11 @@ const RULES: Rule[] = [
     const isTwo = before === "and" && isOf(tag, "noun") && other;
     return isTwo && [tag, other.tag].includes("noun:speed") ? [tag, "joined"] : undefined;
   },
-  // "Due by Friday" is not "due on Friday".
-  ({ tag, before }) => (holds(tag, "period") && before === "by" ? notFollowed() : undefined),
+  // "Done by Friday" is not "done on Friday", and "those 3 days" are not the last three.
+  ({ tag, text, before }) =>
+    holds(tag, "period") && /^(by |(those|these) \d)/.test(`${before} ${text}`)
+      ? notFollowed()
+      : undefined,
   // "passed all", "missed every"
   ({ tag, after }, { ahead }) =>
     holds(tag, "state") &&

@@ -48,7 +48,7 @@ export interface Families {
   by: Dimension;
   change: "any" | "trend" | "better" | "worse" | "up" | "down";
   role: "manager" | "inspector" | "admin";
-  refer: "place" | "person" | "records" | "thing" | "day" | "week" | "month" | "other";
+  refer: "place" | "person" | "record" | "records" | "thing" | "day" | "week" | "month" | "other";
   ask:
     | "what"
     | "which"
@@ -79,6 +79,8 @@ export const HINTS = [
   "us",
   "chain",
   "theirStores",
+  "hisStores",
+  "byZone",
   "any",
   "each",
   "total",
@@ -97,6 +99,9 @@ export const HINTS = [
   "hours",
   "mended",
   "ofVisits",
+  // The unit to answer in.
+  "inC",
+  "inF",
 ] as const;
 
 type Flag =
@@ -115,6 +120,8 @@ type Flag =
   | "second"
   // Which records, and when.
   | "sameDays"
+  | "sinceThen"
+  | "bothPeriods"
   | "now"
   | "ever"
   | "before"
@@ -122,6 +129,7 @@ type Flag =
   | "raised"
   | "assigned"
   | "due"
+  | "dueBy"
   // How its words bear on each other.
   | "not"
   | "none"

@@ -5,7 +5,7 @@ import { notFollowed, notRecorded } from "../declined";
 import type { Dimension } from "../query";
 import { settledTags, touches, type Placed } from "./grammar";
 import { emptyMeaning, holds, isOf, type Meaning } from "./meaning";
-import type { Token } from "./tokens";
+import { isStrange, type Token } from "./tokens";
 
 const LONGEST_LIST = 25;
 
@@ -26,7 +26,7 @@ function listLength(number: number, here: Placed, last?: Placed, next?: Placed):
 
 /** Everything that the words say. A word that means nothing declines the question. */
 export function meaningOf(tokens: readonly Token[], sources: ChatSources): Meaning {
-  const strange = tokens.filter(({ tags }) => !tags || tags.includes("foreign"));
+  const strange = tokens.filter(isStrange);
   if (strange.length > 0) notRecorded(uniq(strange.map(({ text }) => text)));
   const placed = settledTags(tokens, sources);
 

@@ -12,6 +12,8 @@ type Naming = { phrase: string; facet: Dimension; id: string; inFull?: boolean }
 const isTelling = (word: string) =>
   !LEXICON.has(word) && !STREET_WORDS.has(word) && /^\p{L}{3}/u.test(word);
 
+const isOwnWord = (word: string) => isTelling(word) && !COMMON_WORDS.has(word);
+
 /** A name in full, and every run of its words that could stand for it. */
 function namings(facet: Dimension, id: string, name: string, tells = isTelling): Naming[] {
   const words = wordsOf(name);
@@ -40,6 +42,17 @@ function indexed(all: Naming[]): Phrases {
       });
     }),
   );
+}
+
+/** "The Chicago stores" can only be those that keep Chicago's time. */
+function zoneNames(stores: ChatSources["stores"]): [string, Tag[]][] {
+  const zones = Object.entries(groupBy(stores, ({ timezone }) => timezone));
+  return zones.flatMap(([zone, inZone]) => {
+    const city = wordsOf(zone.replace(/.*\//, "")).join(" ");
+    const tags: Tag[] = ["byZone", { facet: "store", values: inZone.map(({ id }) => id) }];
+    const phrases = zones.length > 1 ? phrasesOf(`${city}( timezone| time zone|)`) : [];
+    return phrases.map((phrase): [string, Tag[]] => [phrase, tags]);
+  });
 }
 
 export function storeAndPeopleNames({ org, stores, people }: ChatSources): Phrases {
@@ -73,7 +86,7 @@ export function storeAndPeopleNames({ org, stores, people }: ChatSources): Phras
   const ofChain: [string, Tag[]][] = chainName.some(isTelling)
     ? [[chainName.join(" "), ["chain"]]]
     : [];
-  return new Map([...ofChain, ...indexed([...ofStores, ...ofPeople])]);
+  return new Map([...zoneNames(stores), ...ofChain, ...indexed([...ofStores, ...ofPeople])]);
 }
 
 /** Equipment goes by its name, which stands for that piece in every store. */
@@ -84,9 +97,14 @@ export function equipmentNames(equipment: readonly Equipment[]): Phrases {
     const tags: Tag[] = [values.length > 0 ? { facet: "equipment", values } : "foreign"];
     return phrasesOf(nicknames).map((phrase) => [phrase, tags] as const);
   });
-  const isOwnWord = (word: string) => isTelling(word) && !COMMON_WORDS.has(word);
   const named = names.flatMap((name) => namings("equipment", name, name, isOwnWord));
   return new Map([...indexed(named), ...ofKinds]);
+}
+
+/** Food is named freely, so "gravy" stands for every food with that word in its name. */
+export function dishNames(foods: readonly string[]): Phrases {
+  const runs = uniq(foods).flatMap((food) => namings("dish", food, food, isOwnWord));
+  return new Map(runs.map(({ phrase }) => [phrase, [{ facet: "dish", values: [phrase] }]]));
 }
 
 export function itemNicknames({ items }: ChatSources): Phrases {
@@ -115,10 +133,7 @@ export function quotedItemAt(words: readonly string[], items: readonly ItemWords
     return { id, length: Math.max(0, ...lengths) };
   });
   const length = Math.max(0, ...quoted.map((each) => each.length));
-  const hasOwnWord = words
-    .slice(0, length)
-    .some((word) => isTelling(word) && !COMMON_WORDS.has(word));
-  if (!hasOwnWord && length < QUOTATION) return null;
+  if (!words.slice(0, length).some(isOwnWord) && length < QUOTATION) return null;
   const ids = quoted.filter((each) => each.length === length).map(({ id }) => id);
   return { length, tags: [tagOf("item", ids), "quoted"] };
 }

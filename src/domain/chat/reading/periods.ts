@@ -57,6 +57,12 @@ export function oneBefore(period: Period): Period {
   return period.unit ? whole(period.unit, period.from, 1) : periodBefore(period);
 }
 
+export const since = (period: Period, today: string): Period => ({
+  from: period.from,
+  to: today,
+  ends: period.unit && [period, whole(period.unit, today)],
+});
+
 function namedDay(text: string, today: string): Period | null {
   const [found] = casual.parse(text, dayjs(`${today}T12:00`).toDate());
   if (!found?.start.isCertain("day")) return null;
@@ -215,10 +221,7 @@ export function periodAt(words: readonly string[], today: string): Match | null 
   if (/^(before|prior)/.test(lead))
     return found(end, { from: LONG_AGO, to: addDays(period.from, -1) });
   if (lead === "after") return found(end, { from: addDays(period.to, 1), to: today });
-  if (lead.startsWith("since")) {
-    const ends: Period["ends"] = period.unit && [period, whole(period.unit, today)];
-    return found(end, { from: period.from, to: today, ends });
-  }
+  if (lead.startsWith("since")) return found(end, since(period, today));
   const joins = JOIN.test(words[end] ?? "") && (words[end] !== "and" || lead === "between");
   const last = joins ? pointAt(words.slice(end + 1), today) : null;
   const both = span(period, last?.period ?? null);

@@ -21,7 +21,10 @@ const REPHRASINGS: [RegExp, string][] = [
     /\b(over|above|within|under|on) (?:the |our |their |its )?(drive through|window|kitchen|speed)(?: time)? (target|goal)\b/g,
     "$2 $1 $3",
   ],
-  [/\b(dragging|pulling|bringing|holding) (.+) (down|back)\b/g, "hurting $2"],
+  [
+    /\b(dragging|dragged|pulling|pulled|bringing|brought|holding) (.+) (down|back)\b/g,
+    "hurting $2",
+  ],
   [/^what (?:is|was) slowing (.+) down\b/, "why speed $1"],
   [
     /\bwho (?=(?:was|were|got|gets|has|have|is)(?: not)?(?: been)? (?:last )?(?:inspected|audited|visited)\b)(?!(?:has|have) (?:inspected|audited|visited))/,
@@ -49,7 +52,7 @@ const REPHRASINGS: [RegExp, string][] = [
     /^how (?:do i|do we|can|could|should)\b(?! (?:compare|rank|stack|look|stand|score|do (?:on|at|in))\b)/,
     "how to",
   ],
-  [/\bkeeping up (?:with|on) (?:his |her |their )?actions\b/, "open actions"],
+  [/\bkeeping up (?:with|on) (?:his |her |their |its )?(?:corrective )?actions\b/, "open actions"],
   [/\b(should|can) (i|we) do to (improve|fix)\b/g, "$1 $2 $3"],
   [/\b(start|beginning) of the (week|month|quarter|year)\b/g, "$1 of this $2"],
   [
@@ -85,6 +88,19 @@ const REPHRASINGS: [RegExp, string][] = [
     "what about",
   ],
   [/^(so )?(thanks|thank you|thx)$/, "help"],
+  [
+    /^what (?:is|does|did) (.+) (?:doing|do) (?:right|well|differently) (?:that|than|from) (.+?)(?: (?:is|does|did) not)?$/,
+    "compare $1 and $2",
+  ],
+  [/\b(?:get|gets|getting|got) orders wrong\b/, "failing order accuracy"],
+  [
+    /^(did .+) (clos|open)e? (?:up )?(?:properly|correctly|(?=on time))/,
+    "$1 finish $2ing checklist ",
+  ],
+  [
+    /^who (clos|open)ed (?:up )?(?!.*\b(?:actions?|tasks?|issues?|most|fewest|least|out|any\w*|it|that|them|those)\b)(?=.*day\b)/,
+    "who finished $1ing checklist ",
+  ],
   [/^what (.+) (?:(?:doing|do|does) (?:well|right|best)|(?:good|best) at$)/, "strengths $1"],
   [
     /^what (.+) (?:(?:doing|do|does) (?:badly|poorly|worst|wrong)|(?:bad|worst) at$)/,
@@ -112,7 +128,10 @@ const REPHRASINGS: [RegExp, string][] = [
   [/\bthe (first|last) 1 \1$/, "the $1 1"],
   [/^(and|what about) the (second|third|fourth|fifth)$/, "$1 the $2 1"],
   [/\b((?:cooling|batches).*) in progress/, "$1 now"],
-  [/^why not$/, "why"],
+  [/^(?:why not|tell me more)$/, "why"],
+  [/^tell me more about\b/, "what about"],
+  [/ for (?:the|my|our|a) (?:\w+ ){0,2}(?:meeting|call)$/, ""],
+  [/\b(?:the|that) (-?[\d.]+ degrees(?: [fc])?) (?=reading|temp)/, "exactly $1 "],
   [
     /\b(is|was|does|advice|fix) (?:that\b(?! (?:store|location|restaurant|item|person|1|day|week|month|same))|this$)/,
     "$1 it",

@@ -15,6 +15,9 @@ function slipsBetween(typed: string, meant: string, isName: boolean): number {
   if (typed[0] !== meant[0]) return Infinity;
   const edits = distance(typed, meant);
   if (edits === 2 && lettersOf(typed) === lettersOf(meant)) return 0.5;
+  const lacksALetter =
+    meant.length > typed.length && distance(lettersOf(typed), lettersOf(meant)) === 1;
+  if (isName && typed.length >= 7 && edits <= 3 && edits > 1 && lacksALetter) return 1.5;
   if (edits === 2) return typed.length >= 8 && typed.at(-1) === meant.at(-1) ? 2 : Infinity;
   if (edits > 2) return Infinity;
   if (meant.length > typed.length || typed.replace(/(.)\1/, "$1") === meant) return 0.75;

@@ -1,11 +1,17 @@
 import { compact, maxBy } from "es-toolkit/array";
 import type { ChatSources } from "../chatSources";
 import { boundAt } from "./bounds";
-import { COMMON_WORDS, LEXICON, phraseAt, wordsOfPhrases } from "./lexicon";
+import { COMMON_WORDS, LEXICON, phraseAt, wordsOfPhrases, type Phrases } from "./lexicon";
 import type { Match, Tag } from "./meaning";
-import { equipmentNames, itemNicknames, quotedItemAt, storeAndPeopleNames } from "./names";
+import {
+  dishNames,
+  equipmentNames,
+  itemNicknames,
+  quotedItemAt,
+  storeAndPeopleNames,
+} from "./names";
 import { refuseOtherRequests } from "./otherRequests";
-import { periodAt } from "./periods";
+import { lastDays, periodAt } from "./periods";
 import { PLAN_WORDS, withoutPlannedVisit } from "./plannedVisit";
 import { rephrased } from "./rephrasings";
 import { respelt } from "./spelling";
@@ -20,8 +26,11 @@ export interface Token {
 const BEFORE_A_NAME = /^(does|has|did|is|by)$/;
 const ACTION_WORD = /^(actions?|tasks?|overdue|open|fixes)$/;
 const EQUIPMENT_WORD = /^(walk|hot|make)$/;
+const DAYS_OF_DISHES = 7;
 
-export async function tokensOf(text: string, sources: ChatSources, today: string) {
+export const isStrange = ({ tags }: Token) => !tags || tags.includes("foreign");
+
+async function tokensWith(dishes: Phrases, text: string, sources: ChatSources, today: string) {
   const typed = wordsOf(text);
   const properNames = storeAndPeopleNames(sources);
   const properWords = new Set(wordsOfPhrases(properNames));
@@ -32,7 +41,7 @@ export async function tokensOf(text: string, sources: ChatSources, today: string
       !(COMMON_WORDS.has(word) || properWords.has(word) || /^\d/.test(word)),
   );
   const equipment = equipmentNames(mayNameEquipment ? await sources.equipment() : []);
-  const things = new Map([...itemNicknames(sources), ...equipment]);
+  const things = new Map([...dishes, ...itemNicknames(sources), ...equipment]);
   const items = sources.items.map((item) => ({ id: item.id, words: wordsOf(item.text) }));
   const known = new Set([
     ...COMMON_WORDS,
@@ -76,4 +85,13 @@ export async function tokensOf(text: string, sources: ChatSources, today: string
     at += length;
   }
   return tokens;
+}
+
+/** Foods are named only in their logs, which are read only if a word means nothing else. */
+export async function tokensOf(text: string, sources: ChatSources, today: string) {
+  const tokens = await tokensWith(new Map(), text, sources, today);
+  if (!tokens.some(isStrange)) return tokens;
+  const storeIds = sources.stores.map(({ id }) => id);
+  const logs = await sources.dated("foodLogs", storeIds, lastDays(DAYS_OF_DISHES, today));
+  return tokensWith(dishNames((logs ?? []).map(({ food }) => food)), text, sources, today);
 }

@@ -13,7 +13,7 @@ const SPELT_OUT = new Map(
     ...{ qtr: "quarter", yday: "yesterday", yest: "yesterday", prev: "previous", rn: "now" },
     ...{ wtd: "this week", mtd: "this month", qtd: "this quarter", ytd: "this year" },
     ...{ sec: "seconds", secs: "seconds", mins: "minutes", minute: "minutes", hrs: "hours" },
-    ...{ pct: "percent", deg: "degrees", degree: "degrees", fahrenheit: "f", celsius: "c" },
+    ...{ pct: "percent", deg: "degrees", degree: "degrees" },
     ...{ mgr: "manager", mgrs: "managers", insp: "inspection", avg: "average", num: "number" },
     ...{ teh: "the", hte: "the", hwo: "how", hw: "how", mny: "many", lst: "last", wek: "week" },
     ...{ wat: "what", wht: "what", wats: "what is", wich: "which", witch: "which", ths: "this" },
@@ -42,6 +42,7 @@ const REWRITES: [RegExp, string][] = [
   [/%/g, " percent "],
   [/(?<=\d|percent )\+/g, " or more "],
   [/°/g, " degrees "],
+  [/(?:deg(?:rees?)? +)?(?:(c)el[sc]ius|(c)entigrade|(f)ah?renheit)/g, " degrees $1$2$3"],
   [/&/g, " and "],
   [/#/g, " number "],
   [

@@ -20,14 +20,12 @@ function onlyKnownNow(): never {
 }
 
 /** The one kind of period that may lie ahead. */
-function dueDates(clues: Clues, { today }: Horizon): Dates {
+function dueDates(clues: Clues, { today, firstDay }: Horizon): Dates {
   const [period, another] = clues.takePart("periods");
   if (!period || another) notFollowed();
   const shift = period.recurs && period.to < today && !clues.has("past") ? 7 : 0;
-  return {
-    range: { from: addDays(period.from, shift), to: addDays(period.to, shift) },
-    given: true,
-  };
+  const from = clues.take("dueBy") ? firstDay : addDays(period.from, shift);
+  return { range: { from, to: addDays(period.to, shift) }, given: true };
 }
 
 export const asksHowLong = (clues: Clues) =>

@@ -83,6 +83,7 @@ export function carriedOver(thread: Thread, clues: Clues): Meaning {
   const earlier = new Clues(meaning);
   // After "Priya's stores", "and Morgan's?" may be her stores or her records.
   if (earlier.has("theirStores") && clues.meaning.facets.person) notFollowed();
+  if (earlier.has("hisStores") && clues.meaning.facets.store) notFollowed();
   // After a tie, nothing says which store "why?" or "there" means.
   const isTied =
     earlier.has("by:store") && earlier.hasAny("order") && !focus.store && !meaning.facets.store;

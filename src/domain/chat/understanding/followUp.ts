@@ -93,6 +93,7 @@ function withNewTopic(
       "lane",
       "checklist",
       "food",
+      "dish",
       ...(next ? (["part", "weekday"] as const) : []),
     );
   if (next === "items") kept.push("category");
@@ -212,7 +213,7 @@ function completed(reply: Clues, { meaning, focus }: Thread): Meaning {
 
 /** What a question may mean after the one before it, likeliest first. */
 export function readingsOf(said: Meaning, thread: Thread | null, today: string): Meaning[] {
-  const meaning = withPointersResolved(said, thread);
+  const meaning = withPointersResolved(said, thread, today);
   const clues = new Clues(meaning);
   const isWhole =
     clues.has("by:store", "any") && clues.hasAny("noun", "order", "change") && !clues.has("also");

@@ -81,6 +81,8 @@ function groupingOf(measure: Measure, clues: Clues): Dimension | undefined {
     !clues.has("compare", "comparative", "ask:who")
   )
     return "item";
+  // No signal is known by its person, so "is anyone faking?" is answered by the signals.
+  if (measure.subject === "signals" && !clues.hasAny("order") && clues.take("ask:who")) return by;
   return clues.take("ask:who") ? (by ?? (personal ? "person" : "store")) : by;
 }
 
@@ -212,7 +214,8 @@ export function formOf(asked: Asked, clues: Clues, horizon: Horizon): MeasureQue
     clues.has("ask:who") &&
     measure.facets.store?.flat().length === 1 &&
     !clues.has("compare");
-  if (isLone && (isDuty(measure.subject) || measure.stat !== "count")) notFollowed();
+  const hasNoAuthor = isDuty(measure.subject) || ["fixes", "signals"].includes(measure.subject);
+  if (isLone && (hasNoAuthor || measure.stat !== "count")) notFollowed();
   const by = isLone ? "person" : said;
 
   const isAgainstBefore = clues.has("comparative") && !by && !clues.has("peers", "noun:target");

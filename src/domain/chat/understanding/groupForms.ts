@@ -96,6 +96,15 @@ export function groupsForm(
   const most = (measure.latestEach ?? 1) > 1 ? undefined : clues.takePart("most");
   if (most && !first) notFollowed();
 
+  // Every inspection has every category.
+  if (
+    by === "category" &&
+    measure.subject === "inspections" &&
+    measure.stat !== "mean" &&
+    measure.bounds.length === 0
+  )
+    notFollowed();
+
   const having = [...said];
   const isAlways = isTested(measure) && !clues.has("none") && clues.take("always");
   if (isAlways) having.push(ALL);

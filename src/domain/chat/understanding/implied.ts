@@ -1,9 +1,27 @@
 import { notFollowed, notRecorded } from "../declined";
 import { isDuty, type Condition, type Subject } from "../query";
 import type { Clues } from "./clues";
+import type { Horizon } from "./dates";
+
+/** What is due or left today includes the checks whose time has not yet come. */
+export function asksWhatIsLeft(clues: Clues, { today }: Horizon): boolean {
+  const { conditions, periods } = clues.meaning;
+  return (
+    (clues.has("due") || clues.says("open")) &&
+    !clues.has("past", "repeat", "ever") &&
+    !clues.hasAny("order") &&
+    conditions.every(({ state, negated }) => state === "open" && !negated) &&
+    periods.every(({ from, to }) => from === today && to === today)
+  );
+}
 
 /** What goes without saying: "nozzles" means their fails, and "best at logs" means on time. */
-export function withImplied(subject: Subject, said: Condition[], clues: Clues): Condition[] {
+export function withImplied(
+  subject: Subject,
+  said: Condition[],
+  clues: Clues,
+  horizon: Horizon,
+): Condition[] {
   const isJudged = clues.has(
     "order:best",
     "order:worst",
@@ -41,6 +59,10 @@ export function withImplied(subject: Subject, said: Condition[], clues: Clues): 
     return said.filter(({ state, negated }) => state !== "failed" || negated);
   if (!isDuty(subject)) return said;
 
+  if (asksWhatIsLeft(clues, horizon) && (clues.has("now") || clues.meaning.periods.length > 0)) {
+    clues.take("due");
+    return [{ state: "toDo" }];
+  }
   // As in Reports, a checklist stays overdue for as long as it is unfinished.
   const isPresent =
     clues.has("now") ||

@@ -55,6 +55,9 @@ const RULES: Rule[] = [
       clues.contrasts().length > 0;
     const isOnlyThen = clues.has("only") && clues.has("ask:whether") && !clues.has("also");
     if (!time || hasRival || !(isOnlyThen || clues.has("comparative", "allDay"))) return;
+    const named = facets[time]?.flat() ?? [];
+    if (time === "weekday" && named.length > 1)
+      return { facets: { ...facets, weekday: [named, without([..."1234560"], ...named)] } };
     return { marks: [...marks, `by:${time}`, "each"], facets: omit(facets, [time]) };
   },
   // "Is the score above 85?" is answered by the score.
@@ -125,12 +128,14 @@ const RULES: Rule[] = [
   (meaning, clues, { people, stores }) => {
     const { person, ...others } = meaning.facets;
     const named = people.filter(({ id }) => person?.flat().includes(id));
-    if (!person || named.some(({ role }) => role !== "manager")) return;
-    const subject = fittingSubject(new Clues({ ...meaning, facets: others }));
-    if (subject === "actions" || !(subject || clues.has("ask:fix"))) return;
     const theirs = named.map(({ storeIds }) =>
       stores.flatMap(({ id }) => (storeIds.includes(id) ? id : [])),
     );
+    if (person && clues.has("hisStores"))
+      return theirs.flat().length > 0 ? { facets: { ...others, store: theirs } } : notFollowed();
+    if (!person || named.some(({ role }) => role !== "manager")) return;
+    const subject = fittingSubject(new Clues({ ...meaning, facets: others }));
+    if (subject === "actions" || !(subject || clues.has("ask:fix", "ask:how", "compare"))) return;
     // Whoever manages several stores also inspects them.
     const inspects =
       (subject === "inspections" || subject === "items") && theirs.some(({ length }) => length > 1);

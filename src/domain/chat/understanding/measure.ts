@@ -4,6 +4,7 @@ import { isEqual } from "es-toolkit/predicate";
 import type { ChatSources } from "../chatSources";
 import { askBack, notFollowed, notRecorded } from "../declined";
 import {
+  hasCondition,
   isDuty,
   isGood,
   isTested,
@@ -17,7 +18,7 @@ import { lastDays } from "../reading/periods";
 import { asksHowLong, frameActions } from "./actionFrames";
 import type { Clues } from "./clues";
 import { datesOf, type Dates, type Horizon } from "./dates";
-import { withImplied } from "./implied";
+import { asksWhatIsLeft, withImplied } from "./implied";
 import { conditionsOf } from "./subjects";
 import { thresholds } from "./thresholds";
 
@@ -56,6 +57,9 @@ function statOf(measure: Measure, clues: Clues): Stat {
       clues.contrasts().length === 0;
     const isExtreme = clues.all("order").some((order) => EXTREMES.includes(order));
     if (MEASURED[subject] && isOfOne && isExtreme && !clues.has("vague")) return "mean";
+    // Five weekdays hold more of anything than a weekend does.
+    const isUneven = uniqBy(measure.facets.weekday ?? [], ({ length }) => length).length > 1;
+    if (isUneven && !clues.has("stat:count")) return "rate";
     const isMerit = conditions.length > 0 && conditions.every(isGood);
     const isJudged =
       clues.hasAny("order", "change") ||
@@ -115,11 +119,12 @@ function meansLatest(measure: Measure, clues: Clues, dates: Dates): boolean {
     );
   }
   if (subject !== "readings") return false;
-  // "Is the walk-in in range?"
+  // "Is the walk-in in range?", "are the freezers OK?"
   const isOfNow =
-    clues.has("present") &&
+    (isTested(measure)
+      ? clues.has("present")
+      : clues.has("ask:whether") && clues.has("ask:how") && !clues.has("past", "perfect")) &&
     isPlain &&
-    isTested(measure) &&
     clues.touches("equipment", "piece") &&
     !clues.has("always", "repeat");
   if (clues.take("now") || isOfNow) return true;
@@ -152,7 +157,7 @@ export function measureOf(
   const { dates, ...framing } =
     subject === "actions"
       ? frameActions(said, clues, horizon)
-      : { dates: datesOf(clues, horizon), conditions: withImplied(subject, said, clues) };
+      : { dates: datesOf(clues, horizon), conditions: withImplied(subject, said, clues, horizon) };
   const { bounds, having, stat } = thresholds(subject, clues, sources.unit);
   const { facets, except } = clues.meaning;
   if (except.grade || (subject === "inspections" && except.category && !clues.has("by:category")))
@@ -172,6 +177,11 @@ export function measureOf(
     !clues.has("ask:who", "by:store", "ask:fix")
   )
     measure.facets.person = [[sources.askerId]];
+
+  const mayMeanLogs =
+    subject === "actions" && !clues.hasAny("noun") && !clues.touches("person") && said.length < 2;
+  if (mayMeanLogs && hasCondition(said, "overdue")) measure.orLogs = "overdue";
+  else if (mayMeanLogs && dates.given && asksWhatIsLeft(clues, horizon)) measure.orLogs = "toDo";
 
   if (meansLatest(measure, clues, dates)) {
     const isOfVisits =

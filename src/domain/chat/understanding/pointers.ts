@@ -1,27 +1,16 @@
-import { union, without } from "es-toolkit/array";
+import { compact, union, without } from "es-toolkit/array";
 import { pick } from "es-toolkit/object";
 import { isEqual } from "es-toolkit/predicate";
 import { daysBetween } from "../../calendar";
 import { askBack, notFollowed } from "../declined";
 import { dimensionsOf, isTime, type Facets } from "../query";
-import { emptyMeaning, isOf, type Mark, type Meaning } from "../reading/meaning";
-import { whole } from "../reading/periods";
+import { isOf, type Mark, type Meaning } from "../reading/meaning";
+import { since, whole } from "../reading/periods";
 import { Clues } from "./clues";
 import { USUAL_DAYS } from "./dates";
 import { namesTopic, over } from "./merging";
 import { fittingSubject } from "./subjects";
 import type { Thread } from "./thread";
-
-const OF_A_RECORD: Mark[] = [
-  "ask:when",
-  "ask:who",
-  "ask:which",
-  "by:store",
-  "refer:thing",
-  "past",
-  "did",
-  "also",
-];
 
 const adding = (meaning: Meaning, facets: Facets, ...marks: Mark[]): Meaning => ({
   ...meaning,
@@ -64,6 +53,7 @@ function withPair(meaning: Meaning, { listed = [], focus, meaning: earlier }: Th
     !clues.has("peers", "chain", "before", "noun:target");
   const namesOthers =
     meaning.periods.length + clues.contrasts().length > 0 ||
+    (clues.has("refer:thing") && clues.dimensions().length > 0) ||
     clues.all("by").some((each) => each !== by);
   return isOfBoth && !namesOthers
     ? adding(meaning, { [by]: listed.flatMap((each) => each[by] ?? []) }, "also")
@@ -71,12 +61,16 @@ function withPair(meaning: Meaning, { listed = [], focus, meaning: earlier }: Th
 }
 
 /** "That day" and "the same period". One that points to nothing stays unused, and so declines. */
-function withDates(meaning: Meaning, { focus, otherPeriod, meaning: earlier }: Thread): Meaning {
+function withDates(
+  meaning: Meaning,
+  { focus, otherPeriod, meaning: earlier }: Thread,
+  today: string,
+): Meaning {
   if (meaning.periods.length > 0) return meaning;
   const clues = new Clues(meaning);
   const comparesThem =
     (clues.has("compare", "comparative") || clues.hasAny("change")) &&
-    !clues.has("before", "peers", "change:trend", "ask:who") &&
+    !clues.has("before", "sinceThen", "bothPeriods", "peers", "change:trend", "ask:who") &&
     !namesTopic(meaning) &&
     clues.dimensions().every(isTime);
   if (otherPeriod && comparesThem) {
@@ -92,6 +86,14 @@ function withDates(meaning: Meaning, { focus, otherPeriod, meaning: earlier }: T
       : adding(redated, {}, "also");
   }
   if (meaning.marks.includes("sameDays")) return dated("sameDays", earlier.periods);
+  const then = earlier.periods.at(-1);
+  if (then && clues.has("sinceThen")) {
+    const period = since(then, today);
+    const isOfChange = clues.has("ask:why") || clues.hasAny("change");
+    return dated("sinceThen", (isOfChange && period.ends) || [period]);
+  }
+  const both = compact([otherPeriod, ...earlier.periods]);
+  if (both.length === 2 && clues.has("bothPeriods")) return dated("bothPeriods", both);
   for (const unit of ["day", "week", "month"] as const) {
     const [named, another] = earlier.periods.filter((each) => each.unit === unit);
     const date = (focus[unit] ?? focus.day)?.[0]?.[0] ?? (another ? undefined : named?.from);
@@ -118,33 +120,43 @@ function withBefore(meaning: Meaning, { subject, meaning: earlier }: Thread): Me
   return !lengths || lengths.includes(days) ? meaning : notFollowed();
 }
 
-/** "When was that?" and "who did it?" are answered by the line about the one record. */
-function withRecord(meaning: Meaning, { focus }: Thread): Meaning {
+/** After an inspection, "what did they miss?" is not about checks. */
+function withMissedItems(meaning: Meaning, { subject }: Thread): Meaning {
   const clues = new Clues(meaning);
-  const isBare = isEqual(
-    { ...meaning, marks: without(meaning.marks, ...OF_A_RECORD) },
-    emptyMeaning(),
-  );
-  const isOfIt = focus.day && focus.store && isBare && clues.has("ask:when", "ask:who", "by:store");
-  return isOfIt ? adding(emptyMeaning(), {}, "also") : meaning;
+  const failed: Meaning = { ...meaning, conditions: [{ state: "failed" }] };
+  const isOfItems =
+    (subject === "inspections" || subject === "items") &&
+    isEqual(meaning.conditions, [{ state: "missed", negated: false }]) &&
+    (clues.hasAny("refer") || clues.dimensions().length + meaning.periods.length === 0);
+  return isOfItems && fittingSubject(new Clues(failed)) === "items" ? failed : meaning;
 }
 
 /** "What failed?", after one inspection was picked out. */
-function withVisit(meaning: Meaning, { focus, subject, meaning: earlier }: Thread): Meaning {
+function withVisit(meaning: Meaning, { focus, record, meaning: earlier }: Thread): Meaning {
+  if (record?.subject !== "inspections" || meaning.periods.length > 0) return meaning;
   const clues = new Clues(meaning);
-  const date = focus.day?.[0]?.[0];
-  const isOfIt =
+  const goesWithoutSaying =
+    (focus.day || clues.hasAny("refer")) &&
     (fittingSubject(clues) === "items" || clues.touches("category")) &&
-    meaning.periods.length === 0 &&
-    !clues.touches("store") &&
-    !clues.has("chain", "ever", "repeat", "order:most", "lastVisit");
-  return subject === "inspections" &&
-    date &&
-    focus.store &&
-    isOfIt &&
-    !earlier.marks.includes("lastVisit")
-    ? adding({ ...meaning, periods: [whole("day", date)] }, { store: focus.store })
-    : meaning;
+    !clues.has("chain", "ever", "repeat", "order:most") &&
+    !new Clues(earlier).has("lastVisit", "noun:item");
+  const isOfOthers =
+    clues.touches("store") || clues.has("lastVisit", "compare") || clues.hasAny("change");
+  if (isOfOthers || !(goesWithoutSaying || clues.has("refer:record"))) return meaning;
+  const marks = without(meaning.marks, "refer:record");
+  return adding({ ...meaning, marks, periods: [whole("day", record.range.from)] }, record.facets);
+}
+
+/** "That flag" is among the last answer's records. No query finds again the few that it picked. */
+function withRecords(meaning: Meaning, { listed, record, meaning: earlier }: Thread): Meaning {
+  const [clues, before] = [new Clues(meaning), new Clues(earlier)];
+  const werePicked =
+    before.hasAny("order") && !before.has("lastVisit", "vague", "comparative") && !listed?.length;
+  const isOfATie =
+    !record && clues.has("refer:thing") && clues.has("past") && clues.has("ask:who", "ask:whether");
+  if (werePicked && (isOfATie || (earlier.most && clues.has("refer:records")))) notFollowed();
+  if (werePicked || !clues.has("refer:record")) return meaning;
+  return adding({ ...meaning, marks: without(meaning.marks, "refer:record") }, {}, "refer:records");
 }
 
 /** "Which items?" and "what happened?" ask for what lies behind the last figure. */
@@ -183,13 +195,18 @@ function withDetails(meaning: Meaning, { subject, meaning: earlier }: Thread): M
 }
 
 /** Puts the things themselves in place of words that point into the last answer. */
-export function withPointersResolved(said: Meaning, thread: Thread | null): Meaning {
+export function withPointersResolved(said: Meaning, thread: Thread | null, today: string): Meaning {
   const meaning = withPlace(said, thread?.listed ?? []);
   return thread
-    ? [withPair, withDates, withBefore, withRecord, withVisit, withDetails].reduce(
-        (soFar, resolve) => resolve(soFar, thread),
-        meaning,
-      )
+    ? [
+        withPair,
+        withDates,
+        withBefore,
+        withMissedItems,
+        withDetails,
+        withVisit,
+        withRecords,
+      ].reduce((soFar, resolve) => resolve(soFar, thread, today), meaning)
     : meaning;
 }
 

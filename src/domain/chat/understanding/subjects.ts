@@ -77,10 +77,10 @@ const PROFILES: Record<Subject, Profile> = {
     // "How much chicken do we have?" is not about its checks.
     isMeant: (clues) =>
       clues.has("noun:food") ||
-      (clues.touches("food") &&
+      (clues.touches("food", "dish") &&
         (clues.has("did") || clues.all("noun").length + clues.meaning.conditions.length > 0)),
     nouns: ["food", "check", "temperature", "log", "problem"],
-    dimensions: ["food", "person", "part"],
+    dimensions: ["food", "dish", "person", "part"],
     states: {
       ...{ flagged: "flagged", failed: "flagged", missed: "flagged", passed: "metLimit" },
       ...{ tooWarm: "tooWarm", tooCold: "tooCold", done: null },
@@ -184,7 +184,8 @@ const PROFILES: Record<Subject, Profile> = {
   },
 };
 
-function fits({ nouns, dimensions, states }: Profile, clues: Clues): boolean {
+export function fits(subject: Subject, clues: Clues): boolean {
+  const { nouns, dimensions, states } = PROFILES[subject];
   return (
     clues.all("noun").every((noun) => nouns.includes(noun)) &&
     clues
@@ -198,8 +199,7 @@ const pointedTo = (clues: Clues) =>
   (Object.keys(PROFILES) as Subject[]).filter((each) => PROFILES[each].isMeant(clues));
 
 /** The subject that accounts for every noun, state and dimension. */
-export const fittingSubject = (clues: Clues) =>
-  pointedTo(clues).find((each) => fits(PROFILES[each], clues));
+export const fittingSubject = (clues: Clues) => pointedTo(clues).find((each) => fits(each, clues));
 
 /** Null if none is pointed to. If one is, and none fits, it declines. */
 export function subjectOf(clues: Clues): Subject | null {
@@ -209,7 +209,7 @@ export function subjectOf(clues: Clues): Subject | null {
 
 /** The states that the question names, as the subject's records have them. */
 export function conditionsOf(subject: Subject, clues: Clues): Condition[] {
-  if (!fits(PROFILES[subject], clues)) notFollowed();
+  if (!fits(subject, clues)) notFollowed();
   clues.takeAll("noun");
   return clues.meaning.conditions.flatMap(({ state, negated = false }) => {
     const meant = PROFILES[subject].states[state];

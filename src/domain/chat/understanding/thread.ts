@@ -1,7 +1,7 @@
 import { orderBy, uniq, uniqWith, without } from "es-toolkit/array";
 import { omit } from "es-toolkit/object";
 import { isEqual } from "es-toolkit/predicate";
-import { dimensionsOf, type Facets, type Query, type Subject } from "../query";
+import { dimensionsOf, type Facets, type Query, type RecordQuery, type Subject } from "../query";
 import type { Meaning, Period } from "../reading/meaning";
 import { whole } from "../reading/periods";
 import { Clues } from "./clues";
@@ -15,6 +15,8 @@ export interface Thread {
   focus: Facets;
   /** What "the second one" or "the other one" would mean. */
   listed?: Facets[];
+  /** What "it" or "that inspection" would mean. */
+  record?: RecordQuery;
   /** The dates that "and last month?" moved away from. */
   otherPeriod?: Period;
   /** The answer was a question back. */
@@ -39,11 +41,18 @@ function pairOf(earlier: Thread | null, { facets, marks }: Meaning): Facets[] {
 /** Writes in what the query took for granted, so that a follow-up does not lose it. */
 function speltOut(meaning: Meaning, query: Query): Meaning {
   let marks = [...meaning.marks];
-  const periods = [...meaning.periods];
+  // In "what should I fix tomorrow?", tomorrow is not the records' date.
+  let periods = meaning.periods.filter(
+    ({ from }) => query.form !== "priorities" || from <= query.range.from,
+  );
   if ("subject" in query && query.subject === "items") marks.push("noun:item");
   if ("subject" in query && query.subject === "inspections" && query.latestEach)
     marks = [...without(marks, "now"), "lastVisit"];
   const [named, another] = periods;
+  if (query.form === "change" && !namesTopic(meaning) && query.subject === "inspections")
+    marks.push("noun:score");
+  if (named?.ends && !another && "against" in query && query.range.from === named.ends[1].from)
+    periods = named.ends;
   if (named?.unit && !another && "against" in query && query.range.from > named.to)
     periods.push(whole(named.unit, query.range.from));
   // "Has it always been an A?" does not narrow what follows to the As.
@@ -55,7 +64,7 @@ function speltOut(meaning: Meaning, query: Query): Meaning {
 export function threadAfter(
   earlier: Thread | null,
   { said, meaning, query }: { said: Meaning; meaning: Meaning; query: Query },
-  { focus = {}, listed }: Pick<Partial<Thread>, "focus" | "listed">,
+  { focus = {}, listed, record }: Pick<Partial<Thread>, "focus" | "listed" | "record">,
 ): Thread {
   const clues = new Clues(meaning);
   const isChoice = clues.hasAny("order") && clues.has("ask:which", "ask:who", "by:store");
@@ -76,6 +85,7 @@ export function threadAfter(
     focus: isOfAll ? {} : focus,
     // "And the third one?" is still of the same list.
     listed: said.place === undefined ? ownList : earlier?.listed,
+    record,
     otherPeriod: isRedated ? period : undefined,
   };
 }

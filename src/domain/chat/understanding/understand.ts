@@ -121,10 +121,11 @@ const asksWhatMoved = (clues: Clues) =>
 /** With no subject named, "best", "improving" and "rank" are about inspection scores. */
 function impliedSubject(clues: Clues): Subject | null {
   if (clues.has("ask:fix", "noun:risk", "noun:problem")) return null;
-  if (clues.touches("person"))
-    return clues.has("ask:how", "ask:what", "compare") && !clues.has("by:person", "past")
-      ? "actions"
-      : notFollowed();
+  if (clues.has("by:person")) notFollowed();
+  if (clues.touches("person")) {
+    if (clues.has("ask:how", "compare")) return null;
+    return clues.has("ask:what") && !clues.has("past") ? "actions" : notFollowed();
+  }
   if (asksWhatMoved(clues)) return null;
   if (clues.has("ask:why") && clues.has("order:worst") && !clues.has("comparative")) return null;
   const isJudged =
@@ -164,7 +165,7 @@ function generalQuery(clues: Clues, horizon: Horizon): StoreQuery {
     clues.has("by:store", "ask:who") ||
     clues.contrasts().length > 0 ||
     (clues.has("compare") && clues.has("chain"));
-  const scope = scopeOf(clues, horizon);
+  const scope = safetyOnly ? scopeOf(clues, horizon) : scopeOf(clues, horizon, "person");
   const { range, against = periodBefore(range) } = datesOf(clues, horizon);
   clues.take("noun:safety", "noun:problem", "noun:risk", "compare", "change:any", "now", "ask:who");
   if (clues.take("vague")) clues.takeAll("order");
