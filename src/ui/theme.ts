@@ -52,7 +52,7 @@ export type Tone = keyof typeof TONES;
 
 /** The centred column that screens keep to on a wide display. */
 export const columnClass = (wide = false) =>
-  `w-full self-center ${wide ? "max-w-6xl" : "max-w-3xl"}`;
+  `w-full self-center ${wide ? "max-w-6xl" : "max-w-[50rem]"}`;
 
 /** How many times larger a phone's setting can make text. */
 export const LARGEST_TEXT = 2;
