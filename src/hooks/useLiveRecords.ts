@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 import type { CollectionName, Records } from "@/domain/collections";
 import { AppError } from "@/domain/errors";
+import { afterPaint } from "@/lib/afterPaint";
 import type { RecordQuery } from "@/services/recordQuery";
 import { watchRecords } from "@/services/recordReads";
 import { useWaitingError } from "./useWaitingError";
@@ -23,10 +24,20 @@ export function useLiveRecords<Name extends CollectionName>(query: RecordQuery<N
   useEffect(() => {
     const wanted = JSON.parse(key) as RecordQuery<Name> | null;
     if (!wanted) return;
-    return watchRecords(wanted, {
-      onRecords: (records) => setArrived({ subject, records, error: null }),
-      onError: (error) => setArrived({ subject, records: null, error }),
+    let ended = false;
+    let stop = () => {};
+    // A new query first searches all that Firestore holds in memory, which would hold up the screen.
+    afterPaint(() => {
+      if (ended) return;
+      stop = watchRecords(wanted, {
+        onRecords: (records) => setArrived({ subject, records, error: null }),
+        onError: (error) => setArrived({ subject, records: null, error }),
+      });
     });
+    return () => {
+      ended = true;
+      stop();
+    };
   }, [key, subject]);
 
   const current = arrived?.subject === subject ? arrived : null;
