@@ -35,6 +35,8 @@ const WORDINGS = {
   "what is Riverside doing right that Harbor isn't": "compare Riverside and Harbor",
   "who closed Riverside last night": "who finished the closing checklist at Riverside yesterday",
   "is Elm's walk-in ok": "Elm's walk-in temperature now",
+  "has Elm done its 2pm checks": "did Elm do its 2pm checks today",
+  "why is Union stuck at a C": "why is Union's score low",
   "lakveiw score": "Lakeview score",
 };
 
@@ -74,6 +76,12 @@ const FOLLOW_UPS = {
     "why did Lakeview's score change from May to June",
   "Harbor's score in May > what dragged it down since then":
     "why did Harbor's score fall from May to July",
+  "rank stores > now by logs on time": "rank stores by logs on time",
+  "flags in June vs May > which store moved most":
+    "which store's flags moved most from May to June",
+  "Union's weakest category > which items are behind that": "why did Union fail speed items",
+  "are we hitting the window target > which stores aren't":
+    "which stores are over the window target",
   "which store should I visit tomorrow > why": "why is Harbor at risk",
   "who manages Midway > how is her store doing": "how is Midway doing",
   "missed closings in June > which store missed the most": "who missed the most closings in June",
@@ -120,6 +128,8 @@ test.each([
   "oldest overdue action > who raised it",
   "longest drive thru wait yesterday > was that over target",
   "flags on those 3 days",
+  "any signals at Union > who",
+  "any flags today > is there an action for it",
   "which categories had no inspections",
 ])("“%s” is declined, since the nearest figure answers something else", async (turns) => {
   expect((await answerTo(turns)).outcome).toBe("declined");
@@ -132,6 +142,9 @@ test.each(
     "oldest overdue action > has it been acknowledged": /0 of 1 open action is acknowledged/,
     "Riverside's average freezer temp last week > in celsius": /−21.1 °C over 21 readings/,
     "what's due today at Elm": /2 open actions due.* 6 of 14 checks and checklists still to do/,
+    "what's left on Elm's opening checklist": /\(“Preheat .*”, “Stock .*” and “Ready .*” left\)/,
+    "has Harbor done closing": /Closing checklist, due later/,
+    "top 3 failed items at Harbor this month": /\nAnd 6 more, level with the last/,
     "actions due by tomorrow": /: 13 open actions due/,
     "was any fried chicken undercooked": /Jul 13 at 11:29: Fried chicken \(Poultry\) 158 °F/,
     "Chicago stores' score": /^Lakeview, Midway Plaza and Union Square: .*84.0%.*\n.*no city/,

@@ -218,6 +218,8 @@ export async function groupsAnswer(asked: GroupsQuery, desk: Desk): Promise<Answ
   const isSingledOut = winner && (next ? first && winner.tally.value !== next.tally.value : true);
   const focus = spotlight ?? (isSingledOut && (most ?? 1) === 1 ? winner.keys : undefined);
   const shown = most ?? (first ? RANKED : DAYS_LISTED);
+  const cutAt = worthListing.slice(0, shown).at(-1)?.tally.value;
+  const tied = most ? ranked.slice(most).filter(({ tally }) => tally.value === cutAt).length : 0;
   const several =
     (matched || most) && by === "store" && worthListing.length > 0
       ? { store: worthListing.map(({ keys }) => keys) }
@@ -235,6 +237,7 @@ export async function groupsAnswer(asked: GroupsQuery, desk: Desk): Promise<Answ
         most: shown,
         layout: first ? "numbered" : "bullets",
       }),
+      paragraph(tied > 0 && remark(say`And ${grouped(tied)} more, level with the last.`)),
       paragraph(headlines.length > 0 && overall, extremeRecord(total, query)),
     ],
   };

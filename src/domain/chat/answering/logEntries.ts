@@ -1,7 +1,7 @@
 import { groupBy } from "es-toolkit/array";
 import { dateText, localClock, localDate } from "../../calendar";
-import { CHECKLIST_NAMES } from "../../checklist";
-import { data, link, person, say, type Phrase } from "../../coach/phrase";
+import { CHECKLIST_NAMES, type ChecklistLog } from "../../checklist";
+import { data, link, listed, person, say, type Phrase } from "../../coach/phrase";
 import { dueOn, dutyStatus, type Duty } from "../../dueLogs";
 import { countDuties, tallyDuties, type DutyCounts } from "../../reports/dutyTally";
 import { datesIn } from "../../reports/period";
@@ -19,6 +19,7 @@ import { foodReadingEntries } from "./foodEntries";
 /** A store-day holds about ten duties. */
 const MOST_DUTY_DAYS = MOST_RECORDS / 10;
 
+const LINES_NAMED = 5;
 const OUTCOMES = {
   upcoming: "due later",
   due: "due now",
@@ -99,12 +100,19 @@ type DutyDetails = Pick<Entry, "id" | "date" | "keys"> & {
 function dutyEntry(
   duty: Duty,
   { store, title, path, ...details }: DutyDetails,
-  { conditions }: Measure,
+  { conditions, facets, range }: Measure,
   now: number,
 ): Entry[] {
   const status = dutyStatus(duty, now);
   const isAhead = status === "upcoming" || status === "due";
-  if (isAhead && !hasCondition(conditions, "toDo")) return [];
+  // "Has Elm done its closing today?" is owed a "not yet".
+  const isNamed = (facets.checklist ?? facets.round) && range.from === range.to;
+  if (
+    isAhead &&
+    !hasCondition(conditions, "toDo") &&
+    !(isNamed && hasCondition(conditions, "done"))
+  )
+    return [];
   const { date, keys } = details;
   const outcome = OUTCOMES[status];
   function line() {
@@ -124,6 +132,14 @@ function dutyEntry(
       record: { at: duty.doneAt ?? duty.dueAt, path, line },
     },
   ];
+}
+
+function untickedText({ items }: ChecklistLog): Phrase {
+  const left = items.filter(({ done }) => !done);
+  if (left.length === 0 || left.length === items.length) return [];
+  return left.length > LINES_NAMED
+    ? say` (${left.length} lines left)`
+    : say` (${listed(left.map(({ text }) => say`“${data(text)}”`))} left)`;
 }
 
 /** Every check and checklist that has fallen due, as the Logs tab works them out. */
@@ -167,7 +183,7 @@ export async function dutyEntries(measure: Measure, desk: Desk): Promise<Entry[]
     const ofLists = checklists.flatMap(({ log, required, ...duty }) => {
       const keys = { checklist: log.kind, person: log.completedBy ?? undefined };
       const path = `/stores/${store.id}/checklists/${date}/${log.kind}`;
-      const title = say`${CHECKLIST_NAMES[log.kind]} checklist`;
+      const title = say`${CHECKLIST_NAMES[log.kind]} checklist${untickedText(log)}`;
       return required
         ? dutyEntry(duty, { id: log.id, store, date, keys, path, title }, measure, now)
         : [];

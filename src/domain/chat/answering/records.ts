@@ -6,7 +6,7 @@ import { say, strong } from "../../coach/phrase";
 import { secondsText } from "../../timing";
 import { counted } from "../../wording";
 import { notRecorded } from "../declined";
-import { isTested, type Measure, type MeasureQuery, type RecordQuery } from "../query";
+import { isDuty, isTested, type Measure, type MeasureQuery, type RecordQuery } from "../query";
 import { lastDays } from "../reading/periods";
 import { listOfFirst, onlyRecord, paragraph, type Answer } from "./answer";
 import type { Desk } from "./desk";
@@ -68,7 +68,9 @@ async function companion(measure: Measure, { entries }: Tally, desk: Desk): Prom
       { ...measure, subject: "readings", conditions: [{ state: "flagged", negated: true }] },
       desk,
     );
-  if (subject === "signals") return remark(say`A signal is a reason to look, and proves nothing.`);
+  if (isDuty(subject) && entries.length === 0 && !facets.person) return remark(say`None fell due.`);
+  if (subject === "signals")
+    return remark(say`A signal is a reason to look. It proves nothing, and names no person.`);
   if (subject !== "timings" || !facets.lane) return null;
   const target = (await desk.sources.targets()).find(
     ({ lane }) => lane === facets.lane?.flat().join(),
@@ -96,7 +98,9 @@ export async function figureAnswer(asked: Measure, desk: Desk): Promise<Answer> 
     return groupsAnswer({ ...query, form: "groups", by: "equipment" }, desk);
   const tally = tallyOf(entries, query);
   // "Did they pass their last inspection?" is owed that inspection either way.
-  const examples = query.latestEach && query.subject !== "items" ? entries : tally.matching;
+  const isOfOneDay = isDuty(query.subject) && query.range.from === query.range.to;
+  const isOwed = isOfOneDay || (query.latestEach && query.subject !== "items");
+  const examples = isOwed && entries.length <= EXAMPLES ? entries : tally.matching;
   const isFew = examples.length <= EXAMPLES && examples.every(({ record }) => record);
   return {
     ranges: rangesOf(query),

@@ -83,7 +83,7 @@ const FIGURES: Entry[] = [
 
 const ORDERS: Entry[] = [
   [
-    "best, first place, strongest, top (performing|performer|performers|scoring|rated), lead(er|s|ing), winning, number 1, star",
+    "best, first place, strongest, top (performing|performer|performers|scoring|rated), lead(er|s|ing), winning, number 1, star, (needs|deserves) (a shout out|a shoutout|recognition|praise)",
     "order:best",
   ],
   [

@@ -62,6 +62,11 @@ const RULES: Rule[] = [
     isOf(tag, "noun") && /^(that|this)$/.test(before) && ONE_RECORD.test(text)
       ? [tag, "refer:record"]
       : undefined,
+  // No query picks out the actions "for it".
+  ({ tag, before }, { behind }) =>
+    tag === "refer:thing" && before === "for" && behind.some((each) => each.tag === "noun:action")
+      ? notFollowed()
+      : undefined,
   // "Chicken deliveries" are not poultry checks and deliveries.
   (here, { ahead: [next] }) => {
     const kindOf = (tag?: Tag) => holds(tag, "facet") && tag.facet === "food" && tag.values;
@@ -230,6 +235,7 @@ const RULES: Rule[] = [
     if (text === "without" && holds(next?.tag, "facet") && next.tag.facet === "store")
       return ["except"];
     if (tag !== "not") return;
+    if (!next) return ["none", "didNot"];
     if (holds(next?.tag, "facet") && /^(at|in|on|for|during|from|by)$/.test(after))
       return ["except"];
     // "at dinner, not lunch"

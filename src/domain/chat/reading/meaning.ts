@@ -71,6 +71,7 @@ export const HINTS = [
   "perfect",
   "did",
   "iDid",
+  "didNot",
   "should",
   "weHave",
   "wereThere",

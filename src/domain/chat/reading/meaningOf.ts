@@ -8,6 +8,8 @@ import { emptyMeaning, holds, isOf, type Meaning } from "./meaning";
 import { isStrange, type Token } from "./tokens";
 
 const LONGEST_LIST = 25;
+const DONE_YET =
+  /^ha(s|ve) (?!.*\b(been|ever|always|lately|recently)\b).* (done|finished|completed) .*(check|round|opening|closing)/;
 
 /** A bare number can only be the length of a list: "worst 3", "3 slowest", "which 2 stores". */
 function listLength(number: number, here: Placed, last?: Placed, next?: Placed): number {
@@ -36,7 +38,7 @@ export function meaningOf(tokens: readonly Token[], sources: ChatSources): Meani
   if (tokens.some(({ text }) => text === "just" || text === "only")) marks.push("only");
   if (/^(and|but|just|only|then)$/.test(opener)) marks.push("also");
   if (/^(is|are|was|were|do|does|did|has|have|any)\b/.test(opener)) marks.push("ask:whether");
-  if (opener === "on" && !placed.some(({ tag }) => isOf(tag, "ask") || isOf(tag, "stat")))
+  if (/^(on|by)$/.test(opener) && !placed.some(({ tag }) => isOf(tag, "ask") || isOf(tag, "stat")))
     marks.push("also");
   if (opener === "is") marks.push("present");
   const text = tokens.map((token) => token.text).join(" ");
@@ -77,5 +79,6 @@ export function meaningOf(tokens: readonly Token[], sources: ChatSources): Meani
     } else if (typeof tag === "string" && tag !== "except" && tag !== "or") marks.push(tag);
   }
   if (excepting === "next") notFollowed();
+  if (DONE_YET.test(text) && meaning.periods.length === 0) marks.push("now");
   return { ...meaning, marks: uniq(marks), conditions: uniqWith(meaning.conditions, isEqual) };
 }

@@ -64,13 +64,16 @@ export function storeAndPeopleNames({ org, stores, people }: ChatSources): Phras
       ...bare,
       ...phrasesOf(`(store|location|number|store number) (${typed}|${short})`),
     ];
+    const landmarks = wordsOf(name).filter((word) => /^(plaza|square|mall)$/.test(word));
     return [
       ...namings("store", id, name),
-      ...[...codes, wordsOf(name).join("")].map((phrase): Naming => ({
-        phrase,
-        facet: "store",
-        id,
-      })),
+      ...[...codes, ...landmarks.map((word) => `the ${word}`), wordsOf(name).join("")].map(
+        (phrase): Naming => ({
+          phrase,
+          facet: "store",
+          id,
+        }),
+      ),
     ];
   });
   const ofPeople = people.flatMap(({ id, displayName }) => {
@@ -86,7 +89,8 @@ export function storeAndPeopleNames({ org, stores, people }: ChatSources): Phras
   const ofChain: [string, Tag[]][] = chainName.some(isTelling)
     ? [[chainName.join(" "), ["chain"]]]
     : [];
-  return new Map([...zoneNames(stores), ...ofChain, ...indexed([...ofStores, ...ofPeople])]);
+  const here: [string, Tag[]] = ["here", stores.length > 1 ? ["refer:place"] : []];
+  return new Map([here, ...zoneNames(stores), ...ofChain, ...indexed([...ofStores, ...ofPeople])]);
 }
 
 /** Equipment goes by its name, which stands for that piece in every store. */

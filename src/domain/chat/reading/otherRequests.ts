@@ -9,7 +9,7 @@ const COMMANDS = [
 const DEFINITIONS = [
   /^what (?:is an? |counts? as |makes an? )/,
   /^what is (?:on|in) (?:the|our) (?:\w+ )?(?:checklist|inspection)$/,
-  /^what (?:is|gets?|got|was|keeps) (?:\w+ ){1,2}(?:on|from) .*\bchecklists?\b/,
+  /^what (?:is|gets?|got|was|keeps) (?!left )(?:\w+ ){1,2}(?:on|from) .*\bchecklists?\b/,
   /^(?:what|which) (?:are the critical items|items are critical)$/,
   /\bneeds? (?:for|to (?:get|pass|score))\b/,
 ];

@@ -276,7 +276,7 @@ const FOOD: Entry[] = [
   [`food (${TEMP} |)(check|checks|probe|probes)`, "noun:food"],
   [`food ${TEMP}(s|)`, "noun:food", "noun:temperature"],
   [
-    "food flag(s|ged), flagged food, food (fail|failed|out of range|out of temp)",
+    "food flag(s|ged), flagged food, rejected, food (fail|failed|out of range|out of temp)",
     "noun:food",
     is("flagged"),
   ],

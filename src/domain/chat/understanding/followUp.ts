@@ -58,6 +58,11 @@ function followsOn(clues: Clues, thread: Thread): boolean {
         : !asks)
     );
   }
+  const isAmongThem =
+    clues.has("by:store") &&
+    thread.meaning.marks.includes("by:store") &&
+    clues.hasAny("change") &&
+    thread.subject;
   const standsAlone =
     clues.has("ask:fix", "ask:manager", "ask:staff", "ask:help") ||
     (clues.has("ask:how") && !clues.has("compare")) ||
@@ -66,7 +71,7 @@ function followsOn(clues: Clues, thread: Thread): boolean {
       !isEqual(meaning.facets.store, thread.focus.store)) ||
     clues.contrasts().length > 0 ||
     (clues.has("ask:who") && clues.has("order:best", "order:worst") && !thread.subject) ||
-    (clues.touches("store") && (clues.hasAny("change") || clues.has("rank"))) ||
+    (clues.touches("store") && (clues.hasAny("change") || clues.has("rank")) && !isAmongThem) ||
     (clues.hasAny("by") && clues.hasAny("order") && !namesTopic(thread.meaning)) ||
     clues.has("weHave");
   return !standsAlone;
@@ -76,7 +81,7 @@ function followsOn(clues: Clues, thread: Thread): boolean {
 function withNewTopic(
   earlier: Meaning,
   later: Meaning,
-  { subject, focus }: Thread,
+  { subject, focus, record }: Thread,
   keepsShape: boolean,
 ) {
   const clues = new Clues(later);
@@ -84,7 +89,9 @@ function withNewTopic(
   const isKin =
     next && subject ? (KIN[next] ?? next) === (KIN[subject] ?? subject) : clues.has("noun:target");
   // "Was an action raised?" asks about one record's actions, which no query picks out.
-  if (focus.day && next === "actions" && clues.has("raised", "past", "refer:thing")) notFollowed();
+  const isOfOne =
+    (focus.day && clues.has("raised", "past")) || (record && clues.has("refer:thing"));
+  if (isOfOne && next === "actions") notFollowed();
   const kept: Dimension[] = isKin || clues.has("also", "refer:person") ? ["person"] : [];
   if (clues.has("refer:thing")) kept.push("item", "equipment");
   if (isKin && !clues.has("refer:place"))
@@ -157,6 +164,10 @@ function inSameScope(clues: Clues, thread: Thread, today: string): Meaning[] {
 
 function followUpReadings(clues: Clues, thread: Thread, today: string): Meaning[] {
   const { meaning } = clues;
+  if (thread.subject === "signals" && clues.has("ask:who") && !namesTopic(meaning))
+    throw new Declined(
+      "I can’t answer that: a signal names no person. Open one to see its records.",
+    );
   const earlier = carriedOver(thread, clues);
   if (clues.has("refer:person") && !earlier.facets.person) requireReferents(meaning);
   const later = joined(earlier, meaning, today);
@@ -188,7 +199,7 @@ function followUpReadings(clues: Clues, thread: Thread, today: string): Meaning[
   // "Which store is fastest?" makes sense by itself after a question about flags.
   if (!namesTopic(meaning))
     return clues.hasAny("order") && clues.has("by:store", "ask:who")
-      ? [sameTopic, meaning]
+      ? [sameTopic, { ...meaning, periods: sameTopic.periods }]
       : [sameTopic];
   if (clues.has("refer:records")) return [sameTopic];
   if (fittingSubject(clues) === "items" && thread.subject !== "items") return newTopic;

@@ -28,6 +28,7 @@ function isPersonal(measure: Measure, clues: Clues): boolean {
   if (isDuty(subject))
     return (
       subject !== "logs" &&
+      !clues.has("none") &&
       stat === "count" &&
       conditions.length > 0 &&
       conditions.every(

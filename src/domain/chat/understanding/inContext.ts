@@ -139,7 +139,7 @@ const RULES: Rule[] = [
     // Whoever manages several stores also inspects them.
     const inspects =
       (subject === "inspections" || subject === "items") && theirs.some(({ length }) => length > 1);
-    const isAuthor = (clues.has("did") || clues.says("done")) && subject && !isDuty(subject);
+    const isAuthor = (clues.has("did") || clues.says("done")) && !(subject && isDuty(subject));
     if (inspects || isAuthor) return;
     const isTheirs = others.store?.flat().every((id) => theirs.flat().includes(id));
     return { facets: isTheirs ? others : { ...others, store: theirs } };

@@ -4,7 +4,7 @@ import { isEqual } from "es-toolkit/predicate";
 import { daysBetween } from "../../calendar";
 import { askBack, notFollowed } from "../declined";
 import { dimensionsOf, isTime, type Facets } from "../query";
-import { isOf, type Mark, type Meaning } from "../reading/meaning";
+import { isOf, type Mark, type Meaning, type SaidState } from "../reading/meaning";
 import { since, whole } from "../reading/periods";
 import { Clues } from "./clues";
 import { USUAL_DAYS } from "./dates";
@@ -53,7 +53,9 @@ function withPair(meaning: Meaning, { listed = [], focus, meaning: earlier }: Th
     !clues.has("peers", "chain", "before", "noun:target");
   const namesOthers =
     meaning.periods.length + clues.contrasts().length > 0 ||
-    (clues.has("refer:thing") && clues.dimensions().length > 0) ||
+    (clues.has("compare") &&
+      !clues.has("refer:records", "refer:place") &&
+      dimensionsOf(meaning.facets).length > 0) ||
     clues.all("by").some((each) => each !== by);
   return isOfBoth && !namesOthers
     ? adding(meaning, { [by]: listed.flatMap((each) => each[by] ?? []) }, "also")
@@ -93,7 +95,13 @@ function withDates(
     return dated("sinceThen", (isOfChange && period.ends) || [period]);
   }
   const both = compact([otherPeriod, ...earlier.periods]);
-  if (both.length === 2 && clues.has("bothPeriods")) return dated("bothPeriods", both);
+  // After June and May, "which store moved most?" is between them.
+  const isOfMoves =
+    clues.hasAny("change") &&
+    (clues.hasAny("by") || clues.has("ask:who")) &&
+    !clues.has("change:trend", "before", "lastVisit", "each");
+  if (both.length === 2 && (isOfMoves || clues.has("bothPeriods")))
+    return dated("bothPeriods", both);
   for (const unit of ["day", "week", "month"] as const) {
     const [named, another] = earlier.periods.filter((each) => each.unit === unit);
     const date = (focus[unit] ?? focus.day)?.[0]?.[0] ?? (another ? undefined : named?.from);
@@ -118,6 +126,18 @@ function withBefore(meaning: Meaning, { subject, meaning: earlier }: Thread): Me
   const [period] = earlier.periods;
   const days = period ? daysBetween(period.from, period.to) + 1 : USUAL_DAYS;
   return !lengths || lengths.includes(days) ? meaning : notFollowed();
+}
+
+const MERITS: SaidState[] = ["done", "onTime", "passed", "compliant", "acknowledged", "verified"];
+
+/** After "who finished?", "who didn't?" is whoever left one unfinished, and not whoever did none. */
+function withOpposite(meaning: Meaning, { meaning: earlier }: Thread): Meaning {
+  const [test, another] = earlier.conditions;
+  if (!meaning.marks.includes("didNot") || namesTopic(meaning)) return meaning;
+  if (another || earlier.bounds.length > 0 || earlier.marks.includes("none")) notFollowed();
+  if (!test || MERITS.includes(test.state) === Boolean(test.negated)) return meaning;
+  const conditions = [{ ...test, negated: !test.negated }];
+  return { ...meaning, conditions, marks: [...without(meaning.marks, "none"), "also"] };
 }
 
 /** After an inspection, "what did they miss?" is not about checks. */
@@ -202,6 +222,7 @@ export function withPointersResolved(said: Meaning, thread: Thread | null, today
         withPair,
         withDates,
         withBefore,
+        withOpposite,
         withMissedItems,
         withDetails,
         withVisit,
