@@ -16,7 +16,7 @@ export default defineConfig({
     ...PHONE,
     baseURL: `http://${HOST}:${TEST_PORTS.web}`,
     actionTimeout: 90_000,
-    launchOptions: launchOptions(),
+    launchOptions: launchOptions("--disable-gpu"),
     screenshot: "only-on-failure",
   },
 });

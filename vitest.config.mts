@@ -1,10 +1,12 @@
 import { fileURLToPath } from "node:url";
 import { defineConfig } from "vitest/config";
 
-const suite = (name: string, emulated: boolean) => ({
+const suite = (name: string, { emulated = true, isolate = true } = {}) => ({
   extends: true as const,
   test: {
     name,
+    isolate,
+    restoreMocks: !isolate,
     include: [`test/${name}/**/*.test.ts`],
     ...(emulated && {
       globalSetup: "test/support/emulatorSetup.ts",
@@ -22,10 +24,11 @@ export default defineConfig({
     hookTimeout: 120_000,
     expect: { requireAssertions: true, poll: { timeout: 60_000, interval: 100 } },
     projects: [
-      suite("unit", false),
-      suite("rules", true),
-      suite("functions", true),
-      suite("faults", true),
+      suite("unit", { emulated: false }),
+      suite("rules"),
+      // Loading the server and both SDKs again for each file would take a fifth of the time.
+      suite("functions", { isolate: false }),
+      suite("faults"),
     ],
   },
 });

@@ -1,7 +1,17 @@
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
-import { context } from "esbuild";
+import { context, type BuildResult } from "esbuild";
 import { HOST, PROJECT_ID, type Ports } from "../ports";
 import { ROOT } from "./settings";
+
+/** Every emulator of this checkout reloads its functions when the bundle is written. */
+function writeChanges({ outputFiles = [] }: BuildResult): void {
+  for (const { path: file, text } of outputFiles) {
+    if (existsSync(file) && readFileSync(file, "utf8") === text) continue;
+    mkdirSync(path.dirname(file), { recursive: true });
+    writeFileSync(file, text);
+  }
+}
 
 /** Bundles the dev functions and, if asked, again at each change. Returns how to stop. */
 export async function bundleDevFunctions(watch: boolean): Promise<() => Promise<void>> {
@@ -11,6 +21,8 @@ export async function bundleDevFunctions(watch: boolean): Promise<() => Promise<
     bundle: true,
     platform: "node",
     external: ["firebase-admin", "firebase-functions"],
+    write: false,
+    plugins: [{ name: "write-changes", setup: (build) => build.onEnd(writeChanges) }],
   });
   await bundler.rebuild();
   if (watch) await bundler.watch();

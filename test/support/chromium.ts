@@ -9,7 +9,7 @@ const UNWANTED_FEATURES = [
   ...["AvoidCorsURLLoaderRestartOnRedirect", "HttpsUpgrades", "NetworkTimeServiceQuerying"],
 ];
 
-export const launchOptions = () => ({
+export const launchOptions = (...args) => ({
   executablePath: findChromium(),
   args: [
     "--disable-background-networking",
@@ -17,6 +17,7 @@ export const launchOptions = () => ({
     "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost",
     `--disable-features=${UNWANTED_FEATURES}`,
     "--use-fake-device-for-media-stream",
+    ...args,
   ],
 });
 

@@ -1,17 +1,15 @@
 import { randomUUID } from "node:crypto";
-import { deleteApp, getApps, initializeApp } from "firebase/app";
+import { initializeApp } from "firebase/app";
 import { getAuth, signInWithEmailAndPassword } from "firebase/auth";
 import { doc, getFirestore, setLogLevel, writeBatch } from "firebase/firestore";
 import * as lite from "firebase/firestore/lite";
 import { getFunctions, httpsCallable } from "firebase/functions";
-import { afterAll } from "vitest";
 import { EMULATOR_OPTIONS, pointAtEmulators } from "../../dev/emulatorClient";
 import { HOST } from "../../dev/ports";
 import { TEST_PORTS } from "../../dev/runner/settings";
 import { PASSWORD } from "./chain";
 
 setLogLevel("silent");
-afterAll(() => Promise.all(getApps().map(deleteApp)));
 
 /** The real client SDK, signed in as this person, or signed out without one. */
 export async function clientFor(person?) {
