@@ -211,9 +211,10 @@ export async function groupsAnswer(asked: GroupsQuery, desk: Desk): Promise<Answ
   const headlines = [matched, leader].flatMap((says) => (says ? factOf(says, query, total) : []));
 
   const isLong = groups.length > RANKED && stat === "count" && first === "highest";
-  const worthListing = isEmpty
-    ? []
-    : ranked.filter(({ tally }) => !isLong || tally.hits > 0).slice(0, most);
+  const worthListing =
+    isEmpty && !query.facets[by]
+      ? []
+      : ranked.filter(({ tally }) => !isLong || tally.hits > 0).slice(0, most);
   const [winner, next] = ranked.slice(query.runnerUp ? 1 : 0);
   const isSingledOut = winner && (next ? first && winner.tally.value !== next.tally.value : true);
   const focus = spotlight ?? (isSingledOut && (most ?? 1) === 1 ? winner.keys : undefined);

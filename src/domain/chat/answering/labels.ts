@@ -174,6 +174,7 @@ export function narrowings(measure: Measure, desk: Desk, apartFrom?: Dimension):
   const told = (named: Scope["facets"], before: string) =>
     dimensionsOf(named)
       .filter((each) => each !== "store" && (before || each !== apartFrom))
+      .filter((each) => each !== "weekday" || named[each]?.flat().length !== WEEKDAYS.length)
       .map(
         (each) =>
           say`${before}${each === "person" ? whose : ""}${namesOf(each, named[each]?.flat() ?? [], measure, desk)}`,

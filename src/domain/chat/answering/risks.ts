@@ -56,7 +56,7 @@ export async function riskAnswer(
     leader &&
     report.stores.length > 1 &&
     remark(
-      say`${counted(risks.length, "store is", "stores are")} at some risk, ${high} at high risk, and ${clear.length} at none. From the ${first} risk:`,
+      say`${counted(risks.length, "store is", "stores are")} at some risk (${high} at high risk), and ${clear.length} at none. From the ${first} risk:`,
     );
   const factFor = (each: (typeof ordered)[number]) =>
     "reasons" in each

@@ -186,7 +186,7 @@ const CHANGES: Entry[] = [
   ],
   ["the day (before|prior)( that|)", "before", "dayBefore"],
   ["the (week|7 days) (before|prior)( that|)", "before", "weekBefore"],
-  ["the (month|30 days) (before|prior)( that|)", "before", "monthBefore"],
+  ["the (month|30 days|30) (before|prior)( that|)", "before", "monthBefore"],
   ["week (over|on) week, week (by|to) week, weekly", "by:week", "each"],
   ["month (over|on) month, month (by|to) month, monthly", "by:month", "each"],
   ["day (by|to) day, daily, by date", "by:day", "each"],

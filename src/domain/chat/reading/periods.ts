@@ -32,6 +32,7 @@ const DAYS_IN: Record<CalendarUnit, number> = {
 const MONTHS_IN = { month: 1, quarter: 3, year: 12 };
 
 const unitOf = (word = "") => (word === "d" ? "day" : word.replace(/s$/, "")) as CalendarUnit;
+const isWeekend = (date: string) => [6, 0].includes(weekdayOf(date));
 const placeIn = (names: string[], word = "") => names.findIndex((name) => name.startsWith(word));
 
 /** The whole day, week (from Monday), month, quarter or year around a date, or some before it. */
@@ -111,7 +112,7 @@ const READERS: [string, Reader][] = [
     "(?:(?:this |the )?(?:past|last)|this|the) weekend",
     ([text], today) => {
       const recurs = !/past|last/.test(text ?? "");
-      const isOn = recurs && [6, 0].includes(weekdayOf(today));
+      const isOn = recurs && isWeekend(today);
       return { ...lastDays(2, whole("week", today, isOn ? 0 : 1).to), recurs };
     },
   ],
@@ -216,6 +217,8 @@ export function periodAt(words: readonly string[], today: string): Match | null 
   const { period } = first;
   const end = start + first.length;
 
+  if (!lead && period.unit === "day" && words[end] === "weekend" && isWeekend(period.from))
+    return found(end + 1, lastDays(2, whole("week", period.from).to));
   if (lead.includes("week"))
     return period.unit === "day" ? found(end, whole("week", period.from)) : null;
   if (/^(before|prior)/.test(lead))

@@ -98,7 +98,7 @@ const REPHRASINGS: [RegExp, string][] = [
     "$1 finish $2ing checklist ",
   ],
   [
-    /^who (clos|open)ed (?:up )?(?!.*\b(?:actions?|tasks?|issues?|most|fewest|least|out|any\w*|it|that|them|those)\b)(?=.*day\b)/,
+    /^who (clos|open)ed (?:up )?(?!.*\b(?:actions?|tasks?|issues?|most|fewest|least|out|any\w*|it|that|them|those)\b)(?=.*(?:day\b|\d))/,
     "who finished $1ing checklist ",
   ],
   [/^what (.+) (?:(?:doing|do|does) (?:well|right|best)|(?:good|best) at$)/, "strengths $1"],
@@ -144,14 +144,20 @@ const REPHRASINGS: [RegExp, string][] = [
     /^(why .+) (?:stuck (?:at|on)|keeps? getting|always|always gets?) (?:an? |grade )+[abcdf]$/,
     "$1 score",
   ],
-  [/\b((?:do|done|miss|missed|skip|skipped|finish|finished) .*\d [ap]m) temps\b/, "$1 checks"],
+  [
+    /\b((?:do|done|miss|missed|skip|skipped|finish|finished) (?:.*\d [ap]m|(?:all )?(?:their|its))) temps\b/,
+    "$1 checks",
+  ],
   [/^what is left (?:unfinished |undone |to do )?on (.+ checklists?)$/, "which $1 left now"],
   [/\b(actions? .*for) (?:that|this)$/, "$1 it"],
+  [/^(?:and|what about|how about) the rest of the day$/, "by daypart"],
+  [/\b(?:for )?the rest of the day\b(?<=\b(?:due|left) .*)/, "today"],
+  [/^(?:what|which) food was (?:it|that)$/, "which was it"],
   [/^tell me more about\b/, "what about"],
   [/ for (?:the|my|our|a) (?:\w+ ){0,2}(?:meeting|call|(?<=the )board)$/, ""],
   [/\b(?:the|that) (-?[\d.]+ degrees(?: [fc])?) (?=reading|temp)/, "exactly $1 "],
   [
-    /\b(is|was|does|advice|fix) (?:that\b(?! (?:store|location|restaurant|item|person|1|day|week|month|same))|this$)/,
+    /\b(is|was|does|advice|fix|owns) (?:that\b(?! (?:store|location|restaurant|item|person|1|day|week|month|same))|this$)/,
     "$1 it",
   ],
 ];

@@ -21,7 +21,7 @@ const SPELT_OUT = new Map(
     ...{ whys: "why is", theres: "there is", thats: "that is", im: "i am", ive: "i have" },
     ...{ weve: "we have", howd: "how did", whatd: "what did", r: "are", u: "you", w: "with" },
     ...{ thru: "through", opn: "open", fro: "for", adn: "and", abt: "about", bout: "about" },
-    ...{ tmrw: "tomorrow", tmr: "tomorrow", nite: "night", shud: "should" },
+    ...{ tmrw: "tomorrow", tmr: "tomorrow", nite: "night", shud: "should", overdew: "overdue" },
   }),
 );
 

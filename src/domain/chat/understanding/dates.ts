@@ -105,6 +105,8 @@ export function datesOf(clues: Clues, horizon: Horizon): Dates {
       range: isEver ? allTime(horizon) : lastDays(USUAL_DAYS, horizon.today),
       given: clues.has("ever"),
     };
+  // "The July 3 weekend" is more than that one day.
+  if (asked[0]?.unit === "day" && clues.meaning.facets.weekday) notFollowed();
   const overlap = against && against.to >= range.from;
   if (third || (overlap && !clues.has("compare"))) notFollowed();
   if (against && clues.take("sameDays")) {

@@ -90,7 +90,8 @@ function withNewTopic(
     next && subject ? (KIN[next] ?? next) === (KIN[subject] ?? subject) : clues.has("noun:target");
   // "Was an action raised?" asks about one record's actions, which no query picks out.
   const isOfOne =
-    (focus.day && clues.has("raised", "past")) || (record && clues.has("refer:thing"));
+    (focus.day && clues.has("raised", "past")) ||
+    ((record || clues.has("assigned")) && clues.has("refer:thing"));
   if (isOfOne && next === "actions") notFollowed();
   const kept: Dimension[] = isKin || clues.has("also", "refer:person") ? ["person"] : [];
   if (clues.has("refer:thing")) kept.push("item", "equipment");
@@ -194,7 +195,8 @@ function followUpReadings(clues: Clues, thread: Thread, today: string): Meaning[
   const sameTopic = over({ ...reshaped, marks }, later);
   const newTopic = withNewTopic(earlier, later, thread, !hasOwnShape);
 
-  if (clues.has("ask:manager", "ask:staff")) return newTopic;
+  if (clues.has("ask:manager", "ask:staff") || (clues.has("assigned") && !thread.subject))
+    return newTopic;
   if (clues.has("ask:fix") && !clues.has("refer:thing", "refer:records")) return newTopic;
   // "Which store is fastest?" makes sense by itself after a question about flags.
   if (!namesTopic(meaning))

@@ -77,6 +77,7 @@ export function groupsForm(
     !measure.facets.lane
   )
     askForLane();
+  if (clues.has("peers") && isTime(by)) notFollowed();
   const [role] = clues.takeAll("role");
   const isNamed = clues.contrasts().includes(by);
   const isRanked = clues.take("rank", "compare", "peers");

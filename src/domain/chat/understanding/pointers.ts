@@ -114,11 +114,12 @@ function withDates(
 const DAYS_BEFORE = { dayBefore: [1], weekBefore: [7], monthBefore: [28, 29, 30, 31] };
 
 /** "The week before" must follow a week, and after one inspection "before that" is another. */
-function withBefore(meaning: Meaning, { subject, meaning: earlier }: Thread): Meaning {
+function withBefore(meaning: Meaning, { subject, record, meaning: earlier }: Thread): Meaning {
   const clues = new Clues(meaning);
   if (!clues.has("before") || meaning.periods.length > 0) return meaning;
   const [, lengths] = Object.entries(DAYS_BEFORE).find(([mark]) => clues.has(mark as Mark)) ?? [];
-  if (new Clues(earlier).has("lastVisit", "order:latest")) {
+  const wasOfOne = subject === "readings" && record && earlier.periods.length === 0;
+  if (wasOfOne || new Clues(earlier).has("lastVisit", "order:latest", "now")) {
     if (lengths || subject !== "inspections" || earlier.conditions.length > 0) notFollowed();
     const marks = without(meaning.marks, "before");
     return adding({ ...meaning, marks }, {}, "lastVisit", "change:any", "refer:records");
