@@ -32,7 +32,7 @@ test.each([
   "which stores need an inspection",
   "which stores did not improve",
   "how many restrooms do we have",
-  "is Union Square closed on sundays",
+  "is Union Square closed today",
   "actions done by Friday",
   "top 3 stores and bottom 3",
   "and last month?",

@@ -1,7 +1,7 @@
 import { orderBy, uniq, uniqBy } from "es-toolkit/array";
 import { omit } from "es-toolkit/object";
 import { daysBetween } from "../../calendar";
-import type { Fact } from "../../coach/fact";
+import type { Fact, FactSection } from "../../coach/fact";
 import { say, strong } from "../../coach/phrase";
 import { secondsText } from "../../timing";
 import { counted } from "../../wording";
@@ -20,7 +20,7 @@ import { itemEntries } from "./visitEntries";
 
 const EXAMPLES = 8;
 
-const recordFact = ({ id, record }: Entry) => remark(record?.line() ?? [], [id]);
+export const recordFact = ({ id, record }: Entry) => remark(record?.line() ?? [], [id]);
 const newestFirst = (entries: Entry[]) => orderBy(entries, [({ record }) => record?.at], ["desc"]);
 
 function headline(tally: Tally, measure: Measure, desk: Desk): Fact {
@@ -38,15 +38,21 @@ async function figureFact(measure: Measure, desk: Desk): Promise<Fact> {
 }
 
 /** "What is due?" may also mean logs, and whatever was due earlier. */
-function alsoWaiting(measure: Measure, { today }: Desk): Measure[] {
+async function alsoWaiting(measure: Measure, desk: Desk): Promise<FactSection[]> {
   const { facets, except, frame, orLogs: state } = measure;
   if (!state) return [];
   const logs: Measure = {
     ...{ subject: "logs", stat: "count", conditions: [{ state }], bounds: [], except },
-    ...{ facets: omit(facets, ["person"]), range: lastDays(state === "overdue" ? 2 : 1, today) },
+    facets: omit(facets, ["person"]),
+    range: lastDays(state === "overdue" ? 2 : 1, desk.today),
   };
+  if (state === "overdue")
+    return [
+      paragraph(await figureFact(logs, desk), remark(say`Those are of today and yesterday.`)),
+    ];
   const overdue: Measure = { ...measure, frame: "open", conditions: [{ state: "overdue" }] };
-  return frame === "due" ? [overdue, logs] : [logs];
+  const left = await recordsAnswer({ ...logs, form: "records", sort: "at", first: "lowest" }, desk);
+  return [paragraph(frame === "due" && (await figureFact(overdue, desk))), ...left.sections];
 }
 
 /** The other thing that the same words may have meant, or what the figure is judged by. */
@@ -85,11 +91,6 @@ async function companion(measure: Measure, { entries }: Tally, desk: Desk): Prom
   );
 }
 
-async function companions(measure: Measure, tally: Tally, desk: Desk) {
-  const waiting = alsoWaiting(measure, desk).map((each) => figureFact(each, desk));
-  return Promise.all([companion(measure, tally, desk), ...waiting]);
-}
-
 export async function figureAnswer(asked: Measure, desk: Desk): Promise<Answer> {
   if (asked.subject === "timings" && !asked.facets.lane)
     return groupsAnswer({ ...asked, form: "groups", by: "lane" }, desk);
@@ -106,8 +107,9 @@ export async function figureAnswer(asked: Measure, desk: Desk): Promise<Answer> 
     ranges: rangesOf(query),
     record: onlyRecord(examples, query),
     sections: [
-      paragraph(headline(tally, query, desk), ...(await companions(query, tally, desk))),
+      paragraph(headline(tally, query, desk), await companion(query, tally, desk)),
       ...listOfFirst(isFew ? newestFirst(examples) : [], recordFact),
+      ...(await alsoWaiting(query, desk)),
     ],
   };
 }
@@ -183,8 +185,9 @@ export async function recordsAnswer(
     sections: [
       isPicked
         ? paragraph(remark(say`${strong(titleOf(query, desk))}${order}`))
-        : paragraph(headline(tally, summary, desk), ...(await companions(query, tally, desk))),
+        : paragraph(headline(tally, summary, desk), await companion(query, tally, desk)),
       ...listOfFirst(shown, recordFact),
+      ...(isPicked ? [] : await alsoWaiting(query, desk)),
       ...listOfFirst(failed, recordFact, { heading: "What failed" }),
       paragraph(daysAgo > 0 && remark(say`That was ${counted(daysAgo, "day")} ago.`)),
       paragraph(sort === "amount" && !onePer && (await leadingStore(query, first, desk))),

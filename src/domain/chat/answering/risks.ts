@@ -6,10 +6,13 @@ import { periodBefore } from "../../reports/period";
 import { risksOf, type RiskReason, type StoreAtRisk } from "../../reports/risk";
 import { counted } from "../../wording";
 import type { Scope, StoreQuery } from "../query";
+import { lastDays } from "../reading/periods";
 import { listOfFirst, paragraph, type Answer } from "./answer";
 import type { Desk } from "./desk";
 import { remark } from "./figureText";
+import { gather } from "./gather";
 import { plainMeasure, SHOWN, whyAnswer, worstBy } from "./reasons";
+import { recordFact } from "./records";
 
 const RISKS_SHOWN = 6;
 
@@ -88,6 +91,19 @@ export async function riskAnswer(
   };
 }
 
+/** Equipment whose latest reading is out of range cannot wait, whatever its store's risk. */
+async function outOfRangeNow(risks: StoreAtRisk[], { range }: Scope, desk: Desk) {
+  const recent = lastDays(2, desk.today);
+  const store = risks
+    .filter(({ days }) => days.current.some(({ date, flags }) => flags > 0 && date >= recent.from))
+    .map((risk) => [risk.store.id]);
+  if (store.length === 0 || range.to < desk.today) return [];
+  const readings = plainMeasure({ facets: { store }, except: {}, range: recent }, "readings");
+  const { entries } = await gather({ ...readings, form: "figure", latestEach: 1 }, desk);
+  const flagged = entries.filter(({ states }) => states.flagged);
+  return listOfFirst(flagged, recordFact, { most: SHOWN, heading: "Out of range now" });
+}
+
 export async function prioritiesAnswer(
   query: Extract<StoreQuery, { form: "priorities" }>,
   desk: Desk,
@@ -111,6 +127,7 @@ export async function prioritiesAnswer(
     listed: risks.length > 1 ? shown.map(({ risk }) => focusOn(risk)) : [],
     sections: [
       worst ? { heading: "Fix first", layout: "numbered", facts } : paragraph(ALL_CLEAR),
+      ...(await outOfRangeNow(risks, query, desk)),
       ...(hasFlags ? await worstBy(plainMeasure(query, "readings", "flagged"), "piece", desk) : []),
       ...(await worstBy(plainMeasure(query, "items", "failed"), "item", desk)),
     ],

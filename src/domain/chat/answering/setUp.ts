@@ -25,10 +25,14 @@ function storesOf(query: Scope, desk: Desk): FactSection[] {
         !archived &&
         theirs.every(({ role, storeIds }) => role === "admin" || storeIds.includes(id)),
     );
+  const daysText = ({ closedWeekdays }: Store) =>
+    closedWeekdays.length > 0
+      ? say`, closed on ${namesOf("weekday", closedWeekdays.map(String), query, desk)}`
+      : ", open every day of the week";
   function storeFact(store: Store) {
     const manager = storeManager(store, people);
     return remark(
-      say`${storeLink(store)} (${data(store.code)})${manager ? say`, managed by ${person(manager.id)}` : ""}`,
+      say`${storeLink(store)} (${data(store.code)})${manager ? say`, managed by ${person(manager.id)}` : ""}${daysText(store)}`,
       [store.id],
     );
   }

@@ -197,7 +197,7 @@ const GROUPS: Entry[] = [
   [`(are|do|have) all (of |)(the |my |our |)${STORES}`, "by:store"],
   [`(did|were) all (of |)(the |my |our |)${STORES}`, "by:store", "past"],
   [
-    `(all|across|at|in|for) (all |)(of |)(the |my |our |)${STORES}, (my|our|the) ${STORES} (doing|performing), chain( wide|), chainwide, company( wide|), companywide, organi(s|z)ation, business, everywhere, across the board, everything, any ${STORE} at all`,
+    `(all|across|at|in|for) (all |)(of |)(the |my |our |)${STORES}, (my|our|the) ${STORES} (doing|performing), my ${STORE}, chain( wide|), chainwide, company( wide|), companywide, organi(s|z)ation, business, everywhere, across the board, everything, any ${STORE} at all`,
     "chain",
   ],
   [
@@ -275,6 +275,7 @@ const LINKS: Entry[] = [
     `refer:${unit}`,
   ]),
   ["(the |)same (period|time|point|days|dates|stretch), this time, this point", "sameDays"],
+  ["add", "compare", "also"],
   ["since then", "sinceThen"],
   ["(those 2|these 2|both) (days|weeks|months|periods)", "bothPeriods"],
   ["we, us, our", "us"],

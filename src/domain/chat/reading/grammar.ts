@@ -67,6 +67,11 @@ const RULES: Rule[] = [
     tag === "refer:thing" && before === "for" && behind.some((each) => each.tag === "noun:action")
       ? notFollowed()
       : undefined,
+  // "Add Harbor" widens a comparison, and "add action" is a command.
+  ({ tag, text }, { ahead }) =>
+    text === "add" && tag === "compare" && !holds(ahead[1]?.tag, "facet")
+      ? notFollowed()
+      : undefined,
   // "Chicken deliveries" are not poultry checks and deliveries.
   (here, { ahead: [next] }) => {
     const kindOf = (tag?: Tag) => holds(tag, "facet") && tag.facet === "food" && tag.values;

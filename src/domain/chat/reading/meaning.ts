@@ -88,6 +88,7 @@ export const HINTS = [
   // How it bears on the question before.
   "also",
   "only",
+  "ofItsStore",
   "overall",
   "allDay",
   "dayBefore",

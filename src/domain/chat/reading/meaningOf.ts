@@ -1,13 +1,16 @@
 import { uniq, uniqWith } from "es-toolkit/array";
 import { isEqual } from "es-toolkit/predicate";
 import type { ChatSources } from "../chatSources";
-import { notFollowed, notRecorded } from "../declined";
+import { Declined, notFollowed, notRecorded } from "../declined";
 import type { Dimension } from "../query";
 import { settledTags, touches, type Placed } from "./grammar";
 import { emptyMeaning, holds, isOf, type Meaning } from "./meaning";
+import { STREET_WORDS } from "./nicknames";
 import { isStrange, type Token } from "./tokens";
 
 const LONGEST_LIST = 25;
+const STRANGE_STORE =
+  /the \? (store|location)\b|\? (street|road|avenue|square|plaza)|^how is (\? )+doing/;
 const DONE_YET =
   /^ha(s|ve) (?!.*\b(been|ever|always|lately|recently)\b).* (done|finished|completed) .*(check|round|opening|closing)/;
 
@@ -26,10 +29,20 @@ function listLength(number: number, here: Placed, last?: Placed, next?: Placed):
     : notFollowed();
 }
 
+function requireKnownWords(tokens: readonly Token[]): void {
+  const strangeWords = uniq(tokens.filter(isStrange).map(({ text }) => text));
+  const blanked = tokens.map(({ text, tags }) => (tags || STREET_WORDS.has(text) ? text : "?"));
+  if (STRANGE_STORE.test(blanked.join(" ")))
+    throw new Declined("I can’t answer that. If it names a store, that is not one of yours.", {
+      strangeWords,
+      prompts: ["Which stores do we have?"],
+    });
+  if (strangeWords.length > 0) notRecorded(strangeWords);
+}
+
 /** Everything that the words say. A word that means nothing declines the question. */
 export function meaningOf(tokens: readonly Token[], sources: ChatSources): Meaning {
-  const strange = tokens.filter(isStrange);
-  if (strange.length > 0) notRecorded(uniq(strange.map(({ text }) => text)));
+  requireKnownWords(tokens);
   const placed = settledTags(tokens, sources);
 
   const opener = tokens.find(({ text }) => text !== "so")?.text ?? "";

@@ -153,6 +153,10 @@ const REPHRASINGS: [RegExp, string][] = [
   [/^(?:and|what about|how about) the rest of the day$/, "by daypart"],
   [/\b(?:for )?the rest of the day\b(?<=\b(?:due|left) .*)/, "today"],
   [/^(?:what|which) food was (?:it|that)$/, "which was it"],
+  [/^(?:what|which) foods were (?:they|those)$/, "which were those"],
+  [/^what is going (?:well|right)\b/, "strengths"],
+  // The line about a store gives its closed days beside its manager.
+  [/^is (\w+(?: \w+){0,2}) (?:open|closed) on (?:\w+days|weekends)$/, "who manages $1"],
   [/^tell me more about\b/, "what about"],
   [/ for (?:the|my|our|a) (?:\w+ ){0,2}(?:meeting|call|(?<=the )board)$/, ""],
   [/\b(?:the|that) (-?[\d.]+ degrees(?: [fc])?) (?=reading|temp)/, "exactly $1 "],

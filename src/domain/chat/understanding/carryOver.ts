@@ -84,6 +84,13 @@ export function carriedOver(thread: Thread, clues: Clues): Meaning {
   // After "Priya's stores", "and Morgan's?" may be her stores or her records.
   if (earlier.has("theirStores") && clues.meaning.facets.person) notFollowed();
   if (earlier.has("hisStores") && clues.meaning.facets.store) notFollowed();
+  // After one inspection found among many stores', "and May?" may be of its store or of them all.
+  if (
+    earlier.has("ofItsStore") &&
+    clues.meaning.periods.some(({ unit }) => unit !== "day") &&
+    !clues.touches("store")
+  )
+    notFollowed();
   // After a tie, nothing says which store "why?" or "there" means.
   const isTied =
     earlier.has("by:store") && earlier.hasAny("order") && !focus.store && !meaning.facets.store;

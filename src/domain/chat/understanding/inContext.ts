@@ -142,7 +142,8 @@ const RULES: Rule[] = [
     const isAuthor = (clues.has("did") || clues.says("done")) && !(subject && isDuty(subject));
     if (inspects || isAuthor) return;
     const isTheirs = others.store?.flat().every((id) => theirs.flat().includes(id));
-    return { facets: isTheirs ? others : { ...others, store: theirs } };
+    const rivals = (clues.has("compare") && others.store) || [];
+    return { facets: isTheirs ? others : { ...others, store: [...rivals, ...theirs] } };
   },
 ];
 

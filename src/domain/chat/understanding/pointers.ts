@@ -157,7 +157,7 @@ function withVisit(meaning: Meaning, { focus, record, meaning: earlier }: Thread
   if (record?.subject !== "inspections" || meaning.periods.length > 0) return meaning;
   const clues = new Clues(meaning);
   const goesWithoutSaying =
-    (focus.day || clues.hasAny("refer")) &&
+    (focus.day || (clues.hasAny("refer") && !clues.says("critical"))) &&
     (fittingSubject(clues) === "items" || clues.touches("category")) &&
     !clues.has("chain", "ever", "repeat", "order:most") &&
     !new Clues(earlier).has("lastVisit", "noun:item");
@@ -165,6 +165,7 @@ function withVisit(meaning: Meaning, { focus, record, meaning: earlier }: Thread
     clues.touches("store") || clues.has("lastVisit", "compare") || clues.hasAny("change");
   if (isOfOthers || !(goesWithoutSaying || clues.has("refer:record"))) return meaning;
   const marks = without(meaning.marks, "refer:record");
+  if (!isEqual(earlier.facets.store, record.facets.store)) marks.push("ofItsStore");
   return adding({ ...meaning, marks, periods: [whole("day", record.range.from)] }, record.facets);
 }
 
@@ -236,6 +237,13 @@ export function withPointersResolved(said: Meaning, thread: Thread | null, today
 export function requireReferents(meaning: Meaning): Meaning {
   const clues = new Clues(meaning);
   if (clues.touches("person") || clues.has("ask:who")) return meaning;
+  if (
+    clues.has("refer:records") &&
+    !namesTopic(meaning) &&
+    !clues.touches("store") &&
+    !clues.has("chain")
+  )
+    notFollowed();
   if (clues.has("refer:person")) askBack("Who do you mean?");
   if (clues.has("refer:place") && !clues.touches("store", "piece") && !clues.has("chain"))
     askBack("Which store do you mean?");
