@@ -42,6 +42,7 @@ const banned = (...patterns) => ({
           message: "Import each icon by path.",
           allowTypeImports: true,
         },
+        { name: "react-native", importNames: ["Text"], message: "Use @/ui/Text." },
         { name: "@expo/vector-icons", message: "Import the icon set by path." },
       ],
       patterns,
@@ -74,6 +75,7 @@ module.exports = defineConfig([
       message: "Screens go through the stores and services.",
     }),
   },
+  { files: ["src/ui/Text.tsx"], rules: { "no-restricted-imports": "off" } },
   {
     files: ["src/domain/**"],
     rules: banned({

@@ -177,8 +177,7 @@ service cloud.firestore {
           && (log.correctsId == null || (isId(log.correctsId) && log.reason != null));
       }
       allow read: if readsStore();
-      allow create: if valid(request.resource.data);
-      allow update: if repeats(id);
+      allow create, update: if resource == null ? valid(request.resource.data) : repeats(id);
     }
 
     match /foodReadings/{id} {
@@ -205,8 +204,7 @@ service cloud.firestore {
             || (isId(reading.correctsId) && reading.logId != id && reading.note != null));
       }
       allow read: if readsStore();
-      allow create: if valid(request.resource.data);
-      allow update: if repeats(id);
+      allow create, update: if resource == null ? valid(request.resource.data) : repeats(id);
     }
 
     match /inspections/{id} {
@@ -251,8 +249,7 @@ service cloud.firestore {
       }
       allow read: if readsStore();
       // The inspection's own rule, in the same batch, checks the caller's store and plan.
-      allow create: if valid(request.resource.data);
-      allow update: if repeats(id);
+      allow create, update: if resource == null ? valid(request.resource.data) : repeats(id);
     }
 
     match /actionEvents/{id} {
@@ -288,8 +285,7 @@ service cloud.firestore {
             || (event.type in ['edited', 'verified', 'reopened'] && event.role != 'inspector'));
       }
       allow read: if readsStore();
-      allow create: if valid(request.resource.data);
-      allow update: if repeats(id);
+      allow create, update: if resource == null ? valid(request.resource.data) : repeats(id);
     }
 
     match /checklistTicks/{id} {
@@ -298,8 +294,7 @@ service cloud.firestore {
           && storeOnPlan(tick) && tick.kind in ['opening', 'closing'] && isId(tick.lineId) && tick.done is bool;
       }
       allow read: if readsStore();
-      allow create: if valid(request.resource.data);
-      allow update: if repeats(id);
+      allow create, update: if resource == null ? valid(request.resource.data) : repeats(id);
     }
 
     match /timerSessions/{id} {
@@ -316,8 +311,7 @@ service cloud.firestore {
           && timing.estimated is bool && isNote(timing.note);
       }
       allow read: if readsStore();
-      allow create: if valid(request.resource.data);
-      allow update: if repeats(id);
+      allow create, update: if resource == null ? valid(request.resource.data) : repeats(id);
     }
 
     match /photos/{id} {

@@ -1,5 +1,6 @@
 import { xor } from "es-toolkit/array";
-import { Text, View, type LayoutChangeEvent } from "react-native";
+import { View, type LayoutChangeEvent } from "react-native";
+import { Text } from "@/ui/Text";
 import { Chip, ChipRow } from "@/ui/Chip";
 import { FieldError } from "@/ui/FieldError";
 import { Hint } from "@/ui/Hint";
