@@ -102,6 +102,8 @@ export interface Measure extends Scope {
   clock?: "age" | "lateness" | "toDone";
   /** An action's person is who raised it, not who has it. */
   byRaiser?: boolean;
+  /** Only the signals about these records. */
+  signalsIn?: "tempLogs" | "inspections";
   /** "What is overdue?" does not say actions, so logs in this state are counted beside them. */
   orLogs?: "overdue" | "toDo";
 }
@@ -140,7 +142,7 @@ export interface Movement {
 
 export type MeasureQuery = Measure &
   (
-    | { form: "figure" }
+    | { form: "figure" | "episodes" }
     | { form: "record"; id: string; at: number }
     | ({ form: "groups" } & Grouping)
     | ({ form: "records" } & Listing)

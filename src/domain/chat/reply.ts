@@ -1,4 +1,4 @@
-import { compact } from "es-toolkit/array";
+import { compact, differenceWith } from "es-toolkit/array";
 import { pick } from "es-toolkit/object";
 import { isEqual } from "es-toolkit/predicate";
 import { dateText } from "../calendar";
@@ -9,6 +9,7 @@ import { UNITS } from "../temperature";
 import { listOfFirst, paragraph, type Answer } from "./answering/answer";
 import { changeAnswer } from "./answering/change";
 import { deskOf, type Desk } from "./answering/desk";
+import { episodesAnswer } from "./answering/episodes";
 import { remark } from "./answering/figureText";
 import { groupsAnswer } from "./answering/groups";
 import { labelOf, storesText } from "./answering/labels";
@@ -54,6 +55,8 @@ async function answerOf(query: Query, desk: Desk): Promise<Answer> {
   switch (query.form) {
     case "figure":
       return figureAnswer(query, desk);
+    case "episodes":
+      return episodesAnswer(query, desk);
     case "groups":
       return groupsAnswer(query, desk);
     case "record":
@@ -180,7 +183,8 @@ async function replyToClause(text: string, earlier: Thread | null, usual: Desk):
   }
 }
 
-const shown = ({ sections, footer }: Reply) => ({ sections, footer });
+const linesOf = ({ sections }: Reply) =>
+  sections.flatMap(({ facts }) => facts.map(({ says }) => says));
 
 /** The facts that answer a question. "Which is worst, and why?" is a question and its follow-up. */
 export async function replyTo(
@@ -195,9 +199,12 @@ export async function replyTo(
   for (const clause of rest) {
     if (reply.outcome !== "answered") break;
     const next = await replyToClause(clause, reply.thread, desk);
-    const addsToIt = next.outcome === "answered" && !isEqual(shown(next), shown(reply));
-    const before = addsToIt ? [...reply.sections, paragraph(remark(reply.footer ?? []))] : [];
-    reply = { ...next, sections: [...before, ...next.sections] };
+    if (next.outcome !== "answered") return next;
+    const isNew = differenceWith(linesOf(next), linesOf(reply), isEqual).length > 0;
+    const footer = paragraph(!isEqual(next.footer, reply.footer) && remark(reply.footer ?? []));
+    reply = isNew
+      ? { ...next, sections: [...reply.sections, footer, ...next.sections] }
+      : { ...reply, thread: next.thread };
   }
   return reply;
 }

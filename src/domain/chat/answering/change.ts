@@ -1,4 +1,4 @@
-import { orderBy } from "es-toolkit/array";
+import { maxBy, orderBy } from "es-toolkit/array";
 import { daysBetween } from "../../calendar";
 import { listed, say, strong } from "../../coach/phrase";
 import { rangeText } from "../../reportFilter";
@@ -10,12 +10,21 @@ import type { Desk } from "./desk";
 import { tallyOf } from "./entry";
 import { factOf, figureName, linkedFigure, remark } from "./figureText";
 import { gather } from "./gather";
-import { facetsOf, groupsOf, narrowedText, requireOneKind } from "./grouping";
-import { groupFact, NAMED_IN_A_TIE, RANKED } from "./groups";
+import {
+  facetsOf,
+  groupsOf,
+  NAMED_IN_A_TIE,
+  narrowedText,
+  requireOneKind,
+  tiedWithLast,
+} from "./grouping";
+import { groupFact, RANKED } from "./groups";
 import { GROUP_NOUNS, titleOf } from "./labels";
 import { isDegrees, stepOf, stepText } from "./steps";
 
 type ChangeQuery = Extract<MeasureQuery, { form: "change" }>;
+
+const sizeOf = ({ step }: { step: number | null }) => Math.abs(step ?? 0);
 
 export async function changeAnswer(query: ChangeQuery, desk: Desk): Promise<Answer> {
   const { by, way, range, against, series } = query;
@@ -77,19 +86,26 @@ export async function changeAnswer(query: ChangeQuery, desk: Desk): Promise<Answ
     moves.filter(
       ({ step }) => step !== null && (!way || (way === "highest" ? step > 0 : step < 0)),
     ),
-    ["step"],
-    [wanted === "highest" ? "desc" : "asc"],
+    [
+      ({ step }) =>
+        way || !query.most ? Number(step) * (wanted === "highest" ? 1 : -1) : sizeOf({ step }),
+    ],
+    ["desc"],
   );
-  const [furthest] = moved;
-  const leaders = moved.filter(({ step }) => step === furthest?.step).slice(0, NAMED_IN_A_TIE);
+  const furthest = maxBy(moved, sizeOf);
+  const leaders = moved.filter((each) => furthest && sizeOf(each) === sizeOf(furthest));
+  const who =
+    leaders.length > NAMED_IN_A_TIE
+      ? counted(leaders.length, ...GROUP_NOUNS[by])
+      : listed(leaders.map(({ label }) => strong(label)));
   const name = say`${figureName(query, desk)}${narrowedText(query, by, desk)}`;
   const most =
-    way && furthest
-      ? say` ${listed(leaders.map(({ label }) => strong(label)))} moved most: ${stepText(furthest.tallies, query, desk)}.`
+    furthest?.step && leaders.every(({ step }) => step === furthest.step)
+      ? say` ${who} moved most: ${stepText(furthest.tallies, query, desk)}.`
       : "";
   const headline = way
     ? say`The ${name} went ${way === "highest" ? "up" : "down"} for ${grouped(moved.length)} of ${counted(moves.length, ...GROUP_NOUNS[by])}.${most}`
-    : say`The change in ${name}:`;
+    : say`The change in ${name}.${most}`;
   const lineOf = ({ label, tallies, measure }: (typeof moves)[number]) =>
     factOf(
       say`${label}: ${stepText(tallies, query, desk)}; ${linkedFigure(tallies.current, query, desk, measure)}, from ${linkedFigure(tallies.before, earlier, desk, { ...measure, range: against })}`,
@@ -99,11 +115,12 @@ export async function changeAnswer(query: ChangeQuery, desk: Desk): Promise<Answ
   const hasTotal = by !== "category" && !isDegrees(query);
   return {
     ranges,
-    focus: way && furthest ? facetsOf(by, furthest.keys, desk) : {},
+    focus: way && furthest && leaders.length === 1 ? facetsOf(by, furthest.keys, desk) : {},
     listed: moved.slice(0, query.most ?? RANKED).map(({ keys }) => facetsOf(by, keys, desk)),
     sections: [
       paragraph(factOf(headline, query, total.current)),
       ...listOfFirst(moved.slice(0, query.most), lineOf, { most: query.most ?? RANKED }),
+      tiedWithLast(moved, query.most, ({ step }) => step),
       paragraph(hasTotal && overall, caveat),
     ],
   };

@@ -1,5 +1,5 @@
 import { compact, maxBy, minBy, uniq } from "es-toolkit/array";
-import { sumBy } from "es-toolkit/math";
+import { round, sumBy } from "es-toolkit/math";
 import { DAY, HOUR } from "../../calendar";
 import { recordsPath } from "../../coach/evidence";
 import type { Fact } from "../../coach/fact";
@@ -79,8 +79,9 @@ function amountText(amount: number, { subject }: Measure, { sources: { unit } }:
   if (subject === "timings") return secondsText(Math.round(amount));
   if (subject === "readings") return degreesText(fromCelsius(amount, unit), unit);
   if (subject !== "actions") return percentText(amount);
-  const hours = amount >= 2 * DAY && amount % DAY ? ` (${Math.round(amount / HOUR)} h)` : "";
-  return `${durationText(amount)}${hours}`;
+  return amount >= 2 * DAY && amount % DAY
+    ? `${round(amount / DAY, 1)} days (${Math.round(amount / HOUR)} h)`
+    : durationText(amount);
 }
 
 export function valueText(value: number, measure: Measure, desk: Desk): string {
@@ -177,6 +178,7 @@ function detailText({ entries, matching, all, mean }: Tally, measure: Measure, d
     `averaging ${amountText(mean, measure, desk)}`;
   const withinTarget = percentText(shareOf(all - countIn(entries, "overTarget"), all) ?? 0);
   const differentItems = uniq(matching.map(({ keys }) => keys.item)).length;
+  const ofFood = sumBy(entries, ({ keys }) => (keys.food ? 1 : 0));
   const waiting = countIn(entries, "overdue");
   const duties = [
     inState("onTime"),
@@ -194,7 +196,13 @@ function detailText({ entries, matching, all, mean }: Tally, measure: Measure, d
     ],
     fixes: [inState("cameBack"), inState("cameBack", true)],
     signals: [],
-    readings: [spread, !isTested(measure) && inState("flagged")],
+    readings: isTested(measure)
+      ? [spread]
+      : [
+          spread,
+          ofFood > 0 && `${grouped(all - ofFood)} of equipment and ${grouped(ofFood)} of food`,
+          inState("flagged"),
+        ],
     timings:
       conditions.length > 0
         ? [inState("overTarget"), inState("overTarget", true)]

@@ -18,6 +18,7 @@ import { inScope, tallyOf, type Entry } from "./entry";
 import { foodEntries } from "./foodEntries";
 import { dutyEntries, readingEntries, timingEntries } from "./logEntries";
 import { rollupEntries } from "./rollupEntries";
+import { signalEntries } from "./signalEntries";
 import { inspectionEntries, itemEntries, visitsOf } from "./visitEntries";
 
 const ROLLED_UP: Partial<Record<Subject, Dimension[]>> = {
@@ -42,7 +43,8 @@ const countsPasses = ({ facets, stat, conditions }: Measure) =>
 function needsRecords(query: MeasureQuery): boolean {
   const { subject, form, bounds, conditions, stat } = query;
   const rolledUp = [...OF_EVERY_RECORD, ...(ROLLED_UP[subject] ?? [])];
-  if (form === "record" || form === "records" || hasCondition(conditions, "toDo")) return true;
+  if (["record", "records", "episodes"].includes(form) || hasCondition(conditions, "toDo"))
+    return true;
   if (dimensionsUsed(query).some((each) => !rolledUp.includes(each))) return true;
   if (subject === "inspections") return false;
   if (subject === "items") return countsPasses(query);
@@ -87,6 +89,7 @@ function sourceOf(query: MeasureQuery) {
   const { subject } = query;
   if (subject === "actions") return actionEntries;
   if (subject === "food") return foodEntries;
+  if (query.signalsIn) return signalEntries;
   if (subject === "fixes" || subject === "signals" || !needsRecords(query)) return rollupEntries;
   if (subject === "readings") return readingEntries;
   return subject === "timings" ? timingEntries : dutyEntries;

@@ -1,5 +1,6 @@
 import { groupBy, uniq } from "es-toolkit/array";
-import { say, type Phrase } from "../../coach/phrase";
+import { listed, say, type Phrase } from "../../coach/phrase";
+import { grouped } from "../../wording";
 import { askBack } from "../declined";
 import {
   isTime,
@@ -10,11 +11,14 @@ import {
   type Measure,
 } from "../query";
 import { whole } from "../reading/periods";
+import { paragraph } from "./answer";
 import type { Desk } from "./desk";
 import { keyOf, tallyOf, type Entry, type Tally } from "./entry";
+import { remark } from "./figureText";
 import { namesOf, narrowings, possibleKeys, withCommas } from "./labels";
 
 const MOST_CHOICES = 6;
+export const NAMED_IN_A_TIE = 6;
 
 export interface Group {
   keys: string[];
@@ -24,7 +28,9 @@ export interface Group {
   tally: Tally;
 }
 
-export const rangesOf = (measure: Measure) => (standsNow(measure) ? [] : [measure.range]);
+/** How far back the latest records were looked for is no part of the answer. */
+export const rangesOf = (measure: Measure, isLatest = Boolean(measure.latestEach)) =>
+  standsNow(measure) || (measure.looksBack && isLatest) ? [] : [measure.range];
 export const mixesEquipment = (entries: Entry[], { subject, stat }: Measure) =>
   subject === "readings" &&
   stat === "mean" &&
@@ -84,6 +90,21 @@ export function groupsOf(
       measure,
     ),
   }));
+}
+
+/** Those that a list of the first few leaves off, though they tie with its last. */
+export function tiedWithLast<Ranked extends Group>(
+  ranked: Ranked[],
+  most = Infinity,
+  figureOf = ({ tally }: Ranked) => tally.value,
+) {
+  const [last, ...rest] = ranked.slice(most - 1);
+  const tied = rest.filter((each) => last && figureOf(each) === figureOf(last));
+  const names =
+    tied.length > NAMED_IN_A_TIE ? "" : say`: ${listed(tied.map(({ label }) => label))}`;
+  return paragraph(
+    tied.length > 0 && remark(say`And ${grouped(tied.length)} more, level with the last${names}.`),
+  );
 }
 
 /** A group as a question would name it. */

@@ -4,7 +4,7 @@ import { listed, say, strong, type Phrase } from "../../coach/phrase";
 import { shareOf } from "../../reports/figures";
 import { counted, grouped, percentText } from "../../wording";
 import { notFollowed } from "../declined";
-import { isTime, type Direction, type Measure, type MeasureQuery } from "../query";
+import { isTested, isTime, type Direction, type Measure, type MeasureQuery } from "../query";
 import { listOfFirst, onlyRecord, paragraph, type Answer } from "./answer";
 import type { Desk } from "./desk";
 import { COMPARE, tallyOf, type Tally } from "./entry";
@@ -14,16 +14,17 @@ import {
   facetsOf,
   groupsOf,
   mixesEquipment,
+  NAMED_IN_A_TIE,
   narrowedText,
   rangesOf,
   requireOneKind,
+  tiedWithLast,
   type Group,
 } from "./grouping";
 import { GROUP_NOUNS, titleOf } from "./labels";
 import { stepOf, stepSize } from "./steps";
 
 export const RANKED = 10;
-export const NAMED_IN_A_TIE = 6;
 const DAYS_LISTED = 31;
 
 type GroupsQuery = Extract<MeasureQuery, { form: "groups" }>;
@@ -113,10 +114,18 @@ function extremeRecord(
   )
     return null;
   const measured = matching.filter(({ record, amount }) => record && amount !== undefined);
-  const [extreme] = orderBy(measured, ["amount"], [first === "highest" ? "desc" : "asc"]);
-  return (
-    extreme?.record && remark(say`The ${first} single one: ${extreme.record.line()}.`, [extreme.id])
+  const [extreme] = orderBy(
+    measured,
+    ["amount", "date"],
+    [first === "highest" ? "desc" : "asc", "desc"],
   );
+  if (!extreme?.record) return null;
+  const ids = measured.flatMap(({ id, amount }) => (amount === extreme.amount ? id : []));
+  const lead =
+    ids.length > 1
+      ? `${grouped(ids.length)} tie for the ${first} single one. The latest of them`
+      : `The ${first} single one`;
+  return remark(say`${lead}: ${extreme.record.line()}.`, ids);
 }
 
 export async function rankedGroups(asked: GroupsQuery, desk: Desk) {
@@ -142,7 +151,9 @@ export async function rankedGroups(asked: GroupsQuery, desk: Desk) {
     ? orderBy(figured, [({ tally }) => tally.value], [first === "highest" ? "desc" : "asc"])
     : figured;
   const blank = kept.filter(
-    ({ tally }) => tally.value === null && (query.by === "store" || query.facets[query.by]),
+    ({ tally }) =>
+      tally.value === null &&
+      (query.by === "store" || query.facets[query.by] || (query.by === "person" && tally.all > 0)),
   );
   return { query, total, groups, test, ranked: [...sorted, ...blank] };
 }
@@ -194,7 +205,7 @@ export async function groupsAnswer(asked: GroupsQuery, desk: Desk): Promise<Answ
     ? ` That is ${round(total.hits / groups.length, 1)} for each ${GROUP_NOUNS[by][0]} on average.`
     : "";
   const ofFood =
-    query.subject === "readings" && (by === "piece" || by === "equipment")
+    query.subject === "readings" && isTested(query) && (by === "piece" || by === "equipment")
       ? total.matching.filter(({ keys }) => keys.food).length
       : 0;
   const split =
@@ -219,8 +230,6 @@ export async function groupsAnswer(asked: GroupsQuery, desk: Desk): Promise<Answ
   const isSingledOut = winner && (next ? first && winner.tally.value !== next.tally.value : true);
   const focus = spotlight ?? (isSingledOut && (most ?? 1) === 1 ? winner.keys : undefined);
   const shown = most ?? (first ? RANKED : DAYS_LISTED);
-  const cutAt = worthListing.slice(0, shown).at(-1)?.tally.value;
-  const tied = most ? ranked.slice(most).filter(({ tally }) => tally.value === cutAt).length : 0;
   const several =
     (matched || most) && by === "store" && worthListing.length > 0
       ? { store: worthListing.map(({ keys }) => keys) }
@@ -238,7 +247,7 @@ export async function groupsAnswer(asked: GroupsQuery, desk: Desk): Promise<Answ
         most: shown,
         layout: first ? "numbered" : "bullets",
       }),
-      paragraph(tied > 0 && remark(say`And ${grouped(tied)} more, level with the last.`)),
+      tiedWithLast(worthListing.length === most ? ranked : [], most),
       paragraph(headlines.length > 0 && overall, extremeRecord(total, query)),
     ],
   };

@@ -179,12 +179,15 @@ export function narrowings(measure: Measure, desk: Desk, apartFrom?: Dimension):
         (each) =>
           say`${before}${each === "person" ? whose : ""}${namesOf(each, named[each]?.flat() ?? [], measure, desk)}`,
       );
+  const mixesLanes = subject === "timings" && !facets.lane && apartFrom !== "lane";
   const record = subject === "readings" ? "reading" : "inspection";
   const onlyLatest = latestEach === 1 ? `latest ${record}` : `latest ${latestEach} ${record}s`;
   const isOfEach =
-    subject === "readings" || (desk.storesIn(measure).length > 1 && !isOfInspector(measure));
+    (subject === "readings" && facets.equipment?.flat().length !== 1) ||
+    (desk.storesIn(measure).length > 1 && !isOfInspector(measure));
   return [
     ...told(facets, ""),
+    ...(mixesLanes ? [["all lanes"]] : []),
     ...told(except, "except "),
     ...(latestEach ? [[`${onlyLatest}${isOfEach ? " of each" : ""}`]] : []),
   ];

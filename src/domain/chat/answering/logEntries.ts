@@ -1,8 +1,9 @@
 import { groupBy } from "es-toolkit/array";
 import { dateText, localClock, localDate } from "../../calendar";
 import { CHECKLIST_NAMES, type ChecklistLog } from "../../checklist";
-import { data, link, listed, person, say, type Phrase } from "../../coach/phrase";
+import { data, link, listed, person, quoted, say, type Phrase } from "../../coach/phrase";
 import { dueOn, dutyStatus, type Duty } from "../../dueLogs";
+import { excerpt } from "../../lastFail";
 import { countDuties, tallyDuties, type DutyCounts } from "../../reports/dutyTally";
 import { datesIn } from "../../reports/period";
 import type { Store } from "../../store";
@@ -45,7 +46,9 @@ async function equipmentEntries(measure: Measure, desk: Desk): Promise<Entry[]> 
       const verdict = outOfRange
         ? `, out of range (too ${tooWarm ? "warm" : "cold"})`
         : ", in range";
-      return say`${whereAndWhen(store, date, at)}: ${data(equipment)} ${link(shown, path)}${readingC === null ? "" : verdict}, by ${person(userId)}`;
+      const written = outOfRange && excerpt(reading.correctiveNote);
+      const note = written ? say`, who wrote ${quoted(written)}` : "";
+      return say`${whereAndWhen(store, date, at)}: ${data(equipment)} ${link(shown, path)}${readingC === null ? "" : verdict}, by ${person(userId)}${note}`;
     };
     return {
       ...{ id, storeId, date, count: 1, amount: readingC ?? undefined, record: { at, path, line } },

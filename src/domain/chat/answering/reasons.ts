@@ -25,7 +25,7 @@ import type { Desk } from "./desk";
 import { tallyOf, type Tally } from "./entry";
 import { figureName, remark } from "./figureText";
 import { gather } from "./gather";
-import type { Group } from "./grouping";
+import { tiedWithLast, type Group } from "./grouping";
 import { groupFact, groupsAnswer, rankedGroups } from "./groups";
 import { figureAnswer } from "./records";
 
@@ -114,7 +114,7 @@ export async function worstBy(measure: Measure, by: Dimension, desk: Desk): Prom
   const isOfFlags = by === "piece" && first === "highest" && query.stat !== "mean";
   return [
     { heading, layout: "bullets", facts },
-    ...(isOfFlags ? otherFlags(total, telling.slice(SHOWN)) : []),
+    ...(isOfFlags ? otherFlags(total, telling.slice(SHOWN)) : [tiedWithLast(telling, SHOWN)]),
   ];
 }
 

@@ -1,6 +1,6 @@
-import { orderBy, uniq, uniqBy } from "es-toolkit/array";
+import { orderBy, uniq, uniqBy, xor } from "es-toolkit/array";
 import { omit } from "es-toolkit/object";
-import { daysBetween } from "../../calendar";
+import { dateText, daysBetween, weekdayOf } from "../../calendar";
 import type { Fact, FactSection } from "../../coach/fact";
 import { say, strong } from "../../coach/phrase";
 import { secondsText } from "../../timing";
@@ -11,14 +11,13 @@ import { lastDays } from "../reading/periods";
 import { listOfFirst, onlyRecord, paragraph, type Answer } from "./answer";
 import type { Desk } from "./desk";
 import { keyOf, tallyOf, type Entry, type Tally } from "./entry";
+import { askedAbout, examplesOf } from "./examples";
 import { factOf, fullFigure, recordsName, remark } from "./figureText";
 import { gather } from "./gather";
 import { mixesEquipment, rangesOf, requireOneKind } from "./grouping";
 import { groupsAnswer, leadingStore } from "./groups";
 import { titleOf } from "./labels";
 import { itemEntries } from "./visitEntries";
-
-const EXAMPLES = 8;
 
 export const recordFact = ({ id, record }: Entry) => remark(record?.line() ?? [], [id]);
 const newestFirst = (entries: Entry[]) => orderBy(entries, [({ record }) => record?.at], ["desc"]);
@@ -31,10 +30,33 @@ function headline(tally: Tally, measure: Measure, desk: Desk): Fact {
   );
 }
 
-async function figureFact(measure: Measure, desk: Desk): Promise<Fact> {
+async function figureFact(
+  measure: Measure,
+  desk: Desk,
+  title = titleOf(measure, desk),
+): Promise<Fact> {
   const { query, entries } = await gather({ ...measure, form: "figure" }, desk);
   const tally = tallyOf(entries, query);
-  return factOf(say`${titleOf(query, desk)}: ${fullFigure(tally, query, desk)}.`, query, tally);
+  return factOf(say`${title}: ${fullFigure(tally, query, desk)}.`, query, tally);
+}
+
+/** A second figure is worth giving only if it counts other records. */
+function unlessSame(fact: Fact, { matching }: Tally): Fact | null {
+  return xor(
+    fact.recordIds,
+    matching.map(({ id }) => id),
+  ).length > 0
+    ? fact
+    : null;
+}
+
+function noneDue({ range, ...scope }: Measure, desk: Desk): Fact {
+  const isClosed =
+    range.from === range.to &&
+    desk.storesIn(scope).every((store) => store.closedWeekdays.includes(weekdayOf(range.from)));
+  return remark(
+    say`None fell due${isClosed ? `: ${dateText(range.from, "dddd")} is a closed day` : ""}.`,
+  );
 }
 
 /** "What is due?" may also mean logs, and whatever was due earlier. */
@@ -47,34 +69,40 @@ async function alsoWaiting(measure: Measure, desk: Desk): Promise<FactSection[]>
     range: lastDays(state === "overdue" ? 2 : 1, desk.today),
   };
   if (state === "overdue")
-    return [
-      paragraph(await figureFact(logs, desk), remark(say`Those are of today and yesterday.`)),
-    ];
+    return [paragraph(await figureFact(logs, desk, ["Today’s and yesterday’s logs"]))];
   const overdue: Measure = { ...measure, frame: "open", conditions: [{ state: "overdue" }] };
   const left = await recordsAnswer({ ...logs, form: "records", sort: "at", first: "lowest" }, desk);
-  return [paragraph(frame === "due" && (await figureFact(overdue, desk))), ...left.sections];
+  return [
+    paragraph(frame === "due" && (await figureFact(overdue, desk, ["Due on any day"]))),
+    ...left.sections,
+  ];
 }
 
 /** The other thing that the same words may have meant, or what the figure is judged by. */
-async function companion(measure: Measure, { entries }: Tally, desk: Desk): Promise<Fact | null> {
+async function companion(measure: Measure, tally: Tally, desk: Desk): Promise<Fact | null> {
+  const { entries } = tally;
   const { subject, facets, frame, range } = measure;
   const isMine = facets.person?.flat().join() === desk.sources.askerId;
-  if (subject === "actions" && isMine && frame !== "due")
-    return figureFact({ ...measure, facets: omit(facets, ["person"]) }, desk);
+  if (subject === "actions" && isMine && frame !== "due") {
+    const everyones = { ...measure, facets: omit(facets, ["person"]) };
+    return unlessSame(await figureFact(everyones, desk, ["With everyone else’s"]), tally);
+  }
   if (subject === "readings" && measure.stat === "mean" && range.to === desk.today) {
     const [latest, another] = uniqBy(newestFirst(entries), ({ keys }) => keys.piece);
     return latest?.record && !another
       ? remark(say`The latest: ${latest.record.line()}.`, [latest.id])
       : null;
   }
-  if (frame === "done" && !isTested(measure))
-    return figureFact({ ...measure, frame: "raised", conditions: [{ state: "done" }] }, desk);
+  if (frame === "done" && !isTested(measure)) {
+    const raised: Measure = { ...measure, frame: "raised", conditions: [{ state: "done" }] };
+    return figureFact(raised, desk, ["Going instead by the day each was raised, as Reports does"]);
+  }
   if (subject === "checks" && measure.stat === "rate" && !facets.round)
     return figureFact(
       { ...measure, subject: "readings", conditions: [{ state: "flagged", negated: true }] },
       desk,
     );
-  if (isDuty(subject) && entries.length === 0 && !facets.person) return remark(say`None fell due.`);
+  if (isDuty(subject) && entries.length === 0 && !facets.person) return noneDue(measure, desk);
   if (subject === "signals")
     return remark(say`A signal is a reason to look. It proves nothing, and names no person.`);
   if (subject !== "timings" || !facets.lane) return null;
@@ -98,17 +126,12 @@ export async function figureAnswer(asked: Measure, desk: Desk): Promise<Answer> 
   if (mixesEquipment(entries, query))
     return groupsAnswer({ ...query, form: "groups", by: "equipment" }, desk);
   const tally = tallyOf(entries, query);
-  // "Did they pass their last inspection?" is owed that inspection either way.
-  const isOfOneDay = isDuty(query.subject) && query.range.from === query.range.to;
-  const isOwed = isOfOneDay || (query.latestEach && query.subject !== "items");
-  const examples = isOwed && entries.length <= EXAMPLES ? entries : tally.matching;
-  const isFew = examples.length <= EXAMPLES && examples.every(({ record }) => record);
   return {
     ranges: rangesOf(query),
-    record: onlyRecord(examples, query),
+    record: onlyRecord(askedAbout(tally, query), query),
     sections: [
       paragraph(headline(tally, query, desk), await companion(query, tally, desk)),
-      ...listOfFirst(isFew ? newestFirst(examples) : [], recordFact),
+      ...listOfFirst(newestFirst(await examplesOf(tally, query, desk)), recordFact),
       ...(await alsoWaiting(query, desk)),
     ],
   };
@@ -172,7 +195,7 @@ export async function recordsAnswer(
   const failed = itemEntries(visits, desk, false);
   const daysAgo = day && query.looksBack && !query.explained ? daysBetween(day, desk.today) : 0;
   return {
-    ranges: rangesOf(query),
+    ranges: rangesOf(query, isPicked),
     record: onlyRecord(shown, query),
     focus: {
       ...(day && { day: [[day]] }),
@@ -186,7 +209,7 @@ export async function recordsAnswer(
       isPicked
         ? paragraph(remark(say`${strong(titleOf(query, desk))}${order}`))
         : paragraph(headline(tally, summary, desk), await companion(query, tally, desk)),
-      ...listOfFirst(shown, recordFact),
+      ...listOfFirst(tally.hits > 0 ? shown : await examplesOf(tally, query, desk), recordFact),
       ...(isPicked ? [] : await alsoWaiting(query, desk)),
       ...listOfFirst(failed, recordFact, { heading: "What failed" }),
       paragraph(daysAgo > 0 && remark(say`That was ${counted(daysAgo, "day")} ago.`)),

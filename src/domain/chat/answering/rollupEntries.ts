@@ -19,35 +19,43 @@ const MOST_TIMING_TALLIES = 600_000;
 
 type Place = Pick<Entry, "id" | "storeId" | "date" | "keys">;
 
-const copies = (length: number, entry: Entry) => Array.from({ length }, () => ({ ...entry }));
-
 /** A rollup holds no ids for these, so each opens its day's list. */
-function recordOn({ storeId, date }: Place, selection: Selection, what: Phrase, desk: Desk) {
+export function recordOn({ storeId, date }: Place, selection: Selection, what: Phrase, desk: Desk) {
   const path = recordsPath({ from: date, to: date }, selection, storeId);
   const line = () => say`${desk.storeName(storeId)}, ${dateText(date)}: ${link(what, path)}`;
   return { at: Date.parse(date), path, line };
+}
+
+/** Those that a rollup counts together are numbered, so that their lines differ. */
+function alike(
+  length: number,
+  entry: Place & Pick<Entry, "states">,
+  selection: Selection,
+  what: Phrase,
+  desk: Desk,
+): Entry[] {
+  return Array.from({ length }, (_, index) => {
+    const told = length > 1 ? say`${what} (${index + 1} of ${length} that day)` : what;
+    return { ...entry, count: 1, record: recordOn(entry, selection, told, desk) };
+  });
 }
 
 function fixEntries({ fixes }: DayEntry, place: Place, desk: Desk): Entry[] {
   return fixes.flatMap(({ kind, subject, held, cameBack }) => {
     const keys = { [kind]: subject, category: desk.items.get(subject)?.category };
     const name = kind === "item" ? say`“${desk.itemText(subject)}”` : data(subject);
-    const judged = (show: "fixes" | "fixesCameBack", verdict: string): Entry => ({
-      ...{ ...place, keys, count: 1, states: { cameBack: show === "fixesCameBack" } },
-      record: recordOn(place, { show, [kind]: subject }, say`${name} ${verdict}`, desk),
-    });
-    return [
-      ...copies(held, judged("fixes", "held")),
-      ...copies(cameBack, judged("fixesCameBack", "came back")),
-    ];
+    function judged(count: number, show: "fixes" | "fixesCameBack", verdict: string) {
+      const entry = { ...place, keys, states: { cameBack: show === "fixesCameBack" } };
+      return alike(count, entry, { show, [kind]: subject }, say`${name} ${verdict}`, desk);
+    }
+    return [...judged(held, "fixes", "held"), ...judged(cameBack, "fixesCameBack", "came back")];
   });
 }
 
-function signalEntries({ signals }: DayEntry, place: Place, desk: Desk): Entry[] {
-  return SIGNAL_KINDS.flatMap((signal) => {
-    if (signals[signal] === 0) return [];
-    const record = recordOn(place, { show: signal }, [SIGNAL_NAMES[signal]], desk);
-    return copies(signals[signal], { ...place, keys: { signal }, count: 1, states: {}, record });
+function countedSignals({ signals }: DayEntry, place: Place, desk: Desk): Entry[] {
+  return SIGNAL_KINDS.filter((signal) => signals[signal] > 0).flatMap((signal) => {
+    const entry = { ...place, keys: { signal }, states: {} };
+    return alike(signals[signal], entry, { show: signal }, [SIGNAL_NAMES[signal]], desk);
   });
 }
 
@@ -67,7 +75,7 @@ function dayEntries(day: DayEntry, measure: Measure, desk: Desk): Entry[] {
     keys: {},
   };
   if (subject === "fixes") return fixEntries(day, place, desk);
-  if (subject === "signals") return signalEntries(day, place, desk);
+  if (subject === "signals") return countedSignals(day, place, desk);
   if (subject === "readings")
     return [{ ...place, count: day.readings, states: { flagged: day.flags } }];
   if (subject === "timings") {

@@ -111,6 +111,13 @@ const ORDERS: Entry[] = [
     "order:lowest",
     "noun:score",
   ],
+  [
+    "(tougher|stricter|harsher) (inspector|auditor|grader)",
+    "order:lowest",
+    "comparative",
+    "noun:score",
+    "did",
+  ],
   ["fastest, quickest, speediest", "order:fastest"],
   ["slowest", "order:slowest"],
   ["bottleneck", "order:worst", "by:lane"],

@@ -57,6 +57,17 @@ const RULES: Rule[] = [
     !ahead.some((each) => holds(each.tag, "state") || isOf(each.tag, "noun"))
       ? ["also"]
       : undefined,
+  // "The restrooms failed inspection" is about an item, and not a grade.
+  ({ tag, text, before }, { behind }) => {
+    if (tag !== "noun:grade" || !/^(fail|pass)(ed|ing) (?!grade|score)/.test(text)) return;
+    const isOfItems = behind.some(
+      (each) =>
+        each.tag === "noun:item" ||
+        (holds(each.tag, "facet") && /item|category/.test(each.tag.facet)),
+    );
+    const isVerb = !/^(in|on|of|a|the|their|its|our|during|from|caused?|behind)$/.test(before);
+    return (isOfItems && isVerb) || before === "what" ? [] : undefined;
+  },
   // "that inspection"
   ({ tag, text, before }) =>
     isOf(tag, "noun") && /^(that|this)$/.test(before) && ONE_RECORD.test(text)

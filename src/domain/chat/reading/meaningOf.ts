@@ -10,7 +10,7 @@ import { isStrange, type Token } from "./tokens";
 
 const LONGEST_LIST = 25;
 const STRANGE_STORE =
-  /the \? (store|location)\b|\? (street|road|avenue|square|plaza)|^how is (\? )+doing/;
+  /the \? (store|location)\b|\? (street|road|avenue|square|plaza)|^how is (\? )+doing|\bat \?|\b(did|does|has) \? (get|score|do|have|fail|pass|miss)/;
 const DONE_YET =
   /^ha(s|ve) (?!.*\b(been|ever|always|lately|recently)\b).* (done|finished|completed) .*(check|round|opening|closing)/;
 

@@ -1,6 +1,13 @@
 /** Turns of phrase whose words would each be read as something else. */
 const REPHRASINGS: [RegExp, string][] = [
   [/\bthis (morning|afternoon|evening)\b/g, "today $1"],
+  [
+    /^(?:if )?(?:i|we) (?:(?:only|just|can|could|have time|to|for|visit|get|go|see) )+1 (?:store|location|visit)(?: \w+day| tomorrow| \w+ week)? (?:which(?: 1| store)?|where|who) /,
+    "which store ",
+  ],
+  [/^(which store should) (?:it be|i (?:pick|choose|go to))$/, "$1 i visit"],
+  [/^(how long (?:was|were|has|have) .*) down\b/, "$1 out of range"],
+  [/^(in which (?:category|area)) (?:the )?most$/, "$1"],
   [/\btonight\b/g, "today night"],
   [/\blast night\b/g, "yesterday night"],
   [

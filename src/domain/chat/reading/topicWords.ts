@@ -307,6 +307,11 @@ const FOLLOW_THROUGH: Entry[] = [
     "noun:signal",
   ],
   [
+    "(finished |done |completed |)suspiciously (fast|quickly), (finished|done|completed) (too|very) (fast|quickly), rushed",
+    of("signal", "fastWork"),
+    "noun:signal",
+  ],
+  [
     "(device |)clock(s|) (is |are |was |were |running |)ahead",
     of("signal", "clockAhead"),
     "noun:signal",

@@ -4,7 +4,7 @@ import { latestToday, LONGEST_RANGE } from "../../reportFilter";
 import { isWithin, periodBefore, type DateRange } from "../../reports/period";
 import type { ChatSources } from "../chatSources";
 import { Declined, notFollowed } from "../declined";
-import type { Period } from "../reading/meaning";
+import type { Mark, Period } from "../reading/meaning";
 import { lastDays, oneBefore, whole } from "../reading/periods";
 import type { Clues } from "./clues";
 
@@ -56,6 +56,15 @@ export interface Dates {
   previous?: DateRange;
 }
 
+const DAYS_BEFORE = { dayBefore: [1], weekBefore: [7], monthBefore: [28, 29, 30, 31] };
+
+/** Only a week has "the week before". */
+export function requireSameLength(clues: Clues, period?: Period): void {
+  const [, lengths] = Object.entries(DAYS_BEFORE).find(([mark]) => clues.has(mark as Mark)) ?? [];
+  const days = period ? daysBetween(period.from, period.to) + 1 : USUAL_DAYS;
+  if (lengths && !lengths.includes(days)) notFollowed();
+}
+
 function periodsAsked(clues: Clues, { today }: Horizon): Period[] {
   const periods = clues.takePart("periods");
   const [first, second] = periods;
@@ -65,6 +74,7 @@ function periodsAsked(clues: Clues, { today }: Horizon): Period[] {
   if (clues.take("before")) {
     // "Before June" is not "the month before".
     if (second || !(compares || moves)) notFollowed();
+    requireSameLength(clues, first);
     const period = first ?? lastDays(USUAL_DAYS, today);
     return [period, oneBefore(period)];
   }
@@ -118,6 +128,8 @@ export function datesOf(clues: Clues, horizon: Horizon): Dates {
     ].sort();
     return { range, against: { from: against.from, to }, given: true };
   }
+  // With nothing beside it, "the same time last month" has no length.
+  if (clues.has("sameDays") && range.to < horizon.today) notFollowed();
   const previous = asked[0]?.unit ? oneBefore(asked[0]) : undefined;
   return { range, against, previous, given: true };
 }

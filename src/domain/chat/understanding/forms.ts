@@ -206,6 +206,10 @@ export function formOf(asked: Asked, clues: Clues, horizon: Horizon): MeasureQue
   const { measure, dates } = asked;
   if (clues.take("ask:why", "ask:fix"))
     return asked.having.length > 0 ? notFollowed() : whyForm(asked, clues);
+  if (measure.subject === "readings" && clues.has("stat:duration"))
+    return dates.against || asked.having.length > 0
+      ? notFollowed()
+      : { ...measure, form: "episodes" };
   const said = groupingOf(measure, clues);
   // "Who missed checks at Elm Street" has only one store to name.
   const isOfOneRecord = measure.latestEach || clues.has("order:latest", "order:earliest");

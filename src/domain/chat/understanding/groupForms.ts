@@ -48,7 +48,7 @@ export function impliedGrouping({ measure, having }: Asked, clues: Clues): Dimen
     return "item";
   if (
     subject === "fixes" &&
-    isRanked &&
+    (isRanked || clues.has("noun:item")) &&
     !facets.item &&
     clues.has("noun:item", "noun:action", "noun:problem", "ask:what") &&
     measure.stat === "count"

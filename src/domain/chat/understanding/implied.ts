@@ -45,8 +45,8 @@ export function withImplied(
   if (said.length === 0) {
     const isProbed = subject === "readings" || subject === "food";
     if (isProbed && (isJudged || clues.has("noun:problem"))) return [{ state: "flagged" }];
-    if (clues.has("now") && clues.meaning.facets.food?.join() === "cooling")
-      return [{ state: "cooling" }];
+    if ((clues.has("now") || clues.says("done")) && clues.meaning.facets.food?.join() === "cooling")
+      return [{ state: "cooling", negated: clues.says("done") }];
     // Lanes have different targets, so the worst is not the one that takes longest.
     const comparesLanes = clues.has("by:lane") || clues.contrasts().includes("lane");
     if (comparesLanes && clues.has("order:best", "order:worst"))

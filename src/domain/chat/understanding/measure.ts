@@ -45,7 +45,10 @@ function statOf(measure: Measure, clues: Clues): Stat {
     measure.bounds.length === 0
   )
     return "mean";
-  if (clues.has("stat:duration") && subject !== "timings" && subject !== "actions") notFollowed();
+  if (clues.has("stat:duration") && subject !== "timings" && subject !== "actions")
+    return subject === "readings" && !conditions.every(isGood) && clues.all("stat").length === 1
+      ? "count"
+      : notFollowed();
   if (clues.says("compliant") && !clues.has("stat:count")) return "rate";
   if (tested) {
     if (clues.has("stat:mean") && clues.has("noun:score") && subject === "inspections")
@@ -136,6 +139,12 @@ function meansLatest(measure: Measure, clues: Clues, dates: Dates): boolean {
   );
 }
 
+function signalledRecords(clues: Clues): Measure["signalsIn"] {
+  const isOfLogs = clues.has("noun:log", "noun:reading", "noun:temperature", "noun:check");
+  if (!clues.has("noun:inspection")) return isOfLogs ? "tempLogs" : undefined;
+  return isOfLogs ? notFollowed() : "inspections";
+}
+
 export interface Asked {
   measure: Measure;
   dates: Dates;
@@ -168,6 +177,13 @@ export function measureOf(
     facets: omit(facets, ["grade"]),
     grades: facets.grade?.flat(),
   };
+  // A category has a percentage, but no grade or pass mark.
+  if (subject === "inspections" && facets.category && (facets.grade || said.length > 0))
+    notFollowed();
+  // No food check is ever due, so only a batch can miss anything.
+  if (subject === "food" && clues.says("missed") && facets.food?.join() !== "cooling")
+    notFollowed();
+  if (subject === "signals") measure.signalsIn = signalledRecords(clues);
   const isOwnWork = subject === "actions" || (clues.has("iDid") && !isDuty(subject));
   clues.take("quoted");
   if (

@@ -1,13 +1,12 @@
 import { compact, union, without } from "es-toolkit/array";
 import { pick } from "es-toolkit/object";
 import { isEqual } from "es-toolkit/predicate";
-import { daysBetween } from "../../calendar";
 import { askBack, notFollowed } from "../declined";
 import { dimensionsOf, isTime, type Facets } from "../query";
 import { isOf, type Mark, type Meaning, type SaidState } from "../reading/meaning";
 import { since, whole } from "../reading/periods";
 import { Clues } from "./clues";
-import { USUAL_DAYS } from "./dates";
+import { requireSameLength } from "./dates";
 import { namesTopic, over } from "./merging";
 import { fittingSubject } from "./subjects";
 import type { Thread } from "./thread";
@@ -111,22 +110,19 @@ function withDates(
   return meaning;
 }
 
-const DAYS_BEFORE = { dayBefore: [1], weekBefore: [7], monthBefore: [28, 29, 30, 31] };
-
 /** "The week before" must follow a week, and after one inspection "before that" is another. */
 function withBefore(meaning: Meaning, { subject, record, meaning: earlier }: Thread): Meaning {
   const clues = new Clues(meaning);
   if (!clues.has("before") || meaning.periods.length > 0) return meaning;
-  const [, lengths] = Object.entries(DAYS_BEFORE).find(([mark]) => clues.has(mark as Mark)) ?? [];
   const wasOfOne = subject === "readings" && record && earlier.periods.length === 0;
   if (wasOfOne || new Clues(earlier).has("lastVisit", "order:latest", "now")) {
-    if (lengths || subject !== "inspections" || earlier.conditions.length > 0) notFollowed();
+    const isOfDates = clues.has("dayBefore", "weekBefore", "monthBefore");
+    if (isOfDates || subject !== "inspections" || earlier.conditions.length > 0) notFollowed();
     const marks = without(meaning.marks, "before");
     return adding({ ...meaning, marks }, {}, "lastVisit", "change:any", "refer:records");
   }
-  const [period] = earlier.periods;
-  const days = period ? daysBetween(period.from, period.to) + 1 : USUAL_DAYS;
-  return !lengths || lengths.includes(days) ? meaning : notFollowed();
+  requireSameLength(clues, earlier.periods[0]);
+  return meaning;
 }
 
 const MERITS: SaidState[] = ["done", "onTime", "passed", "compliant", "acknowledged", "verified"];

@@ -69,7 +69,7 @@ const PROFILES: Record<Subject, Profile> = {
   },
   signals: {
     isMeant: (clues) => clues.has("noun:signal"),
-    nouns: ["signal", "log", "reading", "temperature", "problem"],
+    nouns: ["signal", "log", "reading", "temperature", "check", "inspection", "problem"],
     dimensions: ["signal"],
     states: {},
   },
