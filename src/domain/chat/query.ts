@@ -102,6 +102,8 @@ export interface Measure extends Scope {
   clock?: "age" | "lateness" | "toDone";
   /** An action's person is who raised it, not who has it. */
   byRaiser?: boolean;
+  /** A part of the day is the morning, afternoon or evening, and not a meal. */
+  byClock?: boolean;
   /** Only the signals about these records. */
   signalsIn?: "tempLogs" | "inspections";
   /** "What is overdue?" does not say actions, so logs in this state are counted beside them. */

@@ -43,6 +43,10 @@ const WORDINGS = {
   "what failed inspection at Elm": "what failed at Elm",
   "I only have time to visit one store tomorrow, which one needs me most": "which store is at risk",
   "when was Union last inspected and who did it": "when was Union last inspected",
+  "what is the lowest score any store had in May": "lowest score in May",
+  "I'm meeting Carla this afternoon. What should I bring up with her": "what should Midway fix",
+  "which stores did not close properly": "which stores did not finish the closing checklist",
+  "does Priya score harder than Morgan": "is Priya's score lower than Morgan's",
   "lakveiw score": "Lakeview score",
 };
 
@@ -137,6 +141,8 @@ test.each([
   "longest drive thru wait yesterday > was that over target",
   "flags on those 3 days",
   "compare them",
+  "is it any better",
+  "when am I meeting Carla",
   "did Elm pass cleanliness",
   "how many food checks were missed",
   "flags yesterday vs the week before",
@@ -180,6 +186,11 @@ test.each(
     "rank stores in June": /2 tie for the highest single one/,
     "what should I fix first at Union": /And 3 more, level with the last: “Hoods/,
     "Union's latest grade": /· as of Jul 16$/,
+    "Elm's hot holding flags on Monday evening": /17:00 to midnight: 2 of 4 readings/,
+    "Elm's walk-in flags on Monday afternoon": /noon to 17:00: 1 of .*\n.*13:51/,
+    "how long does Rick take to close actions": /Since Apr 18: .*\(205 h\) over 21 finished/,
+    "which problems keep coming back after we fix them": /32 of 57 judged fixes came back/,
+    "which stores are under 80 on their last inspection": /• Harbor Road, Jul 14: 72.7%/,
     "is anyone pencil whipping at Union": /^Union Square: 6 record signals[^]*Identical readings/,
   }),
 )("“%s” says %s", async (turns, expected) => {

@@ -7,6 +7,7 @@ import { dayPartOf } from "../../reports/dayParts";
 import { meanScore, shareOf } from "../../reports/figures";
 import { monthOf } from "../../reports/period";
 import type { Store } from "../../store";
+import { zoneAt } from "../../storeZone";
 import { figuresOfTotals } from "../../timing";
 import {
   allows,
@@ -36,7 +37,19 @@ export interface Entry {
   record?: { at: number; path: string; line: () => Phrase };
 }
 
-export const partAt = (startedAt: number, store: Store) => dayPartOf({ startedAt }, store);
+export const CLOCK_PARTS = [
+  { part: "night", from: "00:00", name: "before 05:00" },
+  { part: "breakfast", from: "05:00", name: "05:00 to noon" },
+  { part: "afternoon", from: "12:00", name: "noon to 17:00" },
+  { part: "dinner", from: "17:00", name: "17:00 to midnight" },
+];
+
+export function partAt(startedAt: number, store: Store, { byClock }: Measure) {
+  if (!byClock) return dayPartOf({ startedAt }, store);
+  const clock = localClock(startedAt, zoneAt(store, startedAt));
+  return CLOCK_PARTS.findLast(({ from }) => from <= clock)?.part;
+}
+
 export const whereAndWhen = (store: Store, date: string, at: number) =>
   say`${data(store.name)}, ${dateText(date)} at ${localClock(at, store.timezone)}`;
 

@@ -18,6 +18,7 @@ function foodEntry(
   log: FoodLog,
   { at, userId }: Pick<LoggedReading, "at" | "userId">,
   readings: LoggedReading[],
+  measure: Measure,
   desk: Desk,
 ): Entry[] {
   const { id, storeId, date, food, kind, status } = log;
@@ -29,7 +30,7 @@ function foodEntry(
   return [
     {
       ...{ id, storeId, date, count: 1, record: { at, path, line } },
-      keys: { food: kind, person: userId, part: partAt(at, store) },
+      keys: { food: kind, person: userId, part: partAt(at, store, measure) },
       states: {
         ...{ flagged, metLimit: status === "passed", cooling: status === "cooling" },
         [mustBeCold(kind) ? "tooWarm" : "tooCold"]: flagged,
@@ -44,7 +45,7 @@ export async function foodEntries(measure: Measure, desk: Desk): Promise<Entry[]
   return (await desk.dated("foodLogs", measure)).flatMap((log) => {
     const dish = dishes.find((words) => ` ${wordsOf(log.food).join(" ")} `.includes(` ${words} `));
     const readings = standingFoodReadings(log.readings);
-    const entries = foodEntry(log, { ...log, at: log.startedAt }, readings, desk);
+    const entries = foodEntry(log, { ...log, at: log.startedAt }, readings, measure, desk);
     return entries.map((entry) => ({ ...entry, keys: { ...entry.keys, dish } }));
   });
 }
@@ -54,7 +55,7 @@ export async function foodReadingEntries(measure: Measure, desk: Desk): Promise<
   return (await desk.dated("foodLogs", measure)).flatMap((log) =>
     standingFoodReadings(log.readings).flatMap((reading, index, all) => {
       const status = index === all.length - 1 ? log.status : "cooling";
-      return foodEntry({ ...log, status }, reading.original, [reading], desk);
+      return foodEntry({ ...log, status }, reading.original, [reading], measure, desk);
     }),
   );
 }

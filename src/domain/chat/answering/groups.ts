@@ -171,6 +171,16 @@ export async function leadingStore(measure: Measure, first: Direction, desk: Des
 }
 
 export function groupFact({ label, tally, measure }: Group, query: Measure, desk: Desk) {
+  const [only] = tally.matching;
+  // "1 of 1 below 80%" would keep the score back.
+  if (
+    query.latestEach === 1 &&
+    query.stat === "count" &&
+    tally.all === 1 &&
+    only?.scored &&
+    only.record
+  )
+    return factOf(only.record.line(), query, tally);
   const shown = query.subject === "timings" && query.stat === "mean" ? fullFigure : linkedFigure;
   return factOf(say`${label}: ${shown(tally, query, desk, measure)}`, query, tally);
 }

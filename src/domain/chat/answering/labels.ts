@@ -24,6 +24,7 @@ import {
 } from "../query";
 import { WEEKDAYS, whole } from "../reading/periods";
 import type { Desk } from "./desk";
+import { CLOCK_PARTS } from "./entry";
 
 /** What one of each is called, and several. */
 export const GROUP_NOUNS: Record<Dimension, [string, string?]> = {
@@ -51,7 +52,7 @@ export const GROUP_NOUNS: Record<Dimension, [string, string?]> = {
 export function labelOf(
   dimension: Dimension,
   key: string,
-  { range }: Pick<Scope, "range">,
+  { range, byClock }: Pick<Measure, "range" | "byClock">,
   desk: Desk,
 ): Phrase {
   switch (dimension) {
@@ -74,7 +75,9 @@ export function labelOf(
     case "lane":
       return [LANE_NAMES[key as Lane]];
     case "part":
-      return [DAY_PART_DETAILS[key as DayPart].name];
+      return byClock
+        ? CLOCK_PARTS.flatMap(({ part, name }) => (part === key ? name : []))
+        : [DAY_PART_DETAILS[key as DayPart].name];
     case "checklist":
       return [CHECKLIST_NAMES[key as ChecklistKind]];
     case "food":
@@ -105,7 +108,7 @@ const RUNS_OF_DAYS: Record<string, string> = { "60": "Weekends", "12345": "Weekd
 export const namesOf = (
   dimension: Dimension,
   keys: string[],
-  scope: Pick<Scope, "range">,
+  scope: Pick<Measure, "range" | "byClock">,
   desk: Desk,
 ): Phrase => {
   const days = dimension === "weekday" && RUNS_OF_DAYS[keys.join("")];

@@ -52,7 +52,7 @@ async function equipmentEntries(measure: Measure, desk: Desk): Promise<Entry[]> 
     };
     return {
       ...{ id, storeId, date, count: 1, amount: readingC ?? undefined, record: { at, path, line } },
-      keys: { equipment, piece: equipmentId, person: userId, part: partAt(at, store) },
+      keys: { equipment, piece: equipmentId, person: userId, part: partAt(at, store, measure) },
       states: { flagged: outOfRange, tooWarm, tooCold: outOfRange && !tooWarm },
     };
   });
@@ -81,7 +81,7 @@ export async function timingEntries(measure: Measure, desk: Desk): Promise<Entry
       say`${whereAndWhen(store, date, at)}: ${LANE_NAMES[lane]} ${link(secondsText(seconds), path)}, ${overTarget ? "over" : "within"} target, timed by ${person(userId)}`;
     return {
       ...{ id, storeId, date, count: 1, amount: seconds, states: { overTarget } },
-      keys: { lane, person: userId, part: partAt(at, store) },
+      keys: { lane, person: userId, part: partAt(at, store, measure) },
       record: { at, path, line },
     };
   });
@@ -166,7 +166,7 @@ export async function dutyEntries(measure: Measure, desk: Desk): Promise<Entry[]
     const logs = { tempLogs: readingsOn[day] ?? [], checklistLogs: listsOn[day] ?? [] };
     const { checks, checklists } = dueOn(date, { org, store, equipment, templates, ...logs });
     const ofChecks = checks.flatMap(({ equipment: piece, reading, time, ...duty }) => {
-      const part = partAt((duty.opensAt + duty.dueAt) / 2, store);
+      const part = partAt((duty.opensAt + duty.dueAt) / 2, store, measure);
       const keys = {
         equipment: piece.name,
         piece: piece.id,

@@ -8,6 +8,7 @@ import { counted } from "../../wording";
 import { notRecorded } from "../declined";
 import { isDuty, isTested, type Measure, type MeasureQuery, type RecordQuery } from "../query";
 import { lastDays } from "../reading/periods";
+import { allTime } from "../understanding/dates";
 import { listOfFirst, onlyRecord, paragraph, type Answer } from "./answer";
 import type { Desk } from "./desk";
 import { keyOf, tallyOf, type Entry, type Tally } from "./entry";
@@ -97,6 +98,14 @@ async function companion(measure: Measure, tally: Tally, desk: Desk): Promise<Fa
     const raised: Measure = { ...measure, frame: "raised", conditions: [{ state: "done" }] };
     return figureFact(raised, desk, ["Going instead by the day each was raised, as Reports does"]);
   }
+  const ever = allTime(desk);
+  if (
+    frame === "raised" &&
+    measure.stat === "mean" &&
+    tally.mean === null &&
+    range.from > ever.from
+  )
+    return figureFact({ ...measure, range: ever }, desk, [`Since ${dateText(ever.from)}`]);
   if (subject === "checks" && measure.stat === "rate" && !facets.round)
     return figureFact(
       { ...measure, subject: "readings", conditions: [{ state: "flagged", negated: true }] },

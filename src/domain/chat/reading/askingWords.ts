@@ -247,7 +247,7 @@ const LINKS: Entry[] = [
   ["any", "any"],
   ["or", "or"],
   [
-    "except( for|), exclud(e|ing), (other than|apart from|aside from|besides), not (counting|including), leaving out, but not",
+    "except( for|), exclud(e|ing), (other than|apart from|aside from|besides), not (counting|including), (leave|leaving) out, but not",
     "except",
   ],
   ["i, my, mine, (to|by|on|for) me, myself", "me"],
@@ -311,7 +311,7 @@ const FILLERS: Entry = [
   me, you, your, this, that, all, some, just, only, so, then, still, yet, already, really, actually, very, exactly, whole, entire, different, distinct, specific, specifically, particular, recent, recently, lately, these days, ones,
   can, could, would, may i, please, pls, plz, thanks, thank you, thx, hey, hi, yo, good morning, coach, um, hmm, quick question, (a |)quick (look|1), (i |)(want|need|would like|like) to (know|see), i (want|need|wonder), let me (know|see), do you know, remind me, (can|could) i (see|get|have), i (would like|am curious|am wondering|was wondering), my (team|crew|guys|district|region), curious, if, whether, know, wondering, like, again, roughly, approximately, basically, even, either, quickly check, out, sorry, wait what, let us, lets,
   there is, that is, make, makes, manage to, managed to, end(ed|) up( with|), (come|came) (in at|out)(| as| at), show(s|ed|ing) up( in|), turn(s|ed) up, rack(ed|ing) up, showing, seeing, seen, saw, carrying, holding, holds, waiting on, system, the app, linewalk, line (of|on), side, front, mark, amount, value, figure, specific, period, stretch, calendar, actual, own, regards to, respect to, related to, throughout, amongst,
-  go, going, goes, gone, come, look, looks, looking, perform, performs, performing, performance, running, sitting at, stuck at, at all, thing, things, stuff, team, crew, guys, data, info, details, records, level, levels, number, receive, earn, happen, happening, occur, holding up, turn out, shaping up, after (being|we|they) (fixed|verified)( it| them|), (sign|signs|evidence) of`,
+  go, going, goes, gone, come, look, looks, looking, perform, performs, performing, performance, running, sitting at, stuck at, at all, thing, things, stuff, team, crew, guys, data, info, details, records, level, levels, number, receive, earn, happen, happening, occur, holding up, turn out, shaping up, after (being|we|they) (fix|fixed|verified)( it| them|), (sign|signs|evidence) (of|that), do you see, (giving|gives) (us|me)`,
 ];
 
 /** Real words that the records know nothing of, listed so that none is taken for a typo. */

@@ -68,6 +68,14 @@ const RULES: Rule[] = [
     const isVerb = !/^(in|on|of|a|the|their|its|our|during|from|caused?|behind)$/.test(before);
     return (isOfItems && isVerb) || before === "what" ? [] : undefined;
   },
+  // Only a target is met here, and never a person.
+  ({ text, after }, { ahead: [next] }) => {
+    const isOfPerson =
+      holds(next?.tag, "facet") && next.tag.facet === "person" && next.text === after;
+    return /^(meet|meeting|met)$/.test(text) && (isOfPerson || after === "with")
+      ? notFollowed()
+      : undefined;
+  },
   // "that inspection"
   ({ tag, text, before }) =>
     isOf(tag, "noun") && /^(that|this)$/.test(before) && ONE_RECORD.test(text)

@@ -5,7 +5,7 @@ import { wordsIn } from "./words";
 
 const WE_WILL = "(?:so |hi |hey )?(?:(?:i|we) )?(?:am |are |will )?(?:be )?";
 const CALLING_AT =
-  "visiting|inspecting|(?:going|heading|headed|driving|off) (?:over |out )?to(?: visit| inspect| be at)?|(?:stopping|dropping|swinging) by|(?<=(?:i|we|am|are|be) )at";
+  "visiting|inspecting|meeting(?: with)?|seeing|calling|talking (?:to|with)|(?:going|heading|headed|driving|off) (?:over |out )?to(?: visit| inspect| be at)?|(?:stopping|dropping|swinging) by|(?<=(?:i|we|am|are|be) )at";
 const QUESTION = "(?:what|which|where|who|how|why|any|anything|is|are|give|show|brief) .+";
 const ON_ARRIVAL =
   "(?:when|before) (?:i|we) (?:visit|inspect|go to|get to)|(?:on|for|during|before) (?:my|our) (?:next )?(?:visit|trip) (?:to|at)";
@@ -14,7 +14,7 @@ const PLANS = [
   new RegExp(`^${WE_WILL}(?:${CALLING_AT}) (?<visit>.+?) (?<question>${QUESTION})$`),
   new RegExp(`^(?<question>.+ should .+) (?:${ON_ARRIVAL}) (?<visit>.+)$`),
 ];
-const VAGUE_TIME = /^(on|in|the|later|soon|morning|afternoon|evening|night|tonight)$/;
+const VAGUE_TIME = /^(on|in|the|this|later|soon|morning|afternoon|evening|night|tonight)$/;
 
 export const PLAN_WORDS = wordsIn([...PLANS, VAGUE_TIME]);
 
@@ -27,11 +27,10 @@ function undated(words: string[], today: string): string[] {
     : [first, ...undated(words.slice(1), today)];
 }
 
-function beginsWithStore(words: string[], names: Phrases): boolean {
+/** Whether these words begin with a store's name, a person's or neither. */
+function kindNamed(words: string[], names: Phrases) {
   const [tag] = phraseAt(words, names)?.tags ?? [];
-  return holds(tag, "facet")
-    ? tag.facet === "store"
-    : holds(tag, "unsure") && tag.unsure === "store";
+  return holds(tag, "facet") ? tag.facet : holds(tag, "unsure") && tag.unsure;
 }
 
 /** In "I'm visiting Elm on Friday, what's overdue?", Friday dates the visit and not the records. */
@@ -40,6 +39,7 @@ export function withoutPlannedVisit(words: string[], names: Phrases, today: stri
   const { visit, question } = PLANS.map((plan) => plan.exec(text)).find(Boolean)?.groups ?? {};
   if (!visit || !question) return words;
   const [place, asked] = [undated(visit.split(" "), today), question.split(" ")];
-  const namesAnother = asked.some((_, at) => beginsWithStore(asked.slice(at), names));
-  return beginsWithStore(place, names) && !namesAnother ? [...asked, "at", ...place] : words;
+  const kind = kindNamed(place, names);
+  const namesAnother = asked.some((_, at) => kindNamed(asked.slice(at), names) === kind);
+  return kind && !namesAnother ? [...asked, "at", ...place] : words;
 }

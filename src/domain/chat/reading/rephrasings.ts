@@ -2,12 +2,34 @@
 const REPHRASINGS: [RegExp, string][] = [
   [/\bthis (morning|afternoon|evening)\b/g, "today $1"],
   [
-    /^(?:if )?(?:i|we) (?:(?:only|just|can|could|have time|to|for|visit|get|go|see) )+1 (?:store|location|visit)(?: \w+day| tomorrow| \w+ week)? (?:which(?: 1| store)?|where|who) /,
+    /^(?:if )?(?:i|we) (?:(?:only|just|can|could|have time|to|for|visit|get|go|see) )+1 (?:store|location|visit)(?: \w+day| tomorrow| \w+ week)? (?:so )?(?:which(?: 1| store)?|where|who) /,
     "which store ",
   ],
   [/^(which store should) (?:it be|i (?:pick|choose|go to))$/, "$1 i visit"],
   [/^(how long (?:was|were|has|have) .*) down\b/, "$1 out of range"],
   [/^(in which (?:category|area)) (?:the )?most$/, "$1"],
+  [
+    /^(what .*\b(?:\w+est|worst) .*?(?:score|time|wait|reading|temp|temperature)) (?:(?:at|of|in|for|that) )?any (?:store|location|restaurant)\b/,
+    "$1 chainwide",
+  ],
+  [
+    /^what should (?:i|we) (?:bring up|discuss|go over|talk about)(?: with (?:him|her|them)\b)?/,
+    "advice",
+  ],
+  [/\b(?:get|gets|getting|got) orders right\b/, "passing order accuracy"],
+  [/\bcooked to (?:temp|temperature)\b/, "passed"],
+  [/^(what temp.*) cooked to\b/, "$1"],
+  [/^(how many batches .*) cool\b/, "$1 log"],
+  [/\b(?:come|came) in (?:too )?warm\b/, "too warm"],
+  [/^which lines (were|are) left\b/, "what $1 left"],
+  [/^any bad ones$/, "which of those failed"],
+  [/\b(?:score|scores|grade|grades) (?:tougher|harder|harsher)\b/, "tougher grader"],
+  [
+    /\b(?:keeps? )?(?:entering|logging|writing|recording) the same (?:temp|temperature|reading)s?\b/,
+    "identical readings",
+  ],
+  [/^what range (?=.*(?:supposed to|should))/, "what temperature "],
+  [/\bkeeps? (?=coming back after)/, ""],
   [/\btonight\b/g, "today night"],
   [/\blast night\b/g, "yesterday night"],
   [
@@ -101,7 +123,7 @@ const REPHRASINGS: [RegExp, string][] = [
   ],
   [/\b(?:get|gets|getting|got) orders wrong\b/, "failing order accuracy"],
   [
-    /^(did .+) (clos|open)e? (?:up )?(?:properly|correctly|(?=on time))/,
+    /^((?:which \w+ |who )?did .+) (clos|open)e? (?:up )?(?:properly|correctly|(?=on time))/,
     "$1 finish $2ing checklist ",
   ],
   [

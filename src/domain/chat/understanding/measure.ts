@@ -183,6 +183,8 @@ export function measureOf(
   // No food check is ever due, so only a batch can miss anything.
   if (subject === "food" && clues.says("missed") && facets.food?.join() !== "cooling")
     notFollowed();
+  if (facets.part && clues.has("hours") && subject !== "timings")
+    measure.byClock = facets.part.flat().includes("lunch") ? notFollowed() : true;
   if (subject === "signals") measure.signalsIn = signalledRecords(clues);
   const isOwnWork = subject === "actions" || (clues.has("iDid") && !isDuty(subject));
   clues.take("quoted");

@@ -57,6 +57,7 @@ export function over(earlier: Meaning, later: Meaning): Meaning {
     (mark) =>
       !among(mark, "refer", ...replaced) &&
       !PASSING.includes(mark) &&
+      !(mark === "hours" && later.facets.part) &&
       !(mark === "second" && replaced.includes("order")) &&
       !(isRedated && DATE_FLAGS.includes(mark)),
   );

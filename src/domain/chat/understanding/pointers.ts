@@ -233,8 +233,10 @@ export function withPointersResolved(said: Meaning, thread: Thread | null, today
 export function requireReferents(meaning: Meaning): Meaning {
   const clues = new Clues(meaning);
   if (clues.touches("person") || clues.has("ask:who")) return meaning;
+  const isCompared =
+    clues.has("refer:thing") && (clues.has("comparative") || clues.hasAny("change"));
   if (
-    clues.has("refer:records") &&
+    (clues.has("refer:records") || isCompared) &&
     !namesTopic(meaning) &&
     !clues.touches("store") &&
     !clues.has("chain")
