@@ -3,7 +3,7 @@ import { pick } from "es-toolkit/object";
 import { isEqual } from "es-toolkit/predicate";
 import { dateText } from "../calendar";
 import type { FactSection } from "../coach/fact";
-import { data, say, type Phrase } from "../coach/phrase";
+import { data, listed, quoted, say, type Phrase } from "../coach/phrase";
 import { rangeText } from "../reportFilter";
 import { UNITS } from "../temperature";
 import { listOfFirst, paragraph, type Answer } from "./answering/answer";
@@ -26,6 +26,7 @@ import type { Dimension, Query } from "./query";
 import { emptyMeaning, holds, type Meaning } from "./reading/meaning";
 import { meaningOf } from "./reading/meaningOf";
 import { tokensOf } from "./reading/tokens";
+import { wordsOf } from "./reading/words";
 import { allTime, horizonOf } from "./understanding/dates";
 import { readingsOf } from "./understanding/followUp";
 import { aboutTheRecord } from "./understanding/oneRecord";
@@ -134,6 +135,14 @@ async function answered(
   };
 }
 
+/** The last line owns up to each mended word. It holds neither what was typed nor a person's name. */
+function withMends(reply: Reply, mends: string[], { sources }: Desk): Reply {
+  if (!reply.footer || mends.length === 0) return reply;
+  const ofPeople = sources.people.flatMap(({ displayName }) => wordsOf(displayName));
+  const taken = mends.map((word) => (ofPeople.includes(word) ? "the name above" : quoted(word)));
+  return { ...reply, footer: say`${reply.footer} · spelling taken as ${listed(taken)}` };
+}
+
 function inUnitAsked({ marks }: Meaning, desk: Desk): Desk {
   const unit = UNITS.find((each) => marks.includes(`in${each}`)) ?? desk.sources.unit;
   return { ...desk, sources: { ...desk.sources, unit } };
@@ -142,7 +151,7 @@ function inUnitAsked({ marks }: Meaning, desk: Desk): Desk {
 async function replyToClause(text: string, earlier: Thread | null, usual: Desk): Promise<Reply> {
   let asked: Meaning | undefined;
   try {
-    const tokens = await tokensOf(text, usual.sources, usual.today);
+    const { tokens, mends } = await tokensOf(text, usual.sources, usual.today);
     const said = meaningOf(tokens, usual.sources);
     const desk = inUnitAsked(said, usual);
     const [unsure, alsoUnsure] = tokens
@@ -152,7 +161,7 @@ async function replyToClause(text: string, earlier: Thread | null, usual: Desk):
     if (unsure)
       said.facets[unsure.unsure] = said.facets[unsure.unsure] ? notFollowed() : [unsure.values];
     const aside = earlier && aboutTheRecord(said, earlier);
-    if (aside) return await answered(aside, desk, () => earlier);
+    if (aside) return withMends(await answered(aside, desk, () => earlier), mends, desk);
 
     asked = said;
     const readings = readingsOf(said, earlier, desk.today);
@@ -165,7 +174,7 @@ async function replyToClause(text: string, earlier: Thread | null, usual: Desk):
       threadAfter(earlier, { said, meaning, query }, answer),
     );
     if (said.marks.includes("byZone")) reply.sections.push(BY_ZONE);
-    return reply;
+    return withMends(reply, mends, desk);
   } catch (error) {
     if (!(error instanceof Declined)) throw error;
     const { prompts = STARTER_PROMPTS.slice(0, 3), strangeWords = [], awaitsReply } = error.help;

@@ -52,7 +52,7 @@ const ASKS: Entry[] = [
     `who (manages|runs|is running|is managing|is in charge( of|)), who (is|are) the (store |general |)(manager|managers|gm|gms)( of| at| for|), manage(s|), managed by, oversee(s|), cover(s|), look(s|) after`,
     "ask:manager",
   ],
-  ["who works, work(s|) (at|in), work, who is on the (team|crew|staff)", "ask:staff"],
+  ["who works, work(s|) (at|in), work, who is on (the|my|our) (team|crew|staff)", "ask:staff"],
   [
     "help, hello, what can (you do|i ask|i ask you|you tell me|you answer|you help with|you help me with), who are you, how does this work",
     "ask:help",
@@ -204,7 +204,7 @@ const GROUPS: Entry[] = [
   [`(are|do|have) all (of |)(the |my |our |)${STORES}`, "by:store"],
   [`(did|were) all (of |)(the |my |our |)${STORES}`, "by:store", "past"],
   [
-    `(all|across|at|in|for) (all |)(of |)(the |my |our |)${STORES}, (my|our|the) ${STORES} (doing|performing), my ${STORE}, chain( wide|), chainwide, company( wide|), companywide, organi(s|z)ation, business, everywhere, across the board, everything, any ${STORE} at all`,
+    `(all|across|at|in|for) (all |)(of |)(the |my |our |)${STORES}, (my|our|the) ${STORES} (doing|performing), my ${STORE}, my place, chain( wide|), chainwide, company( wide|), companywide, organi(s|z)ation, business, everywhere, across the board, everything, any ${STORE} at all`,
     "chain",
   ],
   [

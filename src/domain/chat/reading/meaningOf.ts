@@ -11,6 +11,8 @@ import { isStrange, type Token } from "./tokens";
 const LONGEST_LIST = 25;
 const STRANGE_STORE =
   /the \? (store|location)\b|\? (street|road|avenue|square|plaza)|^how is (\? )+doing|\bat \?|\b(did|does|has) \? (get|score|do|have|fail|pass|miss)/;
+const WHOLE_CHAIN = /\b((chain|company)(wide)?|organi[sz]ation)\b/;
+const ALL_SO_MANY = /\ball (\d+) (?:of \w+ )?(?:stores|locations|restaurants)\b/;
 const DONE_YET =
   /^ha(s|ve) (?!.*\b(been|ever|always|lately|recently)\b).* (done|finished|completed) .*(check|round|opening|closing)/;
 
@@ -40,6 +42,17 @@ function requireKnownWords(tokens: readonly Token[]): void {
   if (strangeWords.length > 0) notRecorded(strangeWords);
 }
 
+/** A manager's stores must not pass for the whole chain, nor three for "all six". */
+function requireOwnStores(text: string, { people, askerId, stores }: ChatSources): void {
+  const isAdmin = people.some(({ id, role }) => id === askerId && role === "admin");
+  const count = Number(ALL_SO_MANY.exec(text)?.[1] ?? stores.length);
+  const counts = [stores.length, stores.filter(({ archived }) => !archived).length];
+  if ((WHOLE_CHAIN.test(text) && !isAdmin) || !counts.includes(count))
+    throw new Declined("I can’t answer that, since I know only your own stores. Ask about those.", {
+      prompts: ["Which stores do we have?"],
+    });
+}
+
 /** Everything that the words say. A word that means nothing declines the question. */
 export function meaningOf(tokens: readonly Token[], sources: ChatSources): Meaning {
   requireKnownWords(tokens);
@@ -55,6 +68,7 @@ export function meaningOf(tokens: readonly Token[], sources: ChatSources): Meani
     marks.push("also");
   if (opener === "is") marks.push("present");
   const text = tokens.map((token) => token.text).join(" ");
+  requireOwnStores(text, sources);
   if (/\b(how many|which) (inspection|audit|visit)s? (had|has|have|with|failed|found)\b/.test(text))
     marks.push("ofVisits");
   if (

@@ -22,6 +22,9 @@ const REPHRASINGS: [RegExp, string][] = [
   [/^(how many batches .*) cool\b/, "$1 log"],
   [/\b(?:come|came) in (?:too )?warm\b/, "too warm"],
   [/^which lines (were|are) left\b/, "what $1 left"],
+  [/\bany food cooling\b/, "any batches cooling"],
+  [/\b(?:come|came) in at a safe (?:temp|temperature)\b/, "passed"],
+  [/^(which .*equipment) (?:\w+ ){1,3}the most trouble\b/, "$1 has the most flags"],
   [/^any bad ones$/, "which of those failed"],
   [/\b(?:score|scores|grade|grades) (?:tougher|harder|harsher)\b/, "tougher grader"],
   [
@@ -111,6 +114,7 @@ const REPHRASINGS: [RegExp, string][] = [
     /\b(beat|beats|beating) (the )?(drive through|window|kitchen) (target|goal)/,
     "$3 within target",
   ],
+  [/\b((?:oldest|newest|latest|most recent) (?:open|overdue)) 1\b/, "$1 action"],
   [/\b(latest|most recent|slowest|fastest|worst|best|oldest|lowest|highest) 1\b/g, "$1"],
   [
     /^(?:no |nope |sorry |oops |wait )*(?:i meant?|i said|make that)\b|^(?:nope|oops)\b/,
@@ -185,7 +189,7 @@ const REPHRASINGS: [RegExp, string][] = [
   [/^(?:what|which) foods were (?:they|those)$/, "which were those"],
   [/^what is going (?:well|right)\b/, "strengths"],
   // The line about a store gives its closed days beside its manager.
-  [/^is (\w+(?: \w+){0,2}) (?:open|closed) on (?:\w+days|weekends)$/, "who manages $1"],
+  [/^(?:is|does) (\w+(?: \w+){0,2}) (?:open|closed?) on (?:\w+days|weekends)$/, "who manages $1"],
   [/^tell me more about\b/, "what about"],
   [/ for (?:the|my|our|a) (?:\w+ ){0,2}(?:meeting|call|(?<=the )board)$/, ""],
   [/\b(?:the|that) (-?[\d.]+ degrees(?: [fc])?) (?=reading|temp)/, "exactly $1 "],

@@ -1,48 +1,104 @@
 import { maxBy, uniq } from "es-toolkit/array";
 import { distance } from "fastest-levenshtein";
+import { STREET_WORDS } from "./nicknames";
+import { wordsOf } from "./words";
 
 export interface Vocabulary {
   /** Every word that means something, names included. */
   known: ReadonlySet<string>;
-  /** The words of stores', people's and equipment's names. */
+  /** The words of stores' and people's names. */
   names: ReadonlySet<string>;
+  /** The words of stores' names, which may be cut short. Carl is not short for Carla. */
+  places: ReadonlySet<string>;
 }
+
+const KEY_ROWS = "qwertyuiop asdfghjkl zxcvbnm";
+const BEFORE_A_NAME =
+  /^(at|is|was|does|did|has|vs|versus|than|about|and|or|compare|visit|visiting|to|with|for|by|in|of)$/;
+const AFTER_A_NAME = /^(doing|store|location|restaurant)$/;
+const OPENERS = ["what", "which", "where", "when", "show", "list", "rank", "compare", "average"];
+/** A phone gives a sentence's first word its capital, so that one tells nothing. */
+const WRITTEN_AS_A_NAME = /(?<=[^\s.?!]\s+)\p{Lu}\p{Ll}+|(?<=\s)\p{L}+(?=['’]s\b)/gu;
+/** Few names lie one slip from a word as long as this. */
+const FAR_FROM_NAMES = 7;
+/** A word as long as this is still plain after a wrong vowel, or two slips. */
+const LONG = 8;
+
+/** Real words that are one slip from a meaning. */
+const NO_TYPOS = new Set(
+  "beast cases cooker diner employer faction files guess latter saying stating string though tracing waist warning widow".split(
+    " ",
+  ),
+);
 
 const lettersOf = (word: string) => [...word].sort().join("");
 
-/** Short words lie so close together that "fired" must not become "fixed". */
-function slipsBetween(typed: string, meant: string, isName: boolean): number {
-  if (typed[0] !== meant[0]) return Infinity;
-  const edits = distance(typed, meant);
-  if (edits === 2 && lettersOf(typed) === lettersOf(meant)) return 0.5;
-  const lacksALetter =
-    meant.length > typed.length && distance(lettersOf(typed), lettersOf(meant)) === 1;
-  if (isName && typed.length >= 7 && edits <= 3 && edits > 1 && lacksALetter) return 1.5;
-  if (edits === 2) return typed.length >= 8 && typed.at(-1) === meant.at(-1) ? 2 : Infinity;
-  if (edits > 2) return Infinity;
-  if (meant.length > typed.length || typed.replace(/(.)\1/, "$1") === meant) return 0.75;
-  return typed.length >= (isName ? 5 : 6) ? 1 : Infinity;
+/** Whether fingers make this slip. Short words lie so close together that few slips count. */
+function isSlip(typed: string, meant: string): boolean {
+  const at = [...`${typed} `].findIndex((letter, index) => letter !== meant[index]);
+  const [rest, wanted] = [typed.slice(at), meant.slice(at)];
+  const [hit, missed] = [rest.charAt(0), wanted.charAt(0)];
+  const isSwapped = rest === `${wanted.charAt(1)}${missed}${wanted.slice(2)}`;
+  if (rest === wanted.slice(1)) return typed.length >= 5;
+  if (rest.slice(1) === wanted) {
+    const isVariant = rest === "s" || typed.replace("our", "or") === meant;
+    return typed.length >= 6 && (hit === typed[at - 1] || isVariant);
+  }
+  if (rest.slice(1) !== wanted.slice(1)) return isSwapped;
+  const isNextKey = KEY_ROWS.includes(hit + missed) || KEY_ROWS.includes(missed + hit);
+  return isNextKey ? typed.length >= 6 : typed.length >= LONG && /[aeiouy]{2}/.test(hit + missed);
 }
 
-function respell(typed: string, { known, names }: Vocabulary): string {
-  if (known.has(typed) || typed.length < 4 || /\d/.test(typed)) return typed;
-  const begun = [...names].filter((name) => name.startsWith(typed) || `${name}s` === typed);
-  if (begun.length === 1) return begun[0] ?? typed;
-  const near = [...known]
-    .map((word) => ({ word, slips: slipsBetween(typed, word, names.has(word)) }))
-    .filter(({ slips }) => slips < Infinity);
-  const fewest = Math.min(...near.map(({ slips }) => slips));
-  const nearest = near.filter(({ slips }) => slips === fewest).map(({ word }) => word);
-  const shareAStem = uniq(nearest.map((word) => word.slice(0, 4))).length === 1;
-  return (shareAStem && maxBy(nearest, (word) => word.length)) || typed;
+/** "Lakveiw" has lost one letter and swapped two. */
+const isJumbled = (typed: string, name: string) =>
+  name.length >= LONG &&
+  name.length === typed.length + 1 &&
+  distance(lettersOf(typed), lettersOf(name)) === 1 &&
+  distance(typed, name) <= 3;
+
+function respell(typed: string, words: Iterable<string>, { names, places }: Vocabulary): string {
+  const [begun, alsoBegun] = [...places].filter((place) => place.startsWith(typed));
+  if (begun && !alsoBegun) return begun;
+  const fits = (word: string) =>
+    names.has(word)
+      ? !word.startsWith(typed) && (isSlip(typed, word) || isJumbled(typed, word))
+      : isSlip(typed, word);
+  const near = uniq([...names, ...words].filter((word) => word[0] === typed[0] && fits(word)));
+  // Forms of one word mean the same, and two names never do.
+  const stems = uniq(near.map((word) => (names.has(word) ? word : word.slice(0, 4))));
+  return (stems.length === 1 && maxBy(near, (word) => word.length)) || typed;
 }
 
-/** Mends typos and completes names. A word with no clear mend stays as it is. */
-export function respelt(words: readonly string[], vocabulary: Vocabulary): string[] {
+/**
+ * A question's words, with typos mended and stores' names completed. A word with no clear mend stays
+ * as it is. One that may be a name becomes no common word, since the asker may not have that store.
+ */
+export function respelt(text: string, vocabulary: Vocabulary) {
+  const { known, names } = vocabulary;
+  const typed = wordsOf(text);
+  const writtenAsNames = (text.match(WRITTEN_AS_A_NAME) ?? []).flatMap(wordsOf);
   const isSplitName = (at: number) =>
-    at >= 0 && at + 1 < words.length && vocabulary.names.has(`${words[at]}${words[at + 1]}`);
-  return words.flatMap((word, at) => {
+    at >= 0 && at + 1 < typed.length && names.has(`${typed[at]}${typed[at + 1]}`);
+
+  function commonWordsFor(word: string, at: number): Iterable<string> {
+    const [before = "", after = ""] = [typed[at - 1], typed[at + 1]];
+    if (writtenAsNames.includes(word) || (STREET_WORDS.has(after) && after !== "drive")) return [];
+    const sure = [...known].filter(
+      (each) => each.length >= FAR_FROM_NAMES || lettersOf(each) === lettersOf(word),
+    );
+    if (at === 0) return [...OPENERS, ...sure];
+    return BEFORE_A_NAME.test(before) || AFTER_A_NAME.test(after) ? sure : known;
+  }
+
+  const mends: string[] = [];
+  const words = typed.flatMap((word, at) => {
     if (isSplitName(at - 1)) return [];
-    return isSplitName(at) ? `${word}${words[at + 1]}` : respell(word, vocabulary);
+    if (isSplitName(at)) return `${word}${typed[at + 1]}`;
+    if (known.has(word) || NO_TYPOS.has(word) || word.length < 4 || /\d/.test(word)) return word;
+    if (word.endsWith("s") && names.has(word.slice(0, -1))) return word.slice(0, -1);
+    const meant = respell(word, commonWordsFor(word, at), vocabulary);
+    if (meant !== word) mends.push(meant);
+    return meant;
   });
+  return { words, mends: uniq(mends) };
 }

@@ -50,7 +50,9 @@ async function tokensWith(dishes: Phrases, text: string, sources: ChatSources, t
     ...wordsOfPhrases(things),
     ...items.flatMap((item) => item.words),
   ]);
-  const mended = respelt(typed, { known, names: properWords });
+  const places = new Set(sources.stores.flatMap(({ name }) => wordsOf(name)));
+  const names = new Set([...places, ...[...properWords].filter((word) => !COMMON_WORDS.has(word))]);
+  const { words: mended, mends } = respelt(text, { known, names, places });
   const asked = withoutPlannedVisit(mended, properNames, today).join(" ");
   refuseOtherRequests(asked);
   const words = compact(rephrased(asked).split(" "));
@@ -84,13 +86,13 @@ async function tokensWith(dishes: Phrases, text: string, sources: ChatSources, t
     tokens.push({ text: words.slice(at, at + length).join(" "), tags });
     at += length;
   }
-  return tokens;
+  return { tokens, mends };
 }
 
 /** Foods are named only in their logs, which are read only if a word means nothing else. */
 export async function tokensOf(text: string, sources: ChatSources, today: string) {
-  const tokens = await tokensWith(new Map(), text, sources, today);
-  if (!tokens.some(isStrange)) return tokens;
+  const read = await tokensWith(new Map(), text, sources, today);
+  if (!read.tokens.some(isStrange) && read.mends.length === 0) return read;
   const storeIds = sources.stores.map(({ id }) => id);
   const logs = await sources.dated("foodLogs", storeIds, lastDays(DAYS_OF_DISHES, today));
   return tokensWith(dishNames((logs ?? []).map(({ food }) => food)), text, sources, today);

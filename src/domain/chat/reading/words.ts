@@ -22,6 +22,7 @@ const SPELT_OUT = new Map(
     ...{ weve: "we have", howd: "how did", whatd: "what did", r: "are", u: "you", w: "with" },
     ...{ thru: "through", opn: "open", fro: "for", adn: "and", abt: "about", bout: "about" },
     ...{ tmrw: "tomorrow", tmr: "tomorrow", nite: "night", shud: "should", overdew: "overdue" },
+    ...{ stor: "store", scor: "score", whch: "which", mnth: "month", lnch: "lunch" },
   }),
 );
 

@@ -192,7 +192,13 @@ function followUpReadings(clues: Clues, thread: Thread, today: string): Meaning[
   // "In which categories?" is still about the change.
   if (clues.hasAny("by") && !clues.hasAny("order", "stat") && !clues.has("rank"))
     marks.push(...thread.meaning.marks.filter((mark) => isOf(mark, "change")));
-  const sameTopic = over({ ...reshaped, marks }, later);
+  // After "did it pass?", "the one before" is shown beside it, whichever of them passed.
+  const isOfTwoVisits =
+    thread.subject === "inspections" && clues.has("lastVisit") && clues.has("change:any");
+  const sameTopic = over(
+    { ...reshaped, marks, ...(isOfTwoVisits && { conditions: [], bounds: [] }) },
+    later,
+  );
   const newTopic = withNewTopic(earlier, later, thread, !hasOwnShape);
 
   if (clues.has("ask:manager", "ask:staff") || (clues.has("assigned") && !thread.subject))
