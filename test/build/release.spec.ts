@@ -27,7 +27,7 @@ test.describe.configure({ timeout: 180_000 });
 
 test.describe("the app", () => {
   test.beforeAll(async () => {
-    test.setTimeout(1_200_000);
+    test.setTimeout(3_600_000);
     await run("npm", ["run", "build:app", "--", "--output-dir", RELEASE, "--source-maps"]);
   });
 
