@@ -48,6 +48,9 @@ const WORDINGS = {
   "which stores did not close properly": "which stores did not finish the closing checklist",
   "which equipment has given us the most trouble": "which equipment has the most flags",
   "does Priya score harder than Morgan": "is Priya's score lower than Morgan's",
+  "has any chicken come up undercooked in the last 60 days":
+    "was any chicken undercooked in the last 60 days",
+  "has Lakeview's score come up since May": "has Lakeview's score gone up since May",
 };
 
 const FOLLOW_UPS = {
@@ -161,6 +164,7 @@ test.each([
   "how many flags does the Stoer have",
   "how many flags at storrs",
   "how many cooker flags",
+  "is anyone making up temps",
 ])("“%s” is declined, since the nearest figure answers something else", async (turns) => {
   expect((await answerTo(turns)).outcome).toBe("declined");
 });
@@ -195,6 +199,7 @@ test.each(
     "what should I fix first at Union": /And 3 more, level with the last: “Hoods/,
     "Avrage lakveiw socre": /\nLakeview · .* taken as “average”, “lakeview” and “score”$/,
     "Priay's last inspection": /Priya[^]* · spelling taken as the name above$/,
+    "who is slowest at closing out corrective actions": /\nAnd 2 more.\nNot ranked:\n• Rick Sand/,
     "Union's latest grade": /· as of Jul 16$/,
     "Elm's hot holding flags on Monday evening": /17:00 to midnight: 2 of 4 readings/,
     "Elm's walk-in flags on Monday afternoon": /noon to 17:00: 1 of .*\n.*13:51/,

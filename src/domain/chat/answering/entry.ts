@@ -1,5 +1,5 @@
 import { memoize } from "es-toolkit/function";
-import { sumBy } from "es-toolkit/math";
+import { round, sumBy } from "es-toolkit/math";
 import { dateText, localClock, weekdayOf } from "../../calendar";
 import { data, say, type Phrase } from "../../coach/phrase";
 import type { ScoredInspection } from "../../reports/dayEntry";
@@ -96,13 +96,19 @@ function hitsOf({ count, states, amount, keys }: Entry, { conditions, bounds, gr
   return Math.min(count, ...passing);
 }
 
-function meanOf(entries: readonly Entry[], { subject }: Measure): number | null {
-  if (subject === "inspections") return meanScore(entries.flatMap(({ scored }) => scored ?? []));
+/** The mean as Reports has it, and before rounding. */
+function meansOf(entries: readonly Entry[], { subject }: Measure): [number | null, number | null] {
   const measured = entries.filter(({ amount }) => amount !== undefined);
   const count = sumBy(measured, (entry) => entry.count);
   const total = sumBy(measured, ({ amount = 0 }) => amount);
-  if (subject !== "timings") return count === 0 ? null : total / count;
-  return figuresOfTotals({ count, seconds: total, withinTarget: 0 })?.averageSeconds ?? null;
+  const mean = count === 0 ? null : total / count;
+  // A float's last digits must not part two equal means.
+  const exact = mean && round(mean, 6);
+  if (subject === "inspections")
+    return [meanScore(entries.flatMap(({ scored }) => scored ?? [])), exact];
+  if (subject !== "timings") return [mean, exact];
+  const figures = figuresOfTotals({ count, seconds: total, withinTarget: 0 });
+  return [figures?.averageSeconds ?? null, exact];
 }
 
 export interface Tally {
@@ -115,13 +121,17 @@ export interface Tally {
   mean: number | null;
   /** Whichever of them was asked for. */
   value: number | null;
+  /** That value before rounding, which orders a ranking. */
+  unrounded: number | null;
 }
 
 export function tallyOf(entries: Entry[], measure: Measure): Tally {
   const matching = entries.filter((entry) => hitsOf(entry, measure) > 0);
   const all = sumBy(entries, ({ count }) => count);
   const hits = sumBy(matching, (entry) => hitsOf(entry, measure));
-  const [rate, mean] = [shareOf(hits, all), meanOf(matching, measure)];
+  const rate = shareOf(hits, all);
+  const [mean, exactMean] = meansOf(matching, measure);
   const value = { count: hits, rate, mean }[measure.stat];
-  return { entries, matching, all, hits, rate, mean, value };
+  const unrounded = { count: hits, rate: all ? (100 * hits) / all : null, mean: exactMean };
+  return { entries, matching, all, hits, rate, mean, value, unrounded: unrounded[measure.stat] };
 }

@@ -14,7 +14,7 @@ import { whole } from "../reading/periods";
 import { paragraph } from "./answer";
 import type { Desk } from "./desk";
 import { keyOf, tallyOf, type Entry, type Tally } from "./entry";
-import { remark } from "./figureText";
+import { remark, valueText } from "./figureText";
 import { namesOf, narrowings, possibleKeys, withCommas } from "./labels";
 
 const MOST_CHOICES = 6;
@@ -26,6 +26,8 @@ export interface Group {
   /** The measure, narrowed to this group. */
   measure: Measure;
   tally: Tally;
+  /** Its value as it is shown, if it has one. Groups that show the same tie. */
+  figure: string | null;
 }
 
 /** How far back the latest records were looked for is no part of the answer. */
@@ -81,22 +83,24 @@ export function groupsOf(
   const named = measure.facets[by] ?? [];
   const keyLists =
     named.length > 1 ? named : (named[0] ?? all).filter(isWanted).map((key) => [key]);
-  return keyLists.map((keys) => ({
-    keys,
-    label: namesOf(by, keys, measure, desk),
-    measure: narrowedTo(measure, by, keys),
-    tally: tallyOf(
-      keys.flatMap((key) => found.get(key) ?? []),
-      measure,
-    ),
-  }));
+  return keyLists.map((keys) => {
+    const own = keys.flatMap((key) => found.get(key) ?? []);
+    const tally = tallyOf(own, measure);
+    return {
+      keys,
+      label: namesOf(by, keys, measure, desk),
+      measure: narrowedTo(measure, by, keys),
+      tally,
+      figure: tally.value === null ? null : valueText(tally.value, measure, desk),
+    };
+  });
 }
 
 /** Those that a list of the first few leaves off, though they tie with its last. */
 export function tiedWithLast<Ranked extends Group>(
   ranked: Ranked[],
   most = Infinity,
-  figureOf = ({ tally }: Ranked) => tally.value,
+  figureOf = ({ figure }: Ranked): string | number | null => figure,
 ) {
   const [last, ...rest] = ranked.slice(most - 1);
   const tied = rest.filter((each) => last && figureOf(each) === figureOf(last));

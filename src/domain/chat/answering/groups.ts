@@ -67,6 +67,12 @@ async function passing(groups: Group[], query: GroupsQuery, total: Tally, desk: 
   return { kept, test };
 }
 
+const withFigures = (groups: Group[]) => groups.filter(({ figure }) => figure !== null);
+
+/** As in Reports, ties share a rank and the next is skipped: 1, 2, 2, 4. */
+const rankOf = (group: Group, ranked: Group[]) =>
+  ranked.findIndex(({ figure }) => figure === group.figure) + 1;
+
 function leaderText(ranked: Group[], query: GroupsQuery, desk: Desk): Phrase | null {
   const { by, spotlight, runnerUp } = query;
   const leader = ranked[runnerUp ? 1 : 0];
@@ -78,15 +84,14 @@ function leaderText(ranked: Group[], query: GroupsQuery, desk: Desk): Phrase | n
     return ranked
       .filter(({ keys }) => keys.some((key) => spotlight.includes(key)))
       .flatMap((group) => {
-        const place = ranked.findIndex(({ tally }) => tally.value === group.tally.value) + 1;
         const standing =
           group.tally.value === null
             ? "has no place"
-            : `is number ${place} of ${grouped(ranked.length)}`;
+            : `is number ${rankOf(group, ranked)} of ${grouped(withFigures(ranked).length)}`;
         return say`${strong(group.label)} ${standing} by ${name}, ${first} first: ${shown(group)}. `;
       });
   }
-  const tied = ranked.filter(({ tally }) => tally.value === leader.tally.value);
+  const tied = ranked.filter(({ figure }) => figure === leader.figure);
   const other = ranked.length === 2 && !runnerUp ? ranked[1] : undefined;
   const step = other && stepOf({ current: leader.tally, before: other.tally }, query, desk);
   const gap = step ? ` The gap is ${stepSize(step, query, desk)}.` : "";
@@ -146,16 +151,17 @@ export async function rankedGroups(asked: GroupsQuery, desk: Desk) {
     "equipment",
   ].includes(query.by);
   const first = query.first ?? (keepsOrder ? undefined : "highest");
-  const figured = kept.filter(({ tally }) => tally.value !== null);
+  const figured = withFigures(kept);
   const sorted = first
-    ? orderBy(figured, [({ tally }) => tally.value], [first === "highest" ? "desc" : "asc"])
+    ? orderBy(figured, [({ tally }) => tally.unrounded], [first === "highest" ? "desc" : "asc"])
     : figured;
   const blank = kept.filter(
     ({ tally }) =>
       tally.value === null &&
       (query.by === "store" || query.facets[query.by] || (query.by === "person" && tally.all > 0)),
   );
-  return { query, total, groups, test, ranked: [...sorted, ...blank] };
+  const unranked = orderBy(blank, [({ tally }) => tally.all], ["desc"]);
+  return { query, total, groups, test, unranked, ranked: [...sorted, ...unranked] };
 }
 
 /** "The slowest drive-thru time" may mean a store's average, so that is given beside the record. */
@@ -186,7 +192,7 @@ export function groupFact({ label, tally, measure }: Group, query: Measure, desk
 }
 
 export async function groupsAnswer(asked: GroupsQuery, desk: Desk): Promise<Answer> {
-  const { query, total, groups, test, ranked } = await rankedGroups(asked, desk);
+  const { query, total, groups, test, ranked, unranked } = await rankedGroups(asked, desk);
   const { by, first, most, having = [], stat, spotlight } = query;
   // One of anything is both the highest and the lowest.
   if (first && groups.length === 1 && isTime(by)) notFollowed();
@@ -237,9 +243,10 @@ export async function groupsAnswer(asked: GroupsQuery, desk: Desk): Promise<Answ
       ? []
       : ranked.filter(({ tally }) => !isLong || tally.hits > 0).slice(0, most);
   const [winner, next] = ranked.slice(query.runnerUp ? 1 : 0);
-  const isSingledOut = winner && (next ? first && winner.tally.value !== next.tally.value : true);
+  const isSingledOut = winner && (next ? first && winner.figure !== next.figure : true);
   const focus = spotlight ?? (isSingledOut && (most ?? 1) === 1 ? winner.keys : undefined);
-  const shown = most ?? (first ? RANKED : DAYS_LISTED);
+  const longest = first ? RANKED : DAYS_LISTED;
+  const shown = most ?? longest;
   const several =
     (matched || most) && by === "store" && worthListing.length > 0
       ? { store: worthListing.map(({ keys }) => keys) }
@@ -253,11 +260,16 @@ export async function groupsAnswer(asked: GroupsQuery, desk: Desk): Promise<Answ
       headlines.length > 0
         ? paragraph(...headlines)
         : paragraph(overall || remark(say`${titleOf(query, desk)}:`)),
-      ...listOfFirst(worthListing, (group) => groupFact(group, query, desk), {
-        most: shown,
-        layout: first ? "numbered" : "bullets",
+      ...listOfFirst(
+        withFigures(worthListing),
+        (group) => ({ ...groupFact(group, query, desk), rank: rankOf(group, ranked) }),
+        { most: shown, layout: first ? "numbered" : "bullets" },
+      ),
+      tiedWithLast(worthListing.length === most ? withFigures(ranked) : [], most),
+      ...listOfFirst(unranked, (group) => groupFact(group, query, desk), {
+        most: longest,
+        heading: first && "Not ranked",
       }),
-      tiedWithLast(worthListing.length === most ? ranked : [], most),
       paragraph(headlines.length > 0 && overall, extremeRecord(total, query)),
     ],
   };

@@ -257,11 +257,11 @@ const LINKS: Entry[] = [
     "ever",
   ],
   [
-    "did, was, were, had, got, gotten, received, earned, happened, occurred, found, came, went",
+    "did, was, were, had, got, gotten, received, earned, happened, occurred, found, came( up|), went",
     "past",
   ],
   [
-    "log, logged, record(ed|), took, take(s|n|), taking, ran, run(s|), conduct(ed|s|), performed, carried out, submit(ted|s|), entered, checked, made, gave, gives, measured, captured, temped, probed, put in, knocked out",
+    "log, logged, record(ed|), took, take(s|n|), taking, ran, run(s|), conduct(ed|s|), performed, carried out, submit(ted|s|), entered, checked, made, gave, gives, measured, captured, temped, probed, put in, knocked out, (write|writes|writing|wrote|written|take|took|taken|put) down",
     "did",
   ],
   [
@@ -310,14 +310,14 @@ const FILLERS: Entry = [
   `a, an, the, is, are, am, be, been, being, do, does, doing, has, have, having, get, gets, getting, of, at, in, on, for, to, from, by, with, and, but, as, about, across, over, during, among, between, within, into, out of, regarding, in terms of, when it comes to, based on, wise,
   me, you, your, this, that, all, some, just, only, so, then, still, yet, already, really, actually, very, exactly, whole, entire, different, distinct, specific, specifically, particular, recent, recently, lately, these days, ones,
   can, could, would, may i, please, pls, plz, thanks, thank you, thx, hey, hi, yo, good morning, coach, um, hmm, quick question, (a |)quick (look|1), (i |)(want|need|would like|like) to (know|see), i (want|need|wonder), let me (know|see), do you know, remind me, (can|could) i (see|get|have), i (would like|am curious|am wondering|was wondering), my (team|crew|guys|district|region), curious, if, whether, know, wondering, like, again, roughly, approximately, basically, even, either, quickly check, out, sorry, wait what, let us, lets,
-  there is, that is, make, makes, manage to, managed to, end(ed|) up( with|), (come|came) (in at|out)(| as| at), show(s|ed|ing) up( in|), turn(s|ed) up, rack(ed|ing) up, showing, seeing, seen, saw, carrying, holding, holds, waiting on, system, the app, linewalk, line (of|on), side, front, mark, amount, value, figure, specific, period, stretch, calendar, actual, own, regards to, respect to, related to, throughout, amongst,
+  there is, that is, make, makes, manage to, managed to, end(ed|) up( with|), (come|came) (in at|out)(| as| at), (show|turn)(s|ed|ing|) up, (come|comes|pop|pops|popped) up, rack(ed|ing) up, showing, seeing, seen, saw, carrying, holding, holds, waiting on, system, the app, linewalk, line (of|on), side, front, mark, amount, value, figure, specific, period, stretch, calendar, actual, own, regards to, respect to, related to, throughout, amongst,
   go, going, goes, gone, come, look, looks, looking, perform, performs, performing, performance, running, sitting at, stuck at, at all, thing, things, stuff, team, crew, guys, data, info, details, records, level, levels, number, receive, earn, happen, happening, occur, holding up, turn out, shaping up, after (being|we|they) (fix|fixed|verified)( it| them|), (sign|signs|evidence) (of|that), do you see, (giving|gives) (us|me)`,
 ];
 
 /** Real words that the records know nothing of, listed so that none is taken for a typo. */
 const FOREIGN: Entry = [
   `sale(s|), sell, sold, revenue, profit(s|), cost(s|), labor, labour, payroll, wage(s|), pay, paid, price(s|), money, budget, $, €, £, inventory, supplier(s|), schedule(s|d|), shift(s|), hire(d|), fire(d|), quit, turnover, train(ed|ing), overtime, weather, review(s|), customer(s|), guests, complaint(s|), satisfaction, traffic, busiest, busy, food waste, wasted, health (department|inspector|inspection),
-  predict(ion|), forecast, expect(ed|), likely, next, future, will, as of, need(s|), going to, may (be|have|need), median, percentile, deviation, variance, photo(s|), note(s|), comment(s|), password, email, phone, address, delete, send, assign, schedule, stole, lease, worth, state, plan, stop, start(ed|), store hours, (a|the|my|our) meeting, (do|done|doing) about, how to, up to, in progress, the only, only (fail|fails|failed|happen|happens), first (and|vs|versus|to) (the |its |)(last|latest)`,
+  predict(ion|), forecast, expect(ed|), likely, next, future, will, as of, need(s|), going to, may (be|have|need), median, percentile, deviation, variance, photo(s|), note(s|), comment(s|), password, email, phone, address, delete, send, assign, schedule, stole, lease, worth, state, plan, stop, start(ed|), store hours, (a|the|my|our) meeting, (do|done|doing) about, how to, (come |comes |came |)up to, in progress, the only, only (fail|fails|failed|happen|happens), first (and|vs|versus|to) (the |its |)(last|latest)`,
   "foreign",
 ];
 

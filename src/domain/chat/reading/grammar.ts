@@ -20,6 +20,8 @@ const ASIDES: Tag[] = [
 const AMONG_OTHERS: Tag[] = ["rank", "compare", "peers", "except", "ask:fix"];
 const ONE_RECORD =
   /(inspection|audit|visit|reading|temp|flag|action|task|batch|check|checklist|car|ticket|timing)$/;
+const VERB_WITH_PARTICLE =
+  /^(add|check|clean|clear|clos|cook|cool|cover|fak|finish|fix|gave|get|giv|got|hold|keep|kept|log|look|made|mak|mark|meet|met|open|ran|run|serv|slip|tak|took|walk)(es?|[gnpt]?(ed|en|ing))?$/;
 const FAULTS = ["failed", "missed", "flagged", "late", "overdue", "critical", "cameBack"];
 
 /** A tag, with the words that it came from and those on either side of them. */
@@ -48,6 +50,15 @@ const RULES: Rule[] = [
     if (!holds(tag, "state") || tag.state !== "cameBack" || tag.negated) return;
     const isResult = next?.text === after && (holds(next.tag, "state") || holds(next.tag, "bound"));
     return isResult || /^(as|with)$/.test(after) ? [] : undefined;
+  },
+  // "Are flags up?" asks for a trend, and "who made up readings?" does not.
+  ({ text, before }) =>
+    /^(up|down)$/.test(text) && VERB_WITH_PARTICLE.test(before) ? notFollowed() : undefined,
+  // "Has Lakeview come up since May?"
+  ({ tag, after }, { last, ahead: [next] }) => {
+    const isOfStore = !last && holds(tag, "facet") && tag.facet === "store";
+    const rises = after === "come up" && next?.text.startsWith("since");
+    return isOfStore && rises ? [tag, "change:up"] : undefined;
   },
   // "no last week" corrects, and "no flags last week" denies.
   ({ tag, text, before }, { ahead }) =>

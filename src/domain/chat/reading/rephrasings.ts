@@ -21,6 +21,13 @@ const REPHRASINGS: [RegExp, string][] = [
   [/^(what temp.*) cooked to\b/, "$1"],
   [/^(how many batches .*) cool\b/, "$1 log"],
   [/\b(?:come|came) in (?:too )?warm\b/, "too warm"],
+  // A level that comes up rises. Anything else that comes up only occurs.
+  [
+    /(?<!\b(?:any|what|how many) .*)\b((?:scores?|grades?|times?|average|rate|compliance|cleanliness|speed|temp|temperature)(?: at \w+(?: \w+)?)?) c[ao]me up(?=$| (?:since|in|this|last|lately|today|at|over the|the most)\b)/,
+    "$1 gone up",
+  ],
+  [/\bc[ao]me up(?= (?:from|compared|vs|versus|or down)\b)/, "gone up"],
+  [/^what (?:came|showed|turned) up(?= .*\b(?:inspection|audit))/, "what failed"],
   [/^which lines (were|are) left\b/, "what $1 left"],
   [/\bany food cooling\b/, "any batches cooling"],
   [/\b(?:come|came) in at a safe (?:temp|temperature)\b/, "passed"],
