@@ -11,6 +11,8 @@ export interface Fact {
   advice?: Phrase;
   /** The riskiest of a section come first. Equals keep their order. */
   risk?: number;
+  /** Its number in a numbered list, where equals share one. Left out, its place in the list. */
+  rank?: number;
   /** The numbers in the claim, as the reports give them. */
   figures: Record<string, number | null>;
   /** The records that it rests on: for a count over days, their rollups. */

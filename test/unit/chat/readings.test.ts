@@ -200,6 +200,7 @@ test.each(
     "Avrage lakveiw socre": /\nLakeview · .* taken as “average”, “lakeview” and “score”$/,
     "Priay's last inspection": /Priya[^]* · spelling taken as the name above$/,
     "who is slowest at closing out corrective actions": /\nAnd 2 more.\nNot ranked:\n• Rick Sand/,
+    "who has the fastest window this month": /\n3. Riverside: 1:13.*\n3. Elm Street: 1:13.*\n5. /,
     "Union's latest grade": /· as of Jul 16$/,
     "Elm's hot holding flags on Monday evening": /17:00 to midnight: 2 of 4 readings/,
     "Elm's walk-in flags on Monday afternoon": /noon to 17:00: 1 of .*\n.*13:51/,

@@ -1,6 +1,10 @@
 import { Link, type Href } from "expo-router";
 import { View } from "react-native";
-import Markdown, { type RenderFunction, type RenderRules } from "react-native-markdown-display";
+import Markdown, {
+  type ASTNode,
+  type RenderFunction,
+  type RenderRules,
+} from "react-native-markdown-display";
 import { noteParser, personIn } from "@/domain/coach/noteMarkdown";
 import { useNames } from "@/stores/chain";
 import { keepingUnits, Text } from "@/ui/Text";
@@ -29,16 +33,19 @@ const heading: RenderFunction = ({ key }, children) => (
   </Text>
 );
 
+/** `sourceInfo` is the number as it was written, which ties in a ranking share. */
+type ListItem = ASTNode & { sourceInfo?: string };
+
 const RULES: RenderRules = {
   ...Object.fromEntries([1, 2, 3, 4, 5, 6].map((level) => [`heading${level}`, heading])),
   body: stack,
   paragraph: stack,
   bullet_list: list,
   ordered_list: list,
-  list_item: ({ key, index }, children, [parent]) => (
+  list_item: ({ key, sourceInfo }: ListItem, children) => (
     <View key={key} role="listitem" className="flex-row gap-1">
       <Text aria-hidden className="min-w-5 text-base font-semibold text-gray-600">
-        {parent?.type === "ordered_list" ? `${index + 1}.` : "•"}
+        {sourceInfo ? `${sourceInfo}.` : "•"}
       </Text>
       <View className="flex-1 gap-2">{children}</View>
     </View>
