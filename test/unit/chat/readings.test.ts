@@ -231,3 +231,8 @@ test("fewer flags in a shorter period are not called better", async () => {
   const { text } = await askSample("flags this week vs June");
   expect(text).toMatch(/: down \d+\. The periods differ/);
 });
+
+test("a count is not called worse than a period with no records", async () => {
+  const { text } = await askSample("failed cooking checks in July vs June");
+  expect(text).toMatch(/: up 1\./);
+});

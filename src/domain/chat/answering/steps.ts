@@ -29,10 +29,10 @@ export function stepText(tallies: Compared<Tally>, measure: Measure, desk: Desk)
   const step = stepOf(tallies, measure, desk);
   if (!step) return step === null ? "nothing to compare" : "no change";
   const better = betterEnd(measure);
-  const [rate, rateBefore] = [tallies.current.rate ?? 0, tallies.before.rate ?? 0];
+  const [rate, rateBefore] = [tallies.current.rate, tallies.before.rate];
+  const shareAgrees = rate != null && rateBefore != null && (rate - rateBefore) * step > 0;
   // A count also moves with the number of records, so it is better or worse only if its share is.
-  const isJudged =
-    better && (measure.stat !== "count" || (isTested(measure) && (rate - rateBefore) * step > 0));
+  const isJudged = better && (measure.stat !== "count" || (isTested(measure) && shareAgrees));
   const verdict = (step > 0 ? "highest" : "lowest") === better ? "better" : "worse";
   return `${step > 0 ? "up" : "down"} ${stepSize(step, measure, desk)}${isJudged ? `, which is ${verdict}` : ""}`;
 }
