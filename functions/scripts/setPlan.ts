@@ -5,7 +5,8 @@ import { planSummary } from "@/domain/subscription";
 import { counted } from "@/domain/wording";
 import { grantPlan } from "../src/plans/grantPlan";
 import { count, findInOrg, transact } from "../src/platform/database";
-import { storesAwaitingChoice } from "../src/stores/fitStoresToPlan";
+import { finishMove } from "../src/stores/moveStores";
+import { storesAwaitingChoice } from "../src/stores/storeStanding";
 import { runOrder } from "./runOrder";
 
 const USAGE = `npm run set-plan -- --project ID --org ID|EMAIL --plan ${PLANS.join("|")} [--until YYYY-MM-DD]`;
@@ -16,7 +17,7 @@ const OPTIONS = {
 };
 
 void runOrder(USAGE, OPTIONS, async ({ plan, until: lastDay }, { orgId, named, now }) => {
-  const org = await transact(async (transaction) => {
+  const granted = await transact(async (transaction) => {
     const before = await findInOrg("organisations", orgId, orgId, transaction);
     if (!before || before.closedAt) throw new Error(`No open organisation matches ${named}.`);
     const until = lastDay ? localInstant(addDays(lastDay, 1), "00:00", before.timezone) : now;
@@ -25,6 +26,7 @@ void runOrder(USAGE, OPTIONS, async ({ plan, until: lastDay }, { orgId, named, n
       throw new Error("Give the plan's last day, today or later, as --until.");
     return grantPlan(transaction, before, { plan, at: now, until }, now);
   });
+  const org = await finishMove(granted, now);
 
   console.log(`${org.name} (${org.id}): ${planSummary(org, now)}`);
   const waiting = await count(storesAwaitingChoice(org.id));

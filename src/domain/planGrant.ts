@@ -1,21 +1,16 @@
 import { DAY, HOUR } from "./calendar";
 import { planAt } from "./entitlement";
-import type { Organisation, Plan } from "./organisation";
+import type { Grant, Organisation } from "./organisation";
 
 /** A seller may charge only as a period ends, and stores must not stop while that is confirmed. */
 export const RENEWAL_GRACE = DAY;
 /** How long a seller may go on retrying a failed payment. */
 const LATEST_RENEWAL = 60 * DAY;
 
-/** A plan given by a payment or by the operator, at one instant and until another. */
-export interface Grant {
-  plan: Plan;
-  at: number;
-  until: number;
-}
-
 /** Whether a payment counts: it is not an old one, and it upgrades or outlasts what is paid for. */
-export function advancesPlan(org: Organisation, payment: Grant, now: number): boolean {
+export function advancesPlan(stored: Organisation, payment: Grant, now: number): boolean {
+  const awaited = stored.storeMove?.grant;
+  const org = awaited ? withGrant(stored, awaited, now) : stored;
   if (org.closedAt || payment.at < (org.planSetAt ?? 0)) return false;
   const current = planAt(org, now);
   const upgrades = current === "trial" || (current === "starter" && payment.plan === "pro");

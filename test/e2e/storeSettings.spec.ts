@@ -1,7 +1,6 @@
 import { addDays, DAY, localDate } from "@/domain/calendar";
 import { storeDetails } from "@/domain/storeEditing";
-import { transact } from "../../functions/src/platform/database";
-import { fitStoresToPlan } from "../../functions/src/stores/fitStoresToPlan";
+import { moveToPlan } from "../support/plans";
 import { SettingsPage } from "./pages/SettingsPage";
 import { expect, test } from "./support/fixtures";
 
@@ -33,8 +32,7 @@ test("after a move to Starter, the admin picks the three stores to keep", async 
     ["Yew", "5"],
   ])
     await chain.addStore(name, { code });
-  await transact((transaction) => fitStoresToPlan(transaction, chain.orgId, "starter", Date.now()));
-  await chain.changeOrg({ plan: "starter" });
+  await moveToPlan(chain, "starter");
 
   const app = await SettingsPage.openAs(phone, chain.admin);
   await app.open("Stores");

@@ -3,11 +3,10 @@ import { countBy, range } from "es-toolkit";
 import { beforeEach, describe, expect, test } from "vitest";
 import { addStore } from "@/domain/store";
 import { archiveStore, keepStores, restoreStore } from "@/domain/storeEditing";
-import { transact } from "../../functions/src/platform/database";
-import { fitStoresToPlan } from "../../functions/src/stores/fitStoresToPlan";
 import { saveStores } from "../../functions/src/stores/saveStores";
 import { OPERATIONS } from "../../functions/src/subjects";
 import { seedChain } from "../support/chain";
+import { moveToPlan } from "../support/plans";
 
 let chain;
 beforeEach(async () => {
@@ -38,10 +37,7 @@ const storesThat = async (matches) => (await chain.all("stores")).filter(matches
 const activeCodes = async () =>
   (await storesThat(({ archived }) => !archived)).map(({ code }) => code).sort();
 
-async function moveTo(plan) {
-  await transact((transaction) => fitStoresToPlan(transaction, chain.orgId, plan, Date.now()));
-  await chain.changeOrg({ plan });
-}
+const moveTo = (plan) => moveToPlan(chain, plan);
 
 test("ten adds at once on Starter leave exactly three active stores", async () => {
   await moveTo("starter");

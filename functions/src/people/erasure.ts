@@ -11,6 +11,8 @@ import { deleteAll, inBatches } from "../platform/writes";
 
 /** Auth limits how fast accounts are deleted. */
 const AT_ONCE = 2;
+/** Each person can list 2,000 stores, and a batch holds 10 MiB of the documents that it changes. */
+const PEOPLE_A_BATCH = 100;
 
 export function deletionMarks(now: number) {
   return { disabled: true, deletionRequestedAt: now, awaitsErasure: true } satisfies Partial<User>;
@@ -32,7 +34,7 @@ async function forgetOthersIfClosed({ orgId, deletionRequestedAt }: User) {
   const org = await findInOrg("organisations", orgId, orgId);
   if (org?.closedAt !== deletionRequestedAt) return;
   const others = recordsOfOrg("users", orgId).where("deletionRequestedAt", "==", null);
-  for await (const page of pagesOf(others.select()))
+  for await (const page of pagesOf(others.select(), PEOPLE_A_BATCH))
     await inBatches(page, (batch, { ref }) => batch.update(ref, deletionMarks(Date.now())));
   await deleteAll(recordsOfOrg("invitations", orgId));
 }

@@ -3,6 +3,7 @@ import { AppError } from "@/domain/errors";
 import type { Organisation } from "@/domain/organisation";
 import { advancesPlan, nextRenewalCheck, RENEWAL_GRACE } from "@/domain/planGrant";
 import { derivedId, getInOrg, transact } from "../platform/database";
+import { finishMove } from "../stores/moveStores";
 import { grantPlan } from "./grantPlan";
 import type { Purchase } from "./receiptCheck";
 
@@ -23,7 +24,7 @@ export const subscriptions = () =>
 export const subscriptionsOf = (orgId: string) => subscriptions().where("orgId", "==", orgId);
 
 /** Records a checked purchase, and writes the plan if the purchase advances it. */
-export function applyPurchase(
+export async function applyPurchase(
   orgId: string,
   receipt: string,
   { subscriptionId, plan, paidAt, paidUntil }: Purchase,
@@ -31,7 +32,7 @@ export function applyPurchase(
 ): Promise<Organisation> {
   const reference = subscriptions().doc(derivedId(subscriptionId));
   const grant = { plan, at: paidAt, until: paidUntil + RENEWAL_GRACE };
-  return transact(async (transaction) => {
+  const granted = await transact(async (transaction) => {
     const known = (await transaction.get(reference)).data();
     if (known && known.orgId !== orgId) throw new AppError("purchase-elsewhere");
     const before = await getInOrg("organisations", orgId, orgId, transaction);
@@ -44,4 +45,5 @@ export function applyPurchase(
     }
     return org;
   });
+  return finishMove(granted, now);
 }

@@ -10,10 +10,13 @@ import {
   keepStores,
   restoreStore,
 } from "@/domain/storeEditing";
-import { getAllInOrg, getInOrg, list } from "../platform/database";
+import { requirePlan } from "../plans/requirePlan";
+import { getAllInOrg, getInOrg, list, transact } from "../platform/database";
+import { operation } from "../platform/operation";
 import { settingChange } from "../settings/settingChange";
-import { storesAwaitingChoice, writeStanding } from "./fitStoresToPlan";
+import { finishMove, moveStores } from "./moveStores";
 import { activeStores, requireFreeCode, requireRoom } from "./storeGuards";
+import { writeStanding } from "./storeStanding";
 import { writeStore } from "./writeStore";
 
 async function requireAbleManager(transaction: Transaction, store: Store): Promise<void> {
@@ -24,6 +27,19 @@ async function requireAbleManager(transaction: Transaction, store: Store): Promi
     field: "managerId",
     message: "Choose an admin, or a manager who has this store.",
   });
+}
+
+async function keepOnly(transaction: Transaction, orgId: string, keptIds: string[], now: number) {
+  const org = await requirePlan(orgId, "write", now, transaction);
+  const kept = await getAllInOrg("stores", orgId, keptIds, transaction);
+  // A choice sent after someone else has upgraded would archive stores for nothing.
+  if (org.plan !== "starter")
+    throw new AppError("conflict", { message: "Your plan now includes every store." });
+  const replaced = differenceBy(await list(activeStores(orgId), transaction), kept, ({ id }) => id);
+  const next = await moveStores(transaction, org, { to: "archived", keptIds, beganAt: now }, now);
+  writeStanding(transaction, replaced, "archived", now);
+  writeStanding(transaction, kept, "active", now);
+  return next;
 }
 
 export const storeChanges = [
@@ -47,15 +63,9 @@ export const storeChanges = [
     writeStanding(transaction, [store], "active", now);
   }),
 
-  settingChange(keepStores, async ({ storeIds }, { transaction, org, orgId, now }) => {
-    const kept = await getAllInOrg("stores", orgId, storeIds, transaction);
-    // A choice sent after someone else has upgraded would archive stores for nothing.
-    if (org.plan !== "starter")
-      throw new AppError("conflict", { message: "Your plan now includes every store." });
-    const active = await list(activeStores(orgId), transaction);
-    const waiting = await list(storesAwaitingChoice(orgId), transaction);
-    const others = differenceBy([...active, ...waiting], kept, ({ id }) => id);
-    writeStanding(transaction, others, "archived", now);
-    writeStanding(transaction, kept, "active", now);
+  operation(keepStores, async ({ storeIds }, { me, now }) => {
+    const org = await transact((transaction) => keepOnly(transaction, me.orgId, storeIds, now));
+    await finishMove(org, now);
+    return null;
   }),
 ];

@@ -3,6 +3,7 @@ import { operation } from "../platform/operation";
 import type { Subject } from "../platform/subject";
 import { storeChanges } from "./changeStores";
 import { createStore } from "./createStore";
+import { finishStoreMoves } from "./moveStores";
 
 export const stores: Subject = {
   operations: [
@@ -11,4 +12,5 @@ export const stores: Subject = {
     })),
     ...storeChanges,
   ],
+  jobs: [finishStoreMoves],
 };
