@@ -66,3 +66,9 @@ export function inspectionOutcome(
     answered.filter((item) => item.result === result).map((item) => item.id);
   return { ...score, categoryPcts, failedItemIds: idsWith("fail"), passedItemIds: idsWith("pass") };
 }
+
+/** Null too when a required item has no answer, since the rest could earn a grade that the store did not. */
+export const submittedOutcome: typeof inspectionOutcome = (items, resultOf) =>
+  items.some(({ id, required }) => required && !resultOf(id))
+    ? null
+    : inspectionOutcome(items, resultOf);

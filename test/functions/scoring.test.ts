@@ -53,12 +53,15 @@ test("a critical failure caps the stored grade", async () => {
   expect(await scored(visit)).toMatchObject({ scorePct: 88.9, grade: "D", criticalFail: true });
 });
 
-test("a required item that is left out counts as N/A, and hides no critical fail", async () => {
-  const answered = { a: "pass", c: "fail" };
-  for (const results of [answered, { ...answered, b: "na" }]) {
-    const outcome = await scored(submitted(inspector, store, version, results));
-    expect(outcome).toMatchObject({ scorePct: 66.7, criticalFail: true, passedItemIds: ["a"] });
-  }
+test.each([
+  ["left out", ["a", "b"]],
+  ["listed without its answer", ["a", "b", "c"]],
+])("with a required item %s, the answers are kept and there is no grade", async (_, itemIds) => {
+  const visit = submitted(inspector, store, version, { a: "pass", b: "pass" }, { itemIds });
+  await client.write(...visit.writes);
+  await redeliver("inspections", visit.inspection);
+  for (const [collection, record] of visit.writes)
+    expect(await stored(collection, record.id)).toEqual(record);
 });
 
 test("only listed answers to the template's items, from the same store, count", async () => {

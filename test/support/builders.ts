@@ -167,3 +167,9 @@ export function photo(author, store, { at = Date.now(), ...fields } = {}) {
     ...{ storageKey: null, uploadState: "pending", preview: "/9j/", takenAt: at, ...fields },
   };
 }
+
+/** These results and N/A for every other item, since an incomplete inspection gets no grade. */
+export const completed = (items, results) => ({
+  ...Object.fromEntries(items.map(({ id }) => [id, "na"])),
+  ...results,
+});

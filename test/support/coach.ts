@@ -1,9 +1,11 @@
+import { getFirestore } from "firebase-admin/firestore";
 import { DAY } from "@/domain/calendar";
 import { builtInWriter } from "../../functions/src/coach/coachWriter";
 import { followTimezone, writeWeeksDue } from "../../functions/src/coach/weeklyRuns";
-import { submitted } from "./builders";
+import { completed, submitted } from "./builders";
 import { records } from "./chain";
 import { rebuildRollupsOf } from "./rollups";
+import { stored } from "./server";
 
 export const notesOf = async (chain, kind) =>
   (await chain.all("coachNotes")).filter((note) => note.kind === kind);
@@ -11,8 +13,12 @@ export const notesOf = async (chain, kind) =>
 /** Stores an inspection by the admin, for the server to score. */
 export async function inspect(chain, store, results, at = Date.now()) {
   const [{ templateVersionId }] = await chain.all("organisations");
-  const { inspection, writes } = submitted(chain.admin, store, templateVersionId, results, { at });
-  for (const [name, record] of writes.toReversed()) await records(name).doc(record.id).set(record);
+  const { items } = await stored("templateVersions", templateVersionId);
+  const all = completed(items, results);
+  const { inspection, writes } = submitted(chain.admin, store, templateVersionId, all, { at });
+  const batch = getFirestore().batch();
+  for (const [name, record] of writes) batch.set(records(name).doc(record.id), record);
+  await batch.commit();
   return inspection;
 }
 

@@ -1,5 +1,5 @@
 import { clamp } from "es-toolkit/math";
-import { inspectionOutcome } from "@/domain/inspection";
+import { submittedOutcome } from "@/domain/inspection";
 import { findInOrg, list, records, recordsOfStore } from "../platform/database";
 import { settleTime } from "../platform/deviceTime";
 import { reaction } from "../platform/trigger";
@@ -19,7 +19,7 @@ export const scoreInspection = reaction(
 
     const listed = new Set(inspection.itemIds);
     const results = new Map(answers.map((answer) => [answer.templateItemId, answer.result]));
-    const outcome = inspectionOutcome(template.items, (itemId) =>
+    const outcome = submittedOutcome(template.items, (itemId) =>
       listed.has(itemId) ? results.get(itemId) : null,
     );
     const { at, date } = settleTime(submittedAt, inspection.date, receivedAt, store);
