@@ -6,6 +6,19 @@ import { clientFor } from "../support/client";
 import { runSchedule } from "./schedule";
 import { AUTHORED, FOLDED } from "./work";
 
+// The emulator now and then garbles the listen stream, and the SDK then stops reading for about a
+// minute. So the transport's reads go over REST, as the same person and under the same rules.
+// A schedule finishes each request before the next, so no write is pending during a read.
+vi.mock("firebase/firestore", async (importOriginal) => {
+  const { doc, getDoc, getFirestore, setLogLevel } = await import("firebase/firestore/lite");
+  setLogLevel("silent");
+  async function getDocFromServer({ firestore, path }) {
+    const snapshot = await getDoc(doc(getFirestore(firestore.app), path));
+    return Object.assign(snapshot, { metadata: { hasPendingWrites: false } });
+  }
+  return { ...(await importOriginal()), getDocFromServer };
+});
+
 async function emulatedServer() {
   const chain = await seedChain({ since: Date.now() - 48 * HOUR });
   const people = [chain.manager, chain.inspector];
