@@ -1,15 +1,16 @@
 import { fileURLToPath } from "node:url";
 import { defineConfig } from "vitest/config";
 
-const suite = (name: string, { emulated = true, isolate = true } = {}) => ({
+const suite = (name: string, groupOrder: number, { emulated = true, isolate = true } = {}) => ({
   extends: true as const,
   test: {
     name,
     isolate,
+    sequence: { groupOrder },
     restoreMocks: !isolate,
     include: [`test/${name}/**/*.test.ts`],
     ...(emulated && {
-      globalSetup: "test/support/emulatorSetup.ts",
+      globalSetup: "test/support/sharedEmulators.ts",
       // The emulator runs triggers one at a time, and scheduled jobs act on every organisation.
       fileParallelism: false,
     }),
@@ -23,12 +24,13 @@ export default defineConfig({
     testTimeout: 120_000,
     hookTimeout: 120_000,
     expect: { requireAssertions: true, poll: { timeout: 60_000, interval: 100 } },
+    // The emulator slows as it fills, so the suite that fills it goes last.
     projects: [
-      suite("unit", { emulated: false }),
-      suite("rules"),
+      suite("unit", 1, { emulated: false }),
+      suite("rules", 2),
+      suite("faults", 3),
       // Loading the server and both SDKs again for each file would take a fifth of the time.
-      suite("functions", { isolate: false }),
-      suite("faults"),
+      suite("functions", 4, { isolate: false }),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import { describe, expect, test } from "vitest";
+import { afterAll, describe, expect, test } from "vitest";
 import { errorMessage } from "@/domain/errors";
 import { LIMITS } from "@/domain/limits";
 import { ROLES } from "@/domain/people";
@@ -45,11 +45,13 @@ const REFUSED = {
 
 const traces = async () => [await footprint(chain.orgId), await stored("users", account.uid)];
 const untouched = await traces();
+// No refusal may write anything. A write moves its document's time for good, so one look finds any.
+afterAll(async () => void expect(await traces()).toEqual(untouched));
 
 describe.each(OPERATIONS.map(({ call }) => call))("$name", (call) => {
   const fields = Object.entries(call.input.shape ?? {});
 
-  test("refuses the wrong callers and bad input with a code, and writes nothing", async () => {
+  test("refuses the wrong callers and bad input with a code", async () => {
     for (const [caller, code] of Object.entries(REFUSED[call.access]))
       expect(await clients[caller].refusal(call, {}), caller).toEqual({
         code,
@@ -63,7 +65,6 @@ describe.each(OPERATIONS.map(({ call }) => call))("$name", (call) => {
       .flatMap(([name]) => [{ [name]: [[{}]] }, { [name]: HUGE_TEXT }]);
     for (const input of [null, "text", [], ...badFields])
       expect(await permitted.refusal(call, input)).toMatchObject({ code: "invalid-input" });
-    expect(await traces()).toEqual(untouched);
   });
 
   test("sets a size limit on every field", () => {
