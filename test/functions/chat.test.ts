@@ -3,11 +3,12 @@ import { collection, doc, getDoc, getDocs, orderBy, query, where } from "firebas
 import { expect, test } from "vitest";
 import { requestDeletion } from "@/domain/access";
 import { askCoach, QUESTION_LENGTH } from "@/domain/chat/chatCall";
+import { STARTER_QUESTIONS } from "@/domain/starterTemplate";
 import { answerQuestion, QUESTIONS } from "../../functions/src/chat";
 import { builtInWriter } from "../../functions/src/coach/coachWriter";
 import { erasePeople } from "../../functions/src/people/erasure";
 import { spendAllowance } from "../../functions/src/platform/rateLimit";
-import { manualRaise, reading, submitted, timing } from "../support/builders";
+import { completed, manualRaise, reading, submitted, timing } from "../support/builders";
 import { records, seedChain } from "../support/chain";
 import { clientFor } from "../support/client";
 import { loopbackModel } from "../support/loopbackModel";
@@ -41,9 +42,8 @@ async function storeMarked(chain, word) {
   await records("equipment").doc(piece.id).set(piece);
   const { templateVersionId } = await stored("organisations", chain.orgId);
   const client = await clientFor(manager);
-  await client.write(
-    ...submitted(manager, store, templateVersionId, { pests: "fail", floors: "pass" }).writes,
-  );
+  const results = completed(STARTER_QUESTIONS, { pests: "fail", floors: "pass" });
+  await client.write(...submitted(manager, store, templateVersionId, results).writes);
   await client.write(
     ["tempLogs", reading(manager, store, piece, { value: 50 })],
     ["timerSessions", timing(manager, store)],
