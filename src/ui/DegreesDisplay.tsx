@@ -26,10 +26,11 @@ export function DegreesDisplay(props: DegreesDisplayProps) {
   return (
     <View className={`gap-1 rounded-xl border px-4 py-3 ${card} ${border}`}>
       <View className="flex-row items-center gap-2">
+        {/* In pixels, since a browser cannot shrink large text to fit. */}
         <Text
           numberOfLines={1}
           adjustsFontSizeToFit
-          className={`flex-1 font-bold leading-[56px] ${typed.length > 4 ? "text-3xl" : "text-5xl"} ${text}`}
+          className={`flex-1 font-bold leading-[56px] ${typed.length > 4 ? "text-[30px]" : "text-[48px]"} ${text}`}
         >
           {`${typed.replace("-", "−") || "– –"}°`}
         </Text>

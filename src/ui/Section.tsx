@@ -12,7 +12,7 @@ type SectionProps = {
 export function Section({ title, link, children }: SectionProps) {
   return (
     <View role="group" aria-label={title} className="gap-2">
-      <View className="flex-row items-center justify-between gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
         <Text role="heading" aria-level={2} className="shrink text-lg font-semibold text-gray-900">
           {title}
         </Text>

@@ -119,6 +119,11 @@ test("each screen before Home opens from a link, fits and is accessible", async 
   await expect(phone.page).toHaveURL(SET_UP);
   await phone.open(SET_UP);
   await examine(SET_UP, "Organisation name");
+
+  const room = async () => (await phone.field("Organisation name").boundingBox()).width;
+  const usual = await room();
+  await phone.page.addStyleTag({ content: "html { font-size: 200% }" });
+  expect(await room(), "Large text widens no gutter").toBe(usual);
 });
 
 const sharedChain = once(longNamedChain);

@@ -40,9 +40,9 @@ export function HomeScreen() {
       }
       footer={
         store && (
-          <View className="flex-row gap-2">
+          <View className="flex-row flex-wrap gap-2">
             <TimersButton storeId={store.id} />
-            <StartInspectionButton store={store} className="flex-1" />
+            <StartInspectionButton store={store} className="shrink grow basis-32" />
           </View>
         )
       }

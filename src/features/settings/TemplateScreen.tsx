@@ -38,7 +38,7 @@ function Template() {
   const footer = (
     <>
       <ImportLink href="/import/items" />
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {!searching && activeIn(category, items).length > 1 && (
           <Button
             variant="secondary"
@@ -50,7 +50,7 @@ function Template() {
         <Button
           icon={Plus}
           label="Add item"
-          className="flex-1"
+          className="shrink grow basis-32"
           onPress={() => router.navigate(`/settings/template/${category}/new`)}
         />
       </View>

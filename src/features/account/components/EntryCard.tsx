@@ -15,11 +15,11 @@ export function EntryCard({ title, subtitle, children }: EntryCardProps) {
       <StatusBar style="dark" />
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="grow items-center justify-center p-4"
+        contentContainerClassName="grow items-center justify-center p-2 xs:p-4"
       >
         <View
           role="main"
-          className="w-full max-w-md gap-4 rounded-2xl border border-slate-200 bg-white p-6"
+          className="w-full max-w-md gap-4 rounded-2xl border border-slate-200 bg-white p-3 xs:p-6"
           style={{ marginTop: insets.top, marginBottom: insets.bottom }}
         >
           <BrandMark />

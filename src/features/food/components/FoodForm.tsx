@@ -104,7 +104,7 @@ export function FoodForm({ title, saveLabel, store, purpose, children }: FoodFor
       title={title}
       scrolls={false}
       footer={
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           {purpose.log?.cooling && correctsId === null && (
             <Button
               variant="secondary"
@@ -112,7 +112,12 @@ export function FoodForm({ title, saveLabel, store, purpose, children }: FoodFor
               onPress={() => setEnding(!ending)}
             />
           )}
-          <Button className="flex-1" label={saveLabel} busy={save.busy} onPress={save.run} />
+          <Button
+            className="shrink grow basis-32"
+            label={saveLabel}
+            busy={save.busy}
+            onPress={save.run}
+          />
         </View>
       }
     >

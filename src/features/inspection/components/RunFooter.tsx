@@ -87,18 +87,18 @@ export function RunFooter({ draftId, template, zone, onJump }: RunFooterProps) {
         />
       )}
       <Notice message={missing} />
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           label="Submit"
           variant={left > 0 ? "secondary" : "primary"}
-          className={left > 0 ? "" : "flex-1"}
+          className={left > 0 ? "" : "shrink grow basis-40"}
           busy={submit.busy}
           onPress={submit.run}
         />
         {left > 0 && (
           <Button
             label={`Next unanswered · ${left} left`}
-            className="flex-1"
+            className="shrink grow basis-40"
             onPress={() =>
               onJump(sharedProgress(items, draftById(draftId)?.answers).unanswered, false)
             }

@@ -107,13 +107,18 @@ export function ReadingForm({
       }
       scrolls={false}
       footer={
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           <Button
             variant="secondary"
             label={inUse ? "Not in use" : "In use"}
             onPress={() => setInUse(!inUse)}
           />
-          <Button className="flex-1" label={saveLabel} busy={save.busy} onPress={save.run} />
+          <Button
+            className="shrink grow basis-32"
+            label={saveLabel}
+            busy={save.busy}
+            onPress={save.run}
+          />
         </View>
       }
     >

@@ -59,13 +59,17 @@ export function StoresField({
           onPick={(id) => onChange(xor(value, [id]))}
           onClose={() => setPicking(false)}
           footer={
-            <View className="flex-row gap-2">
+            <View className="flex-row flex-wrap gap-2">
               <Button
                 variant="secondary"
                 label={all ? "Clear all" : "Select all"}
                 onPress={() => onChange(all ? [] : stores.map(({ id }) => id))}
               />
-              <Button label="Done" className="flex-1" onPress={() => setPicking(false)} />
+              <Button
+                label="Done"
+                className="shrink grow basis-32"
+                onPress={() => setPicking(false)}
+              />
             </View>
           }
         />
