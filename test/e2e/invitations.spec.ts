@@ -96,6 +96,10 @@ test("invitees who signed up by themselves still join", async ({ phone, anotherP
   await expect(phone.heading("You have been invited")).toBeVisible();
   await phone.tap("Set up my own organisation");
   await expect(phone.field("Organisation name")).toHaveValue("Robin's Grill");
+  await phone.fill({ "Organisation name": "Robin's Diner" });
+  await phone.tap("Back to the invitation");
+  await phone.tap("Set up my own organisation");
+  await expect(phone.field("Organisation name")).toHaveValue("Robin's Diner");
   await phone.tap("Back to the invitation");
   await new LinkPage(phone.page).send("Email me a link");
   const link = await LinkPage.openOn(phone, late);

@@ -36,13 +36,24 @@ test("a link signs in on another device, once", async ({ phone, anotherPhone, ch
 
   await asking.tap("Sign in");
   await expect(asking.text("This link has been used or has expired")).toBeVisible();
-  await asking.fill({ Email: email });
+  await expect(asking.field("Email")).toHaveValue(email);
   await asking.send("Send a new link");
   await phone.open(latestLink(email).slice(0, -9));
   await expect(asking.text("Part of this link is missing")).toBeVisible();
-  await (await LinkPage.openOn(phone, email)).tap("Sign in");
+  await phone.page.evaluate(() => navigator.serviceWorker.ready);
+  await phone.page.context().setOffline(true);
+  await LinkPage.openOn(phone, email);
+  await expect(phone.heading("Could not check your link")).toBeVisible();
+  await phone.goOnline();
+  await phone.tap("Sign in");
   await expect(phone.button("Elm Street: switch store")).toBeVisible();
   await expect(phone.page).toHaveURL("/");
+
+  await LinkPage.openOn(phone, email);
+  await expect(phone.text(`${email} is already signed in here`)).toBeVisible();
+  await expect(phone.field("Email")).toBeHidden();
+  await phone.tap("Ask for a new link");
+  await expect(phone.field("Email")).toBeVisible();
 });
 
 test("a forgotten password is replaced through a link", async ({ phone, chain }) => {

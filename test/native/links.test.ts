@@ -9,7 +9,7 @@ const at = `/link?secret=${secret}&purpose=invitation`;
 test("a link handed to the app waits for a connection, and keeps the name that was typed", async () => {
   const replies = {};
   await startPhone({ me: null, at, replies });
-  expectShown("Checking your link", errorMessage("offline"));
+  expectShown("Could not check your link", errorMessage("offline"));
 
   const joining = {
     organisationName: "Test Grill",

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
+import type { AppError } from "@/domain/errors";
 import { describeLink } from "@/domain/signInLink";
 import { callServer } from "@/services/callServer";
 import { DeadLinkCard } from "./components/DeadLinkCard";
@@ -17,25 +18,27 @@ type OpenedLinkProps = { secret: string; purpose: string };
 function OpenedLink({ secret, purpose }: OpenedLinkProps) {
   const { value: link, error, reload } = useLoaded(describe, secret);
   const [reason, setReason] = useState<PasswordReason | null>(null);
+  const [refusal, setRefusal] = useState<AppError | null>(null);
 
   if (error && error.code !== "offline" && error.code !== "unexpected")
     return <DeadLinkCard error={error} purpose={purpose} />;
   if (!link) {
     return (
       <WaitingCard
-        title="Checking your link"
+        titles={{ waiting: "Checking your link", failed: "Could not check your link" }}
         error={error}
         onRetry={reload}
         exit={{ label: "Not now", onPress: leaveLink }}
       />
     );
   }
+  if (refusal) return <DeadLinkCard error={refusal} purpose={purpose} email={link.email} />;
   if (reason) return <NewPasswordCard reason={reason} email={link.email} />;
   return (
     <RedeemCard
       link={link}
       secret={secret}
-      onSpent={reload}
+      onRefused={setRefusal}
       onSignedIn={(password) => {
         if (password !== "unchanged") setReason(password);
         else if (purpose === "password") setReason("forgotten");

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { View } from "react-native";
 import { findMyInvitations } from "@/domain/invitation";
 import type { Account } from "@/services/accounts";
 import { callServer } from "@/services/callServer";
@@ -13,6 +14,7 @@ import { WaitingCard } from "./components/WaitingCard";
 import { useLoaded } from "./hooks/useLoaded";
 
 const SIGN_OUT = { label: "Sign out", onPress: signOut };
+const LOOKING = { waiting: "Looking for invitations", failed: "Could not look for invitations" };
 
 async function loadChoices(email: string) {
   return { typed: await plannedFounding(email), ...(await callServer(findMyInvitations, {})) };
@@ -24,9 +26,7 @@ function SetUp({ account }: SetUpProps) {
   const { value: choices, error, reload } = useLoaded(loadChoices, account.email);
   const [wantsOwn, setWantsOwn] = useState(false);
   if (!choices)
-    return (
-      <WaitingCard title="Looking for invitations" error={error} onRetry={reload} exit={SIGN_OUT} />
-    );
+    return <WaitingCard titles={LOOKING} error={error} onRetry={reload} exit={SIGN_OUT} />;
 
   const { invited, offers, typed } = choices;
   const joining = invited && !wantsOwn;
@@ -35,11 +35,15 @@ function SetUp({ account }: SetUpProps) {
       title={joining ? "You have been invited" : "Set up your organisation"}
       subtitle={`Signed in as ${account.email}.`}
     >
-      {joining ? (
-        <JoinForm account={account} offers={offers} displayName={typed?.displayName ?? ""} />
-      ) : (
-        <FoundingForm account={account} typed={typed} invited={invited} onInvited={reload} />
+      {/* Both stay mounted, so that a look at the other loses nothing typed. */}
+      {invited && (
+        <View className={joining ? "gap-4" : "hidden"}>
+          <JoinForm account={account} offers={offers} displayName={typed?.displayName ?? ""} />
+        </View>
       )}
+      <View className={joining ? "hidden" : "gap-4"}>
+        <FoundingForm account={account} typed={typed} invited={invited} onInvited={reload} />
+      </View>
       {invited && (
         <Button
           label={joining ? "Set up my own organisation" : "Back to the invitation"}

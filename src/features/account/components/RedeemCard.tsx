@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { toAppError } from "@/domain/errors";
+import { toAppError, type AppError, type ErrorCode } from "@/domain/errors";
 import { roleText } from "@/domain/invitation";
 import { redeemLink, type LinkDescription, type LinkGrant } from "@/domain/signInLink";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
@@ -12,16 +12,24 @@ import { NAME_INPUT } from "../inputs";
 import { leaveLink } from "../leaveLink";
 import { EntryCard } from "./EntryCard";
 
+/** Refusals that another tap would not change. */
+const FINAL: ErrorCode[] = [
+  "link-spent",
+  "invitation-closed",
+  "already-member",
+  "account-disabled",
+];
+
 type RedeemCardProps = {
   link: LinkDescription;
   secret: string;
   onSignedIn: (password: LinkGrant["password"]) => void;
-  /** The link was used elsewhere, or ran out, while this card was open. */
-  onSpent: () => void;
+  /** The link stopped working while this card was open. */
+  onRefused: (error: AppError) => void;
   children: ReactNode;
 };
 
-export function RedeemCard({ link, secret, onSignedIn, onSpent, children }: RedeemCardProps) {
+export function RedeemCard({ link, secret, onSignedIn, onRefused, children }: RedeemCardProps) {
   const { email, joining } = link;
   const current = useSessionStore((session) => session.account?.email ?? email);
   const { control, submit, busy, error } = useSchemaForm(
@@ -29,8 +37,9 @@ export function RedeemCard({ link, secret, onSignedIn, onSpent, children }: Rede
     joining ? { secret, displayName: joining.displayName } : { secret },
     (redemption) =>
       signInWithLink(redemption).then(onSignedIn, (cause: unknown) => {
-        if (toAppError(cause).code !== "link-spent") throw cause;
-        onSpent();
+        const refusal = toAppError(cause);
+        if (!FINAL.includes(refusal.code)) throw cause;
+        onRefused(refusal);
       }),
   );
   return (

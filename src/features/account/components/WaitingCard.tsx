@@ -5,16 +5,16 @@ import { Unavailable } from "@/ui/Unavailable";
 import { EntryCard } from "./EntryCard";
 
 type WaitingCardProps = {
-  title: string;
+  titles: { waiting: string; failed: string };
   /** Null while the server has yet to answer. */
   error: AppError | null;
   onRetry: () => void;
   exit: { label: string; onPress: () => void };
 };
 
-export function WaitingCard({ title, error, onRetry, exit }: WaitingCardProps) {
+export function WaitingCard({ titles, error, onRetry, exit }: WaitingCardProps) {
   return (
-    <EntryCard title={title}>
+    <EntryCard title={error ? titles.failed : titles.waiting}>
       <Notice message={error?.message} />
       {error ? <Button label="Try again" onPress={onRetry} /> : <Unavailable error={null} />}
       <Button variant="link" {...exit} />

@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 import { toAppError, type AppError } from "@/domain/errors";
+import { useDeviceStore } from "@/stores/useDeviceStore";
 
 interface Outcome<Value> {
   value: Value | null;
@@ -8,7 +9,10 @@ interface Outcome<Value> {
 
 const LOADING = { value: null, error: null };
 
-/** Loads once, and again on `reload`. Both `value` and `error` are null meanwhile. */
+/**
+ * Loads once, and again on `reload` or when the connection that it lacked returns. Both `value` and
+ * `error` are null meanwhile.
+ */
 export function useLoaded<Value>(load: (subject: string) => Promise<Value>, subject: string) {
   const [outcome, setOutcome] = useState<Outcome<Value>>(LOADING);
   const loading = outcome === LOADING;
@@ -19,5 +23,12 @@ export function useLoaded<Value>(load: (subject: string) => Promise<Value>, subj
       (cause: unknown) => setOutcome({ value: null, error: toAppError(cause) }),
     );
   }, [load, subject, loading]);
+  const cutOff = outcome.error?.code === "offline";
+  useEffect(() => {
+    if (!cutOff) return;
+    return useDeviceStore.subscribe((device, before) => {
+      if (device.online && !before.online) setOutcome(LOADING);
+    });
+  }, [cutOff]);
   return { ...outcome, reload: () => setOutcome(LOADING) };
 }
