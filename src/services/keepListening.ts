@@ -6,6 +6,9 @@ import { explain } from "./firebaseErrors";
 
 const RESTART_AFTER = 30_000;
 
+/** How to restart each listener that is sitting out a failure. */
+const failed = new Set<() => void>();
+
 /**
  * A Firestore listener ends at its first error. This restarts it: at once with a fresh token, then
  * now and again. Errors after the first are reported.
@@ -19,15 +22,22 @@ export function keepListening(
   let timer: ReturnType<typeof setTimeout> | undefined;
   let stop = listen(recover);
 
+  function endWait() {
+    clearTimeout(timer);
+    failed.delete(restart);
+  }
+
   function restart() {
+    endWait();
     if (!stopped) stop = listen(recover);
   }
 
   function recover(cause: unknown) {
     if (stopped) return;
     if (refreshed) {
-      report(explain(cause));
       timer = setTimeout(restart, RESTART_AFTER);
+      failed.add(restart);
+      report(explain(cause));
     } else {
       refreshed = true;
       refreshToken().then(restart, restart);
@@ -36,9 +46,15 @@ export function keepListening(
 
   return () => {
     stopped = true;
-    clearTimeout(timer);
+    endWait();
     stop();
   };
+}
+
+/** Restarts every listener that has failed now, with a fresh token. */
+export async function restartFailedListeners(): Promise<void> {
+  await refreshToken();
+  [...failed].forEach((restart) => restart());
 }
 
 /** Reopens Firestore's streams, which otherwise sit out a back-off or a socket that died asleep. */

@@ -25,8 +25,10 @@ export interface MirrorState<Record> extends Kept<Record> {
   whole: boolean;
   /** Connected, and up to date. */
   live: boolean;
-  error: AppError | null;
 }
+
+/** By mirror, why it stopped following the server. Null again once it follows. */
+export const useMirrorFailures = create<Record<string, AppError | null>>(() => ({}));
 
 interface MirrorPlan<Name extends CollectionName> {
   name: string;
@@ -52,7 +54,6 @@ export function createMirror<Name extends CollectionName>(plan: MirrorPlan<Name>
     storeId: null,
     whole: true,
     live: false,
-    error: null,
   }));
   let cache: ReturnType<typeof cacheEntry<Cached>> | null = null;
   let latestScope: Scope | null = null;
@@ -65,7 +66,6 @@ export function createMirror<Name extends CollectionName>(plan: MirrorPlan<Name>
       ...kept,
       byId: new Map(kept.records.map((record) => [record.id, record])),
       live,
-      error: null,
     });
 
   const keep = throttle(() => {
@@ -83,9 +83,12 @@ export function createMirror<Name extends CollectionName>(plan: MirrorPlan<Name>
     });
   }, KEEP_EVERY);
 
+  const setFailure = (error: AppError | null) => useMirrorFailures.setState({ [name]: error });
+
   function stopListening() {
     stops.forEach((stop) => stop());
     stops = [];
+    setFailure(null);
   }
 
   const part: ShiftPart = {
@@ -117,6 +120,7 @@ export function createMirror<Name extends CollectionName>(plan: MirrorPlan<Name>
             );
             const whole = wanted.every(({ limit }, each) => (results[each]?.length ?? 0) < limit);
             refreshNow();
+            setFailure(null);
             show(
               { records, syncedAt: Date.now(), storeId: scope.storeIds[0] ?? null, whole },
               true,
@@ -124,7 +128,10 @@ export function createMirror<Name extends CollectionName>(plan: MirrorPlan<Name>
             keep();
           },
           onStale: () => useMirror.setState({ live: false }),
-          onError: (error) => useMirror.setState({ live: false, error }),
+          onError(error) {
+            useMirror.setState({ live: false });
+            setFailure(error);
+          },
         }),
       );
     },

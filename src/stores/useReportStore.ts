@@ -56,7 +56,7 @@ let viewers = 0;
 let lingering: ReturnType<typeof setTimeout> | undefined;
 let stopListening: (() => void) | null = null;
 
-export function loadReport(reach: ReportReach): void {
+function loadReport(reach: ReportReach): void {
   stopListening?.();
   useReportStore.setState((held) => ({
     reach,

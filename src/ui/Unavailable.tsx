@@ -4,17 +4,17 @@ import WifiOff from "lucide-react-native/icons/wifi-off";
 import { ActivityIndicator, View } from "react-native";
 import type { AppError } from "@/domain/errors";
 import { EmptyState } from "./EmptyState";
+import { useRetry } from "./retry";
 import { COLOURS } from "./theme";
 
 type UnavailableProps = {
   /** Null while it is still loading. */
   error: AppError | null;
-  onRetry?: () => void;
 };
 
 /** Stands where content would be: loading, offline, not found or failed. */
-export function Unavailable({ error, onRetry }: UnavailableProps) {
-  const action = onRetry && { label: "Try again", onPress: onRetry };
+export function Unavailable({ error }: UnavailableProps) {
+  const retry = useRetry(error);
   if (!error) {
     return (
       <View className="grow items-center justify-center py-10">
@@ -28,7 +28,6 @@ export function Unavailable({ error, onRetry }: UnavailableProps) {
         icon={WifiOff}
         title="Needs connection"
         message="This will load once you are back online."
-        action={action}
       />
     );
   }
@@ -46,7 +45,7 @@ export function Unavailable({ error, onRetry }: UnavailableProps) {
       icon={CircleAlert}
       title="Could not load this"
       message={error.message}
-      action={action}
+      action={retry}
     />
   );
 }

@@ -47,14 +47,19 @@ test("an old record keeps its time after the store changes timezone", async ({ p
   await expect(phone.text(/Jun 2.* 12:\d\d · Elm Street/)).toBeVisible();
 });
 
-test("a long list that is covered draws no more rows, and keeps its place", async ({
+test("a long list loads on a second try, draws no more rows while covered, and keeps its place", async ({
   phone,
   page,
   chain,
 }) => {
   await chain.setTemplate(range(300).map(() => ({})));
   await phone.signInAs(chain.admin);
+  const mend = await phone.failQueries("templateItems");
   await phone.open("/settings/template");
+  await expect(phone.heading("Could not load this")).toBeVisible();
+  // Mended by the tap's own request for a token, so that no automatic retry gets there first.
+  await phone.intercept([SERVICES.auth], (route) => mend().then(() => route.continue()));
+  await phone.tap("Try again");
   await phone.text(/^Item 1$/).hover();
   const last = phone.text(/^Item 300$/);
   await expect(async () => {

@@ -2,7 +2,6 @@ import { useLocalSearchParams } from "expo-router";
 import { View } from "react-native";
 import { weekBefore } from "@/domain/coach/week";
 import { retryWeeklySummary } from "@/domain/coachNote";
-import { AppError } from "@/domain/errors";
 import { rangeText } from "@/domain/reportFilter";
 import { NOT_FOUND } from "@/hooks/useLiveRecords";
 import { useStoreClock } from "@/hooks/useStoreClock";
@@ -30,12 +29,12 @@ function WeeklySummary() {
     },
     () => callServer(retryWeeklySummary, { noteId }),
   );
-  const { note, stage, missing } = followed;
+  const { note, missing, error } = followed;
   const storeId = note?.storeId ?? "";
   const store = useStoreById(storeId);
   const { today } = useStoreClock(storeId);
   if (missing) return <Unavailable error={NOT_FOUND} />;
-  if (!note) return <Unavailable error={stage === "pending" ? null : new AppError("offline")} />;
+  if (!note) return <Unavailable error={error} />;
   return (
     <>
       <View>

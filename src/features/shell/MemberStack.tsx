@@ -1,6 +1,7 @@
 import { Stack } from "expo-router";
 import { useEffect } from "react";
 import { Reminders } from "@/features/reminders/Reminders";
+import { RetryProvider } from "@/providers/RetryProvider";
 import { dismissDialog } from "@/ui/Dialog";
 import { hideWhileCovered, STACK_OPTIONS } from "./coveredScreens";
 import { CrashWithWayBack } from "./CrashScreen";
@@ -9,7 +10,7 @@ export function MemberStack() {
   // A question left open must not be answered by whoever signs in next.
   useEffect(() => dismissDialog, []);
   return (
-    <>
+    <RetryProvider>
       <Stack
         screenOptions={STACK_OPTIONS}
         screenLayout={hideWhileCovered}
@@ -18,6 +19,6 @@ export function MemberStack() {
         <Stack.Screen name="(tabs)" />
       </Stack>
       <Reminders />
-    </>
+    </RetryProvider>
   );
 }

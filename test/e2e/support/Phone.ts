@@ -20,6 +20,24 @@ export const SERVICES = {
   writes: /Firestore\/Write\//,
 };
 
+/** Runs in the page. The emulator fails a query only by its rules, so their code 7 is read as 9. */
+function readDenialsAsFaults() {
+  const { fetch } = window;
+  window.fetch = async (...request) => {
+    const reply = await fetch(...request);
+    if (!reply.url.includes("/Listen/")) return reply;
+    let tail = "";
+    const recode = new TransformStream({
+      transform(piece, rest) {
+        rest.enqueue((tail + piece).replace(/(?<="code": ?)7/g, "9").slice(tail.length));
+        tail = (tail + piece).slice(-8);
+      },
+    });
+    const text = reply.body.pipeThrough(new TextDecoderStream()).pipeThrough(recode);
+    return new Response(text.pipeThrough(new TextEncoderStream()), reply);
+  };
+}
+
 /** One device with Linewalk on it. */
 export class Phone extends Screen {
   constructor(
@@ -84,6 +102,15 @@ export class Phone extends Screen {
 
   cutOff(...services) {
     return this.intercept(services, (route) => route.abort());
+  }
+
+  /** From the next launch, these collections' queries fail as if unindexed. Resolves with the undo. */
+  async failQueries(...collections) {
+    await this.page.addInitScript(readDenialsAsFaults);
+    const named = new RegExp(`(?<=collectionId%22%3A%22)(${collections.join("|")})(?=%22)`, "g");
+    return this.intercept([SERVICES.database], (route) =>
+      route.continue({ postData: route.request().postData()?.replace(named, "unknown") }),
+    );
   }
 
   /** Makes every write to storage fail, as on a full device. Resolves with the undo. */

@@ -5,6 +5,7 @@ import type { ActionFilter, ActionView } from "@/domain/actionFilter";
 import { Button } from "@/ui/Button";
 import { CardList } from "@/ui/CardList";
 import { EmptyState } from "@/ui/EmptyState";
+import { LoadNotice } from "@/ui/LoadNotice";
 import { Notice } from "@/ui/Notice";
 import { Unavailable } from "@/ui/Unavailable";
 import { useActionList } from "../hooks/useActionList";
@@ -42,7 +43,6 @@ export function ActionList({ filter }: ActionListProps) {
     return <Unavailable error={error} />;
   }
 
-  const caveat = offline ? OFFLINE : error?.message;
   return (
     <View role="group" aria-label="Matching actions" className="flex-1">
       <CardList
@@ -51,9 +51,9 @@ export function ActionList({ filter }: ActionListProps) {
         onEndReached={showMore}
         onEndReachedThreshold={1}
         ListHeaderComponent={
-          caveat && actions.length > 0 ? (
+          (offline || error) && actions.length > 0 ? (
             <View className="pb-2">
-              <Notice tone="warn" message={caveat} />
+              {offline ? <Notice tone="warn" message={OFFLINE} /> : <LoadNotice error={error} />}
             </View>
           ) : null
         }

@@ -5,6 +5,7 @@ import { useTask } from "@/hooks/useTask";
 import type { RecordFilter } from "@/services/recordQuery";
 import { useOnline } from "@/stores/useDeviceStore";
 import { useMe } from "@/stores/useSessionStore";
+import { useRetry } from "@/ui/retry";
 
 type NoteFilter = Omit<RecordFilter<"coachNotes">, "collection" | "orgId">;
 
@@ -21,6 +22,8 @@ export function useNote(
   const online = useOnline();
   const live = useLiveRecords({ collection: "coachNotes", orgId, ...filter, limit: 1 });
   const writing = useTask(request, "inline");
+  // Writing it again is no help when it is the reading that failed.
+  const retry = useRetry(live.error)?.onPress ?? writing.run;
   const note = live.records?.[0];
   const shouldAsk = online && live.records !== null && isWanting(note);
   const ask = useEffectEvent(() => void writing.run());
@@ -37,7 +40,7 @@ export function useNote(
   }
 
   const missing = live.records?.length === 0 || live.error?.code === "not-found";
-  return { note, stage: stage(), missing, retry: writing.run } as const;
+  return { note, stage: stage(), missing, error: live.error, retry } as const;
 }
 
 export type FollowedNote = ReturnType<typeof useNote>;

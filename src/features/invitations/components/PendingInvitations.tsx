@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useLiveRecords } from "@/hooks/useLiveRecords";
 import { useMe } from "@/stores/useSessionStore";
 import { Button } from "@/ui/Button";
-import { Notice } from "@/ui/Notice";
+import { LoadNotice } from "@/ui/LoadNotice";
 import { Section } from "@/ui/Section";
 import { InvitationCard } from "./InvitationCard";
 
@@ -23,7 +23,7 @@ export function PendingInvitations() {
   if (invitations.length === 0 && !error) return null;
   return (
     <Section title="Invited">
-      <Notice tone="warn" message={error?.message} />
+      <LoadNotice error={error} />
       {invitations.slice(0, shown).map((invitation) => (
         <InvitationCard key={invitation.id} invitation={invitation} />
       ))}

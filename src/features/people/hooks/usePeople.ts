@@ -11,9 +11,8 @@ function useKeptAnd(query: RecordQuery<"users"> | null) {
   const kept = usePeopleStore((mirror) => mirror.records);
   const { records, error } = useLiveRecords(query);
   const complete = query === null || records !== null;
-  const shortfall = error
-    ? "Some people could not be loaded. Check your connection."
-    : "Loading more people…";
+  const advice = error?.code === "offline" ? "Check your connection." : "Linewalk keeps trying.";
+  const shortfall = error ? `Some people could not be loaded. ${advice}` : "Loading more people…";
   return {
     people: records ? unionBy(records, kept, ({ id }) => id) : kept,
     complete,

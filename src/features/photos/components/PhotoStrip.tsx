@@ -5,6 +5,7 @@ import type { PhotoTarget } from "@/domain/localPhoto";
 import { placeOf, useAttachingStore } from "@/stores/attachingPhotos";
 import { FieldError } from "@/ui/FieldError";
 import { Hint } from "@/ui/Hint";
+import { LoadNotice } from "@/ui/LoadNotice";
 import { useOwnerPhotos } from "../hooks/useOwnerPhotos";
 import { AddPhotoButtons } from "./AddPhotoButtons";
 import { PhotoThumbnail } from "./PhotoThumbnail";
@@ -42,7 +43,12 @@ export function PhotoStrip({ canAdd, expected, ...target }: PhotoStripProps) {
           ))}
         </View>
       )}
-      {unreachable && <Hint>Photos that were already sent need a connection to show.</Hint>}
+      {unreachable &&
+        (error.code === "unexpected" ? (
+          <LoadNotice error={error} />
+        ) : (
+          <Hint>Photos that were already sent need a connection to show.</Hint>
+        ))}
       {adds &&
         (photos.length < LIMITS.photosPerOwner ? (
           <AddPhotoButtons request={{ ...target, sentIds }} busy={attaching?.busy ?? false} />

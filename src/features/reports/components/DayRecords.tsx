@@ -24,7 +24,7 @@ import { isScored } from "@/stores/useInspectionsStore";
 import { useMe } from "@/stores/useSessionStore";
 import { ListCard } from "@/ui/ListCard";
 import { LoadingCards } from "@/ui/LoadingCards";
-import { Notice } from "@/ui/Notice";
+import { LoadNotice } from "@/ui/LoadNotice";
 import { Section } from "@/ui/Section";
 import { countText } from "../recordLists";
 import { DaySignals } from "./DaySignals";
@@ -52,7 +52,7 @@ function Cards<Name extends DatedCollection>({
     limit: PAGE,
   });
   if (records) return children(records);
-  if (error) return <Notice message={error.message} />;
+  if (error) return <LoadNotice error={error} />;
   return <LoadingCards cards={day.count} />;
 }
 

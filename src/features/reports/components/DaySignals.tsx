@@ -15,7 +15,7 @@ import { isScored } from "@/stores/useInspectionsStore";
 import { Button } from "@/ui/Button";
 import { ListCard } from "@/ui/ListCard";
 import { LoadingCards } from "@/ui/LoadingCards";
-import { Notice } from "@/ui/Notice";
+import { LoadNotice } from "@/ui/LoadNotice";
 
 const SHOWN_AT_FIRST = 4;
 
@@ -75,7 +75,7 @@ export function DaySignals({ store, date, kind }: DaySignalsProps) {
   ] as const;
 
   const error = loads.find((load) => load.error)?.error;
-  if (error) return <Notice message={error.message} />;
+  if (error) return <LoadNotice error={error} />;
   const waiting = Object.values(queries).some((query, index) => query && !loads[index]?.records);
   if (waiting || !org) return <LoadingCards cards={2} />;
 

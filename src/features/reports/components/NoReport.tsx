@@ -6,8 +6,8 @@ import type { ReportLoad } from "../hooks/useReport";
 
 type NoReportProps = { load: ReportLoad };
 
-export function NoReport({ load: { problem, error, retry } }: NoReportProps) {
-  if (!problem) return <Unavailable error={error} onRetry={retry} />;
+export function NoReport({ load: { problem, error } }: NoReportProps) {
+  if (!problem) return <Unavailable error={error} />;
   return <EmptyState icon={CalendarX} title="Choose another range" message={problem} />;
 }
 

@@ -11,7 +11,6 @@ import { useDeviceStore, useOnline } from "@/stores/useDeviceStore";
 import {
   covers,
   followReport,
-  loadReport,
   sharedReport,
   useReportStore,
   type ReportReach,
@@ -67,7 +66,6 @@ export function useReport() {
     range,
     problem,
     error,
-    retry: held?.error ? () => loadReport(reach) : undefined,
     report:
       held?.sources && !error
         ? sharedReport({ ...held.sources, now: held.now, range, stores })
