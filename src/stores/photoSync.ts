@@ -5,7 +5,7 @@ import type { Album } from "@/services/photos/openAlbum";
 import { recoverPickedPhotos, useAttachingStore } from "./attachingPhotos";
 import { settleFinishedElsewhere, settleHeldPhotos, settlePhotosOf } from "./heldPhotos";
 import type { ShiftPart } from "./shiftPart";
-import { useDeviceStore } from "./useDeviceStore";
+import { watchReconnection } from "./useDeviceStore";
 import { onDeparture, saveWork, useOutboxStore } from "./useOutboxStore";
 import { myPhotos, usePhotosStore } from "./usePhotosStore";
 
@@ -61,9 +61,7 @@ function startSync() {
     }),
     useOutboxStore.subscribe(advance),
     usePhotosStore.subscribe(advance),
-    useDeviceStore.subscribe((device, before) => {
-      if (device.online && !before.online) quietly(uploader?.retry());
-    }),
+    watchReconnection(() => quietly(uploader?.retry())),
   ];
   quietly(recoverPickedPhotos());
   return () => {

@@ -8,7 +8,7 @@ import { nearStores, workableStores } from "./chain";
 import { useOrganisationStore, useStoreListStore } from "./chainMirrors";
 import type { Scope } from "./shiftPart";
 import { SHIFT_PARTS } from "./shiftParts";
-import { useDeviceStore } from "./useDeviceStore";
+import { useDeviceStore, watchReconnection } from "./useDeviceStore";
 import { useEchoStore } from "./useEchoStore";
 import { useInspectionsStore } from "./useInspectionsStore";
 import { sendNow } from "./useOutboxStore";
@@ -68,7 +68,7 @@ export async function openShift(me: User, services: OperatorServices): Promise<v
       useEchoStore,
       useInspectionsStore,
     ].map((store) => store.subscribe(followSoon)),
-    useDeviceStore.subscribe((device, before) => device.online && !before.online && reconnect()),
+    watchReconnection(reconnect),
     watchForeground((awayMs) => (awayMs > LONG_SLEEP ? reconnect() : void sendNow())),
   ];
   followScope();

@@ -25,6 +25,13 @@ export function refreshNow(): void {
   useDeviceStore.setState({ now: Date.now() });
 }
 
+/** Calls back each time the connection returns. */
+export function watchReconnection(onReturn: () => void): () => void {
+  return useDeviceStore.subscribe((device, before) => {
+    if (device.online && !before.online) onReturn();
+  });
+}
+
 export function watchDevice(): () => void {
   const timer = setInterval(refreshNow, TICK);
   const stops = [

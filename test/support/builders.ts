@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { actionIdFor } from "@/domain/action";
+import { raisingByHand } from "@/domain/actionSteps";
 import { HOUR, localDate } from "@/domain/calendar";
 import { answerId } from "@/domain/inspection";
 import { checkReading } from "@/domain/temperature";
@@ -111,14 +112,7 @@ export function manualRaise(
 ) {
   const event = actionEvent(author, store, "", "raised", {
     at,
-    terms: { title, assigneeId: assignee.id, dueAt },
-    source: {
-      sourceType: "manual",
-      sourceId: null,
-      inspectionId: null,
-      subjectId: null,
-      critical: false,
-    },
+    ...raisingByHand({ title, assigneeId: assignee.id, dueAt }, ""),
   });
   return { ...event, actionId: actionIdFor(event, "manual", event.id), ...fields };
 }

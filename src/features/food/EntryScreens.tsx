@@ -8,7 +8,7 @@ import { useKnownStore } from "@/hooks/useRouteStore";
 import { useCurrentStore } from "@/stores/chain";
 import { useFoodLimits } from "@/stores/useFoodLogsStore";
 import { usePreferencesStore } from "@/stores/usePreferencesStore";
-import { Chip, ChipRow } from "@/ui/Chip";
+import { ChoiceChips } from "@/ui/ChoiceChips";
 import { Hint } from "@/ui/Hint";
 import { FoodForm } from "./components/FoodForm";
 import { useRouteFoodLog } from "./hooks/useRouteFoodLog";
@@ -20,16 +20,13 @@ export function FoodCheckScreen() {
   if (!store) return <AwaitingScreen title="Food check" error={error} />;
   return (
     <FoodForm title="Food check" saveLabel="Save" store={store} purpose={{ kind, limits }}>
-      <ChipRow label="Kind of check">
-        {CHECK_KINDS.map((each) => (
-          <Chip
-            key={each}
-            label={FOOD_KIND_NAMES[each]}
-            selected={each === kind}
-            onPress={() => setKind(each)}
-          />
-        ))}
-      </ChipRow>
+      <ChoiceChips
+        label="Kind of check"
+        choices={CHECK_KINDS}
+        nameOf={(each) => FOOD_KIND_NAMES[each]}
+        value={kind}
+        onChange={setKind}
+      />
     </FoodForm>
   );
 }

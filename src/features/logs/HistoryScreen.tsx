@@ -5,7 +5,7 @@ import type { Equipment } from "@/domain/equipment";
 import type { Store } from "@/domain/store";
 import { AwaitingScreen } from "@/features/shell/AwaitingScreen";
 import { CardList } from "@/ui/CardList";
-import { Chip, ChipRow } from "@/ui/Chip";
+import { ChoiceChips } from "@/ui/ChoiceChips";
 import { Hint } from "@/ui/Hint";
 import { Notice } from "@/ui/Notice";
 import { PushedScreen } from "@/ui/PushedScreen";
@@ -30,16 +30,13 @@ function RecentReadings({ store, equipment }: RecentReadingsProps) {
       ListEmptyComponent={<Hint>Nothing was logged in this time.</Hint>}
       ListHeaderComponent={
         <View className="gap-4 pb-4">
-          <ChipRow label="Period">
-            {[1, WEEK, LONGEST_HISTORY].map((span) => (
-              <Chip
-                key={span}
-                label={span === 1 ? "Today" : `${span} days`}
-                selected={span === days}
-                onPress={() => setDays(span)}
-              />
-            ))}
-          </ChipRow>
+          <ChoiceChips
+            label="Period"
+            choices={[1, WEEK, LONGEST_HISTORY]}
+            nameOf={(span) => (span === 1 ? "Today" : `${span} days`)}
+            value={days}
+            onChange={setDays}
+          />
           {cutShort && (
             <Notice
               tone="warn"

@@ -7,7 +7,7 @@ import { saveDisplayName } from "@/services/profile";
 import { requireConnection } from "@/stores/requireConnection";
 import { prefer, usePreferencesStore } from "@/stores/usePreferencesStore";
 import { useMe } from "@/stores/useSessionStore";
-import { Chip, ChipRow } from "@/ui/Chip";
+import { ChoiceChips } from "@/ui/ChoiceChips";
 import { FormField } from "@/ui/FormField";
 import { FormScreen } from "@/ui/FormScreen";
 import { ListCard } from "@/ui/ListCard";
@@ -37,16 +37,13 @@ export function ProfileScreen() {
       <PersonHeading person={me} />
       <FormField control={control} name="displayName" label="Your name" autoComplete="name" />
       <Section title="Temperatures">
-        <ChipRow label="Preferred unit">
-          {UNITS.map((unit) => (
-            <Chip
-              key={unit}
-              label={UNIT_NAMES[unit]}
-              selected={unit === preferred}
-              onPress={() => prefer({ unit })}
-            />
-          ))}
-        </ChipRow>
+        <ChoiceChips
+          label="Preferred unit"
+          choices={UNITS}
+          nameOf={(unit) => UNIT_NAMES[unit]}
+          value={preferred}
+          onChange={(unit) => prefer({ unit })}
+        />
       </Section>
       <Section title="Email">
         <ListCard title="Email alerts" onPress={() => router.navigate("/settings/alerts")} />

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { toAppError, type AppError } from "@/domain/errors";
-import { useDeviceStore } from "@/stores/useDeviceStore";
+import { watchReconnection } from "@/stores/useDeviceStore";
 
 interface Outcome<Value> {
   value: Value | null;
@@ -26,9 +26,7 @@ export function useLoaded<Value>(load: (subject: string) => Promise<Value>, subj
   const cutOff = outcome.error?.code === "offline";
   useEffect(() => {
     if (!cutOff) return;
-    return useDeviceStore.subscribe((device, before) => {
-      if (device.online && !before.online) setOutcome(LOADING);
-    });
+    return watchReconnection(() => setOutcome(LOADING));
   }, [cutOff]);
   return { ...outcome, reload: () => setOutcome(LOADING) };
 }

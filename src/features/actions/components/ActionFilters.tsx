@@ -5,6 +5,7 @@ import { storeChoice } from "@/features/stores/storeChoice";
 import { useNames, useStoreById, useWorkableStores } from "@/stores/chain";
 import { useMe } from "@/stores/useSessionStore";
 import { Chip, ChipRow } from "@/ui/Chip";
+import { ChoiceChips } from "@/ui/ChoiceChips";
 import { PickerSheet } from "@/ui/PickerSheet";
 import { AssigneeSheet } from "./AssigneeSheet";
 
@@ -37,16 +38,14 @@ export function ActionFilters({
 
   return (
     <View className="gap-2 px-4 pb-1 pt-3">
-      <ChipRow label="Status" scrolls>
-        {ACTION_VIEWS.map((view) => (
-          <Chip
-            key={view}
-            label={VIEW_NAMES[view]}
-            selected={view === status}
-            onPress={() => onChange({ status: view })}
-          />
-        ))}
-      </ChipRow>
+      <ChoiceChips
+        label="Status"
+        scrolls
+        choices={ACTION_VIEWS}
+        nameOf={(view) => VIEW_NAMES[view]}
+        value={status}
+        onChange={(view) => onChange({ status: view })}
+      />
       <ChipRow label="Whose and where" role="group" scrolls>
         <Chip
           role="checkbox"

@@ -1,8 +1,6 @@
 import { router } from "expo-router";
-import ChevronDown from "lucide-react-native/icons/chevron-down";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
-import { Pressable } from "react-native";
 import type { Store } from "@/domain/store";
 import { storeChoice } from "@/features/stores/storeChoice";
 import { useWorkableStores } from "@/stores/chain";
@@ -10,8 +8,7 @@ import { switchStore } from "@/stores/usePreferencesStore";
 import { useMe } from "@/stores/useSessionStore";
 import { Button } from "@/ui/Button";
 import { PickerSheet } from "@/ui/PickerSheet";
-import { Text } from "@/ui/Text";
-import { COLOURS } from "@/ui/theme";
+import { PickerTitle } from "@/ui/PickerTitle";
 
 type StoreSwitcherProps = { current: Store };
 
@@ -25,17 +22,12 @@ export function StoreSwitcher({ current }: StoreSwitcherProps) {
   }
   return (
     <>
-      <Pressable
-        role="button"
-        aria-label={`${current.name}: switch store`}
+      <PickerTitle
+        main
+        title={current.name}
+        spokenLabel={`${current.name}: switch store`}
         onPress={() => setPicking(true)}
-        className="-my-2 min-h-12 flex-row items-center gap-1 active:opacity-70"
-      >
-        <Text numberOfLines={1} className="shrink text-2xl font-bold text-gray-900">
-          {current.name}
-        </Text>
-        <ChevronDown size={20} color={COLOURS.ink} />
-      </Pressable>
+      />
       {picking && (
         <PickerSheet
           title="Switch store"

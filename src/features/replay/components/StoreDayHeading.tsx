@@ -1,14 +1,12 @@
-import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { useState } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { dateText } from "@/domain/calendar";
 import type { Store } from "@/domain/store";
 import { useAllStores } from "@/features/stores/hooks/useAllStores";
 import { storeChoice } from "@/features/stores/storeChoice";
 import { Hint } from "@/ui/Hint";
 import { PickerSheet } from "@/ui/PickerSheet";
-import { Text } from "@/ui/Text";
-import { COLOURS } from "@/ui/theme";
+import { PickerTitle } from "@/ui/PickerTitle";
 
 type StoreDayHeadingProps = {
   store: Store;
@@ -23,17 +21,11 @@ export function StoreDayHeading({ store, date, onStore }: StoreDayHeadingProps) 
   return (
     <View>
       <Hint>{date ? `${dateText(date, "dddd, MMMM D")} · store time` : "No day chosen"}</Hint>
-      <Pressable
-        role="button"
-        aria-label={`Store: ${store.name}`}
+      <PickerTitle
+        title={store.name}
+        spokenLabel={`Store: ${store.name}`}
         onPress={() => setPicking(true)}
-        className="-my-2 min-h-12 max-w-full flex-row items-center gap-1 self-start active:opacity-70"
-      >
-        <Text numberOfLines={1} className="shrink text-xl font-bold text-gray-900">
-          {store.name}
-        </Text>
-        <ChevronDown size={20} color={COLOURS.ink} />
-      </Pressable>
+      />
       {picking && (
         <PickerSheet
           title="Store"

@@ -14,7 +14,7 @@ import { useTimings } from "@/stores/useTimingsStore";
 import { Button } from "@/ui/Button";
 import { CardList } from "@/ui/CardList";
 import { CheckRow } from "@/ui/CheckRow";
-import { Chip, ChipRow } from "@/ui/Chip";
+import { ChoiceChips } from "@/ui/ChoiceChips";
 import { Hint } from "@/ui/Hint";
 import { PushedScreen } from "@/ui/PushedScreen";
 import { Section } from "@/ui/Section";
@@ -45,16 +45,13 @@ export function TimerBoard({ store }: TimerBoardProps) {
       scrolls={false}
       footer={
         <>
-          <ChipRow label="Lane">
-            {LANES.map((each) => (
-              <Chip
-                key={each}
-                label={LANE_NAMES[each]}
-                selected={each === lane}
-                onPress={() => prefer({ lane: each })}
-              />
-            ))}
-          </ChipRow>
+          <ChoiceChips
+            label="Lane"
+            choices={LANES}
+            nameOf={(each) => LANE_NAMES[each]}
+            value={lane}
+            onChange={(each) => prefer({ lane: each })}
+          />
           <Button label="Start" icon={Play} onPress={start.run} />
         </>
       }
