@@ -4,14 +4,17 @@ import type { User } from "@/domain/people";
 import { clearCaches, DEVICE, openShelf } from "@/lib/deviceStorage";
 import { inTurn } from "@/lib/inTurn";
 import { closeAccount, watchAccount, type Account } from "@/services/accounts";
+import { reopenStreams } from "@/services/keepListening";
 import { ensureClaims, readProfile, watchProfile } from "@/services/membership";
 import type { OperatorServices } from "@/services/operatorServices";
 import { queueDrafts } from "./draftSync";
 import { finishFounding, forgetFounding } from "./founding";
 import { closeShift, openShift } from "./shift";
-import { watchDevice } from "./useDeviceStore";
+import { watchDevice, watchReconnection } from "./useDeviceStore";
 import { useSessionStore } from "./useSessionStore";
 import { wipePerson } from "./wipePerson";
+
+const READMIT_AFTER = 30_000;
 
 const { getState, setState } = useSessionStore;
 const savedProfile = openShelf<User>(DEVICE, "session");
@@ -86,6 +89,34 @@ export function admit(account: Account): Promise<void> {
   return admission;
 }
 
+/** Admits the account that Auth holds. For want of a connection it tries again, until stopped. */
+function keepAdmitting(account: Account): () => void {
+  let stopped = false;
+  let endWait = () => {};
+  function again() {
+    endWait();
+    if (getState().phase !== "signedOut") return;
+    void reopenStreams();
+    admit(account).catch(refused);
+  }
+  function refused(cause: unknown) {
+    const problem = toAppError(cause);
+    setState({ problem });
+    if (stopped || problem.code !== "offline") return;
+    const timer = setTimeout(again, READMIT_AFTER);
+    const stopWatching = watchReconnection(again);
+    endWait = () => {
+      clearTimeout(timer);
+      stopWatching();
+    };
+  }
+  admit(account).catch(refused);
+  return () => {
+    stopped = true;
+    endWait();
+  };
+}
+
 export function signOut(problem: AppError | null = null): Promise<void> {
   return turn(async () => {
     await leave(problem);
@@ -113,12 +144,15 @@ export function startSession(chosen: OperatorServices): () => void {
   services = chosen;
   void resumeSession();
   const stopDevice = watchDevice();
+  let stopAdmitting = () => {};
   const stopAccount = watchAccount((account) => {
-    if (account) admit(account).catch((cause: unknown) => setState({ problem: toAppError(cause) }));
+    stopAdmitting();
+    if (account) stopAdmitting = keepAdmitting(account);
     else void turn(async () => getState().account && leave(new AppError("signed-out")));
   });
   return () => {
     stopAccount();
+    stopAdmitting();
     stopDevice();
     stopProfile();
     closeShift();

@@ -27,6 +27,26 @@ for (const [when, finish] of Object.entries(FINISHES)) {
   });
 }
 
+test("set-up that is reloaded offline comes back by itself, still signed in", async ({
+  phone,
+  page,
+}) => {
+  const { email } = await getAuth().createUser({ email: freshEmail(), password: PASSWORD });
+  await page.clock.install();
+  await (await phone.open()).trySignIn(email);
+  await expect(phone.heading("Set up your organisation")).toBeVisible();
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await page.context().setOffline(true);
+  await page.reload();
+  await expect(phone.alert("Needs connection")).toBeVisible();
+  // Past the end of the first attempt.
+  await page.clock.runFor("00:45");
+
+  await phone.goOnline();
+  await expect(phone.text(`Signed in as ${email}.`)).toBeVisible();
+  await expect(page).toHaveURL("/set-up");
+});
+
 test("bad account details are explained, and what was typed stays", async ({ phone, chain }) => {
   const entry = await phone.open();
   await entry.trySignUp("robin@", "short");
