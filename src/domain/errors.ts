@@ -4,6 +4,7 @@ import { grouped } from "./wording";
 const MESSAGES = {
   offline: "Needs connection. Check your signal and try again.",
   unexpected: "Something went wrong on our side. Try again.",
+  unanswered: "The server has not answered yet. Keep waiting, or try again.",
   "not-found": "Not found. It may have been removed, or you may not have access to it.",
   "invalid-input": "Some of that could not be understood. Check it and try again.",
   conflict: "Someone else changed this meanwhile. Look at their change and try again.",

@@ -3,6 +3,7 @@ import type { CsvCell } from "@/domain/csv";
 import { AppError } from "@/domain/errors";
 import type { ImportShape } from "@/domain/imports/layout";
 import { requireImportSize, type Sheet } from "@/domain/imports/sheet";
+import { SCRIPT_WAIT, within } from "@/lib/deadline";
 import { deviceFiles } from "@/lib/deviceFiles";
 import { fileExchange } from "@/lib/fileExchange";
 
@@ -13,7 +14,7 @@ export interface Spreadsheet {
 
 /** On the web the parsers are a script of their own, fetched when first needed. */
 const fileFormats = () =>
-  import("@/domain/imports/fileFormats").catch((cause: unknown) => {
+  within(SCRIPT_WAIT, import("@/domain/imports/fileFormats")).catch((cause: unknown) => {
     throw new AppError("offline", { cause });
   });
 

@@ -12,7 +12,7 @@ type UnavailableProps = {
   error: AppError | null;
 };
 
-/** Stands where content would be: loading, offline, not found or failed. */
+/** Stands where content would be: loading, offline, not found, slow or failed. */
 export function Unavailable({ error }: UnavailableProps) {
   const retry = useRetry(error);
   if (!error) {
@@ -43,7 +43,7 @@ export function Unavailable({ error }: UnavailableProps) {
   return (
     <EmptyState
       icon={CircleAlert}
-      title="Could not load this"
+      title={error.code === "unanswered" ? "Taking longer than usual" : "Could not load this"}
       message={error.message}
       action={retry}
     />

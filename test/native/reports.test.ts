@@ -1,9 +1,12 @@
 import { act, screen } from "@testing-library/react-native";
+import { range } from "es-toolkit/math";
 import { router } from "expo-router";
-import { localDate } from "@/domain/calendar";
+import { localDate, MINUTE } from "@/domain/calendar";
+import { PATIENCE } from "@/hooks/useWaitingError";
+import { reopenStreams } from "@/services/keepListening";
 import { watchReportSources } from "@/services/reportSources";
 import { shareCsv } from "@/services/spreadsheets";
-import { useStoreListStore } from "@/stores/chainMirrors";
+import { useOrganisationStore, useStoreListStore } from "@/stores/chainMirrors";
 import { useDeviceStore } from "@/stores/useDeviceStore";
 import { LINGER } from "@/stores/useReportStore";
 import { submitted } from "../support/builders";
@@ -13,6 +16,10 @@ import { organisation, person, store } from "./support/records";
 import { settle, startPhone } from "./support/startPhone";
 
 jest.mock("@/services/reportSources");
+jest.mock("@/services/keepListening", () => ({
+  ...jest.requireActual("@/services/keepListening"),
+  reopenStreams: jest.fn(async () => {}),
+}));
 // Jest cannot run the import() that loads the CSV writer.
 jest.mock("@/services/spreadsheets");
 
@@ -25,6 +32,15 @@ function failedInspectionToday() {
     ...{ inspections: [{ ...inspection, ...outcome }], timerSessions: [], actions: [] },
   };
   return rollUp({ from: today, to: today }, sources, Date.now());
+}
+
+async function connect() {
+  act(() => {
+    useDeviceStore.setState({ online: true });
+    useOrganisationStore.setState({ live: true });
+    useStoreListStore.setState({ live: true });
+  });
+  await settle();
 }
 
 test("an inspector has no Reports tab, and its address refuses them", async () => {
@@ -43,11 +59,7 @@ test("a report needs a connection, loads once, shares its tables and rests out o
   await startPhone({ at: "/reports" });
   expectShown("Needs connection");
 
-  act(() => {
-    useDeviceStore.setState({ online: true });
-    useStoreListStore.setState({ live: true });
-  });
-  await settle();
+  await connect();
   expectShown("66.7%", /^Latest grade D/);
   await tap("7 days", { role: "radio" });
   await tap("Speed", { role: "tab" });
@@ -64,4 +76,34 @@ test("a report needs a connection, loads once, shares its tables and rests out o
   act(() => router.navigate("/logs"));
   await settle(LINGER + 100);
   expect(stop).toHaveBeenCalledTimes(1);
+});
+
+test("an unanswered report offers another try, later in a larger chain, and still arrives", async () => {
+  const expectLoading = () => expect(screen.getByLabelText("Loading")).toBeVisible();
+  watchReportSources.mockImplementation(() => () => {});
+  const stores = [store, ...range(199).map((number) => ({ ...store, id: `store-${number}` }))];
+  await startPhone({ me: person("admin"), at: "/reports", cached: { stores }, items: [{}] });
+  await connect();
+  await settle(1.5 * PATIENCE);
+  expectLoading();
+  await settle(PATIENCE);
+  expectShown("Taking longer than usual");
+
+  reopenStreams.mockClear();
+  await tap("Try again");
+  expect(reopenStreams).toHaveBeenCalledTimes(1);
+  expectLoading();
+  await settle(MINUTE);
+  expectShown("Taking longer than usual");
+
+  const [, { onSources }] = watchReportSources.mock.lastCall;
+  act(() => onSources({ rollups: failedInspectionToday(), actions: [] }));
+  await settle();
+  expectShown("66.7%");
+
+  // The item that failed is no longer on the checklist, so its name is a query of its own.
+  await tap("Failed items", { role: "tab" });
+  expectLoading();
+  await settle(PATIENCE);
+  expectShown("Taking longer than usual", "Try again");
 });

@@ -1,6 +1,7 @@
 import { buildBinder } from "@/domain/binder/binder";
 import type { DateRange } from "@/domain/reports/period";
 import type { Store } from "@/domain/store";
+import { useWaitingError } from "@/hooks/useWaitingError";
 import { useOrganisation } from "@/stores/chain";
 import { useWithOwn } from "@/stores/ownRecords";
 import { useActionsStore, useFoldedActions } from "@/stores/useActionsStore";
@@ -14,6 +15,7 @@ const NONE: never[] = [];
 /** From the device at once, then from the server if it answers, with this person's unsent work. */
 export function useBinder(store: Store, range: DateRange) {
   const org = useOrganisation();
+  const orgError = useWaitingError(!org);
   const kept = useDeviceRecords(store, range);
   const server = useServerRecords(store, range);
   const found = server.found ?? kept;
@@ -26,5 +28,5 @@ export function useBinder(store: Store, range: DateRange) {
   };
   const binder =
     org && found && buildBinder(range, { ...found, ...withOwn, org, store }, found.coverage);
-  return { binder, error: server.error };
+  return { binder, error: server.error ?? orgError };
 }

@@ -2,6 +2,7 @@ import { useEffect, type ComponentType } from "react";
 import { ActivityIndicator } from "react-native";
 import { create } from "zustand";
 import { errorMessage } from "@/domain/errors";
+import { SCRIPT_WAIT, within } from "@/lib/deadline";
 import { Notice } from "@/ui/Notice";
 import { COLOURS } from "@/ui/theme";
 import type { NoteMarkdownProps } from "./NoteMarkdown";
@@ -12,10 +13,10 @@ const useRenderer = create<{ Renderer?: ComponentType<NoteMarkdownProps>; failed
 
 // The Markdown parser is large and Home does not need it, so it loads with the first note.
 function loadRenderer(): void {
-  import("./NoteMarkdown").then(
-    ({ NoteMarkdown }) => useRenderer.setState({ Renderer: NoteMarkdown }),
-    () => useRenderer.setState({ failed: true }),
+  const loading = import("./NoteMarkdown").then(({ NoteMarkdown }) =>
+    useRenderer.setState({ Renderer: NoteMarkdown }),
   );
+  within(SCRIPT_WAIT, loading).catch(() => useRenderer.setState({ failed: true }));
 }
 
 /** The body of a coach's note. */

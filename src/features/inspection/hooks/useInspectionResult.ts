@@ -1,5 +1,6 @@
 import { useLiveRecord } from "@/hooks/useLiveRecord";
 import { NOT_FOUND, useLiveRecords } from "@/hooks/useLiveRecords";
+import { useWaitingError } from "@/hooks/useWaitingError";
 import { useWithOwn } from "@/stores/ownRecords";
 import { useInspectionsStore, useScored } from "@/stores/useInspectionsStore";
 import { useTemplateVersion } from "./useTemplateVersion";
@@ -29,12 +30,14 @@ export function useInspectionResult(id: string) {
     const answer = byItem.get(item.id);
     return answer ? { id: item.id, item, answer } : [];
   });
+  const whole = rows !== undefined && answers.length === inspection?.itemIds.length;
+  const waitingError = useWaitingError(inspection !== null && !whole);
   return {
     inspection,
     error: fromServer?.status === "draft" ? NOT_FOUND : live.error,
     /** Null until every answer is at hand. */
-    rows: rows && answers.length === inspection?.itemIds.length ? rows : null,
-    rowsError: liveAnswers.error,
+    rows: whole ? rows : null,
+    rowsError: liveAnswers.error ?? waitingError,
   };
 }
 

@@ -2,6 +2,7 @@ import { CHECKLIST_KINDS } from "@/domain/checklist";
 import { replayDay } from "@/domain/replay";
 import type { Store } from "@/domain/store";
 import { useLiveRecords } from "@/hooks/useLiveRecords";
+import { useWaitingError } from "@/hooks/useWaitingError";
 import { actionsAliveWithin, datedWithin, submittedWithin } from "@/services/dayFilters";
 import { useOrganisation } from "@/stores/chain";
 import { useWithOwn } from "@/stores/ownRecords";
@@ -19,6 +20,7 @@ export function useReplayDay(store: Store, date: string, now: number) {
   const limit = MOST_OF_A_KIND;
   const day = { orgId, storeIds: [store.id], from: date, to: date };
   const org = useOrganisation();
+  const orgError = useWaitingError(!org);
   // The device keeps only some stores' equipment, and only the last few days' checklist lines.
   const equipment = useLiveRecords({ collection: "equipment", orgId, storeIds: [store.id], limit });
   const templates = useLiveRecords({
@@ -62,6 +64,6 @@ export function useReplayDay(store: Store, date: string, now: number) {
   return {
     entries: loaded ? replayDay(date, { ...sources, org }, now) : null,
     cutShort: parts.some(({ records }) => records?.length === limit),
-    error: parts.find(({ error }) => error !== null)?.error ?? null,
+    error: parts.find(({ error }) => error !== null)?.error ?? orgError,
   };
 }

@@ -8,6 +8,7 @@ import { InspectionCard } from "@/features/inspection/components/InspectionCard"
 import { ReadingCard } from "@/features/logs/components/ReadingCard";
 import { TimingCard } from "@/features/timers/components/TimingCard";
 import { useLiveRecords } from "@/hooks/useLiveRecords";
+import { useWaitingError } from "@/hooks/useWaitingError";
 import { datedWithin, submittedWithin } from "@/services/dayFilters";
 import { PAGE } from "@/services/recordReads";
 import { useOrganisation } from "@/stores/chain";
@@ -53,6 +54,7 @@ type DaySignalsProps = { store: Store; date: string; kind: SignalKind };
 /** Rollups only count signals, so these are found again, by the same rule, in the day's records. */
 export function DaySignals({ store, date, kind }: DaySignalsProps) {
   const org = useOrganisation();
+  const orgError = useWaitingError(!org);
   const place = { orgId: store.orgId, storeIds: [store.id] };
   const day = { ...place, from: date, to: date };
   const ofRuns = kind === "identicalReadings";
@@ -74,7 +76,7 @@ export function DaySignals({ store, date, kind }: DaySignalsProps) {
     useLiveRecords(queries.equipment),
   ] as const;
 
-  const error = loads.find((load) => load.error)?.error;
+  const error = loads.find((load) => load.error)?.error ?? orgError;
   if (error) return <LoadNotice error={error} />;
   const waiting = Object.values(queries).some((query, index) => query && !loads[index]?.records);
   if (waiting || !org) return <LoadingCards cards={2} />;

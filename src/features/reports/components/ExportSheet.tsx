@@ -10,6 +10,7 @@ import { everyName } from "@/stores/exporting";
 import { Button } from "@/ui/Button";
 import { ButtonGrid } from "@/ui/ButtonGrid";
 import { Hint } from "@/ui/Hint";
+import { LoadNotice } from "@/ui/LoadNotice";
 import { Notice } from "@/ui/Notice";
 import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/Sheet";
@@ -40,7 +41,6 @@ export function ExportSheet({ load, scope, onClose }: ExportSheetProps) {
                 <Button
                   key={view}
                   variant="secondary"
-
                   icon={Download}
                   label={VIEWS[view].name}
                   disabled={namesItems(view) && !names.ready}
@@ -48,6 +48,7 @@ export function ExportSheet({ load, scope, onClose }: ExportSheetProps) {
                 />
               ))}
             </ButtonGrid>
+            <LoadNotice error={names.error} />
             <Notice message={exporting.error?.message} />
           </Section>
           <Section title="Records">

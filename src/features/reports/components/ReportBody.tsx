@@ -35,7 +35,7 @@ type ReportBodyProps = {
 /** On a phone, one list under the trend. On a wide screen, the trend beside a table. */
 export function ReportBody({ report, filter, wide, scopeLine, onOpen }: ReportBodyProps) {
   const { view, category, sort, first } = filter;
-  const { trend, atRisk, entries } = useReportTables(report, filter);
+  const { trend, atRisk, entries, error } = useReportTables(report, filter);
   const [expandedId, setExpandedId] = useState<string | null>(null);
 
   function renderItem({ item }: { item: Entry }) {
@@ -55,7 +55,7 @@ export function ReportBody({ report, filter, wide, scopeLine, onOpen }: ReportBo
     ListEmptyComponent: entries ? (
       <EmptyState icon={view === "risk" ? ShieldCheck : ChartColumn} {...VIEWS[view].empty} />
     ) : (
-      <Unavailable error={null} />
+      <Unavailable error={error} />
     ),
   };
   const trendCard = (

@@ -4,7 +4,7 @@ import { AppState } from "react-native";
 import { canSeeStore } from "@/domain/people";
 import { latestToday, monthsBehind, rangeOf, reportFilterSchema } from "@/domain/reportFilter";
 import { NOT_FOUND } from "@/hooks/useLiveRecords";
-import { useWaitingError } from "@/hooks/useWaitingError";
+import { PATIENCE, useWaitingError } from "@/hooks/useWaitingError";
 import { visibleTo } from "@/services/recordQuery";
 import { useStoreListStore } from "@/stores/chainMirrors";
 import { useDeviceStore, useOnline } from "@/stores/useDeviceStore";
@@ -17,6 +17,9 @@ import {
 } from "@/stores/useReportStore";
 import { useMe } from "@/stores/useSessionStore";
 
+/** Firestore tells nothing of a query's progress, so a larger report is simply given longer. */
+const PATIENCE_PER_STORE = 50;
+
 function watchAppState(onChange: () => void) {
   const subscription = AppState.addEventListener("change", onChange);
   return () => subscription.remove();
@@ -27,8 +30,13 @@ function useFollowed(reach: ReportReach | null) {
   const inFront = useSyncExternalStore(watchAppState, () => AppState.currentState !== "background");
   const key = reach && focused && inFront ? JSON.stringify(reach) : null;
   useEffect(() => (key ? followReport(JSON.parse(key) as ReportReach) : undefined), [key]);
-  const held = useReportStore();
-  return reach && covers(held.reach, reach) ? held : null;
+  const state = useReportStore();
+  const held = reach && covers(state.reach, reach) ? state : null;
+  const waitingError = useWaitingError(
+    key !== null && !held?.fresh,
+    PATIENCE + (reach?.storeCount ?? 0) * PATIENCE_PER_STORE,
+  );
+  return { held, loadError: held?.error ?? waitingError };
 }
 
 /**
@@ -53,10 +61,10 @@ export function useReport() {
     storeCount: stores.length,
     months: monthsBehind(range),
   };
-  const held = useFollowed(listed && stores.length > 0 && !problem ? reach : null);
+  const { held, loadError } = useFollowed(listed && stores.length > 0 && !problem ? reach : null);
   const error =
     useWaitingError(!online || !list.live) ??
-    (list.live && stores.length === 0 ? NOT_FOUND : (held?.error ?? null));
+    (list.live && stores.length === 0 ? NOT_FOUND : loadError);
 
   return {
     filter,

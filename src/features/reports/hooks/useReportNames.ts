@@ -1,3 +1,4 @@
+import type { AppError } from "@/domain/errors";
 import type { ReportNames } from "@/domain/reportRows";
 import type { Report } from "@/domain/reports/report";
 import { MOST_TEMPLATE_ITEMS, type Question } from "@/domain/template";
@@ -6,6 +7,11 @@ import { useNames, useOrganisation } from "@/stores/chain";
 import { useMe } from "@/stores/useSessionStore";
 import { useTemplatesStore } from "@/stores/useTemplatesStore";
 
+interface LoadingNames extends ReportNames {
+  ready: boolean;
+  error: AppError | null;
+}
+
 const byId = (items: readonly Question[] | null | undefined) =>
   new Map(items?.map((item) => [item.id, item]));
 
@@ -13,7 +19,7 @@ const byId = (items: readonly Question[] | null | undefined) =>
  * Names for people and items. The device has the current checklist, so the server is asked only
  * when an item that failed or was fixed in the given report is no longer on it.
  */
-export function useReportNames(report: Report | null): ReportNames & { ready: boolean } {
+export function useReportNames(report: Report | null): LoadingNames {
   const { orgId } = useMe();
   const person = useNames();
   const versionId = useOrganisation()?.templateVersionId ?? "";
@@ -23,7 +29,7 @@ export function useReportNames(report: Report | null): ReportNames & { ready: bo
       day.inspections.some((each) => each.failedItemIds.some((id) => !current.has(id))) ||
       day.fixes.some(({ kind, subject }) => kind === "item" && !current.has(subject)),
   );
-  const { records } = useLiveRecords(
+  const { records, error } = useLiveRecords(
     lacking ? { collection: "templateItems", orgId, limit: MOST_TEMPLATE_ITEMS } : null,
   );
   const others = byId(records);
@@ -31,5 +37,6 @@ export function useReportNames(report: Report | null): ReportNames & { ready: bo
     person,
     item: (itemId) => current.get(itemId) ?? others.get(itemId),
     ready: !lacking || records !== null,
+    error,
   };
 }

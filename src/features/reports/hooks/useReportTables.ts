@@ -11,7 +11,10 @@ import { useReportNames } from "./useReportNames";
 
 export type Entry = Row | (StoreAtRisk & { id: string });
 
-/** The trend, and the rows of the chosen view. `entries` is null while their names are loading. */
+/**
+ * The trend, and the rows of the chosen view. `entries` is null until their names have loaded: show
+ * <Unavailable> with `error`.
+ */
 export function useReportTables(report: Report, { view, category, sort, first }: ReportFilter) {
   const names = useReportNames(namesItems(view) ? report : null);
   const trend = trendOf(report, { category });
@@ -29,5 +32,6 @@ export function useReportTables(report: Report, { view, category, sort, first }:
     speed: () => speedByLane(report).flatMap(laneRows),
     days: () => trend.points.flatMap((point) => dayRows(point, category)).reverse(),
   };
-  return { trend, atRisk: risks.length, entries: names.ready ? entriesOf[view]() : null };
+  const entries = names.ready ? entriesOf[view]() : null;
+  return { trend, atRisk: risks.length, entries, error: names.error };
 }
