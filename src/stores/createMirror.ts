@@ -3,6 +3,7 @@ import { throttle } from "es-toolkit/function";
 import { create } from "zustand";
 import type { CollectionName, Records } from "@/domain/collections";
 import type { AppError } from "@/domain/errors";
+import { SMALL_COMMIT, type AroundRequest } from "@/services/outbox/outboxUnit";
 import type { RecordQuery } from "@/services/recordQuery";
 import { watchRecords } from "@/services/recordReads";
 import { cacheEntry, withinBudget } from "./boundedCache";
@@ -30,6 +31,18 @@ export interface MirrorState<Record> extends Kept<Record> {
 /** By mirror, why it stopped following the server. Null again once it follows. */
 export const useMirrorFailures = create<Record<string, AppError | null>>(() => ({}));
 
+const backlogPauses = new Map<CollectionName, (job: () => Promise<void>) => Promise<void>>();
+
+/** A backlog would come back to its mirror ahead of the acknowledgement, and hold that up. */
+export const withMirrorsPaused: AroundRequest = (writes, request) => {
+  let job = request;
+  for (const [name, pausedFor] of backlogPauses) {
+    const returning = writes.filter((write) => write.collection === name);
+    if (returning.length > SMALL_COMMIT) job = pausedFor.bind(null, job);
+  }
+  return job();
+};
+
 interface MirrorPlan<Name extends CollectionName> {
   name: string;
   /** Its share of the device's 2 MB. The first records are the ones kept. */
@@ -38,6 +51,8 @@ interface MirrorPlan<Name extends CollectionName> {
   keepFirst?(record: Records[Name], scope: Scope): boolean;
   /** The part of a record that the device keeps, where the whole can outgrow the budget. */
   abridge?(record: Records[Name]): Records[Name];
+  /** Its collection, if hundreds of the records that it follows can pile up in the outbox. */
+  pausesForBacklogOf?: Name;
   /** Null while the scope does not yet say what to ask for. */
   queries(scope: Scope): RecordQuery<Name>[] | null;
 }
@@ -159,5 +174,6 @@ export function createMirror<Name extends CollectionName>(plan: MirrorPlan<Name>
       if (latestScope) part.follow?.(latestScope);
     }
   }
+  if (plan.pausesForBacklogOf) backlogPauses.set(plan.pausesForBacklogOf, pausedFor);
   return Object.assign(useMirror, { part, pausedFor });
 }

@@ -10,6 +10,7 @@ import type { QueueState } from "@/services/outbox/createQueue";
 import { firestoreTransport } from "@/services/outbox/firestoreTransport";
 import type { OutboxUnit, Work } from "@/services/outbox/outboxUnit";
 import { withPreviews } from "@/services/photos/withPreviews";
+import { withMirrorsPaused } from "./createMirror";
 import type { ShiftPart } from "./shiftPart";
 import { refreshNow } from "./useDeviceStore";
 
@@ -65,7 +66,7 @@ export const outboxPart: ShiftPart = {
     const isCurrent = () => current?.outbox === outbox;
     const outbox: Outbox = createOutbox({
       shelf: openShelf(me.id, OUTBOX_SHELF),
-      transport: withPreviews(firestoreTransport(backend(), me.id)),
+      transport: withPreviews(firestoreTransport(backend(), me.id, withMirrorsPaused)),
       newRevision: () => randomId().slice(-12),
       exclusively: (task) => siblingWindows.exclusively(`linewalk-outbox-${me.id}`, task),
       onChange: (state) => isCurrent() && useOutboxStore.setState(state),

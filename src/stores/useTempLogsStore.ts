@@ -31,6 +31,7 @@ export function recentLogsQuery<Name extends DatedCollection>(
 export const useTempLogsStore = createMirror<"tempLogs">({
   name: "tempLogs",
   budgetKB: LOG_BUDGETS_KB.tempLogs,
+  pausesForBacklogOf: "tempLogs",
   queries: (scope) => [recentLogsQuery("tempLogs", scope, 3000)],
 });
 

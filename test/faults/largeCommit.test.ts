@@ -22,7 +22,8 @@ test("a large commit obeys the rules, can be repeated, and survives a request th
       collection,
       record,
     }));
-  const { commit } = firestoreTransport(await clientFor(manager), manager.id);
+  const aroundRequest = vi.fn((_writes, request) => request());
+  const { commit } = firestoreTransport(await clientFor(manager), manager.id, aroundRequest);
   const [first, second] = [submitBy(manager), submitBy(manager)];
 
   expect(await commit(submitBy(inspector))).toBe(false);
@@ -33,4 +34,6 @@ test("a large commit obeys the rules, can be repeated, and survives a request th
   await expect(commit(second)).rejects.toMatchObject({ code: "offline" });
   expect(await commit(second)).toBe(true);
   expect(await all("inspectionAnswers")).toHaveLength(2 * SMALL_COMMIT);
+  // The fifth took the stream, which has no time limit, so nothing may be paused for it.
+  expect(aroundRequest).toHaveBeenCalledTimes(4);
 });

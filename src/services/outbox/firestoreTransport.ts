@@ -13,7 +13,12 @@ import type { FirebaseClient } from "@/lib/firebaseClient";
 import { refreshToken } from "../accounts";
 import { explain } from "../firebaseErrors";
 import { diagnoseRefusal } from "./diagnoseRefusal";
-import { SMALL_COMMIT, type OutboxTransport, type RecordWrite } from "./outboxUnit";
+import {
+  SMALL_COMMIT,
+  type AroundRequest,
+  type OutboxTransport,
+  type RecordWrite,
+} from "./outboxUnit";
 
 /** Other records are written once. A merge names each field twice, which adds a third to the upload. */
 const CHANGING: AuthoredCollection[] = ["inspections", "photos"];
@@ -27,6 +32,7 @@ interface Writer {
 export function firestoreTransport(
   { auth, db }: Pick<FirebaseClient, "auth" | "db">,
   userId: string,
+  aroundRequest: AroundRequest = (_writes, request) => request(),
 ): OutboxTransport {
   function requireAuthor() {
     if (auth.currentUser?.uid !== userId) throw new AppError("signed-out");
@@ -68,7 +74,9 @@ export function firestoreTransport(
    * the SDK's local copy of each write, which for hundreds of them takes longer than the sending.
    */
   const inOneRequest = (writes: RecordWrite[]) =>
-    runTransaction(db, async (transaction) => addTo(transaction, writes), { maxAttempts: 1 });
+    aroundRequest(writes, () =>
+      runTransaction(db, async (transaction) => addTo(transaction, writes), { maxAttempts: 1 }),
+    );
 
   let requestFailed = false;
 

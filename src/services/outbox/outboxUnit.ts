@@ -29,6 +29,9 @@ export interface OutboxUnit extends Work {
 /** A commit of up to this many writes gets through on any connection, and keeps its place in line. */
 export const SMALL_COMMIT = 100;
 
+/** Runs the one request that carries a larger commit. */
+export type AroundRequest = (writes: RecordWrite[], request: () => Promise<void>) => Promise<void>;
+
 /** The server, as the outbox needs it. Any of these may hang. */
 export interface OutboxTransport {
   /** Resolves once the author is signed in and nothing sent earlier is still under way. */
