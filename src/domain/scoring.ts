@@ -23,11 +23,10 @@ export function percentOf(part: number, whole: number): number {
   return Math.round((part * 1000) / whole) / 10;
 }
 
+export const LEAST_SCORES: Record<Grade, number> = { A: 90, B: 80, C: 70, D: 60, F: 0 };
+
 export function gradeFor(scorePct: number): Grade {
-  if (scorePct >= 90) return "A";
-  if (scorePct >= 80) return "B";
-  if (scorePct >= 70) return "C";
-  return scorePct >= 60 ? "D" : "F";
+  return GRADES.find((grade) => scorePct >= LEAST_SCORES[grade]) ?? "F";
 }
 
 export function isPassing(grade: Grade): boolean {

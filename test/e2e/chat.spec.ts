@@ -38,7 +38,12 @@ test("an admin talks with the coach, through a failure, a lost signal and a move
   await expect(chat.heading("2 timings")).toBeVisible();
   await chat.tap("Back");
   await expect(await chat.ask("and Elm Park?")).toContainText("average time 1:40 over 1 timing");
-  await expect(await chat.ask("What were sales?")).toContainText("Nothing in them matches “sales”");
+  await expect(await chat.ask("Average time at Elm Park, ballpark?")).toContainText(
+    "Would you like the average time",
+  );
+  await chat.tap("Yes");
+  await expect(chat.section("Yes")).toContainText("average time 1:40 over 1 timing");
+  await expect(await chat.ask("What were sales?")).toContainText("Not understood: “sales”");
 
   await chat.ask("why ".repeat(80));
   await expect(chat.text("Keep this to 300 characters or fewer.")).toBeVisible();

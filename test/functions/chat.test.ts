@@ -79,6 +79,8 @@ test("nothing of another organisation or an unassigned store reaches an answer o
     "Which checklists were missed?": "Ownword Corner",
     "How many stores do we have?": "1 active store",
     "How many managers do we have?": "1 manager",
+    "What did the inspector write about pests?": "Ownword Corner",
+    "Any actions about the cooler?": "Ownwordish cooler at 50",
     "How is Unassignedword Corner doing?": "I can’t answer",
     "How many actions does Unassignedworda have?": "I can’t answer",
     "How warm is the Foreignwordish cooler?": "I can’t answer",

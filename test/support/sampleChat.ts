@@ -34,6 +34,7 @@ function sourcesFor(me, chain, unit) {
       }),
     dated: async (collection, storeIds, range) =>
       at(storeIds, chain[collection] ?? []).filter(({ date }) => isWithin(date, range)),
+    answers: async (ids) => chain.inspectionAnswers.filter(({ id }) => ids.includes(id)),
     actions: async (storeIds, { status, changedSince }) =>
       at(storeIds, chain.actions).filter(
         (action) => action.status === status || action.updatedAt >= changedSince,
@@ -48,8 +49,9 @@ function sourcesFor(me, chain, unit) {
  *   const { outcome, markdown, text } = await ask("How is Elm Street doing?");
  *   await ask("and last month?");
  *
- * `outcome` is "answered", "asked" (a question back) or "declined". `text` is the answer as it reads
- * on screen, with people's names. `as` is a person's key in the sample story.
+ * `outcome` is "answered", "asked" (a question back), "offered" (a reading to confirm) or "declined".
+ * `text` is the answer as it reads on screen, with people's names. `as`
+ * is a person's key in the sample story.
  */
 export function conversation({ as = "admin", unit = "F", chain = SAMPLE } = {}) {
   const userOf = (userId) => chain.users.find(({ id }) => id === userId);
@@ -76,3 +78,6 @@ export async function askSample(...questions) {
   for (const question of questions.slice(0, -1)) await ask(question);
   return ask(questions.at(-1));
 }
+
+/** An answer's text, less the lines about what else the question may have meant. */
+export const mainAnswer = ({ text }) => text.replace(/\nOr did you mean .*/g, "");

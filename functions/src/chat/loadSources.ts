@@ -6,7 +6,7 @@ import { MOST_RECORDS, type ChatSources } from "@/domain/chat/chatSources";
 import type { Organisation } from "@/domain/organisation";
 import type { User } from "@/domain/people";
 import type { Unit } from "@/domain/temperature";
-import { list, recordsOfOrg } from "../platform/database";
+import { findAllInOrg, list, recordsOfOrg } from "../platform/database";
 import { listWhereIn, MOST_IN_A_QUERY } from "../platform/listWhereIn";
 import { loadReport } from "../reports/loadReport";
 import { peopleAround } from "../stores/findStoreManager";
@@ -60,6 +60,10 @@ export async function loadSources(
       const counted = collection === "inspections" ? all.where("status", "==", "submitted") : all;
       const within = counted.where("date", ">=", from).where("date", "<=", to);
       return listUpToLimit(within.orderBy("date", "desc"), mine(storeIds));
+    },
+    async answers(ids) {
+      const found = await findAllInOrg("inspectionAnswers", orgId, ids);
+      return found.filter(({ storeId }) => myStoreIds.has(storeId));
     },
     actions(storeIds, which) {
       const all = recordsOfOrg("actions", orgId);

@@ -2,6 +2,7 @@ import type { Action, ActionStatus } from "../action";
 import type { ChecklistTemplate } from "../checklist";
 import type { Records } from "../collections";
 import type { Equipment } from "../equipment";
+import type { InspectionAnswer } from "../inspection";
 import type { Organisation } from "../organisation";
 import type { User } from "../people";
 import type { DateRange } from "../reports/period";
@@ -38,6 +39,7 @@ export interface ChatSources {
     storeIds: string[],
     range: DateRange,
   ): Promise<Records[Name][] | null>;
+  answers(ids: string[]): Promise<InspectionAnswer[]>;
   /** Null if there are more than MOST_RECORDS. */
   actions(
     storeIds: string[],

@@ -26,12 +26,27 @@ export function notFollowed(): never {
   );
 }
 
+const RECORDS =
+  "inspections, temperatures, food checks, checklists, service times, actions and fixes";
+
 export function notRecorded(strangeWords: string[] = []): never {
-  throw new Declined(
-    "I can’t answer that from your stores’ records. I know their inspections, temperatures, food checks, checklists, service times, actions and fixes.",
+  throw new Declined(`I can’t answer that from your stores’ records. I know their ${RECORDS}.`, {
+    strangeWords,
+  });
+}
+
+/** An unknown word may be something that no record holds, or only another way to say what one does. */
+export const notKnown = (strangeWords: string[]) =>
+  new Declined(
+    `I can’t answer that. I know only your own stores’ ${RECORDS}. If it is about those, try other words.`,
     { strangeWords },
   );
-}
+
+export const unlessDeclined = <Result>(attempt: Promise<Result>) =>
+  attempt.catch((error: unknown) => {
+    if (error instanceof Declined) return null;
+    throw error;
+  });
 
 export function tooManyRecords(): never {
   throw new Declined(

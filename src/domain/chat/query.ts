@@ -16,7 +16,7 @@ export type Subject =
 
 /**
  * "equipment" is a name that many stores share, and "piece" is one store's own. "food" is a kind of
- * check, and "dish" is some words of a food's name.
+ * check. "dish" is some words of a food's name, and "title" some of an action's.
  */
 export type Dimension =
   | "store"
@@ -30,6 +30,7 @@ export type Dimension =
   | "checklist"
   | "food"
   | "dish"
+  | "title"
   | "signal"
   | "lane"
   | "part"
@@ -107,7 +108,7 @@ export interface Measure extends Scope {
   /** Only the signals about these records. */
   signalsIn?: "tempLogs" | "inspections";
   /** "What is overdue?" does not say actions, so logs in this state are counted beside them. */
-  orLogs?: "overdue" | "toDo";
+  orLogs?: "overdue" | "toDo" | "ahead";
 }
 
 export interface Grouping {
@@ -131,6 +132,8 @@ export interface Listing {
   onePer?: Dimension;
   /** With the items that the inspection failed. */
   explained?: boolean;
+  /** With what the inspector wrote of each fail. */
+  withNotes?: boolean;
 }
 
 export interface Movement {
@@ -149,7 +152,7 @@ export type MeasureQuery = Measure &
     | ({ form: "groups" } & Grouping)
     | ({ form: "records" } & Listing)
     | ({ form: "change" } & Movement)
-    | { form: "why"; against: DateRange; praises?: boolean; versus?: boolean }
+    | { form: "why"; against: DateRange; hasMoved?: boolean; praises?: boolean; versus?: boolean }
   );
 
 export type RecordQuery = Extract<MeasureQuery, { form: "record" }>;
@@ -180,7 +183,7 @@ export const isTime = (by?: Dimension) => by === "day" || by === "week" || by ==
 /** Every record has a store and a date. */
 export const OF_EVERY_RECORD: Dimension[] = ["store", "weekday", "day", "week", "month"];
 
-export const hasCondition = (conditions: Condition[], state: State, negated = false) =>
+export const hasCondition = (conditions: Condition<string>[], state: State, negated = false) =>
   conditions.some((each) => each.state === state && Boolean(each.negated) === negated);
 
 export function isTested({ conditions, bounds, grades }: Measure): boolean {

@@ -1,39 +1,32 @@
-import { compact, differenceWith } from "es-toolkit/array";
+import { differenceWith } from "es-toolkit/array";
 import { pick } from "es-toolkit/object";
 import { isEqual } from "es-toolkit/predicate";
-import { dateText } from "../calendar";
 import type { FactSection } from "../coach/fact";
-import { data, listed, quoted, say, type Phrase } from "../coach/phrase";
-import { rangeText } from "../reportFilter";
+import { listed, quoted, say, type Phrase } from "../coach/phrase";
 import { UNITS } from "../temperature";
-import { listOfFirst, paragraph, type Answer } from "./answering/answer";
-import { changeAnswer } from "./answering/change";
+import { paragraph, type Answer } from "./answering/answer";
+import { answerOf, storesAndDates } from "./answering/answerOf";
 import { deskOf, type Desk } from "./answering/desk";
-import { episodesAnswer } from "./answering/episodes";
 import { remark } from "./answering/figureText";
-import { groupsAnswer } from "./answering/groups";
-import { labelOf, storesText } from "./answering/labels";
-import { overviewAnswer } from "./answering/overview";
-import { whyAnswer } from "./answering/reasons";
-import { figureAnswer, recordAnswer, recordsAnswer } from "./answering/records";
-import { prioritiesAnswer, riskAnswer } from "./answering/risks";
-import { setUpAnswer } from "./answering/setUp";
+import { otherReadings } from "./answering/otherReadings";
 import { STARTER_PROMPTS } from "./chatCall";
 import type { ChatSources } from "./chatSources";
-import { Declined, notFollowed, notRecorded } from "./declined";
+import { Declined, notFollowed, notKnown } from "./declined";
 import { promptsAfter } from "./prompts";
-import type { Dimension, Query } from "./query";
+import type { Query } from "./query";
+import { isYes, offerOf, whichOne } from "./questionsBack";
 import { emptyMeaning, holds, type Meaning } from "./reading/meaning";
 import { meaningOf } from "./reading/meaningOf";
-import { tokensOf } from "./reading/tokens";
+import { strangeWordsOf, tokensOf } from "./reading/tokens";
 import { wordsOf } from "./reading/words";
-import { allTime, horizonOf } from "./understanding/dates";
+import { horizonOf } from "./understanding/dates";
+import { isInDoubt, type Reading } from "./understanding/doubts";
 import { readingsOf } from "./understanding/followUp";
 import { aboutTheRecord } from "./understanding/oneRecord";
-import { threadAfter, type Thread } from "./understanding/thread";
+import { rivalMeanings } from "./understanding/rivals";
+import { scopeAfter, threadAfter, type Thread } from "./understanding/thread";
 import { understand } from "./understanding/understand";
 
-const MOST_CHOICES = 6;
 const MOST_CLAUSES = 3;
 const CLAUSE_BREAK =
   /\?+\s+(?=\w)|(?<=\w\s+\w+),?\s+(?=and (?:why|which|who|when|where|what|how)\b)/i;
@@ -43,7 +36,7 @@ const BY_ZONE = paragraph(
 );
 
 export interface Reply {
-  outcome: "answered" | "asked" | "declined";
+  outcome: "answered" | "asked" | "offered" | "declined";
   sections: FactSection[];
   /** The stores and dates that an answer used. */
   footer?: Phrase;
@@ -52,38 +45,8 @@ export interface Reply {
   thread: Thread | null;
 }
 
-async function answerOf(query: Query, desk: Desk): Promise<Answer> {
-  switch (query.form) {
-    case "figure":
-      return figureAnswer(query, desk);
-    case "episodes":
-      return episodesAnswer(query, desk);
-    case "groups":
-      return groupsAnswer(query, desk);
-    case "record":
-      return recordAnswer(query, desk);
-    case "records":
-      return recordsAnswer(query, desk);
-    case "change":
-      return changeAnswer(query, desk);
-    case "why":
-      return whyAnswer(query, desk);
-    case "overview":
-      return overviewAnswer(query, desk);
-    case "risk":
-      return riskAnswer(query, desk);
-    case "priorities":
-      return prioritiesAnswer(query, desk);
-    default:
-      return setUpAnswer(query, desk);
-  }
-}
-
 /** The first reading that makes a whole query. */
-function firstUnderstood(
-  [meaning, ...others]: Meaning[],
-  desk: Desk,
-): { meaning: Meaning; query: Query } {
+function firstUnderstood([meaning, ...others]: Meaning[], desk: Desk): Omit<Reading, "said"> {
   if (!meaning) notFollowed();
   try {
     return { meaning, query: understand(meaning, desk.sources, desk) };
@@ -93,46 +56,24 @@ function firstUnderstood(
   }
 }
 
-function whichOne(dimension: Dimension, keys: string[], meaning: Meaning, desk: Desk): Reply {
-  const codeOf = (key: string) => desk.stores.get(key)?.code;
-  const choice = (key: string) => {
-    const code = codeOf(key);
-    return remark(
-      say`${labelOf(dimension, key, { range: allTime(desk) }, desk)}${code ? say` (${data(code)})` : ""}`,
-    );
-  };
-  // A prompt is stored as text, so none is offered for a person.
-  const promptFor = (key: string) =>
-    ({ store: `Store ${codeOf(key)}`, item: desk.items.get(key)?.text, equipment: key })[
-      dimension as string
-    ];
+function answered(query: Query, { sections, ranges }: Answer, thread: Thread, desk: Desk): Reply {
   return {
-    outcome: "asked",
-    sections: [
-      paragraph(remark(say`Which one do you mean?`)),
-      ...listOfFirst(keys, choice, { most: MOST_CHOICES }),
-    ],
-    prompts: compact(keys.slice(0, MOST_CHOICES).map(promptFor)),
-    strangeWords: [],
-    thread: { meaning, focus: {}, awaitsReply: true },
+    ...{ outcome: "answered", sections, strangeWords: [], thread },
+    footer: storesAndDates(query, ranges, desk),
+    prompts: promptsAfter(query, desk.stores.size > 1),
   };
 }
 
-async function answered(
-  query: Query,
-  desk: Desk,
-  threadOf: (answer: Answer) => Thread,
-): Promise<Reply> {
-  // An earlier question may name a store that is no longer the asker's.
-  if (query.facets.store?.flat().some((id) => !desk.stores.has(id))) notRecorded();
+async function replyToReading(reading: Reading, earlier: Thread | null, desk: Desk) {
+  const { said, meaning, query } = reading;
   const answer = await answerOf(query, desk);
-  const dates = answer.ranges.map((range) => rangeText(range, desk.today)).join(", against ");
-  return {
-    ...{ outcome: "answered", sections: answer.sections, strangeWords: [] },
-    footer: say`${storesText(query, desk)} · ${dates || `as of ${dateText(desk.today)}`}`,
-    prompts: promptsAfter(query, desk.stores.size > 1),
-    thread: threadOf(answer),
-  };
+  const thread = threadAfter(earlier, reading, answer);
+  const sections = [
+    ...answer.sections,
+    ...(said.marks.includes("byZone") ? [BY_ZONE] : []),
+    ...(await otherReadings(rivalMeanings(meaning, thread.rivals), { query, answer }, desk)),
+  ];
+  return answered(query, { ...answer, sections }, thread, desk);
 }
 
 /** The last line owns up to each mended word. It holds neither what was typed nor a person's name. */
@@ -148,47 +89,68 @@ function inUnitAsked({ marks }: Meaning, desk: Desk): Desk {
   return { ...desk, sources: { ...desk.sources, unit } };
 }
 
+function unanswered(
+  { says, help }: Declined,
+  earlier: Thread | null,
+  scope: Meaning,
+  asked?: Meaning,
+): Reply {
+  const { prompts = STARTER_PROMPTS.slice(0, 3), strangeWords = [], awaitsReply } = help;
+  const focus = pick({ ...earlier?.focus, ...earlier?.meaning.facets, ...asked?.facets }, [
+    "store",
+  ]);
+  return {
+    ...{ outcome: awaitsReply ? "asked" : "declined", prompts, strangeWords },
+    sections: [paragraph(remark(says))],
+    thread:
+      awaitsReply && asked
+        ? { meaning: asked, focus, awaitsReply }
+        : { meaning: scope, focus: {}, declined: true },
+  };
+}
+
 async function replyToClause(text: string, earlier: Thread | null, usual: Desk): Promise<Reply> {
   let asked: Meaning | undefined;
+  let strangeWords: string[] = [];
+  let scope = emptyMeaning();
   try {
+    if (earlier?.offered && isYes(text)) {
+      const [said, desk] = [earlier.offered, inUnitAsked(earlier.offered, usual)];
+      return await replyToReading({ said, ...firstUnderstood([said], desk) }, null, desk);
+    }
     const { tokens, mends } = await tokensOf(text, usual.sources, usual.today);
+    scope = scopeAfter(tokens, earlier);
     const said = meaningOf(tokens, usual.sources);
+    strangeWords = strangeWordsOf(tokens);
     const desk = inUnitAsked(said, usual);
     const [unsure, alsoUnsure] = tokens
       .flatMap(({ tags }) => tags ?? [])
       .filter((tag) => holds(tag, "unsure"));
-    if (alsoUnsure) notFollowed();
+    if (alsoUnsure || (unsure && strangeWords.length > 0)) notFollowed();
     if (unsure)
       said.facets[unsure.unsure] = said.facets[unsure.unsure] ? notFollowed() : [unsure.values];
-    const aside = earlier && aboutTheRecord(said, earlier);
-    if (aside) return withMends(await answered(aside, desk, () => earlier), mends, desk);
+    const aside = strangeWords.length === 0 && earlier && aboutTheRecord(said, earlier);
+    if (aside)
+      return withMends(answered(aside, await answerOf(aside, desk), earlier, desk), mends, desk);
 
     asked = said;
     const readings = readingsOf(said, earlier, desk.today);
     asked = readings[0] ?? asked;
     if (unsure) return whichOne(unsure.unsure, unsure.values, asked, desk);
 
-    const { meaning, query } = firstUnderstood(readings, desk);
-    asked = meaning;
-    const reply = await answered(query, desk, (answer) =>
-      threadAfter(earlier, { said, meaning, query }, answer),
-    );
-    if (said.marks.includes("byZone")) reply.sections.push(BY_ZONE);
-    return withMends(reply, mends, desk);
+    const reading = { said, ...firstUnderstood(readings, desk) };
+    asked = reading.meaning;
+    if (strangeWords.length > 0 || isInDoubt(reading, earlier))
+      return offerOf(reading, strangeWords, earlier, desk);
+    return withMends(await replyToReading(reading, earlier, desk), mends, desk);
   } catch (error) {
     if (!(error instanceof Declined)) throw error;
-    const { prompts = STARTER_PROMPTS.slice(0, 3), strangeWords = [], awaitsReply } = error.help;
-    const focus = pick({ ...earlier?.focus, ...earlier?.meaning.facets, ...asked?.facets }, [
-      "store",
-    ]);
-    return {
-      ...{ outcome: awaitsReply ? "asked" : "declined", prompts, strangeWords },
-      sections: [paragraph(remark(error.says))],
-      thread:
-        awaitsReply && asked
-          ? { meaning: asked, focus, awaitsReply }
-          : { meaning: emptyMeaning(), focus, declined: true },
-    };
+    return unanswered(
+      strangeWords.length > 0 ? notKnown(strangeWords) : error,
+      earlier,
+      scope,
+      asked,
+    );
   }
 }
 

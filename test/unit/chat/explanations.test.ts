@@ -44,6 +44,6 @@ test.each([
 });
 
 test("one action is spoken of in the singular", async () => {
-  const { text } = await askSample("who has the most overdue actions");
+  const { text } = await askSample("how many overdue actions does Tom have");
   expect(text).toContain("0 of 1 open action is overdue");
 });

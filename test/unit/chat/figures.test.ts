@@ -1,4 +1,4 @@
-import { groupBy } from "es-toolkit/array";
+import { groupBy, maxBy } from "es-toolkit/array";
 import * as fc from "fast-check";
 import { expect, test } from "vitest";
 import { addDays } from "@/domain/calendar";
@@ -118,6 +118,17 @@ test.each(MEASURES)(
     });
   },
 );
+
+test("an average of the timings over target leaves out the others of the same day", async () => {
+  const { text } = await askSample("the slowest drive-thru time over target ever");
+  const slow = find.timings(EVER, { lane: "drive_thru" }).filter((each) => each.over);
+  const some = maxBy(Object.values(groupBy(slow, (each) => each.store)), (each) =>
+    figure.seconds(each),
+  );
+  expect(text).toContain(
+    `(Drive-thru): ${clock(figure.seconds(some))} over ${count(some)} timings`,
+  );
+});
 
 test("a question that would not fit in memory is asked to be narrower", async () => {
   const stores = Array.from({ length: 2000 }, (_, index) => ({

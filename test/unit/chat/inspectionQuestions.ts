@@ -75,7 +75,7 @@ export const INSPECTION_QUESTIONS = {
   "What's our overall inspection average year to date?": [score(EVER)],
   "weakest category at Harbor Road": lowest(categories(HARBOR), percent),
   "which store improved the most?": [
-    `${gains[0][0]} moved most: up ${gains[0][1].toFixed(1)} points`,
+    `${gains[0][0]} rose most: up ${gains[0][1].toFixed(1)} points`,
   ],
   "which stores are slipping": [
     `down for ${gains.filter(([, gain]) => gain < 0).length} of 6`,
@@ -144,6 +144,6 @@ export const INSPECTION_QUESTIONS = {
     many(inspections(JUNE, { critical: true })),
   ],
   "when was Harbor last inspected > what failed?": [
-    `${fails(EVER, { inspectionId: last(HARBOR).id }).length} of 60 items`,
+    `${fails(EVER, { inspectionId: last(HARBOR).id }).length} fails`,
   ],
 };

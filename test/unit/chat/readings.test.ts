@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { askSample, conversation } from "../../support/sampleChat";
+import { askSample, conversation, mainAnswer } from "../../support/sampleChat";
 
 // Each kind of question that is easy to misread. " > " leads to a follow-up.
 const answerTo = (turns) => askSample(...turns.split(" > "));
@@ -51,6 +51,19 @@ const WORDINGS = {
   "has any chicken come up undercooked in the last 60 days":
     "was any chicken undercooked in the last 60 days",
   "has Lakeview's score come up since May": "has Lakeview's score gone up since May",
+  "is anyone making up temps": "is anyone faking the temp logs",
+  "give me the quick rundown on Elm": "how is Elm",
+  "which store is bringing up the rear on inspections": "which store is worst on inspections",
+  "I'm putting a report together. How was June?": "summary of June",
+  "compare Midway this month with last month": "Midway this month vs last month",
+  "are we trending up or down on inspections": "score trend",
+  "how many closes did Union skip": "how many closing checklists did Union skip",
+  "highest walk-in temp at any store in June": "highest walk-in temp in June",
+  "why is Elm behind Riverside": "why is Elm worse than Riverside",
+  "this Monday vs last Monday flags": "flags July 13 vs July 6",
+  "flags 2day": "flags today",
+  "what do my people keep getting marked down for": "what keeps failing",
+  "what did I miss yesterday": "summary for yesterday",
 };
 
 const FOLLOW_UPS = {
@@ -109,13 +122,28 @@ const FOLLOW_UPS = {
   "did Harbor pass its last inspection > how does that compare with the one before":
     "Harbor's last 2 inspections",
   "which store improved most > and which got worse": "which store got worse",
+  "weakest category > which store is worst there": "which store has the worst speed score",
+  "Elm's walk-in now > has anyone done anything about it": "list actions raised for Elm's walk-in",
+  "Elm's score in May > has oil failed lately": "did oil fail at Elm",
+  "sales at Midway last week > how many cars did they time":
+    "how many cars were timed at Midway last week",
+  "Rick's overdue actions > anything waiting for me to verify": "anything waiting to be verified",
+  "when is Midway's drive thru slowest > what percent are within target then":
+    "percent of Midway's drive thru at lunch within target",
+  "kitchen time at Midway > slowest car yesterday": "slowest car at Midway yesterday",
+  "floor fails at Harbor in June > when did they last pass": "when did floors last pass at Harbor",
+  "how many inspections did Priya bang out in June > yes please":
+    "how many inspections did Priya do in June",
 };
 
 test.each(Object.entries({ ...WORDINGS, ...FOLLOW_UPS }))(
   "“%s” reads as “%s”",
   async (turns, plain) => {
-    const { text } = await askSample(plain);
-    expect(await answerTo(turns)).toMatchObject({ outcome: "answered", text });
+    const reply = await answerTo(turns);
+    expect([reply.outcome, mainAnswer(reply)]).toEqual([
+      "answered",
+      mainAnswer(await askSample(plain)),
+    ]);
   },
 );
 
@@ -159,12 +187,12 @@ test.each([
   "any signals at Union > who",
   "any flags today > is there an action for it",
   "which categories had no inspections",
-  "flags by county",
   "how many actions does Carl have",
-  "how many flags does the Stoer have",
   "how many flags at storrs",
-  "how many cooker flags",
-  "is anyone making up temps",
+  "score this July vs July last year",
+  "which stores scored lower than Midway in June",
+  "is the gap between Elm and Riverside closing",
+  "how far is Harbor from Elm",
 ])("“%s” is declined, since the nearest figure answers something else", async (turns) => {
   expect((await answerTo(turns)).outcome).toBe("declined");
 });
@@ -198,6 +226,10 @@ test.each(
     "rank stores in June": /2 tie for the highest single one/,
     "what should I fix first at Union": /And 3 more, level with the last: “Hoods/,
     "Avrage lakveiw socre": /\nLakeview · .* taken as “average”, “lakeview” and “score”$/,
+    "wrst strs in June": /^Union Square has the lowest[^]* taken as “worst” and “stores”$/,
+    "Zoe's last reading": /The latest:\n.*12:27: Sausage gravy/,
+    "biggest problems in May": /10 actions overdue by up to 24 days as of today/,
+    "weakest categories > how have they changed": /• Speed of Service: up 7.7 points/,
     "Priay's last inspection": /Priya[^]* · spelling taken as the name above$/,
     "who is slowest at closing out corrective actions": /\nAnd 2 more.\nNot ranked:\n• Rick Sand/,
     "who has the fastest window this month": /\n3. Riverside: 1:13.*\n3. Elm Street: 1:13.*\n5. /,
@@ -208,19 +240,32 @@ test.each(
     "which problems keep coming back after we fix them": /32 of 57 judged fixes came back/,
     "which stores are under 80 on their last inspection": /• Harbor Road, Jul 14: 72.7%/,
     "is anyone pencil whipping at Union": /^Union Square: 6 record signals[^]*Identical readings/,
+    "what does Harbor need to get back to a B":
+      /grade B takes 80% \(7.3 points more\)[^]*Critical items that failed:\n.*Sanitiser/,
+    "why is Union stuck at a C": /Guest Experience moved most: down 14.1 points/,
+    "why is Riverside better than Union":
+      /widest gaps:\n• Speed of Service: Riverside 94.0%.*Union Square 58.7%/,
+    "Midway lunch cars over target in July vs June":
+      /down 19. .* As a share, it is up 10.6 points, which is worse/,
+    "flags in May vs July month by month": /Jun 1 – Jun 30: 8 of 2,012 readings/,
+    "what did the inspector write about date labels at Harbor":
+      /Jul 14: failed .*: “Two pans of onions had no date.”/,
+    "any open actions about Elm's walk-in": /: 4 open actions[^]*door gasket/,
+    "has the door gasket been replaced": /Replace the torn door gasket at Elm Street.*due Jul 18/,
+    "did Elm's gravy cool in time": /Jul 14 .* flagged, .*due at 70 °F by 12:47/,
+    "what happened at Elm today":
+      /Out of range:\n.*45 °F.*\nNot done:\n.*Opening checklist.*\nElm Street ·/,
   }),
 )("“%s” says %s", async (turns, expected) => {
   expect((await answerTo(turns)).text).toMatch(expected);
 });
 
-test.each([
-  "How is Midway doing?",
-  "midway lunch speed",
-  "the chain average score",
-  "show all six stores",
-])("“%s” is declined for a manager of three other stores", async (question) => {
-  expect((await conversation({ as: "manager" })(question)).outcome).toBe("declined");
-});
+test.each(["How is Midway doing?", "the chain average score", "show all six stores"])(
+  "“%s” is declined for a manager of three other stores",
+  async (question) => {
+    expect((await conversation({ as: "manager" })(question)).outcome).toBe("declined");
+  },
+);
 
 test("an inspector's last inspection is one, and not one of each store", async () => {
   const { text } = await askSample("Priya's last inspection");

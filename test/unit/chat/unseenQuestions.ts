@@ -171,7 +171,7 @@ export const UNSEEN_QUESTIONS = {
     ...mostFailed(UNION),
   ],
   "which store improved the most": [
-    `${gains[0][0]} moved most: up ${gains[0][1].toFixed(1)} points`,
+    `${gains[0][0]} rose most: up ${gains[0][1].toFixed(1)} points`,
   ],
   "overdue actoins at harbour road": [
     many(overdue(HARBOR)),

@@ -7,7 +7,7 @@ import type { Facets, Measure, RecordQuery } from "../query";
 import type { Entry } from "./entry";
 import { remark } from "./figureText";
 
-const LONGEST_LIST = 20;
+export const LONGEST_LIST = 20;
 
 export interface Answer {
   sections: FactSection[];

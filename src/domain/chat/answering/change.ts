@@ -1,13 +1,14 @@
 import { maxBy, orderBy } from "es-toolkit/array";
-import { daysBetween } from "../../calendar";
+import { mapValues } from "es-toolkit/object";
+import { addDays, daysBetween } from "../../calendar";
 import { listed, say, strong } from "../../coach/phrase";
 import { rangeText } from "../../reportFilter";
 import type { DateRange } from "../../reports/period";
 import { counted, grouped } from "../../wording";
-import { betterEnd, type MeasureQuery } from "../query";
+import { betterEnd, isTested, type MeasureQuery } from "../query";
 import { listOfFirst, paragraph, type Answer } from "./answer";
 import type { Desk } from "./desk";
-import { tallyOf } from "./entry";
+import { tallyOf, type Tally } from "./entry";
 import { factOf, figureName, linkedFigure, remark } from "./figureText";
 import { gather } from "./gather";
 import {
@@ -16,6 +17,7 @@ import {
   NAMED_IN_A_TIE,
   narrowedText,
   requireOneKind,
+  requireSeveral,
   tiedWithLast,
 } from "./grouping";
 import { groupFact, RANKED } from "./groups";
@@ -23,6 +25,8 @@ import { GROUP_NOUNS, titleOf } from "./labels";
 import { isDegrees, stepOf, stepText } from "./steps";
 
 type ChangeQuery = Extract<MeasureQuery, { form: "change" }>;
+
+const WAYS = { highest: "rose", lowest: "fell" };
 
 const sizeOf = ({ step }: { step: number | null }) => Math.abs(step ?? 0);
 
@@ -47,18 +51,33 @@ export async function changeAnswer(query: ChangeQuery, desk: Desk): Promise<Answ
   const [days = 0, daysBefore = 0] = [range, against].map(
     ({ from, to }) => daysBetween(from > desk.firstDay ? from : desk.firstDay, to) + 1,
   );
+  const shareOf = (tally: Tally) => ({ ...tally, value: tally.rate });
+  const hasShare =
+    isTested(query) && total.current.hits < total.current.all && total.before.all > 0;
+  const asShare = hasShare
+    ? ` As a share, it is ${stepText(mapValues(total, shareOf), { ...query, stat: "rate" }, desk)}.`
+    : "";
   const caveat =
     query.stat === "count" &&
     days !== daysBefore &&
     daysBefore > 0 &&
-    remark(say`The periods differ in length: ${counted(days, "day")} against ${daysBefore}.`);
+    remark(
+      say`The periods differ in length: ${counted(days, "day")} against ${daysBefore}.${asShare}`,
+    );
   const ranges = [range, against];
 
   if (!by) {
     const both = { ...query, range: { from: against.from, to: range.to } };
-    const points = series
-      ? groupsOf([...entries.before, ...entries.current], both, { by: series }, desk)
-      : [];
+    const between = {
+      ...query,
+      range: { from: addDays(against.to, 1), to: addDays(range.from, -1) },
+    };
+    const skipped =
+      series && between.range.from <= between.range.to ? (await gather(between, desk)).entries : [];
+    const points =
+      series && against.to < range.from
+        ? groupsOf([...entries.before, ...skipped, ...entries.current], both, { by: series }, desk)
+        : [];
     const figured = points.filter(({ tally }) => tally.value !== null);
     return {
       ranges,
@@ -82,6 +101,7 @@ export async function changeAnswer(query: ChangeQuery, desk: Desk): Promise<Answ
       return { ...group, tallies, step: stepOf(tallies, query, desk) };
     },
   );
+  requireSeveral(moves, by);
   const moved = orderBy(
     moves.filter(
       ({ step }) => step !== null && (!way || (way === "highest" ? step > 0 : step < 0)),
@@ -101,11 +121,11 @@ export async function changeAnswer(query: ChangeQuery, desk: Desk): Promise<Answ
   const name = say`${figureName(query, desk)}${narrowedText(query, by, desk)}`;
   const most =
     furthest?.step && leaders.every(({ step }) => step === furthest.step)
-      ? say` ${who} moved most: ${stepText(furthest.tallies, query, desk)}.`
+      ? say` ${who} ${way ? WAYS[way] : "moved"} most: ${stepText(furthest.tallies, query, desk)}.`
       : "";
   const headline = way
     ? say`The ${name} went ${way === "highest" ? "up" : "down"} for ${grouped(moved.length)} of ${counted(moves.length, ...GROUP_NOUNS[by])}.${most}`
-    : say`The change in ${name}.${most}`;
+    : say`${strong(say`The ${name}, by ${GROUP_NOUNS[by][0]}`)}.${most}`;
   const lineOf = ({ label, tallies, measure }: (typeof moves)[number]) =>
     factOf(
       say`${label}: ${stepText(tallies, query, desk)}; ${linkedFigure(tallies.current, query, desk, measure)}, from ${linkedFigure(tallies.before, earlier, desk, { ...measure, range: against })}`,

@@ -16,7 +16,7 @@ import type { Horizon } from "../understanding/dates";
 
 export type Desk = ReturnType<typeof deskOf>;
 
-const storeDaysOf = ({ storeIds, range }: { storeIds: string[]; range: DateRange }) =>
+export const storeDaysOf = ({ storeIds, range }: { storeIds: string[]; range: DateRange }) =>
   storeIds.length * (daysBetween(range.from, range.to) + 1);
 
 /** What one answer works from. Nothing is read twice. */

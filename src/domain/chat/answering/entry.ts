@@ -33,6 +33,8 @@ export interface Entry {
   /** Their score, seconds, °C or milliseconds, summed. */
   amount?: number;
   scored?: ScoredInspection;
+  /** The line about the inspection that an answer is part of. */
+  visitLine?: () => Phrase;
   /** Only one record has these. */
   record?: { at: number; path: string; line: () => Phrase };
 }

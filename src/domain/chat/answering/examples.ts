@@ -1,11 +1,27 @@
-import { union, uniqBy } from "es-toolkit/array";
-import { hasCondition, isDuty, type Measure, type State } from "../query";
+import { orderBy, uniq, uniqBy } from "es-toolkit/array";
+import type { Fact } from "../../coach/fact";
+import { say, strong } from "../../coach/phrase";
+import { hasCondition, isDuty, isGood, type Measure, type State } from "../query";
 import type { Desk } from "./desk";
 import { countIn, tallyOf, type Entry, type Tally } from "./entry";
+import { factOf, fullFigure, remark } from "./figureText";
 import { gather } from "./gather";
+import { titleOf } from "./labels";
 import { isDegrees } from "./steps";
 
-const EXAMPLES = 8;
+const EXAMPLES = 10;
+
+export const recordFact = ({ id, record }: Entry) => remark(record?.line() ?? [], [id]);
+export const newestFirst = (entries: Entry[]) =>
+  orderBy(entries, [({ record }) => record?.at], ["desc"]);
+
+export function headline(tally: Tally, measure: Measure, desk: Desk): Fact {
+  return factOf(
+    say`${strong(titleOf(measure, desk))}: ${fullFigure(tally, measure, desk)}.`,
+    measure,
+    tally,
+  );
+}
 
 const isOfOneDay = ({ subject, range }: Measure) => isDuty(subject) && range.from === range.to;
 
@@ -23,10 +39,17 @@ function worthShowing(tally: Tally, measure: Measure): Entry[] {
     countIn(tally.entries, state) <= EXAMPLES
       ? tally.entries.filter(({ states }) => states[state])
       : [];
-  return union(
-    tally.hits <= EXAMPLES ? askedAbout(tally, measure) : [],
-    isOfOneDay(measure) ? few("overdue") : isDegrees(measure) ? few("flagged") : [],
-  ).filter(({ count }) => count > 0);
+  // "Did the gravy cool in time?" is owed the batch that did not.
+  const isMerit = measure.conditions.length > 0 && measure.conditions.every(isGood);
+  const misses =
+    isMerit && tally.all - tally.hits <= EXAMPLES
+      ? tally.entries.filter((entry) => tallyOf([entry], measure).hits < entry.count)
+      : [];
+  return uniq([
+    ...misses,
+    ...(tally.hits <= EXAMPLES ? askedAbout(tally, measure) : []),
+    ...(isOfOneDay(measure) ? few("overdue") : isDegrees(measure) ? few("flagged") : []),
+  ]).filter(({ count }) => count > 0);
 }
 
 /** The records behind a small figure. A rollup only counts them, so its days are read in full. */
@@ -52,4 +75,12 @@ export async function examplesOf(tally: Tally, measure: Measure, desk: Desk): Pr
     measure,
   );
   return worthShowing({ ...tally, entries, matching }, measure);
+}
+
+/** The records that pass a measure's tests, or none if they are many. */
+export async function fewMatching(measure: Measure, desk: Desk): Promise<Entry[]> {
+  const tally = tallyOf((await gather({ ...measure, form: "figure" }, desk)).entries, measure);
+  return tally.hits > EXAMPLES
+    ? []
+    : tallyOf(await examplesOf(tally, measure, desk), measure).matching;
 }

@@ -47,7 +47,7 @@ const FRAME_NOUNS: Record<NonNullable<Measure["frame"]>, [string, string]> = {
 const STATE_WORDS: Record<State, [is: string, isNot: string]> = {
   failed: ["failed", "passed"],
   critical: ["critical", "not critical"],
-  flagged: ["out of range", "not out of range"],
+  flagged: ["out of range", "in range"],
   tooWarm: ["too warm", "not too warm"],
   tooCold: ["too cold", "not too cold"],
   overTarget: ["over target", "within target"],
@@ -145,7 +145,9 @@ function leadText(
   // Nor where only open actions were.
   if (measure.frame === "due" && test === "not done")
     return counted(hits, "open action due", "open actions due");
-  if (all === 0) return `no ${many}`;
+  // Nor are yesterday's finished batches any part of what is cooling now.
+  if (test === "still cooling") return `${counted(hits, one, many)} ${test}`;
+  if (all === 0) return `no ${many.replace(" and ", " or ")}`;
   if (measure.stat === "mean") {
     if (mean === null) return `${counted(all, one, many)}, with no ${meanName(measure)} to average`;
     const measured = sumBy(matching, ({ amount, count }) => (amount === undefined ? 0 : count));
@@ -157,7 +159,8 @@ function leadText(
   }
   if (!isTested(measure)) return counted(all, one, many);
   const verb = measure.subject === "actions" ? (hits === 1 || all === 1 ? "is " : "are ") : "";
-  return `${grouped(hits)} of ${counted(all, one, many)} ${verb}${test} (${percentText(rate ?? 0)})`;
+  const share = all > 1 ? ` (${percentText(rate ?? 0)})` : "";
+  return `${grouped(hits)} of ${counted(all, one, many)} ${verb}${test}${share}`;
 }
 
 /** The other figures of the same records, which a manager would ask for next. */
@@ -183,12 +186,16 @@ function detailText({ entries, matching, all, mean }: Tally, measure: Measure, d
   const duties = [
     inState("onTime"),
     inState("doneLate"),
-    inState("missed"),
+    !measure.facets.person && inState("missed"),
     waiting > 0 && inState("overdue") && `${grouped(waiting)} overdue but still possible`,
   ];
   const details: Record<Subject, (string | false)[]> = {
     ...{ checks: duties, checklists: duties, logs: duties },
-    items: [differentItems > 1 && counted(differentItems, "different item")],
+    items: [
+      differentItems > 1 &&
+        differentItems < matching.length &&
+        counted(differentItems, "different item"),
+    ],
     inspections: [average, spread],
     food: [
       !isTested(measure) && inState("flagged"),

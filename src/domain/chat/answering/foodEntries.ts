@@ -1,7 +1,8 @@
-import { localDate } from "../../calendar";
+import { localClock, localDate } from "../../calendar";
 import { data, link, person, say } from "../../coach/phrase";
 import { FOOD_KIND_NAMES, mustBeCold } from "../../food/foodLimits";
 import {
+  ceilingText,
   FOOD_STATUS_NAMES,
   foodReadingText,
   isFoodFlag,
@@ -10,7 +11,7 @@ import {
   type LoggedReading,
 } from "../../food/foodLog";
 import type { Measure } from "../query";
-import { wordsOf } from "../reading/words";
+import { holdsWords } from "../reading/words";
 import type { Desk } from "./desk";
 import { partAt, whereAndWhen, type Entry } from "./entry";
 
@@ -25,8 +26,13 @@ function foodEntry(
   const store = desk.stores.get(storeId);
   if (!store) return [];
   const [path, flagged] = [`/food/${id}`, isFoodFlag(log)];
+  const { limitC, at: deadline } = log.target;
+  const aim =
+    log.cooling && measure.subject === "food" && (flagged || status === "cooling")
+      ? `; due at ${ceilingText(limitC, desk.sources.unit)} by ${localClock(deadline, store.timezone)}`
+      : "";
   const line = () =>
-    say`${whereAndWhen(store, localDate(at, store.timezone), at)}: ${data(food)} (${FOOD_KIND_NAMES[kind]}) ${readings.map(foodReadingText).join(", then ")}, ${link(FOOD_STATUS_NAMES[status].toLowerCase(), path)}, by ${person(userId)}`;
+    say`${whereAndWhen(store, localDate(at, store.timezone), at)}: ${data(food)} (${FOOD_KIND_NAMES[kind]}) ${readings.map(foodReadingText).join(", then ")}, ${link(FOOD_STATUS_NAMES[status].toLowerCase(), path)}, by ${person(userId)}${aim}`;
   return [
     {
       ...{ id, storeId, date, count: 1, record: { at, path, line } },
@@ -43,7 +49,7 @@ function foodEntry(
 export async function foodEntries(measure: Measure, desk: Desk): Promise<Entry[]> {
   const dishes = [measure.facets, measure.except].flatMap(({ dish = [] }) => dish.flat());
   return (await desk.dated("foodLogs", measure)).flatMap((log) => {
-    const dish = dishes.find((words) => ` ${wordsOf(log.food).join(" ")} `.includes(` ${words} `));
+    const dish = dishes.find((words) => holdsWords(log.food, words));
     const readings = standingFoodReadings(log.readings);
     const entries = foodEntry(log, { ...log, at: log.startedAt }, readings, measure, desk);
     return entries.map((entry) => ({ ...entry, keys: { ...entry.keys, dish } }));

@@ -48,6 +48,8 @@ function needsRecords(query: MeasureQuery): boolean {
   if (dimensionsUsed(query).some((each) => !rolledUp.includes(each))) return true;
   if (subject === "inspections") return false;
   if (subject === "items") return countsPasses(query);
+  // A tally sums the amounts of all its records, and not of those that pass a test.
+  if (stat === "mean" && conditions.length > 0) return true;
   const isOfDegrees =
     stat === "mean" || query.latestEach || conditions.some(({ state }) => state !== "flagged");
   return (

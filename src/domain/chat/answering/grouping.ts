@@ -1,7 +1,7 @@
 import { groupBy, uniq } from "es-toolkit/array";
 import { listed, say, type Phrase } from "../../coach/phrase";
 import { grouped } from "../../wording";
-import { askBack } from "../declined";
+import { askBack, notFollowed } from "../declined";
 import {
   isTime,
   standsNow,
@@ -51,6 +51,11 @@ export function requireOneKind(entries: Entry[], measure: Measure, by?: Dimensio
     "Which equipment do you mean?",
     uniq(entries.flatMap(({ keys }) => keys.equipment ?? [])).slice(0, MOST_CHOICES),
   );
+}
+
+/** Nobody asks for a ranking of one store, or a series of one month: the question was misread. */
+export function requireSeveral({ length }: unknown[], by: Dimension): void {
+  if (length === 1 && (by === "store" || isTime(by))) notFollowed();
 }
 
 function narrowedTo(measure: Measure, by: Dimension, keys: string[]): Measure {

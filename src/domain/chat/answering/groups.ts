@@ -3,12 +3,12 @@ import { round } from "es-toolkit/math";
 import { listed, say, strong, type Phrase } from "../../coach/phrase";
 import { shareOf } from "../../reports/figures";
 import { counted, grouped, percentText } from "../../wording";
-import { notFollowed } from "../declined";
-import { isTested, isTime, type Direction, type Measure, type MeasureQuery } from "../query";
+import { hasCondition, isTested, type Direction, type Measure, type MeasureQuery } from "../query";
 import { listOfFirst, onlyRecord, paragraph, type Answer } from "./answer";
 import type { Desk } from "./desk";
 import { COMPARE, tallyOf, type Tally } from "./entry";
 import { factOf, figureName, fullFigure, linkedFigure, remark, valueText } from "./figureText";
+import { fewRecords } from "./fewRecords";
 import { gather } from "./gather";
 import {
   facetsOf,
@@ -18,6 +18,7 @@ import {
   narrowedText,
   rangesOf,
   requireOneKind,
+  requireSeveral,
   tiedWithLast,
   type Group,
 } from "./grouping";
@@ -153,7 +154,11 @@ export async function rankedGroups(asked: GroupsQuery, desk: Desk) {
   const first = query.first ?? (keepsOrder ? undefined : "highest");
   const figured = withFigures(kept);
   const sorted = first
-    ? orderBy(figured, [({ tally }) => tally.unrounded], [first === "highest" ? "desc" : "asc"])
+    ? orderBy(
+        figured,
+        [({ tally }) => tally.unrounded, ({ keys }) => !desk.items.get(keys.join())?.critical],
+        [first === "highest" ? "desc" : "asc", "asc"],
+      )
     : figured;
   const blank = kept.filter(
     ({ tally }) =>
@@ -176,7 +181,7 @@ export async function leadingStore(measure: Measure, first: Direction, desk: Des
   return says && factOf(says, query, total);
 }
 
-export function groupFact({ label, tally, measure }: Group, query: Measure, desk: Desk) {
+export function groupFact({ keys, label, tally, measure }: Group, query: Measure, desk: Desk) {
   const [only] = tally.matching;
   // "1 of 1 below 80%" would keep the score back.
   if (
@@ -188,17 +193,19 @@ export function groupFact({ label, tally, measure }: Group, query: Measure, desk
   )
     return factOf(only.record.line(), query, tally);
   const shown = query.subject === "timings" && query.stat === "mean" ? fullFigure : linkedFigure;
-  return factOf(say`${label}: ${shown(tally, query, desk, measure)}`, query, tally);
+  const isCritical =
+    desk.items.get(keys.join())?.critical && !hasCondition(query.conditions, "critical");
+  const says = say`${label}: ${shown(tally, query, desk, measure)}${isCritical ? ", a critical item" : ""}`;
+  return factOf(says, query, tally);
 }
 
 export async function groupsAnswer(asked: GroupsQuery, desk: Desk): Promise<Answer> {
   const { query, total, groups, test, ranked, unranked } = await rankedGroups(asked, desk);
   const { by, first, most, having = [], stat, spotlight } = query;
-  // One of anything is both the highest and the lowest.
-  if (first && groups.length === 1 && isTime(by)) notFollowed();
+  if (first) requireSeveral(groups, by);
+  const few = await fewRecords(query, total, ranked, desk);
   const isEmpty = total.hits === 0 && stat === "count" && first === "highest";
-  const leader =
-    isEmpty || (by === "store" && groups.length === 1) ? null : leaderText(ranked, query, desk);
+  const leader = isEmpty ? null : leaderText(ranked, query, desk);
   const among =
     by === "person"
       ? counted(ranked.length, ...GROUP_NOUNS[by])
@@ -237,7 +244,10 @@ export async function groupsAnswer(asked: GroupsQuery, desk: Desk): Promise<Answ
     );
   const headlines = [matched, leader].flatMap((says) => (says ? factOf(says, query, total) : []));
 
-  const isLong = groups.length > RANKED && stat === "count" && first === "highest";
+  const isLong =
+    (groups.length > RANKED || (by === "person" && !query.facets.person)) &&
+    stat === "count" &&
+    first === "highest";
   const worthListing =
     isEmpty && !query.facets[by]
       ? []
@@ -247,16 +257,16 @@ export async function groupsAnswer(asked: GroupsQuery, desk: Desk): Promise<Answ
   const focus = spotlight ?? (isSingledOut && (most ?? 1) === 1 ? winner.keys : undefined);
   const longest = first ? RANKED : DAYS_LISTED;
   const shown = most ?? longest;
+  const tied = first && !isEmpty ? ranked.filter(({ figure }) => figure === winner?.figure) : [];
+  const meant = matched || most ? worthListing : tied.length < groups.length ? tied : [];
   const several =
-    (matched || most) && by === "store" && worthListing.length > 0
-      ? { store: worthListing.map(({ keys }) => keys) }
-      : {};
+    by === "store" && meant.length > 0 ? { store: meant.map(({ keys }) => keys) } : {};
   return {
     ranges: rangesOf(query),
     record: by === "item" || by === "category" ? onlyRecord(total.entries, query) : undefined,
     focus: focus ? facetsOf(by, focus, desk) : several,
     listed: worthListing.slice(0, shown).map(({ keys }) => facetsOf(by, keys, desk)),
-    sections: [
+    sections: few ?? [
       headlines.length > 0
         ? paragraph(...headlines)
         : paragraph(overall || remark(say`${titleOf(query, desk)}:`)),

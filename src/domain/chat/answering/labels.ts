@@ -37,6 +37,7 @@ export const GROUP_NOUNS: Record<Dimension, [string, string?]> = {
   checklist: ["checklist"],
   food: ["kind of food check", "kinds of food check"],
   dish: ["food"],
+  title: ["action"],
   signal: ["kind of signal", "kinds of signal"],
   lane: ["lane"],
   equipment: ["kind of equipment", "kinds of equipment"],
@@ -65,6 +66,7 @@ export function labelOf(
     case "equipment":
       return data(key);
     case "dish":
+    case "title":
       return data(upperFirst(key));
     case "piece": {
       const { name = "", storeId = "" } = desk.pieces.get(key) ?? {};

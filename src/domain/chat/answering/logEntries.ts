@@ -147,7 +147,7 @@ function untickedText({ items }: ChecklistLog): Phrase {
 
 /** Every check and checklist that has fallen due, as the Logs tab works them out. */
 export async function dutyEntries(measure: Measure, desk: Desk): Promise<Entry[]> {
-  const { org, now } = desk.sources;
+  const { org, now, unit } = desk.sources;
   const stores = desk.storesIn(measure);
   const dates = datesIn(measure.range).filter((date) => date >= desk.firstDay);
   if (stores.length * dates.length > MOST_DUTY_DAYS) tooManyRecords();
@@ -175,7 +175,9 @@ export async function dutyEntries(measure: Measure, desk: Desk): Promise<Entry[]
         person: reading?.userId,
       };
       const path = reading ? `/readings/${reading.id}` : `/replay?store=${store.id}&date=${date}`;
-      const title = say`${data(piece.name)} check of ${time}`;
+      const readingC = reading?.readingC ?? null;
+      const read = readingC === null ? "" : ` (${degreesText(fromCelsius(readingC, unit), unit)})`;
+      const title = say`${data(piece.name)} check of ${time}${read}`;
       return dutyEntry(
         duty,
         { id: (reading ?? piece).id, store, date, keys, path, title },

@@ -1,7 +1,8 @@
-import type { FactSection } from "../../coach/fact";
+import type { Fact, FactSection } from "../../coach/fact";
 import { say, strong } from "../../coach/phrase";
-import { counted } from "../../wording";
+import { counted, grouped } from "../../wording";
 import {
+  isTested,
   standsNow,
   type Facets,
   type Measure,
@@ -9,9 +10,10 @@ import {
   type StoreQuery,
   type Subject,
 } from "../query";
-import { paragraph, type Answer } from "./answer";
+import { listOfFirst, paragraph, type Answer } from "./answer";
 import type { Desk } from "./desk";
 import { tallyOf } from "./entry";
+import { fewMatching, recordFact } from "./examples";
 import { factOf, fullFigure, linkedFigure, remark, valueText } from "./figureText";
 import { gather } from "./gather";
 import { namesOf, storesText } from "./labels";
@@ -58,24 +60,41 @@ function measuresOf(scope: Scope, safetyOnly: boolean): [string, Measure][] {
   ];
 }
 
+/** With no inspections, one line says so. */
+const isTelling = ({ kind, figures }: Fact, index: number) =>
+  index === 0 || kind !== "inspections" || figures.all !== 0;
+
+const tallied = async (measure: Measure, desk: Desk) =>
+  tallyOf((await gather({ ...measure, form: "figure" }, desk)).entries, measure);
+
+async function faultsOfTheDay(scope: Scope, desk: Desk): Promise<FactSection[]> {
+  const kinds = [
+    plainMeasure(scope, "readings", "flagged"),
+    { ...plainMeasure(scope, "logs", "done"), conditions: [{ state: "done", negated: true }] },
+  ] satisfies Measure[];
+  const found = await Promise.all(kinds.map((measure) => fewMatching(measure, desk)));
+  return ["Out of range", "Not done"].flatMap((heading, index) =>
+    listOfFirst(found[index] ?? [], recordFact, { heading }),
+  );
+}
+
 async function summaryOf(
   scope: Scope,
   { against, safetyOnly }: Overview,
   desk: Desk,
 ): Promise<FactSection[]> {
-  const tally = async (measure: Measure) =>
-    tallyOf((await gather({ ...measure, form: "figure" }, desk)).entries, measure);
   const facts = await Promise.all(
     measuresOf(scope, safetyOnly).map(async ([title, measure]) => {
-      const current = await tally(measure);
+      const current = await tallied(measure, desk);
       if (standsNow(measure))
         return factOf(say`${title}: ${fullFigure(current, measure, desk)}`, measure, current);
-      const before = await tally({ ...measure, range: against });
+      const before = await tallied({ ...measure, range: against }, desk);
       const isPartial = measure.stat === "count" && against.from < desk.firstDay;
+      const isPart = measure.stat === "count" && isTested(measure);
       const was =
         before.value === null || before.all === 0 || isPartial
           ? ""
-          : `; before, ${valueText(before.value, measure, desk)}`;
+          : `; before, ${valueText(before.value, measure, desk)}${isPart ? ` of ${grouped(before.all)}` : ""}`;
       return factOf(say`${title}: ${linkedFigure(current, measure, desk)}${was}`, measure, current);
     }),
   );
@@ -91,7 +110,8 @@ async function summaryOf(
     paragraph(
       remark(strong(people ? namesOf("person", people, scope, desk) : storesText(scope, desk))),
     ),
-    { layout: "bullets", facts: [...facts, ...latest] },
+    { layout: "bullets", facts: [...facts.filter(isTelling), ...latest] },
+    ...(people || scope.range.from < scope.range.to ? [] : await faultsOfTheDay(scope, desk)),
   ];
 }
 

@@ -1,15 +1,17 @@
 import { orderBy } from "es-toolkit/array";
-import { sumBy } from "es-toolkit/math";
+import { round, sumBy } from "es-toolkit/math";
 import { LANE_ADVICE } from "../../coach/advice";
 import type { FactSection } from "../../coach/fact";
 import { fixFor } from "../../coach/fixes";
-import { say } from "../../coach/phrase";
-import type { DateRange } from "../../reports/period";
+import { listed, say } from "../../coach/phrase";
+import { GRADES, LEAST_SCORES } from "../../scoring";
 import type { Lane } from "../../timing";
 import { counted } from "../../wording";
 import {
   betterEnd,
+  hasCondition,
   isGood,
+  isTested,
   opposite,
   standsNow,
   type Dimension,
@@ -22,16 +24,16 @@ import {
 import { listOfFirst, paragraph, type Answer } from "./answer";
 import { changeAnswer } from "./change";
 import type { Desk } from "./desk";
-import { tallyOf, type Tally } from "./entry";
+import type { Tally } from "./entry";
 import { figureName, remark } from "./figureText";
-import { gather } from "./gather";
 import { tiedWithLast, type Group } from "./grouping";
 import { groupFact, groupsAnswer, rankedGroups } from "./groups";
 import { figureAnswer } from "./records";
+import { inspectionEntries } from "./visitEntries";
 
 export const SHOWN = 3;
 
-type WhyQuery = Extract<MeasureQuery, { form: "why" }>;
+export type WhyQuery = Extract<MeasureQuery, { form: "why" }>;
 
 const SPLITS: Record<Subject, Dimension[]> = {
   inspections: ["category"],
@@ -118,48 +120,65 @@ export async function worstBy(measure: Measure, by: Dimension, desk: Desk): Prom
   ];
 }
 
-/** The categories that moved furthest the way that the score did. */
+/** The categories that moved furthest, either way. */
 async function categoryMoves(query: WhyQuery, desk: Desk): Promise<FactSection[]> {
-  const scoreOf = async (range: DateRange) =>
-    tallyOf((await gather({ ...query, range }, desk)).entries, query).mean;
-  const [current, before] = [await scoreOf(query.range), await scoreOf(query.against)];
-  if (current === null || before === null || current === before) return [];
-  const way = current > before ? "highest" : "lowest";
-  return (await changeAnswer({ ...query, form: "change", by: "category", way, most: SHOWN }, desk))
-    .sections;
+  const moves = await changeAnswer({ ...query, form: "change", by: "category", most: SHOWN }, desk);
+  return moves.listed?.length ? moves.sections : [];
+}
+
+/** The critical items first, since one of them caps a grade whatever else is fixed. */
+export async function failedItems(fails: Measure, desk: Desk): Promise<FactSection[]> {
+  const critical: Measure = { ...fails, conditions: [{ state: "failed" }, { state: "critical" }] };
+  const [worst] = await worstBy(critical, "item", desk);
+  return [
+    ...(worst ? [{ ...worst, heading: "Critical items that failed" }] : []),
+    ...(hasCondition(fails.conditions, "critical") ? [] : await worstBy(fails, "item", desk)),
+  ];
+}
+
+/** One store's latest grade, and what each better one takes. */
+async function gradeGap(query: WhyQuery, desk: Desk): Promise<FactSection> {
+  const isOfNow = query.range.to === desk.today && !query.facets.category && !query.facets.person;
+  const days = isOfNow && desk.storesIn(query).length === 1 ? await desk.days(query) : [];
+  const [latest] = inspectionEntries(days.flatMap((day) => day.inspections).slice(-1), desk, false);
+  if (!latest?.scored || !latest.record) return paragraph();
+  const { grade, scorePct } = latest.scored;
+  const better = GRADES.slice(0, GRADES.indexOf(grade))
+    .slice(-2)
+    .reverse()
+    .map((each) => {
+      const gap = round(LEAST_SCORES[each] - scorePct, 1);
+      return `grade ${each} takes ${LEAST_SCORES[each]}%${gap > 0 ? ` (${gap} points more)` : ""}`;
+    });
+  const needs = better.length > 0 ? say` With no critical fail, ${listed(better)}.` : "";
+  return paragraph(remark(say`The latest: ${latest.record.line()}.${needs}`, [latest.id]));
 }
 
 export async function whyAnswer(query: WhyQuery, desk: Desk): Promise<Answer> {
   const { subject, facets, stat, conditions } = query;
-  if (query.versus) {
-    // The stores side by side, then the reasons of the one that was named first.
-    const first = betterEnd(query) ?? "highest";
-    const both = await groupsAnswer({ ...query, form: "groups", by: "store", first }, desk);
-    const store = facets.store?.slice(0, 1);
-    const { ranges, sections } = await whyAnswer(
-      { ...query, versus: false, facets: { ...facets, store } },
-      desk,
-    );
-    return { ranges, sections: [...both.sections, ...sections] };
-  }
+  const isOfOneDay = query.range.from === query.range.to && !query.hasMoved;
   const lead =
-    standsNow(query) || query.latestEach
+    standsNow(query) || query.latestEach || isOfOneDay
       ? await figureAnswer(query, desk)
       : await changeAnswer({ ...query, form: "change" }, desk);
   const splits = SPLITS[subject].filter(
     (by) => !facets[by] && !(by === "category" && stat !== "mean"),
   );
   const sections = [...lead.sections];
-  if (splits.includes("category")) {
-    if (!query.latestEach) sections.push(...(await categoryMoves(query, desk)));
-    if (query.praises) {
-      const strongest = { ...query, form: "groups", by: "category", first: "highest" } as const;
-      return {
-        ranges: lead.ranges,
-        sections: [...sections, ...(await groupsAnswer(strongest, desk)).sections],
-      };
-    }
+  if (subject === "inspections") sections.push(await gradeGap(query, desk));
+  else if (isTested(query) && lead.ranges.length > 1) {
+    // Where there are few, the records themselves say the most.
+    const [, ...records] = subject === "timings" ? [] : (await figureAnswer(query, desk)).sections;
+    sections.push(...records);
   }
+  const hasCategories = splits.includes("category");
+  const moves = hasCategories && lead.ranges.length > 1 ? await categoryMoves(query, desk) : [];
+  if (hasCategories && query.praises) {
+    const strongest = { ...query, form: "groups", by: "category", first: "highest" } as const;
+    sections.push(...moves, ...(await groupsAnswer(strongest, desk)).sections);
+    return { ranges: lead.ranges, sections };
+  }
+  if (query.hasMoved) sections.push(...moves);
   const isMerit = conditions.length > 0 && conditions.every(isGood);
   // Lanes have different targets, so only their shares over target compare.
   const split: Measure =
@@ -172,12 +191,13 @@ export async function whyAnswer(query: WhyQuery, desk: Desk): Promise<Answer> {
     const { latestEach, looksBack } = query;
     const fails = { ...plainMeasure(query, "items", "failed"), latestEach, looksBack };
     fails.conditions.push(...conditions.filter(({ state }) => state === "critical"));
-    sections.push(...(await worstBy(fails, "item", desk)));
+    sections.push(...(await failedItems(fails, desk)));
   }
+  if (!query.hasMoved) sections.push(...moves);
   const item = desk.items.get(facets.item?.flat().join() ?? "");
   const advice = item ? fixFor(item) : LANE_ADVICE[facets.lane?.flat().join() as Lane];
   sections.push(
-    paragraph(remark(say`The records show where it happens, not what causes it. ${advice ?? ""}`)),
+    paragraph(remark(say`The figures show where it happens, not what causes it. ${advice ?? ""}`)),
   );
   return { ranges: lead.ranges, sections };
 }

@@ -1,4 +1,4 @@
-import { orderBy, uniq, uniqBy, xor } from "es-toolkit/array";
+import { difference, orderBy, union, uniq, uniqBy, xor } from "es-toolkit/array";
 import { omit } from "es-toolkit/object";
 import { dateText, daysBetween, weekdayOf } from "../../calendar";
 import type { Fact, FactSection } from "../../coach/fact";
@@ -6,30 +6,27 @@ import { say, strong } from "../../coach/phrase";
 import { secondsText } from "../../timing";
 import { counted } from "../../wording";
 import { notRecorded } from "../declined";
-import { isDuty, isTested, type Measure, type MeasureQuery, type RecordQuery } from "../query";
+import {
+  isDuty,
+  isTested,
+  standsNow,
+  type Measure,
+  type MeasureQuery,
+  type RecordQuery,
+} from "../query";
 import { lastDays } from "../reading/periods";
 import { allTime } from "../understanding/dates";
 import { listOfFirst, onlyRecord, paragraph, type Answer } from "./answer";
 import type { Desk } from "./desk";
 import { keyOf, tallyOf, type Entry, type Tally } from "./entry";
-import { askedAbout, examplesOf } from "./examples";
+import { askedAbout, examplesOf, headline, newestFirst, recordFact } from "./examples";
 import { factOf, fullFigure, recordsName, remark } from "./figureText";
 import { gather } from "./gather";
 import { mixesEquipment, rangesOf, requireOneKind } from "./grouping";
 import { groupsAnswer, leadingStore } from "./groups";
 import { titleOf } from "./labels";
+import { withNotes } from "./notes";
 import { itemEntries } from "./visitEntries";
-
-export const recordFact = ({ id, record }: Entry) => remark(record?.line() ?? [], [id]);
-const newestFirst = (entries: Entry[]) => orderBy(entries, [({ record }) => record?.at], ["desc"]);
-
-function headline(tally: Tally, measure: Measure, desk: Desk): Fact {
-  return factOf(
-    say`${strong(titleOf(measure, desk))}: ${fullFigure(tally, measure, desk)}.`,
-    measure,
-    tally,
-  );
-}
 
 async function figureFact(
   measure: Measure,
@@ -64,6 +61,8 @@ function noneDue({ range, ...scope }: Measure, desk: Desk): Fact {
 async function alsoWaiting(measure: Measure, desk: Desk): Promise<FactSection[]> {
   const { facets, except, frame, orLogs: state } = measure;
   if (!state) return [];
+  if (state === "ahead")
+    return [paragraph(remark(say`Each open day’s checks and checklists fall due as well.`))];
   const logs: Measure = {
     ...{ subject: "logs", stat: "count", conditions: [{ state }], bounds: [], except },
     facets: omit(facets, ["person"]),
@@ -112,6 +111,10 @@ async function companion(measure: Measure, tally: Tally, desk: Desk): Promise<Fa
       desk,
     );
   if (isDuty(subject) && entries.length === 0 && !facets.person) return noneDue(measure, desk);
+  if (subject === "fixes")
+    return remark(
+      say`As in Reports, a fix counts on the day that it was judged, not the day it was made.`,
+    );
   if (subject === "signals")
     return remark(say`A signal is a reason to look. It proves nothing, and names no person.`);
   if (subject !== "timings" || !facets.lane) return null;
@@ -135,12 +138,17 @@ export async function figureAnswer(asked: Measure, desk: Desk): Promise<Answer> 
   if (mixesEquipment(entries, query))
     return groupsAnswer({ ...query, form: "groups", by: "equipment" }, desk);
   const tally = tallyOf(entries, query);
+  const few = newestFirst(await examplesOf(tally, query, desk));
+  const examples = query.subject === "items" ? await withNotes(few, desk) : few;
   return {
     ranges: rangesOf(query),
     record: onlyRecord(askedAbout(tally, query), query),
     sections: [
       paragraph(headline(tally, query, desk), await companion(query, tally, desk)),
-      ...listOfFirst(newestFirst(await examplesOf(tally, query, desk)), recordFact),
+      ...listOfFirst(
+        standsNow(query) ? orderBy(examples, ["amount"], ["desc"]) : examples,
+        recordFact,
+      ),
       ...(await alsoWaiting(query, desk)),
     ],
   };
@@ -199,9 +207,11 @@ export async function recordsAnswer(
   const [storeId, otherStore] = uniq(shown.map((entry) => entry.storeId));
   const [userId, otherPerson] = uniq(shown.map(({ keys }) => keys.person));
   const [date, otherDate] = uniq(shown.map((entry) => entry.date));
+  const equipment = shown[0]?.keys.equipment;
   const day = isPicked && subject !== "actions" && !otherDate ? date : undefined;
   const visits = query.explained ? shown.flatMap(({ scored }) => scored ?? []) : [];
   const failed = itemEntries(visits, desk, false);
+  const misses = isPicked ? [] : difference(await examplesOf(tally, query, desk), shown);
   const daysAgo = day && query.looksBack && !query.explained ? daysBetween(day, desk.today) : 0;
   return {
     ranges: rangesOf(query, isPicked),
@@ -209,6 +219,9 @@ export async function recordsAnswer(
     focus: {
       ...(day && { day: [[day]] }),
       ...(storeId && !otherStore && { store: [[storeId]] }),
+      ...(equipment &&
+        shown.length === 1 &&
+        subject === "readings" && { equipment: [[equipment]] }),
       ...(userId &&
         !otherPerson &&
         isPicked &&
@@ -218,7 +231,10 @@ export async function recordsAnswer(
       isPicked
         ? paragraph(remark(say`${strong(titleOf(query, desk))}${order}`))
         : paragraph(headline(tally, summary, desk), await companion(query, tally, desk)),
-      ...listOfFirst(tally.hits > 0 ? shown : await examplesOf(tally, query, desk), recordFact),
+      ...listOfFirst(
+        query.withNotes ? await withNotes(shown, desk) : union(misses, shown),
+        recordFact,
+      ),
       ...(isPicked ? [] : await alsoWaiting(query, desk)),
       ...listOfFirst(failed, recordFact, { heading: "What failed" }),
       paragraph(daysAgo > 0 && remark(say`That was ${counted(daysAgo, "day")} ago.`)),

@@ -9,10 +9,10 @@ import type { Scope, StoreQuery } from "../query";
 import { lastDays } from "../reading/periods";
 import { listOfFirst, paragraph, type Answer } from "./answer";
 import type { Desk } from "./desk";
+import { fewMatching, recordFact } from "./examples";
 import { remark } from "./figureText";
 import { gather } from "./gather";
-import { plainMeasure, SHOWN, whyAnswer, worstBy } from "./reasons";
-import { recordFact } from "./records";
+import { failedItems, plainMeasure, SHOWN, whyAnswer, worstBy } from "./reasons";
 
 const RISKS_SHOWN = 6;
 
@@ -27,7 +27,8 @@ function reasonText({ kind, text }: RiskReason, { store, latest }: StoreAtRisk, 
 
 function riskFact(risk: StoreAtRisk, scope: Scope, desk: Desk, reasons = risk.reasons): Fact {
   const told = reasons.flatMap(
-    (reason, index) => say`${index ? "; " : ""}${reasonText(reason, risk, scope)}`,
+    (reason, index) =>
+      say`${index ? "; " : ""}${reasonText(reason, risk, scope)}${reason.kind === "overdueActions" && scope.range.to < desk.today ? " as of today, which Reports counts in any period" : ""}`,
   );
   return {
     kind: "risk",
@@ -73,7 +74,7 @@ export async function riskAnswer(
     focus: focusOn(leader),
     listed: ordered.slice(0, most ?? RISKS_SHOWN).map(focusOn),
   };
-  if (!explained) return { ranges: [range], ...pointers, sections };
+  if (!explained && report.stores.length > 1) return { ranges: [range], ...pointers, sections };
 
   const scope = { ...query, facets: query.facets.store ? query.facets : focusOn(leader) };
   const score = await whyAnswer(
@@ -87,7 +88,7 @@ export async function riskAnswer(
   return {
     ranges: score.ranges,
     ...pointers,
-    sections: [...sections, ...equipment, ...score.sections],
+    sections: [...sections, ...score.sections, ...equipment],
   };
 }
 
@@ -102,6 +103,16 @@ async function outOfRangeNow(risks: StoreAtRisk[], { range }: Scope, desk: Desk)
   const { entries } = await gather({ ...readings, form: "figure", latestEach: 1 }, desk);
   const flagged = entries.filter(({ states }) => states.flagged);
   return listOfFirst(flagged, recordFact, { most: SHOWN, heading: "Out of range now" });
+}
+
+/** The checks and checklists that can still be made good, if there are few enough to name. */
+async function overdueToday(scope: Scope, desk: Desk) {
+  if (scope.range.to < desk.today) return [];
+  const logs = plainMeasure({ ...scope, range: lastDays(1, desk.today) }, "logs", "overdue");
+  return listOfFirst(await fewMatching(logs, desk), recordFact, {
+    most: RISKS_SHOWN,
+    heading: "Overdue today",
+  });
 }
 
 export async function prioritiesAnswer(
@@ -128,8 +139,9 @@ export async function prioritiesAnswer(
     sections: [
       worst ? { heading: "Fix first", layout: "numbered", facts } : paragraph(ALL_CLEAR),
       ...(await outOfRangeNow(risks, query, desk)),
+      ...(await overdueToday(query, desk)),
       ...(hasFlags ? await worstBy(plainMeasure(query, "readings", "flagged"), "piece", desk) : []),
-      ...(await worstBy(plainMeasure(query, "items", "failed"), "item", desk)),
+      ...(await failedItems(plainMeasure(query, "items", "failed"), desk)),
     ],
   };
 }

@@ -56,13 +56,14 @@ export function itemEntries(visits: Visit[], desk: Desk, withPasses: boolean): E
   return visits.flatMap((visit) => {
     const { id, storeId, date, failedItemIds, passedItemIds = [] } = visit;
     const path = inspectionPath(visit);
+    const visitLine = () => visitEntry(visit, desk)[0]?.record?.line() ?? [];
     return [...failedItemIds, ...(withPasses ? passedItemIds : [])].map((item, index): Entry => {
       const { category, critical } = desk.items.get(item) ?? {};
       const failed = index < failedItemIds.length;
       const line = () =>
         say`${desk.storeName(storeId)}, ${dateText(date)}: ${link(failed ? "failed" : "passed", path)} “${desk.itemText(item)}”`;
       return {
-        ...{ id, storeId, date, count: 1, states: { failed, critical } },
+        ...{ id, storeId, date, count: 1, states: { failed, critical }, visitLine },
         keys: { item, category, person: visit.inspectorId },
         record: { at: visit.submittedAt, path, line },
       };

@@ -1,18 +1,19 @@
-import type { Entry } from "./topicWords";
+import type { Entry } from "./entry";
 
 const STORE = "(store|location|restaurant|site|shop|branch)";
 const STORES = "(stores|locations|restaurants|sites|shops|branches)";
 const WE = "(i|we|they)";
 const GETTING = "(getting|got|gotten|get|gets|trending|become|becoming)";
 const MEND =
-  "(fix|do|tackle|address|prioritise|prioritize|improve|work on|focus on|focus|look at|start|worry about|be (most |)(worried|concerned) about|be focusing on|be working on|visit|go|pay attention to|spend my time|spend time|concentrate on|deal with)";
+  "(fix|do|tackle|address|prioritise|prioritize|improve|work on|focus on|focus|look at|start|worry about|be (most |)(worried|concerned) about|be focusing on|be working on|visit|go|pay attention to|spend my time|spend time|concentrate on|deal with|take care of|get done|go over|handle|raise with|bring up with|tell|coach)";
 
 const ASKS: Entry[] = [
   ["what, anything", "ask:what"],
   [
-    "which( 1| ones|), what (kind|kinds|type), what (is|are) the, list, show, give, gimme, get me, look up, bring up, pull( up|), display, find, name, see, tell",
+    "what (kind|kinds|type), what (is|are) the, list, show, give, gimme, get me, look up, bring up, pull( up|), display, find, name, see, tell",
     "ask:which",
   ],
+  ["which( 1| ones|)", "ask:which", "choice"],
   ["what (is|are) our", "ask:which", "us"],
   ["what (was|were) the", "ask:which", "past"],
   ["what (was|were) our", "ask:which", "past", "us"],
@@ -22,7 +23,7 @@ const ASKS: Entry[] = [
   ["is there, (can you |please )check( if| whether| on|), check (if|whether|on)", "ask:whether"],
   ["(was|were) there, (has|have) there been", "past", "wereThere"],
   [
-    "picture, situation, how, how (well|good|bad|badly|much|far), highlights, bottom line, (i should|should i) know, on track, tracking, overview, summary, summari(se|ze), sum up, recap, rundown, run down, snapshot, status, update, report, numbers, stats, figures, metrics, scorecard, what happened, what is (going on|happening|up|the deal|the story), catch me up, brief me, ok, okay, alright, (look|looks|looking) like",
+    "picture, situation, how, how (well|good|bad|badly|much), lay of the land, big picture, (quick |short )version, briefing, gist, headlines, takeaways, (do |)i need to know, highlights, bottom line, (i should|should i) know, on track, tracking, overview, summary, summari(se|ze), sum up, recap, rundown, run down, snapshot, status, update, report, numbers, stats, figures, metrics, scorecard, what (happened|went on), what is (going on|happening|up|the deal|the story), catch me up, brief me, ok, okay, alright, (look|looks|looking) like",
     "ask:how",
   ],
   [`how (are|did|do|were) all (of |)(the |my |our |)${STORES}`, "ask:how", "chain"],
@@ -37,15 +38,15 @@ const ASKS: Entry[] = [
     "order:latest",
   ],
   [
-    "why, how come, explain, reason(s|), (root |)cause(s|d|), causing, (is|are) driving, what is behind, (what is|what went|went|is going) wrong, wrong with, hurting, (dragging|pulling|bringing|dragged)( down|)",
+    "why, how come, explain, reason(s|), (root |)cause(s|d|), causing, (is|are) driving, drove, what is behind, (what is|what went|went|is going) wrong, wrong with, hurting, (dragging|pulling|bringing|dragged)( down|), (drag|pull|bring)(s|) down",
     "ask:why",
   ],
   [
-    `(should|do|can|must) ${WE} (need to |have to |)${MEND}( first| next|), ${WE} (should|need to) ${MEND}( first| next|), (fix|tackle|address|improve|focus on|work on) (first|next), (to |)(focus|work) on, focus, (top |biggest |main |first |number 1 )priorit(y|ies), priorit(y|ies|ise|ize), recommend(ation|ations|), advice, suggest(ions|), (need|needs) (fixing|to be fixed), what to fix, things to fix, game plan`,
+    `(should|do|can|must) ${WE} (need to |have to |)${MEND}( first| next|), ${WE} (should|need to|can|could) ${MEND}( first| next|), (fix|tackle|address|improve|focus on|work on) (first|next), (to |)(focus|work) on, focus, (top |biggest |main |first |number 1 )priorit(y|ies), priorit(y|ies|ise|ize), recommend(ation|ations|), advice, suggest(ions|), (need|needs) (fixing|to be fixed), what to fix, things to fix, game plan`,
     "ask:fix",
   ],
   [
-    "fix, fixing, (need|needs) (me|my attention|attention|help) first, (anything|what is) (most |)urgent",
+    "(what|anything)( that|) (need|needs) (my |our |)attention, fix, fixing, (need|needs) (me|my attention|attention|help) first, (anything|what is) (most |)urgent",
     "ask:fix",
   ],
   [
@@ -58,7 +59,7 @@ const ASKS: Entry[] = [
     "ask:help",
   ],
   [
-    `(at |high |medium |)risk(s|y|), riskiest, any red flags, riskier( than|), (need|needs|needing) (the most |most |more |my |some |)(attention|help|work|me|support), struggl(e|es|ing), in trouble, (worry|worried|worrying|concern|concerns|concerned|concerning), underperform(ing|s|), (problem|trouble) (${STORE}|${STORES}|child|spots)`,
+    `(at |high |medium |)risk(s|y|), riskiest, any red flags, riskier( than|), (need|needs|needing) (the most |most |more |my |some |)(attention|help|work|me|support|a visit), struggl(e|es|ing), in trouble, (worry|worries|worried|worrying|concern|concerns|concerned|concerning), underperform(ing|s|), (problem|trouble) (${STORE}|${STORES}|child|spots)`,
     "noun:risk",
   ],
   ["number 1 (problem|issue)", "order:top", "noun:problem"],
@@ -75,8 +76,9 @@ const FIGURES: Entry[] = [
     "stat:duration",
   ],
   ["single, individual", "single"],
+  ["month after month", "repeat", "ever"],
   [
-    "(keep|keeps) (coming|showing|popping) (up|back), repeat(s|ed|edly|ing|)( offender| offenders|), recurring, keep(s|), kept, again and again, over and over, chronic, consistently",
+    "(keep|keeps) (coming|showing|popping) (up|back), repeat(s|ed|edly|ing|)( offender| offenders|), recurring, keep(s|), kept, again and again, over and over, (week after week|time after time), chronic, consistently",
     "repeat",
   ],
 ];
@@ -91,7 +93,7 @@ const ORDERS: Entry[] = [
     "order:worst",
   ],
   ["weak(ness|nesses| spot| spots| point| points)", "order:worst", "by:category"],
-  ["strength(s|)", "order:best", "by:category"],
+  ["strength(s|), wins", "order:best", "by:category"],
   [
     `(biggest|largest|smallest|newest|oldest) ${STORE}, ${STORE} is (the |)(biggest|largest|smallest|newest|oldest)`,
     "foreign",
@@ -261,7 +263,7 @@ const LINKS: Entry[] = [
     "past",
   ],
   [
-    "log, logged, record(ed|), took, take(s|n|), taking, ran, run(s|), conduct(ed|s|), performed, carried out, submit(ted|s|), entered, checked, made, gave, gives, measured, captured, temped, probed, put in, knocked out, (write|writes|writing|wrote|written|take|took|taken|put) down",
+    "log, logged, record(ed|), took, take(s|n|), taking, ran, run(s|), conduct(ed|s|), performed, (carried|carry) out, submit(ted|s|), entered, checked, made, gave, gives, measured, captured, temped, probed, put in, knocked out, (write|writes|writing|wrote|written|take|took|taken|put) down",
     "did",
   ],
   [
@@ -269,13 +271,16 @@ const LINKS: Entry[] = [
     "also",
   ],
   [
-    `there, (that|this|the same) ${STORE}, (those|these|both) ${STORES}, they, their, its, that 1, the 2`,
+    `(those|these|both) ${STORES}, (those|these) 2, they, their, theirs, its, that 1, the 2`,
     "refer:place",
   ],
+  [`(over |out |down |)there, (that|this|the same) ${STORE}`, "refer:place", "there"],
+  ["recent, recently, lately, these days", "lately"],
   ["he, she, him, his, her, that person", "refer:person"],
   [`(his|her) (${STORE}|${STORES}|district)`, "refer:person", "hisStores"],
-  ["(of |)(those|these|them)", "refer:records"],
-  ["it, that item", "refer:thing"],
+  ["(of |)(those|these|them|em)", "refer:records"],
+  ["it, that (item|lane|category|unit)", "refer:thing"],
+  ["the same (problem|issue)", "refer:thing", "also"],
   ["the other (1|store)", "refer:other"],
   ...(["day", "week", "month"] as const).map((unit): Entry => [
     `(that|same|the same|that same) ${unit}`,
@@ -288,6 +293,7 @@ const LINKS: Entry[] = [
   ["we, us, our", "us"],
   ["overall, in general, generally, combined", "overall"],
   ["all day, (the |)whole day", "allDay"],
+  ["line (of|on), amount, value, level, levels, number, system, the app, linewalk", "loose"],
 ];
 
 const LISTED = `(1|${STORE}|item|person|category)`;
@@ -308,15 +314,15 @@ const PLACES: Entry[] = [
 
 const FILLERS: Entry = [
   `a, an, the, is, are, am, be, been, being, do, does, doing, has, have, having, get, gets, getting, of, at, in, on, for, to, from, by, with, and, but, as, about, across, over, during, among, between, within, into, out of, regarding, in terms of, when it comes to, based on, wise,
-  me, you, your, this, that, all, some, just, only, so, then, still, yet, already, really, actually, very, exactly, whole, entire, different, distinct, specific, specifically, particular, recent, recently, lately, these days, ones,
-  can, could, would, may i, please, pls, plz, thanks, thank you, thx, hey, hi, yo, good morning, coach, um, hmm, quick question, (a |)quick (look|1), (i |)(want|need|would like|like) to (know|see), i (want|need|wonder), let me (know|see), do you know, remind me, (can|could) i (see|get|have), i (would like|am curious|am wondering|was wondering), my (team|crew|guys|district|region), curious, if, whether, know, wondering, like, again, roughly, approximately, basically, even, either, quickly check, out, sorry, wait what, let us, lets,
-  there is, that is, make, makes, manage to, managed to, end(ed|) up( with|), (come|came) (in at|out)(| as| at), (show|turn)(s|ed|ing|) up, (come|comes|pop|pops|popped) up, rack(ed|ing) up, showing, seeing, seen, saw, carrying, holding, holds, waiting on, system, the app, linewalk, line (of|on), side, front, mark, amount, value, figure, specific, period, stretch, calendar, actual, own, regards to, respect to, related to, throughout, amongst,
-  go, going, goes, gone, come, look, looks, looking, perform, performs, performing, performance, running, sitting at, stuck at, at all, thing, things, stuff, team, crew, guys, data, info, details, records, level, levels, number, receive, earn, happen, happening, occur, holding up, turn out, shaping up, after (being|we|they) (fix|fixed|verified)( it| them|), (sign|signs|evidence) (of|that), do you see, (giving|gives) (us|me)`,
+  me, you, your, this, that, all, some, just, only, so, then, still, yet, already, really, actually, very, exactly, whole, entire, different, distinct, specific, specifically, particular, ones,
+  can, could, would, may i, please, pls, plz, thanks, thank you, thx, hey, hi, yo, good morning, coach, um, hmm, quick question, (a |)quick (look|1), (i |)(want|need|would like|like) to (know|see), i (want|need|wonder), let me (know|see), do you know, remind me, (can|could) i (see|get|have), i (would like|am curious|am wondering|was wondering), my (team|crew|guys|district|region), curious, if, whether, know, wondering, like, again, mostly, mainly, outright, narrow (it|that)( down|), piled up, while (i am|we are) there, roughly, approximately, basically, even, either, quickly check, out, sorry, wait what, let us, lets,
+  there is, that is, make, makes, manage to, managed to, end(ed|) up( with|), (come|came) (in at|out)(| as| at), (show|turn)(s|ed|ing|) up, (come|comes|pop|pops|popped) up, rack(ed|ing) up, showing, seeing, seen, saw, carrying, holding, holds, waiting on, side, front, mark, figure, period, stretch, calendar, actual, own, regards to, respect to, related to, throughout, amongst,
+  go, going, goes, gone, come, look, looks, looking, perform, performs, performing, performance, running, sitting at, stuck at, at all, thing, things, stuff, team, teams, crew, crews, guys, data, info, details, records, receive, earn, happen, happening, occur, holding up, turn out, shaping up, after (being|we|they) (fix|fixed|verified)( it| them|), (sign|signs|evidence) (of|that), do you see, (giving|gives) (us|me)`,
 ];
 
 /** Real words that the records know nothing of, listed so that none is taken for a typo. */
 const FOREIGN: Entry = [
-  `sale(s|), sell, sold, revenue, profit(s|), cost(s|), labor, labour, payroll, wage(s|), pay, paid, price(s|), money, budget, $, €, £, inventory, supplier(s|), schedule(s|d|), shift(s|), hire(d|), fire(d|), quit, turnover, train(ed|ing), overtime, weather, review(s|), customer(s|), guests, complaint(s|), satisfaction, traffic, busiest, busy, food waste, wasted, health (department|inspector|inspection),
+  `dollar(s|), spend(ing|), spent, yelp, google, sick, call(ed|) out, certificate(s|), serviced, sale(s|), sell, sold, revenue, profit(s|), cost(s|), labor, labour, payroll, wage(s|), pay, paid, price(s|), money, budget, $, €, £, inventory, supplier(s|), schedule(s|d|), shift(s|), hire(d|), fire(d|), quit, turnover, train(ed|ing), overtime, weather, review(s|), customer(s|), guests, complaint(s|), satisfaction, traffic, busiest, busy, food waste, wasted, health (department|inspector|inspection),
   predict(ion|), forecast, expect(ed|), likely, next, future, will, as of, need(s|), going to, may (be|have|need), median, percentile, deviation, variance, photo(s|), note(s|), comment(s|), password, email, phone, address, delete, send, assign, schedule, stole, lease, worth, state, plan, stop, start(ed|), store hours, (a|the|my|our) meeting, (do|done|doing) about, how to, (come |comes |came |)up to, in progress, the only, only (fail|fails|failed|happen|happens), first (and|vs|versus|to) (the |its |)(last|latest)`,
   "foreign",
 ];

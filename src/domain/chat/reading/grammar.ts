@@ -2,12 +2,18 @@ import { partition } from "es-toolkit/array";
 import type { ChatSources } from "../chatSources";
 import { notFollowed } from "../declined";
 import { holds, isOf, type Tag } from "./meaning";
+import { FAULTS, touches, type Placed, type Rule } from "./placed";
+import { SENSES } from "./senses";
 import type { Token } from "./tokens";
 
 /** These stand between words without parting them. */
 const ASIDES: Tag[] = [
   "us",
   "overall",
+  "there",
+  "lately",
+  "loose",
+  "choice",
   "allDay",
   "sameDays",
   "total",
@@ -17,157 +23,12 @@ const ASIDES: Tag[] = [
   "car",
   "ticket",
 ];
-const AMONG_OTHERS: Tag[] = ["rank", "compare", "peers", "except", "ask:fix"];
-const ONE_RECORD =
-  /(inspection|audit|visit|reading|temp|flag|action|task|batch|check|checklist|car|ticket|timing)$/;
-const VERB_WITH_PARTICLE =
-  /^(add|check|clean|clear|clos|cook|cool|cover|fak|finish|fix|gave|get|giv|got|hold|keep|kept|log|look|made|mak|mark|meet|met|open|ran|run|serv|slip|tak|took|walk)(es?|[gnpt]?(ed|en|ing))?$/;
-const FAULTS = ["failed", "missed", "flagged", "late", "overdue", "critical", "cameBack"];
 
-/** A tag, with the words that it came from and those on either side of them. */
-export interface Placed {
-  tag: Tag;
-  text: string;
-  before: string;
-  after: string;
-}
-
-/** Gives what a tag becomes among its neighbours, or nothing to leave it be. */
-type Rule = (
-  here: Placed,
-  around: { last?: Placed; behind: Placed[]; ahead: Placed[] },
-  sources: ChatSources,
-) => Tag[] | undefined;
-
-export const touches = (first?: Placed, second?: Placed) =>
-  Boolean(first && first.after === second?.text);
 const isVisit = (tag?: Tag) =>
   tag === "noun:inspection" || tag === "noun:score" || tag === "noun:grade";
 
+/** How words group, count, compare and deny each other. */
 const RULES: Rule[] = [
-  // "came back out of range", "came back with a D"
-  ({ tag, after }, { ahead: [next] }) => {
-    if (!holds(tag, "state") || tag.state !== "cameBack" || tag.negated) return;
-    const isResult = next?.text === after && (holds(next.tag, "state") || holds(next.tag, "bound"));
-    return isResult || /^(as|with)$/.test(after) ? [] : undefined;
-  },
-  // "Are flags up?" asks for a trend, and "who made up readings?" does not.
-  ({ text, before }) =>
-    /^(up|down)$/.test(text) && VERB_WITH_PARTICLE.test(before) ? notFollowed() : undefined,
-  // "Has Lakeview come up since May?"
-  ({ tag, after }, { last, ahead: [next] }) => {
-    const isOfStore = !last && holds(tag, "facet") && tag.facet === "store";
-    const rises = after === "come up" && next?.text.startsWith("since");
-    return isOfStore && rises ? [tag, "change:up"] : undefined;
-  },
-  // "no last week" corrects, and "no flags last week" denies.
-  ({ tag, text, before }, { ahead }) =>
-    tag === "none" &&
-    text === "no" &&
-    !before &&
-    !ahead.some((each) => holds(each.tag, "state") || isOf(each.tag, "noun"))
-      ? ["also"]
-      : undefined,
-  // "The restrooms failed inspection" is about an item, and not a grade.
-  ({ tag, text, before }, { behind }) => {
-    if (tag !== "noun:grade" || !/^(fail|pass)(ed|ing) (?!grade|score)/.test(text)) return;
-    const isOfItems = behind.some(
-      (each) =>
-        each.tag === "noun:item" ||
-        (holds(each.tag, "facet") && /item|category/.test(each.tag.facet)),
-    );
-    const isVerb = !/^(in|on|of|a|the|their|its|our|during|from|caused?|behind)$/.test(before);
-    return (isOfItems && isVerb) || before === "what" ? [] : undefined;
-  },
-  // Only a target is met here, and never a person.
-  ({ text, after }, { ahead: [next] }) => {
-    const isOfPerson =
-      holds(next?.tag, "facet") && next.tag.facet === "person" && next.text === after;
-    return /^(meet|meeting|met)$/.test(text) && (isOfPerson || after === "with")
-      ? notFollowed()
-      : undefined;
-  },
-  // "that inspection"
-  ({ tag, text, before }) =>
-    isOf(tag, "noun") && /^(that|this)$/.test(before) && ONE_RECORD.test(text)
-      ? [tag, "refer:record"]
-      : undefined,
-  // No query picks out the actions "for it".
-  ({ tag, before }, { behind }) =>
-    tag === "refer:thing" && before === "for" && behind.some((each) => each.tag === "noun:action")
-      ? notFollowed()
-      : undefined,
-  // "Add Harbor" widens a comparison, and "add action" is a command.
-  ({ tag, text }, { ahead }) =>
-    text === "add" && tag === "compare" && !holds(ahead[1]?.tag, "facet")
-      ? notFollowed()
-      : undefined,
-  // "Chicken deliveries" are not poultry checks and deliveries.
-  (here, { ahead: [next] }) => {
-    const kindOf = (tag?: Tag) => holds(tag, "facet") && tag.facet === "food" && tag.values;
-    const [kinds, others] = [kindOf(here.tag), kindOf(next?.tag)];
-    return kinds && others && touches(here, next) && kinds.join() !== others.join()
-      ? notFollowed()
-      : undefined;
-  },
-  // "Where is Elm weakest?" asks within the store.
-  ({ tag, text }, { ahead }) => {
-    const stores = ahead.filter((each) => holds(each.tag, "facet") && each.tag.facet === "store");
-    const isAmongOthers = ahead.some((each) => AMONG_OTHERS.includes(each.tag));
-    return tag === "by:store" && text === "where" && stores.length === 1 && !isAmongOthers
-      ? ["by:category"]
-      : undefined;
-  },
-  // A share is always of all the records, so "what percent of flags were at Elm" has no query.
-  ({ tag, after }, { ahead }) => {
-    if (tag !== "stat:rate" || after !== "of") return;
-    const base = ahead.findIndex(
-      (each) => holds(each.tag, "state") && FAULTS.includes(each.tag.state),
-    );
-    const verb = ahead.findIndex((each) =>
-      /^(is|are|was|were|came|come|does|did|happen)/.test(each.after),
-    );
-    return base >= 0 && base <= verb && verb < ahead.length - 1 ? notFollowed() : undefined;
-  },
-  // "by Tom", "did Priya do" and "I logged" name an author. "Rick's flags" and "was I inspected" do not.
-  ({ tag, text, before, after }, { ahead }) => {
-    if (holds(tag, "facet") && tag.facet === "person")
-      return before === "by" || /^(do|done|did|give)$/.test(after) ? [tag, "did"] : undefined;
-    const acts = ahead.some(
-      (each) => each.tag === "did" || (holds(each.tag, "state") && each.tag.state === "done"),
-    );
-    const isPassive = [before, after].some((word) => /^(was|am|been|get|got)$/.test(word));
-    return text === "by me" || (text === "i" && acts && !isPassive) ? [tag, "iDid"] : undefined;
-  },
-  // "Rick's store"
-  (here, { ahead: [next] }, { people, stores }) => {
-    const { tag } = here;
-    if (!holds(tag, "facet") || tag.facet !== "person") return;
-    if (next?.tag !== "by:store" || !touches(here, next)) return;
-    const theirs = people.find(({ id }) => id === tag.values[0])?.storeIds ?? [];
-    const values = stores.map(({ id }) => id).filter((id) => theirs.includes(id));
-    return values.length > 0 ? ["theirStores", { facet: "store", values }] : notFollowed();
-  },
-  // "the Elm Street store", "the kitchen lane", "the freezer unit", "the sanitiser check"
-  (here, { last, ahead: [next] }) => {
-    const isNamedBy = (other?: Tag) =>
-      holds(other, "facet") &&
-      (here.tag === `by:${other.facet}` ||
-        (here.tag === "by:piece" && other.facet === "equipment") ||
-        (here.tag === "noun:check" && other.facet === "item"));
-    const isAsked =
-      /^(which|what|by|per|each|every)$/.test(here.before) || isOf(last?.tag, "order");
-    const follows = isNamedBy(last?.tag) && touches(last, here);
-    return follows || (isNamedBy(next?.tag) && touches(here, next) && !isAsked) ? [] : undefined;
-  },
-  // In "how many did my stores do?", neither the asker nor one store is singled out.
-  ({ tag, text, before }, { behind, ahead }) => {
-    if (tag === "me" && isOf(ahead[0]?.tag, "by") && text === "my") return [];
-    const isCounted = behind.some((each) => isOf(each.tag, "stat") && each.after !== "of");
-    const isPlain =
-      isCounted && !ahead.some((each) => isOf(each.tag, "order") || holds(each.tag, "bound"));
-    return tag === "by:store" && /^(my|our)$/.test(before) && isPlain ? ["chain"] : undefined;
-  },
   // "by store", "flags a day"
   ({ tag, before }) => (isOf(tag, "by") && /^(by|a)$/.test(before) ? [tag, "each"] : undefined),
   // "how many stores" counts groups, not records.
@@ -310,5 +171,8 @@ export function settledTags(tokens: readonly Token[], sources: ChatSources): Pla
     return (tags ?? []).map((tag): Placed => ({ tag, text, before, after }));
   });
   const [asides, others] = partition(asTyped, ({ tag }) => ASIDES.includes(tag));
-  return [...asides, ...RULES.reduce((all, rule) => applied(all, rule, sources), others)];
+  return [
+    ...asides,
+    ...[...SENSES, ...RULES].reduce((all, rule) => applied(all, rule, sources), others),
+  ];
 }

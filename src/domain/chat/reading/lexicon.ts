@@ -1,5 +1,6 @@
 import { ASKING_WORDS } from "./askingWords";
 import { BOUND_WORDS } from "./bounds";
+import { FOLLOW_THROUGH_WORDS } from "./followThroughWords";
 import type { Match, Tag } from "./meaning";
 import { PERIOD_WORDS } from "./periods";
 import { TOPIC_WORDS } from "./topicWords";
@@ -10,7 +11,7 @@ const LONGEST_PHRASE = 16;
 export type Phrases = ReadonlyMap<string, Tag[]>;
 
 export const LEXICON: Phrases = new Map(
-  [...ASKING_WORDS, ...TOPIC_WORDS].flatMap(([phrases, ...tags]) =>
+  [...ASKING_WORDS, ...TOPIC_WORDS, ...FOLLOW_THROUGH_WORDS].flatMap(([phrases, ...tags]) =>
     phrasesOf(phrases).map((phrase) => [phrase, tags] as const),
   ),
 );

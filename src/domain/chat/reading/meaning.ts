@@ -90,6 +90,9 @@ export const HINTS = [
   "only",
   "ofItsStore",
   "overall",
+  "there",
+  "then",
+  "lately",
   "allDay",
   "dayBefore",
   "weekBefore",
@@ -101,6 +104,8 @@ export const HINTS = [
   "hours",
   "mended",
   "ofVisits",
+  "loose",
+  "choice",
   // The unit to answer in.
   "inC",
   "inF",
@@ -117,6 +122,10 @@ type Flag =
   | "single"
   | "repeat"
   | "quoted"
+  | "notes"
+  | "margin"
+  | "withFails"
+  | "titleVerb"
   | "always"
   | "both"
   | "second"
@@ -132,6 +141,7 @@ type Flag =
   | "assigned"
   | "due"
   | "dueBy"
+  | "forIt"
   // How its words bear on each other.
   | "not"
   | "none"

@@ -1,20 +1,23 @@
 import { uniq, uniqWith } from "es-toolkit/array";
 import { isEqual } from "es-toolkit/predicate";
+import { data, listed, say } from "../../coach/phrase";
 import type { ChatSources } from "../chatSources";
 import { Declined, notFollowed, notRecorded } from "../declined";
 import type { Dimension } from "../query";
-import { settledTags, touches, type Placed } from "./grammar";
+import { settledTags } from "./grammar";
 import { emptyMeaning, holds, isOf, type Meaning } from "./meaning";
 import { STREET_WORDS } from "./nicknames";
-import { isStrange, type Token } from "./tokens";
+import { touches, type Placed } from "./placed";
+import { strangeWordsOf, type Token } from "./tokens";
 
 const LONGEST_LIST = 25;
+const STORES_NAMED = 6;
 const STRANGE_STORE =
   /the \? (store|location)\b|\? (street|road|avenue|square|plaza)|^how is (\? )+doing|\bat \?|\b(did|does|has) \? (get|score|do|have|fail|pass|miss)/;
 const WHOLE_CHAIN = /\b((chain|company)(wide)?|organi[sz]ation)\b/;
 const ALL_SO_MANY = /\ball (\d+) (?:of \w+ )?(?:stores|locations|restaurants)\b/;
 const DONE_YET =
-  /^ha(s|ve) (?!.*\b(been|ever|always|lately|recently)\b).* (done|finished|completed) .*(check|round|opening|closing)/;
+  /^(?!.*\b(been|ever|always|lately|recently)\b)(ha(s|ve) .* (done|finished|completed) .*(check|round|opening|closing)|did .* (do|finish) .*\d [ap]m)/;
 
 /** A bare number can only be the length of a list: "worst 3", "3 slowest", "which 2 stores". */
 function listLength(number: number, here: Placed, last?: Placed, next?: Placed): number {
@@ -31,15 +34,21 @@ function listLength(number: number, here: Placed, last?: Placed, next?: Placed):
     : notFollowed();
 }
 
-function requireKnownWords(tokens: readonly Token[]): void {
-  const strangeWords = uniq(tokens.filter(isStrange).map(({ text }) => text));
+function requireRecordedThings(tokens: readonly Token[], { stores }: ChatSources): void {
+  const strangeWords = strangeWordsOf(tokens);
   const blanked = tokens.map(({ text, tags }) => (tags || STREET_WORDS.has(text) ? text : "?"));
+  const names = listed(stores.map(({ name }) => data(name)));
+  const yours =
+    stores.length > 0 && stores.length <= STORES_NAMED ? say` I know only ${names}.` : "";
   if (STRANGE_STORE.test(blanked.join(" ")))
-    throw new Declined("I can’t answer that. If it names a store, that is not one of yours.", {
-      strangeWords,
-      prompts: ["Which stores do we have?"],
-    });
-  if (strangeWords.length > 0) notRecorded(strangeWords);
+    throw new Declined(
+      say`I can’t answer that. If it names a store, that is not one of yours.${yours}`,
+      {
+        strangeWords,
+        prompts: ["Which stores do we have?"],
+      },
+    );
+  if (tokens.some(({ tags }) => tags?.includes("foreign"))) notRecorded(strangeWords);
 }
 
 /** A manager's stores must not pass for the whole chain, nor three for "all six". */
@@ -53,9 +62,9 @@ function requireOwnStores(text: string, { people, askerId, stores }: ChatSources
     });
 }
 
-/** Everything that the words say. A word that means nothing declines the question. */
+/** Everything that the words say. One that means nothing is passed over, and so puts it in doubt. */
 export function meaningOf(tokens: readonly Token[], sources: ChatSources): Meaning {
-  requireKnownWords(tokens);
+  requireRecordedThings(tokens, sources);
   const placed = settledTags(tokens, sources);
 
   const opener = tokens.find(({ text }) => text !== "so")?.text ?? "";
@@ -69,6 +78,8 @@ export function meaningOf(tokens: readonly Token[], sources: ChatSources): Meani
   if (opener === "is") marks.push("present");
   const text = tokens.map((token) => token.text).join(" ");
   requireOwnStores(text, sources);
+  if (/ then( too)?$/.test(text)) marks.push("then");
+  if (/\b(scored|averaged)\b/.test(text)) marks.push("past");
   if (/\b(how many|which) (inspection|audit|visit)s? (had|has|have|with|failed|found)\b/.test(text))
     marks.push("ofVisits");
   if (

@@ -1,4 +1,5 @@
 import { groupBy, uniq } from "es-toolkit/array";
+import type { Action } from "../../action";
 import type { Equipment } from "../../equipment";
 import type { ChatSources } from "../chatSources";
 import type { Dimension } from "../query";
@@ -6,6 +7,8 @@ import { COMMON_WORDS, LEXICON, type Phrases } from "./lexicon";
 import type { Match, Tag } from "./meaning";
 import { EQUIPMENT_NICKNAMES, ITEM_NICKNAMES, STREET_WORDS } from "./nicknames";
 import { phrasesOf, wordsOf } from "./words";
+
+const MOST_TITLES = 500;
 
 type Naming = { phrase: string; facet: Dimension; id: string; inFull?: boolean };
 
@@ -109,6 +112,31 @@ export function equipmentNames(equipment: readonly Equipment[]): Phrases {
 export function dishNames(foods: readonly string[]): Phrases {
   const runs = uniq(foods).flatMap((food) => namings("dish", food, food, isOwnWord));
   return new Map(runs.map(({ phrase }) => [phrase, [{ facet: "dish", values: [phrase] }]]));
+}
+
+/** An action raised by hand goes by the words of its title, whose first is a verb: "was it replaced?" */
+export function titleNames(actions: readonly Action[]): Phrases {
+  const titles = actions.flatMap(({ sourceType, title }) => (sourceType === "manual" ? title : []));
+  return new Map(
+    uniq(titles)
+      .slice(0, MOST_TITLES)
+      .flatMap((title): [string, Tag[]][] => {
+        const [verb = "", ...rest] = wordsOf(title);
+        const runs = namings("title", title, rest.join(" "), isOwnWord).filter(({ phrase }) =>
+          phrase.split(" ").every((word) => !LEXICON.has(word)),
+        );
+        return [
+          ...(isOwnWord(verb) ? [verb.replace(/e?$/, "ed")] : []).map((done): [string, Tag[]] => [
+            done,
+            ["titleVerb"],
+          ]),
+          ...runs.map(({ phrase }): [string, Tag[]] => [
+            phrase,
+            [{ facet: "title", values: [phrase] }],
+          ]),
+        ];
+      }),
+  );
 }
 
 export function itemNicknames({ items }: ChatSources): Phrases {

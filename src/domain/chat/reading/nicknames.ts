@@ -7,7 +7,7 @@ export const ITEM_NICKNAMES: Record<string, string> = {
   condiments: "condiment(s|), napkins",
   tables: "table(s|)( cleaning|), dining (room|area)",
   complaints: "complaint handling",
-  positions: "position(s|)( coverage|), shift (plan|coverage)",
+  positions: "(staffing |)position(s|)( coverage|), shift (plan|coverage)",
   headsets: "headset(s|)",
   "pickup-orders": "(mobile|delivery|pickup) orders",
   "hand-sinks": "hand (sink|sinks), handsink(s|), (handwashing|hand washing) sink(s|)",

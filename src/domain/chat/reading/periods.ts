@@ -121,7 +121,7 @@ const READERS: [string, Reader][] = [
     ([, unit], today) => lastDays(DAYS_IN[unitOf(unit)], today),
   ],
   [
-    `(?:this|current|the|my|our) ${UNIT}(?! of| before| prior| starting| with| that| ${MONTH})|${UNIT} to date`,
+    `(?:this|current|the|my|our) ${UNIT}(?! of| before| prior| starting| with(?! last| the (?:last|previous|prior|same)| ${MONTH})| that| ${MONTH})|${UNIT} to date`,
     ([, unit, toDate], today) => whole(unitOf(unit ?? toDate), today),
   ],
   [

@@ -5,7 +5,7 @@ import { wordsIn } from "./words";
 
 const WE_WILL = "(?:so |hi |hey )?(?:(?:i|we) )?(?:am |are |will )?(?:be )?";
 const CALLING_AT =
-  "visiting|inspecting|meeting(?: with)?|seeing|calling|talking (?:to|with)|(?:going|heading|headed|driving|off) (?:over |out )?to(?: visit| inspect| be at)?|(?:stopping|dropping|swinging) by|(?<=(?:i|we|am|are|be) )at";
+  "visiting|inspecting|meeting(?: with)?|seeing|calling|talking (?:to|with)|(?:going|heading|headed|driving|off) (?:over |out )?to(?: visit| inspect| be at)?|(?:stopping|dropping|swinging) by|(?:pulling|walking) into|(?:have )?(?:got )?a (?:1:1|1 on 1|meeting|call) with|(?<=(?:i|we|am|are|be) )at";
 const QUESTION = "(?:what|which|where|who|how|why|any|anything|is|are|give|show|brief) .+";
 const ON_ARRIVAL =
   "(?:when|before) (?:i|we) (?:visit|inspect|go to|get to)|(?:on|for|during|before) (?:my|our) (?:next )?(?:visit|trip) (?:to|at)";
@@ -14,7 +14,8 @@ const PLANS = [
   new RegExp(`^${WE_WILL}(?:${CALLING_AT}) (?<visit>.+?) (?<question>${QUESTION})$`),
   new RegExp(`^(?<question>.+ should .+) (?:${ON_ARRIVAL}) (?<visit>.+)$`),
 ];
-const VAGUE_TIME = /^(on|in|the|this|later|soon|morning|afternoon|evening|night|tonight)$/;
+const VAGUE_TIME =
+  /^(on|in|the|this|later|soon|morning|afternoon|evening|night|tonight|\d+|minutes)$/;
 
 export const PLAN_WORDS = wordsIn([...PLANS, VAGUE_TIME]);
 

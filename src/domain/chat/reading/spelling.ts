@@ -39,7 +39,9 @@ function isSlip(typed: string, meant: string): boolean {
   const [rest, wanted] = [typed.slice(at), meant.slice(at)];
   const [hit, missed] = [rest.charAt(0), wanted.charAt(0)];
   const isSwapped = rest === `${wanted.charAt(1)}${missed}${wanted.slice(2)}`;
-  if (rest === wanted.slice(1)) return typed.length >= 5;
+  // "Standing" is a word of its own, and no slip for "standings".
+  if (rest === wanted.slice(1))
+    return typed.length >= 5 && !(wanted === "s" && typed.endsWith("ing"));
   if (rest.slice(1) === wanted) {
     const isVariant = rest === "s" || typed.replace("our", "or") === meant;
     return typed.length >= 6 && (hit === typed[at - 1] || isVariant);
@@ -56,14 +58,27 @@ const isJumbled = (typed: string, name: string) =>
   distance(lettersOf(typed), lettersOf(name)) === 1 &&
   distance(typed, name) <= 3;
 
-function respell(typed: string, words: Iterable<string>, { names, places }: Vocabulary): string {
+/** "Strs" and "wrst" have lost vowels, and enough of them to be no word at all. */
+const isClipped = (typed: string, meant: string) =>
+  /^[^aeiou]+$|[^aeiouy]{4}/.test(typed) &&
+  new RegExp(`^${meant.replace(/\W/g, "").replace(/[aeiou]/g, "$&?")}$`).test(typed);
+
+function respell(
+  typed: string,
+  words: Iterable<string>,
+  { known, names, places }: Vocabulary,
+): string {
   const [begun, alsoBegun] = [...places].filter((place) => place.startsWith(typed));
-  if (begun && !alsoBegun) return begun;
+  if (begun && !alsoBegun && typed.length > 3) return begun;
   const fits = (word: string) =>
     names.has(word)
       ? !word.startsWith(typed) && (isSlip(typed, word) || isJumbled(typed, word))
       : isSlip(typed, word);
-  const near = uniq([...names, ...words].filter((word) => word[0] === typed[0] && fits(word)));
+  const beginsAlike = (word: string) => word[0] === typed[0];
+  const near = uniq([
+    ...(typed.length < 4 ? [] : [...names, ...words].filter(beginsAlike).filter(fits)),
+    ...[...known].filter((word) => beginsAlike(word) && isClipped(typed, word)),
+  ]);
   // Forms of one word mean the same, and two names never do.
   const stems = uniq(near.map((word) => (names.has(word) ? word : word.slice(0, 4))));
   return (stems.length === 1 && maxBy(near, (word) => word.length)) || typed;
@@ -94,7 +109,7 @@ export function respelt(text: string, vocabulary: Vocabulary) {
   const words = typed.flatMap((word, at) => {
     if (isSplitName(at - 1)) return [];
     if (isSplitName(at)) return `${word}${typed[at + 1]}`;
-    if (known.has(word) || NO_TYPOS.has(word) || word.length < 4 || /\d/.test(word)) return word;
+    if (known.has(word) || NO_TYPOS.has(word) || word.length < 3 || /\d/.test(word)) return word;
     if (word.endsWith("s") && names.has(word.slice(0, -1))) return word.slice(0, -1);
     const meant = respell(word, commonWordsFor(word, at), vocabulary);
     if (meant !== word) mends.push(meant);

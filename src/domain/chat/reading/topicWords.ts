@@ -1,30 +1,20 @@
 import { GRADES } from "../../scoring";
-import type { Dimension } from "../query";
-import type { SaidState, Tag } from "./meaning";
+import { is, isNot, of, TEMP, type Entry } from "./entry";
 import { WEEKDAYS } from "./periods";
 
-/** Phrases, as phrasesOf reads them, then what they stand for. */
-export type Entry = [phrases: string, ...tags: Tag[]];
-
-const is = (state: SaidState): Tag => ({ state });
-const isNot = (state: SaidState): Tag => ({ state, negated: true });
-const of = (facet: Dimension, ...values: string[]): Tag => ({ facet, values });
-
 const VISIT = "(inspection|audit|visit|walkthrough|walk through|evaluation)(s|)";
-const TEMP = "(temp|temperature)";
 const FAIL = "(fail|fails|failure|failures|violation|violations|finding|findings)";
 const TARGET = "(the |their |its |our |)(target|targets|goal|goals)( time| times|)";
 const RANGE = "(the |their |its |)(safe |)(range|spec|temp|temperature|limit|limits|tolerance)";
-const ACTION = "(corrective |)(action|actions|action item|action items|task|tasks)";
 
 const INSPECTIONS: Entry[] = [
-  [`${VISIT}, (store|site) ${VISIT}, line walk(s|)`, "noun:inspection"],
+  [`${VISIT}, (store|site) ${VISIT}, (line |)walk(s|)`, "noun:inspection"],
   ["inspect(ed|s|ing|), audit(ed|ing), visit(ed|ing), walked", "noun:inspection", "did"],
   [
     `(${VISIT} |)(score|scores|rating|ratings|result|results), scor(ed|ing), rated, (how many |)points`,
     "noun:score",
   ],
-  [`(${VISIT} |letter |)(grade|grades), graded, a grade of`, "noun:grade"],
+  [`(${VISIT} |letter |)(grade|grades), graded, a grade of, letter`, "noun:grade"],
   ["most (common|frequent) grade", "by:grade", "order:most"],
   [
     "(by|per|each) grade, grade (breakdown|distribution|mix), (breakdown|distribution) of grades",
@@ -45,7 +35,7 @@ const INSPECTIONS: Entry[] = [
     "noun:grade",
   ],
   [
-    "fail(ed|ing|), flunk(ed|ing|), bomb(ed|), marked (as |)(a |)(fail|failed), cited, written up, docked, dinged, marked down",
+    "fail(ed|ing|), flunk(ed|ing|), bomb(ed|), marked (as |)(a |)(fail|failed), cited, written up, docked, dinged, marked (down|wrong)",
     is("failed"),
   ],
   [
@@ -53,13 +43,14 @@ const INSPECTIONS: Entry[] = [
     is("failed"),
     "noun:problem",
   ],
-  ["pass(ed|es|ing|), at the right strength", is("passed")],
+  ["pass(ed|es|ing|), at the right strength, (cold|hot) enough", is("passed")],
   ["(fail|failure) rate(s|)", is("failed"), "stat:rate"],
   [
     `critical(s|ly|), crit(s|), (critical|crit) (${FAIL}|issue|issues), (urgent|high priority)`,
     is("critical"),
   ],
   [`(${VISIT} |line |)(item|items|question|questions)`, "noun:item"],
+  ["fail notes", "notes", "noun:item", is("failed"), "ask:what"],
   ["(failed|failing) checklist (item|items)", is("failed"), "noun:item"],
   ["(previous|prior) 1, the 1 before( that| it|)", "lastVisit", "change:any", "refer:records"],
   [
@@ -107,7 +98,7 @@ const INSPECTIONS: Entry[] = [
   ["(guest|customer) (experience|service), guest, hospitality", of("category", "guest")],
   ["speed( of service|) (score|scores|category|section)", of("category", "speed"), "noun:score"],
   ["cleanliness, clean, cleaning, sanitation", of("category", "cleanliness")],
-  ["cleanest", of("category", "cleanliness"), "order:best"],
+  ["cleanest, tidiest", of("category", "cleanliness"), "order:best"],
   ["cleaner", of("category", "cleanliness"), "order:best", "comparative"],
   ["dirtiest, filthiest, least clean", of("category", "cleanliness"), "order:worst"],
   ["dirtier", of("category", "cleanliness"), "order:worst", "comparative"],
@@ -137,9 +128,9 @@ const LOGS: Entry[] = [
   ["checks, check, round(s|), line check(s|)", "noun:check"],
   ["checklist(s|), check list(s|), lists", "noun:checklist"],
   ["(which|what|by|per|each) checklist( type|)", "noun:checklist", "by:checklist", "ask:which"],
-  ["opening(s|)( list| check| checks|), open checklist", of("checklist", "opening")],
+  ["opening(s|)( list| check| checks|), open checklist, openers", of("checklist", "opening")],
   [
-    "closing(s|)( list| check| checks|), close checklist(s|), closeout(s|)",
+    "closing(s|)( list| check| checks|), close checklist(s|), closeout(s|), closers",
     of("checklist", "closing"),
   ],
   [
@@ -147,10 +138,10 @@ const LOGS: Entry[] = [
     "noun:log",
   ],
   [`${TEMP} (log|logs|logging)`, "noun:log", "noun:temperature"],
-  ["log (compliance|on time)", "noun:log", is("compliant")],
+  ["log (compliance|on time), on time log", "noun:log", is("compliant")],
   ["log completion", "noun:log", is("done"), "stat:rate"],
   [
-    "miss(ed|es|ing|), skip(ped|s|ping|), forg(ot|et|ets|etting|otten), (blew|blowing|blown) off",
+    "miss(ed|es|ing|), skip(ped|s|ping|), forg(ot|et|ets|etting|otten), (blew|blow|blowing|blown) off",
     is("missed"),
   ],
   ["late, tardy, after (the |their |its |)(deadline|due date)", is("late")],
@@ -181,7 +172,7 @@ const TIMINGS: Entry[] = [
   ["ticket(s|)", "noun:timing", "served", "ticket"],
   ["served", "served"],
   ["orders", "noun:timing", "served"],
-  ["timed, clocked", "noun:timing", "did"],
+  ["timed, clocked, (we|they) clock", "noun:timing", "did"],
   ["time, times", "noun:time"],
   ["speed(s|), speed of service, sos, service speed, service, pace", "noun:speed"],
   ["(service|wait|waiting) time(s|), wait(s|ed|ing|)", "noun:speed", "noun:time"],
@@ -209,66 +200,24 @@ const TIMINGS: Entry[] = [
     isNot("overTarget"),
   ],
   [
-    "(target|goal)(s|)( time| times|), limit(s|), (safe|allowed|acceptable) range(s|), threshold(s|), supposed to be, (max|maximum|min|minimum)( allowed| safe|)( temp| temperature|) for",
+    "(target|goal)(s|)( time| times|)( set to| set at|), limit(s|), (safe|allowed|acceptable|proper|correct) (temp |temperature |)range(s|), threshold(s|), supposed to (be|stay), (need|needs|have|has) to (be|stay) (at|under|above), (max|maximum|min|minimum)( allowed| safe|)( temp| temperature|) for",
     "noun:target",
+  ],
+  [
+    `(by |)how (far|much|many seconds) (over|under|above|below|off|inside|from) ${TARGET}`,
+    "margin",
+    "ask:how",
+    "stat:duration",
+    "refer:thing",
   ],
   ["breakfast( rush| time|)", of("part", "breakfast")],
   ["morning(s|)", of("part", "breakfast"), "hours"],
-  ["lunch( rush| time| hour| hours|), lunchtime, midday", of("part", "lunch")],
+  ["lunch( rush| time| hour| hours|), lunchtime, midday, noon rush", of("part", "lunch")],
   ["afternoon(s|)", of("part", "afternoon"), "hours"],
   ["dinner( rush| time|), dinnertime, supper", of("part", "dinner")],
   ["evening(s|)", of("part", "dinner"), "hours"],
   ["late night(s|), overnight", of("part", "night")],
   ["night(s|)", of("part", "dinner", "night"), "hours"],
-];
-
-const ACTIONS: Entry[] = [
-  [`${ACTION}, to dos, todo(s|), follow up(s|), followup(s|), fixes, correctives`, "noun:action"],
-  [`(closing|closing out) (their |his |her |its |)${ACTION}`, is("done"), "noun:action"],
-  [
-    "(open|outstanding) ticket(s|), to do list, working on, backlog, workload, plate",
-    is("open"),
-    "noun:action",
-  ],
-  [
-    "open, outstanding, pending, unresolved, remaining, remain(s|), left, sitting( on|), active",
-    is("open"),
-  ],
-  [
-    "overdue, over due, past due, past (the |their |its |)(deadline|due date), (falling |)behind",
-    is("overdue"),
-  ],
-  ["how (late|overdue), how many days (late|overdue)", is("overdue"), "ask:which"],
-  ["done, complet(e|ed|es|ing), finish(ed|es|ing|), (filled|fill|filling) (in|out)", is("done")],
-  ["clos(e|ed|es)( out|), resolv(e|ed|es|ing), wrapped up, cleared, fixed", is("done"), "mended"],
-  [
-    "to (fix|close|resolve) (an |a |)(issue|issues|things|problem|problems|stuff)",
-    is("done"),
-    "noun:action",
-  ],
-  ["completion, closure, resolution, close rate", is("done"), "stat:rate"],
-  ["follow through, accountability", is("done"), "stat:rate", "noun:action"],
-  ["incomplete, unfinished, undone, uncompleted", isNot("done")],
-  ["acknowledg(e|ed|es|ing), ack(ed|), respond(s|ing|) to", is("acknowledged")],
-  ["acknowledg(ement|ment)(s|)", is("acknowledged"), "stat:rate"],
-  ["unacknowledged, unacked, ignor(ed|es|ing), untouched", isNot("acknowledged")],
-  ["verified, signed off", is("verified")],
-  [
-    "unverified, (done|completed|closed) but not( yet|) verified, (awaiting|waiting for|waiting on|pending|need|needs|needing) (my |)(verification|verifying|review|sign off), (waiting |waiting (for|on) me |need |needs |(i|we) (need|have) |for me |)to (be verified|verify|sign off( on|))",
-    isNot("verified"),
-  ],
-  ["reopened, re opened, (sent|kicked) back", is("reopened")],
-  ["rais(e|ed|es), creat(e|ed), opened, new, generated, issued", "raised"],
-  ["(raised|created|opened) (for|against), assigned, given, own(s|), responsible for", "assigned"],
-  ["due, coming due", "due"],
-  ["due by( end of| the end of|)", "due", "dueBy"],
-  [
-    "turnaround( time|), (resolution|completion|close|closing|fix) time(s|), (time|days|hours) to (close|complete|fix|resolve|done|finish|completion|resolution)( out|)",
-    "noun:action",
-    is("done"),
-    "stat:duration",
-  ],
-  ["age, old, how old", "noun:age"],
 ];
 
 const COOKED = of("food", "poultry", "groundMeat", "wholeCuts");
@@ -277,7 +226,7 @@ const FOOD: Entry[] = [
   [`food (${TEMP} |)(check|checks|probe|probes)`, "noun:food"],
   [`food ${TEMP}(s|)`, "noun:food", "noun:temperature"],
   [
-    "food flag(s|ged), flagged food, rejected, food (fail|failed|out of range|out of temp)",
+    "food flag(s|ged), flagged food, reject(ed|), food (fail|failed|out of range|out of temp)",
     "noun:food",
     is("flagged"),
   ],
@@ -288,34 +237,9 @@ const FOOD: Entry[] = [
   ["reheat(s|ed|ing|)", of("food", "reheating")],
   ["(cold |)deliver(y|ies), receiving", of("food", "receiving")],
   [
-    "cooling( batch| batches|), batch(es|), cool down(s|), cooldown(s|)",
+    "cooling( batch| batches| down|), batch(es|), cool down(s|), cooldown(s|)",
     of("food", "cooling"),
     "noun:food",
-  ],
-];
-
-const FOLLOW_THROUGH: Entry[] = [
-  ["(came|come|comes|coming) back, recur(red|), reoccur(red|)", is("cameBack")],
-  ["held( up|), stay(ed|ing|) fixed", isNot("cameBack")],
-  ["(fix |)(hold|held) rate(s|)", isNot("cameBack"), "stat:rate"],
-  [
-    "(record |trust |)signal(s|), pencil whip(ped|ping|), suspicious, fishy, fak(e|ed|ing), falsif(ied|ying), fudg(ed|ing)",
-    "noun:signal",
-  ],
-  [
-    `identical( ${TEMP}|)( reading| readings| values|)`,
-    of("signal", "identicalReadings"),
-    "noun:signal",
-  ],
-  [
-    "(finished |done |completed |)suspiciously (fast|quickly), (finished|done|completed) (too|very) (fast|quickly), rushed",
-    of("signal", "fastWork"),
-    "noun:signal",
-  ],
-  [
-    "(device |)clock(s|) (is |are |was |were |running |)ahead",
-    of("signal", "clockAhead"),
-    "noun:signal",
   ],
 ];
 
@@ -328,13 +252,5 @@ const DAYS: Entry[] = [
   ["weekdays, during the week", of("weekday", "1", "2", "3", "4", "5")],
 ];
 
-/** What questions are about. */
-export const TOPIC_WORDS = [
-  ...INSPECTIONS,
-  ...LOGS,
-  ...TIMINGS,
-  ...ACTIONS,
-  ...FOOD,
-  ...FOLLOW_THROUGH,
-  ...DAYS,
-];
+/** The words for inspections, logs, service times and food. */
+export const TOPIC_WORDS = [...INSPECTIONS, ...LOGS, ...TIMINGS, ...FOOD, ...DAYS];

@@ -23,6 +23,13 @@ const SPELT_OUT = new Map(
     ...{ thru: "through", opn: "open", fro: "for", adn: "and", abt: "about", bout: "about" },
     ...{ tmrw: "tomorrow", tmr: "tomorrow", nite: "night", shud: "should", overdew: "overdue" },
     ...{ stor: "store", scor: "score", whch: "which", mnth: "month", lnch: "lunch" },
+    ...{
+      tonite: "tonight",
+      lw: "last week",
+      tix: "tickets",
+      bfast: "breakfast",
+      excl: "excluding",
+    },
   }),
 );
 
@@ -36,6 +43,9 @@ const REWRITES: [RegExp, string][] = [
   [/\b(how|what|why|who)'d\b/g, "$1 did"],
   [/\b(today|yesterday|(?<=(?:this|last) )(?:week|month|night))s\b/g, "$1"],
   [/'(s|re|ve|m|d|ll)\b|'/g, ""],
+  [/\b2(day|nite|night|morrow)\b/g, "to$1"],
+  [/\bb4\b/g, "before"],
+  [/\bl(\d+)d\b/g, "last $1 days"],
   [/>=|≥/g, " at least "],
   [/<=|≤/g, " at most "],
   [/>/g, " above "],
@@ -66,6 +76,9 @@ export function wordsOf(text: string): string[] {
   const words = rewritten.match(/-?\d+(?:[-/:.]\d+)*(?!\p{L}|\d)|[\p{L}\p{N}]+|[$€£]/gu) ?? [];
   return words.flatMap((word) => (SPELT_OUT.get(word) ?? word).split(" "));
 }
+
+export const holdsWords = (text: string, words: string) =>
+  ` ${wordsOf(text).join(" ")} `.includes(` ${words} `);
 
 /** "fail(s|ed|), miss" is fails, failed, fail and miss. */
 export function phrasesOf(patterns: string): string[] {

@@ -10,17 +10,28 @@ import type { Thread } from "./thread";
 export function referredTo(clues: Clues): Dimension[] {
   const isPlaced = clues.touches("store", "person") || clues.has("ask:who", "chain");
   const isCompared = clues.has("compare", "peers", "rank") && clues.contrasts().length === 0;
-  const isBare = clues.has("ask:why", "ask:when") && !namesTopic(clues.meaning);
+  const isBare = clues.has("ask:why", "ask:when") && !namesTopic(clues.meaning) && !clues.has("us");
   if (clues.has("refer:person") && !clues.touches("person")) return ["person"];
+  // In "which store is worst there?", it is not a store.
+  if (clues.has("there", "refer:thing") && clues.has("by:store"))
+    return ["item", "category", "lane", "part"];
+  if (clues.has("there") && !clues.touches("store")) return ["store"];
   if (isPlaced && !isCompared) return [];
   if (clues.has("refer:thing") || isBare)
     return ["store", "person", "item", "category", "equipment", "lane", "part"];
+  // "Its highest reading" is the equipment's.
+  if (
+    clues.has("refer:place") &&
+    clues.has("noun:reading", "noun:temperature") &&
+    clues.meaning.conditions.length === 0
+  )
+    return ["store", "person", "equipment"];
   const asksToSee = clues.has("refer:records") && !clues.hasAny("by");
   return clues.has("refer:place") || asksToSee ? ["store", "person"] : [];
 }
 
 /** The part of the last answer's focus that the question is about. */
-function pointedAt({ focus, subject, listed }: Thread, clues: Clues) {
+function pointedAt({ focus, subject, listed }: Thread, clues: Clues): Facets {
   // Whoever made a record, or runs a store, is "he" or "she", and never "it" or "there".
   const isBystander = (focus.day && focus.store) || !subject;
   const known: Facets = isBystander && !clues.has("refer:person") ? omit(focus, ["person"]) : focus;
@@ -38,13 +49,16 @@ function pointedAt({ focus, subject, listed }: Thread, clues: Clues) {
     dimensionsOf(facets).length + bounds.length === 0 &&
     marks.every(
       (mark) =>
-        isOf(mark, "stat") || isOf(mark, "refer") || ["ask:which", "past", "also"].includes(mark),
+        isOf(mark, "stat") ||
+        isOf(mark, "refer") ||
+        ["ask:which", "past", "also", "loose"].includes(mark),
     );
   if (asksWithin || asksItsFigure) return omit(known, clues.all("by"));
   const isAcrossStores =
     clues.has("refer:thing") && clues.touches("store") && !clues.has("compare", "peers", "rank");
   const isPlural = clues.has("refer:place", "refer:records");
   const meant: Dimension[] = isAcrossStores ? ["item", "category"] : referredTo(clues);
+  if (clues.has("then")) meant.push("part", "weekday");
   return pick(
     known,
     meant.filter((each) => isPlural || known[each]?.length === 1),
@@ -67,6 +81,10 @@ function widenedBy(clues: Clues, { meaning: { facets, marks }, subject }: Thread
     facets.store?.flat().length === 1
   )
     widened.push("store");
+  if (clues.has("ask:what") && clues.has("order:most", "order:top") && !clues.hasAny("refer"))
+    widened.push("item");
+  if (clues.has("me") && !clues.has("compare", "comparative")) widened.push("person");
+  if (clues.has("car", "ticket")) widened.push("lane");
   if (clues.has("allDay")) widened.push("part");
   if (!clues.has("overall") || widened.length > 0) return widened;
   if (facets.part || facets.weekday || facets.category) return ["part", "weekday", "category"];
@@ -91,9 +109,9 @@ export function carriedOver(thread: Thread, clues: Clues): Meaning {
     !clues.touches("store")
   )
     notFollowed();
-  // After a tie, nothing says which store "why?" or "there" means.
+  // After a tie, nothing says which store "why?" means.
   const isTied =
-    earlier.has("by:store") && earlier.hasAny("order") && !focus.store && !meaning.facets.store;
+    earlier.has("by:store") && earlier.hasAny("order") && !pointed.store && !meaning.facets.store;
   if (isTied && referredTo(clues).includes("store")) notFollowed();
   const isNarrowed =
     dimensionsOf(pointed).length > 0 ||

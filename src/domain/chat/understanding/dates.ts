@@ -65,6 +65,12 @@ export function requireSameLength(clues: Clues, period?: Period): void {
   if (lengths && !lengths.includes(days)) notFollowed();
 }
 
+const aWeekBefore = (period: Period): Period => ({
+  ...period,
+  from: addDays(period.from, -7),
+  to: addDays(period.to, -7),
+});
+
 function periodsAsked(clues: Clues, { today }: Horizon): Period[] {
   const periods = clues.takePart("periods");
   const [first, second] = periods;
@@ -80,8 +86,8 @@ function periodsAsked(clues: Clues, { today }: Horizon): Period[] {
   }
   if (!first) return [];
   if (second)
-    return first.from === second.from && first.to === second.to
-      ? [first, oneBefore(first)]
+    return periods.length === 2 && first.from === second.from && first.to === second.to
+      ? [first, first.recurs === undefined ? oneBefore(first) : aWeekBefore(first)]
       : periods;
   if (first.ends && (compares || moves)) {
     const [from, to] = first.ends;

@@ -1,16 +1,20 @@
+import { pick } from "es-toolkit/object";
 import { isEqual } from "es-toolkit/predicate";
-import { askBack, Declined, notFollowed } from "../declined";
+import { Declined, notFollowed } from "../declined";
 import { dimensionsOf, isDuty, type Dimension, type Subject } from "../query";
 import { emptyMeaning, isOf, type Meaning } from "../reading/meaning";
 import { carriedOver, referredTo } from "./carryOver";
 import { Clues } from "./clues";
-import { joined, namesTopic, over, unshaped, withoutTopic } from "./merging";
+import { adding, joined, namesTopic, over, unshaped, withoutTopic } from "./merging";
 import { requireReferents, withPointersResolved } from "./pointers";
 import { fittingSubject } from "./subjects";
 import type { Thread } from "./thread";
 
 /** Subjects that are two views of the same records. */
 const KIN: Partial<Record<Subject, Subject>> = { items: "inspections", checks: "readings" };
+
+const areKin = (one?: Subject | null, other?: Subject) =>
+  Boolean(one && other && (KIN[one] ?? one) === (KIN[other] ?? other));
 
 /** A target or an age is always that of something else. */
 const hasOwnNoun = (clues: Clues) =>
@@ -43,6 +47,7 @@ function followsOn(clues: Clues, thread: Thread): boolean {
   const isUnplaced =
     !clues.touches("store", "person") && !clues.has("chain") && meaning.periods.length === 0;
   if (clues.has("wereThere", "any") && isUnplaced) return true;
+  if (clues.has("me") && clues.has("assigned")) return false;
   if (namesTopic(meaning)) {
     // "How many are overdue?" and "at the window?" lack a noun of their own.
     if (!hasOwnNoun(clues) && clues.has("stat:count", "stat:rate") && thread.subject) return true;
@@ -67,10 +72,14 @@ function followsOn(clues: Clues, thread: Thread): boolean {
     clues.has("ask:fix", "ask:manager", "ask:staff", "ask:help") ||
     (clues.has("ask:how") && !clues.has("compare")) ||
     (clues.has("ask:why") &&
+      !(clues.has("order:lowest", "order:highest") && thread.subject) &&
       clues.touches("store") &&
       !isEqual(meaning.facets.store, thread.focus.store)) ||
     clues.contrasts().length > 0 ||
-    (clues.has("ask:who") && clues.has("order:best", "order:worst") && !thread.subject) ||
+    (clues.has("ask:who") &&
+      clues.has("order:best", "order:worst") &&
+      !namesTopic(thread.meaning) &&
+      !thread.subject) ||
     (clues.touches("store") && (clues.hasAny("change") || clues.has("rank")) && !isAmongThem) ||
     (clues.hasAny("by") && clues.hasAny("order") && !namesTopic(thread.meaning)) ||
     clues.has("weHave");
@@ -86,19 +95,20 @@ function withNewTopic(
 ) {
   const clues = new Clues(later);
   const next = fittingSubject(clues);
-  const isKin =
-    next && subject ? (KIN[next] ?? next) === (KIN[subject] ?? subject) : clues.has("noun:target");
+  const isKin = next && subject ? areKin(next, subject) : clues.has("noun:target");
   // "Was an action raised?" asks about one record's actions, which no query picks out.
   const isOfOne =
     (focus.day && clues.has("raised", "past")) ||
     ((record || clues.has("assigned")) && clues.has("refer:thing"));
-  if (isOfOne && next === "actions") notFollowed();
-  const kept: Dimension[] = isKin || clues.has("also", "refer:person") ? ["person"] : [];
+  if (isOfOne && next === "actions" && !clues.touches("item", "equipment")) notFollowed();
+  const kept: Dimension[] =
+    (isKin && !clues.has("me")) || clues.has("also", "refer:person") ? ["person"] : [];
+  if (referredTo(clues).includes("equipment")) kept.push("equipment");
   if (clues.has("refer:thing")) kept.push("item", "equipment");
   if (isKin && !clues.has("refer:place"))
     kept.push(
       "equipment",
-      "lane",
+      ...(clues.has("car", "ticket") ? [] : (["lane"] as const)),
       "checklist",
       "food",
       "dish",
@@ -120,7 +130,9 @@ function withNewTopic(
   }
   const merged = over(base, later);
   const undated = { ...merged, periods: later.periods };
-  return clues.has("order:latest") ? [undated] : [merged, undated];
+  const isOfTarget =
+    clues.all("noun").join() === "target" && later.conditions.length === 0 && !clues.has("compare");
+  return clues.has("order:latest") || isOfTarget ? [undated] : [merged, undated];
 }
 
 /** A whole question that names no stores is still about those under discussion. */
@@ -131,33 +143,36 @@ function inSameScope(clues: Clues, thread: Thread, today: string): Meaning[] {
     !clues.has("vague", "comparative");
   const isOfParts =
     clues.hasAny("by") || clues.has("noun:item", "noun:problem", "ask:fix") || clues.says("failed");
+  const isSameRecords = areKin(fittingSubject(clues), thread.subject);
   const isOfAll =
+    // With other records and other dates, nothing is left of the question before.
+    (thread.subject &&
+      fittingSubject(clues) &&
+      !isSameRecords &&
+      meaning.periods.length > 0 &&
+      !clues.has("refer:place")) ||
     clues.touches("store", "person") ||
     clues.has("chain", "us", "weHave", "me", "peers", "rank", "ask:help") ||
     (clues.has("overall") && !thread.meaning.facets.category) ||
     (isOrdered &&
-      (clues.has("ask:who") || !isOfParts) &&
+      (clues.has("ask:who") || (!isOfParts && fittingSubject(clues) !== thread.subject)) &&
       (thread.meaning.facets.store?.length ?? 1) === 1);
   if (thread.awaitsReply || meaning.facets.store || meaning.facets.person) return [meaning];
   const isOfThen =
-    clues.has("past", "comparative") || clues.says("failed") || !clues.hasAny("ask", "stat");
+    clues.has("past", "comparative") ||
+    (isSameRecords && !clues.has("now", "present", "weHave") && thread.subject !== "actions") ||
+    clues.says("failed") ||
+    !clues.hasAny("ask", "stat") ||
+    (isOrdered && !namesTopic(meaning) && !clues.has("ask:fix"));
   // "This month" still holds in the present tense, except for a grade or a temperature.
   const wantsLatest =
-    clues.has("noun:grade", "noun:temperature") && meaning.conditions.length === 0;
+    clues.has("noun:grade", "noun:temperature", "assigned") && meaning.conditions.length === 0;
   const periods = thread.meaning.periods.filter(
-    ({ from, to }) => isOfThen || (!wantsLatest && from < to && to >= today),
+    ({ from, to }) =>
+      isOfThen || (!wantsLatest && !clues.has("ask:fix") && from < to && to >= today),
   );
   if (isOfAll) return withNewTopic({ ...emptyMeaning(), periods }, meaning, thread, false);
 
-  const wasPicked = thread.declined || (thread.subject && thread.listed?.length);
-  const isUnsure = thread.meaning.facets.store
-    ? meaning.periods.length > 0
-    : wasPicked && thread.focus.store && !clues.has("ask:fix");
-  if (isUnsure)
-    askBack("For the same store as before, or for all your stores?", [
-      "The same store",
-      "All stores",
-    ]);
   const marks = thread.meaning.marks.filter((mark) => mark !== "ever");
   const keepsShape = !clues.hasAny("ask", "stat", "by") && marks.includes("compare");
   return withNewTopic({ ...thread.meaning, marks, periods }, meaning, thread, keepsShape);
@@ -207,11 +222,22 @@ function followUpReadings(clues: Clues, thread: Thread, today: string): Meaning[
   // "Which store is fastest?" makes sense by itself after a question about flags.
   if (!namesTopic(meaning))
     return clues.hasAny("order") && clues.has("by:store", "ask:who")
-      ? [sameTopic, { ...meaning, periods: sameTopic.periods }]
+      ? [
+          sameTopic,
+          ...[pick(earlier.facets, ["lane"]), {}].map((lane) =>
+            adding({ ...meaning, periods: sameTopic.periods }, lane),
+          ),
+        ]
       : [sameTopic];
   if (clues.has("refer:records")) return [sameTopic];
   if (fittingSubject(clues) === "items" && thread.subject !== "items") return newTopic;
-  if (hasOwnNoun(clues)) return newTopic;
+  // After its actions, "and is the freezer OK?" is about its readings.
+  const asksAfter =
+    clues.has("ask:how") &&
+    !clues.has("compare") &&
+    thread.subject === "actions" &&
+    fittingSubject(clues) !== "actions";
+  if (hasOwnNoun(clues) || asksAfter) return newTopic;
   const isOfThose = clues.hasAny("stat") && clues.dimensions().length === 0;
   return isOfThose ? [sameTopic] : [sameTopic, ...newTopic];
 }
@@ -235,8 +261,15 @@ export function readingsOf(said: Meaning, thread: Thread | null, today: string):
   const meaning = withPointersResolved(said, thread, today);
   const clues = new Clues(meaning);
   const isWhole =
-    clues.has("by:store", "any") && clues.hasAny("noun", "order", "change") && !clues.has("also");
-  if (thread?.declined && followsOn(clues, thread) && !isWhole)
+    clues.has("by:store", "any") &&
+    clues.hasAny("noun", "order", "change") &&
+    !clues.has("also", "refer:thing", "refer:records");
+  // After "Elm's sales", "its inspections" needs only the store.
+  const needsOnlyStore =
+    thread?.meaning.facets.store &&
+    (clues.hasAny("noun") || clues.has("ask:fix", "ask:manager", "ask:staff", "assigned")) &&
+    !clues.has("also", "refer:records");
+  if (thread?.declined && !needsOnlyStore && followsOn(clues, thread) && !isWhole)
     throw new Declined(
       "I can’t answer that, since it builds on a question that I did not answer. Ask it in full.",
     );

@@ -66,7 +66,10 @@ function groupingOf(measure: Measure, clues: Clues): Dimension | undefined {
   const by = others[0] ?? contrasts[0];
   // "Which items failed at both?" and "the top item of each store" would need two groupings.
   if (said.length === 0 && contrasts.length > 0 && measure.subject !== "items") clues.take("both");
-  const asksForItems = measure.subject === "items" && !measure.facets.item && !clues.hasAny("stat");
+  const isOfItems =
+    measure.subject === "items" ||
+    (measure.subject === "fixes" && clues.has("ask:what", "noun:problem"));
+  const asksForItems = isOfItems && !measure.facets.item && !clues.hasAny("stat");
   if (
     asksForItems &&
     by &&
@@ -111,6 +114,7 @@ function whyForm({ measure, dates }: Asked, clues: Clues): MeasureQuery {
   return {
     ...measure,
     form: "why",
+    hasMoved: clues.hasAny("change") || dates.against !== undefined,
     praises: clues.has("order:best", "change:better") && !clues.has("ask:fix"),
     versus: clues.has("compare") && clues.contrasts().includes("store"),
     against: dates.against ?? dates.previous ?? periodBefore(measure.range),
@@ -129,7 +133,13 @@ function changeForm(
   const way = wayMoved(clues, measure);
   clues.take("compare", "rank");
   if (measure.latestEach) {
-    if (measure.subject !== "inspections" || by || !measure.facets.store || dates.against)
+    if (
+      measure.subject !== "inspections" ||
+      by ||
+      !measure.facets.store ||
+      dates.against ||
+      isTested(measure)
+    )
       notFollowed();
     const latestEach = Math.max(2, measure.latestEach);
     return {
@@ -139,6 +149,7 @@ function changeForm(
       sort: "at",
       first: "highest",
       most: latestEach,
+      explained: clues.take("withFails"),
     };
   }
   if (by && isTime(by) && !dates.against) return { ...measure, form: "groups", by };
@@ -204,6 +215,19 @@ function plainForm({ measure: asked }: Asked, clues: Clues): MeasureQuery {
 /** The shape of the answer: one figure, groups, records, a change or reasons. */
 export function formOf(asked: Asked, clues: Clues, horizon: Horizon): MeasureQuery {
   const { measure, dates } = asked;
+  if (measure.subject === "items" && clues.take("notes")) {
+    const most = clues.take("order:latest") && measure.facets.item ? 1 : undefined;
+    clues.takeAll("stat");
+    return {
+      ...measure,
+      stat: "count",
+      form: "records",
+      sort: "at",
+      first: "highest",
+      most,
+      withNotes: true,
+    };
+  }
   if (clues.take("ask:why", "ask:fix"))
     return asked.having.length > 0 ? notFollowed() : whyForm(asked, clues);
   if (measure.subject === "readings" && clues.has("stat:duration"))

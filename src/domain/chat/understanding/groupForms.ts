@@ -1,3 +1,4 @@
+import { without } from "es-toolkit/array";
 import { omit } from "es-toolkit/object";
 import { LANE_NAMES } from "../../timing";
 import { askBack, notFollowed } from "../declined";
@@ -154,7 +155,8 @@ export function groupsForm(
 export function againstTarget(asked: Asked, by: Dimension, clues: Clues): MeasureQuery | null {
   const { measure, having } = asked;
   const [condition] = measure.conditions;
-  const isPlain = clues.all("stat").length + clues.all("order").length + having.length === 0;
+  const isPlain =
+    without(clues.all("stat"), "mean").length + clues.all("order").length + having.length === 0;
   if (measure.subject !== "timings" || !condition || !isPlain) return null;
   if (
     clues.has("noun:timing", "each", "always", "none", "rank", "compare", "repeat") ||

@@ -47,10 +47,6 @@ export function withImplied(
     if (isProbed && (isJudged || clues.has("noun:problem"))) return [{ state: "flagged" }];
     if ((clues.has("now") || clues.says("done")) && clues.meaning.facets.food?.join() === "cooling")
       return [{ state: "cooling", negated: clues.says("done") }];
-    // Lanes have different targets, so the worst is not the one that takes longest.
-    const comparesLanes = clues.has("by:lane") || clues.contrasts().includes("lane");
-    if (comparesLanes && clues.has("order:best", "order:worst"))
-      return [{ state: "overTarget", negated: true }];
   }
   if (
     subject === "inspections" &&

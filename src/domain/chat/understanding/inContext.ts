@@ -2,8 +2,8 @@ import { without } from "es-toolkit/array";
 import { omit } from "es-toolkit/object";
 import type { ChatSources } from "../chatSources";
 import { notFollowed } from "../declined";
-import { isDuty } from "../query";
-import type { Meaning } from "../reading/meaning";
+import { hasCondition, isDuty } from "../query";
+import { isOf, type Mark, type Meaning } from "../reading/meaning";
 import { Clues } from "./clues";
 import { namesTopic } from "./merging";
 import { fittingSubject } from "./subjects";
@@ -16,6 +16,11 @@ const ITEM_TWINS: Record<string, string> = {
 };
 const CHECKLIST_TWINS: Record<string, string> = { breakfast: "opening", dinner: "closing" };
 
+const BY_TARGET: Partial<Record<Mark, Mark>> = {
+  "order:slowest": "order:worst",
+  "order:fastest": "order:best",
+};
+
 const twinsOf = (named: string[][], twins: Record<string, string>) =>
   named.map(([value = ""]) => [twins[value] ?? notFollowed()]);
 
@@ -23,6 +28,32 @@ const twinsOf = (named: string[][], twins: Record<string, string>) =>
 type Rule = (meaning: Meaning, clues: Clues, sources: ChatSources) => Partial<Meaning> | undefined;
 
 const RULES: Rule[] = [
+  // Whatever is asked of an action by its title, its line says.
+  ({ marks, facets }, clues) => {
+    if (!facets.title) return;
+    if (clues.hasAny("order", "change") || clues.has("ask:why", "raised")) notFollowed();
+    const nouns = marks.filter((mark) => isOf(mark, "noun"));
+    return {
+      marks: [...nouns, "raised"],
+      conditions: [],
+      facets: omit(facets, ["equipment", "item"]),
+    };
+  },
+  // Any manager can verify an action, so it waits on no one person.
+  ({ marks, conditions }, clues) =>
+    hasCondition(conditions, "verified", true) &&
+    clues.has("role:manager") &&
+    !clues.hasAny("order")
+      ? { marks: without(marks, "role:manager", "by:person") }
+      : undefined,
+  // "How far over target?" is answered by the average, which is given beside the target.
+  ({ marks, conditions }, clues) =>
+    clues.has("margin")
+      ? {
+          marks: [...without(marks, "margin", "stat:count", "stat:rate"), "stat:mean"],
+          conditions: conditions.filter(({ state }) => state !== "overTarget"),
+        }
+      : undefined,
   // "Recurring issues" are fails, and fixes that "keep coming back" came back.
   ({ conditions }, clues) => {
     if (!clues.has("repeat") || conditions.length > 0) return;
@@ -47,11 +78,12 @@ const RULES: Rule[] = [
       : undefined;
   },
   // "Is it slower at lunch?" and "all day, or just at lunch?" set lunch beside the rest of the day.
-  ({ marks, facets }, clues) => {
+  ({ marks, facets, periods }, clues) => {
     const time = facets.part ? "part" : facets.weekday && "weekday";
     const hasRival =
       clues.has("compare", "peers", "ask:who", "ask:which", "ask:why") ||
       clues.hasAny("by", "change") ||
+      periods.length > 1 ||
       clues.contrasts().length > 0;
     const isOnlyThen = clues.has("only") && clues.has("ask:whether") && !clues.has("also");
     if (!time || hasRival || !(isOnlyThen || clues.has("comparative", "allDay"))) return;
@@ -82,6 +114,22 @@ const RULES: Rule[] = [
       (clues.has("noun:risk") && facets.category);
     if (!isOfFigure || !clues.has("noun:problem", "noun:risk")) return;
     return { marks: [...without(marks, "noun:problem", "noun:risk"), "order:worst", "vague"] };
+  },
+  // Lanes have different targets and are not timed evenly through the day, so only their shares compare.
+  ({ marks, facets, conditions }, clues) => {
+    const isOfLanes = clues.has("by:lane") || clues.contrasts().includes("lane");
+    const isJudged = isOfLanes
+      ? clues.has("vague", "order:best", "order:worst")
+      : clues.has("by:part") &&
+        !facets.lane &&
+        !clues.has("car", "ticket") &&
+        !clues.hasAny("stat");
+    if (!isJudged || conditions.length > 0 || fittingSubject(clues) !== "timings") return;
+    if (clues.all("order").some((order) => !/best|worst|fastest|slowest/.test(order))) return;
+    return {
+      marks: marks.map((mark) => BY_TARGET[mark] ?? mark).concat("stat:rate"),
+      conditions: [{ state: "overTarget", negated: true }],
+    };
   },
   // "Are the floors clean?" names no category.
   ({ facets }) => facets.item && { facets: omit(facets, ["category"]) },

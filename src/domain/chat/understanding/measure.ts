@@ -80,24 +80,22 @@ function statOf(measure: Measure, clues: Clues): Stat {
     clues.hasAny("by", "change") ||
     clues.has("compare", "rank");
   if (subject === "food" && clues.has("noun:temperature") && isShaped && !isCounted) notFollowed();
-  if (!onlyRecords || isCounted) return "count";
+  const isTheirLatest =
+    subject === "readings" && measure.facets.person && clues.has("order:latest");
+  if (!onlyRecords || isCounted || isTheirLatest) return "count";
   const isJudged =
-    clues.has(
-      "stat:mean",
-      "stat:duration",
-      "ask:how",
-      "ask:why",
-      "ask:fix",
-      "rank",
-      "lastVisit",
-      "change:better",
-      "change:worse",
-      "change:trend",
-    ) ||
+    clues.has("stat:mean", "stat:duration", "ask:how", "ask:why", "ask:fix", "rank", "lastVisit") ||
     clues.hasAny("order") ||
+    (clues.hasAny("change") && !clues.has("did")) ||
     clues.touches("category");
-  const namesOnlyRecords = clues.all("noun").join() === onlyRecords;
-  return namesOnlyRecords && !isJudged && (subject === "inspections" || clues.has("did"))
+  const namesOnlyRecords =
+    clues.all("noun").join() === onlyRecords ||
+    (subject === "readings" && clues.touches("person") && !clues.touches("equipment"));
+  return namesOnlyRecords &&
+    !isJudged &&
+    (subject === "inspections" ||
+      clues.has("did") ||
+      (subject === "readings" && clues.touches("person")))
     ? "count"
     : "mean";
 }
@@ -121,7 +119,9 @@ function meansLatest(measure: Measure, clues: Clues, dates: Dates): boolean {
       (isPlain && isGrade && isStanding)
     );
   }
-  if (subject !== "readings") return false;
+  // A person's last reading is one, of equipment or of food.
+  if (subject !== "readings" || (clues.meaning.facets.person && clues.has("order:latest")))
+    return false;
   // "Is the walk-in in range?", "are the freezers OK?"
   const isOfNow =
     (isTested(measure)
@@ -186,7 +186,9 @@ export function measureOf(
   if (facets.part && clues.has("hours") && subject !== "timings")
     measure.byClock = facets.part.flat().includes("lunch") ? notFollowed() : true;
   if (subject === "signals") measure.signalsIn = signalledRecords(clues);
-  const isOwnWork = subject === "actions" || (clues.has("iDid") && !isDuty(subject));
+  const isOwnWork =
+    (subject === "actions" && measure.frame !== "unverified") ||
+    (clues.has("iDid") && !isDuty(subject));
   clues.take("quoted");
   if (
     clues.has("me") &&
@@ -200,6 +202,7 @@ export function measureOf(
     subject === "actions" && !clues.hasAny("noun") && !clues.touches("person") && said.length < 2;
   if (mayMeanLogs && hasCondition(said, "overdue")) measure.orLogs = "overdue";
   else if (mayMeanLogs && dates.given && asksWhatIsLeft(clues, horizon)) measure.orLogs = "toDo";
+  else if (mayMeanLogs && measure.range.to > horizon.today) measure.orLogs = "ahead";
 
   if (meansLatest(measure, clues, dates)) {
     const isOfVisits =
@@ -225,7 +228,12 @@ export function measureOf(
   // Only some cars and orders are timed, so nothing says how many there were.
   const isTraffic = clues.has("served") && !clues.has("did", "noun:time") && !isTested(measure);
   if (isTraffic && measure.stat === "count") notRecorded();
-  const isAveraged = clues.has("each") && clues.has("by:store", "by:day");
+  const isAveraged = clues.has("each")
+    ? clues.has("by:store", "by:day")
+    : clues.has("by:store") &&
+      clues.says("overTarget") &&
+      !clues.hasAny("order") &&
+      !clues.has("noun:timing");
   if (clues.has("stat:mean") && measure.stat === "count" && !isAveraged) notFollowed();
   // An inspection can fail many items, so their fails do not count inspections.
   if (subject === "items" && clues.has("ofVisits") && !facets.item) notFollowed();

@@ -1,8 +1,8 @@
-import { uniq, uniqBy, uniqWith } from "es-toolkit/array";
+import { union, uniq, uniqBy, uniqWith } from "es-toolkit/array";
 import { omit, pick } from "es-toolkit/object";
 import { isEqual } from "es-toolkit/predicate";
 import { notFollowed } from "../declined";
-import { dimensionsOf, type Dimension } from "../query";
+import { dimensionsOf, type Dimension, type Facets } from "../query";
 import { isOf, type Families, type Mark, type Meaning } from "../reading/meaning";
 import { lastDays, oneBefore, whole } from "../reading/periods";
 import { Clues } from "./clues";
@@ -27,6 +27,7 @@ const SHAPE_FLAGS: Mark[] = [
 const DATE_FLAGS: Mark[] = [
   "ever",
   "now",
+  "lately",
   "lastVisit",
   "yardstick",
   "before",
@@ -34,7 +35,20 @@ const DATE_FLAGS: Mark[] = [
   "always",
 ];
 /** These tie one question to the one before, and say nothing of the next. */
-const PASSING: Mark[] = ["only", "present", "ofVisits", "overall", "allDay"];
+const PASSING: Mark[] = [
+  "only",
+  "present",
+  "ofVisits",
+  "overall",
+  "allDay",
+  "there",
+  "then",
+  "loose",
+  "choice",
+  "notes",
+  "withFails",
+  "perfect",
+];
 
 const among = (mark: Mark, ...families: (keyof Families)[]) =>
   families.some((family) => isOf(mark, family));
@@ -52,11 +66,16 @@ export function over(earlier: Meaning, later: Meaning): Meaning {
     later.marks.some((mark) => isOf(mark, family)),
   );
   const isRedated =
-    later.periods.length > 0 || later.marks.some((mark) => DATE_FLAGS.includes(mark));
+    later.periods.length > 0 ||
+    later.marks.some((mark) => DATE_FLAGS.includes(mark)) ||
+    (later.marks.includes("by:month") && earlier.periods[0]?.unit === "month") ||
+    // "When did they last pass?"
+    (later.marks.includes("order:latest") && later.conditions.length > 0);
   const kept = earlier.marks.filter(
     (mark) =>
       !among(mark, "refer", ...replaced) &&
       !PASSING.includes(mark) &&
+      !(mark === "now" && replaced.includes("change")) &&
       !(mark === "hours" && later.facets.part) &&
       !(mark === "second" && replaced.includes("order")) &&
       !(isRedated && DATE_FLAGS.includes(mark)),
@@ -65,6 +84,12 @@ export function over(earlier: Meaning, later: Meaning): Meaning {
   // "How many of those are critical?" adds a test, where "and late?" changes it.
   const narrows =
     clues.has("refer:records", "only") || (clues.says("critical") && !clues.has("also"));
+  const isNewQuestion =
+    clues.hasAny("ask") &&
+    (namesTopic(later) ||
+      (clues.hasAny("by") && clues.has("order:worst", "order:best", "order:lowest"))) &&
+    !clues.hasAny("change") &&
+    !clues.has("also", "compare", "comparative", "ask:why", "by:week", "by:month");
   const isOfSome = earlier.conditions.some(({ state }) => state !== "open" && state !== "done");
   if (clues.has("refer:records") && clues.has("stat:rate") && isOfSome) notFollowed();
   return {
@@ -77,11 +102,17 @@ export function over(earlier: Meaning, later: Meaning): Meaning {
       : own(later.conditions, earlier.conditions),
     facets: { ...omit(earlier.facets, dimensionsOf(later.except)), ...later.facets },
     except: { ...omit(earlier.except, dimensionsOf(later.facets)), ...later.except },
-    periods: isRedated ? later.periods : earlier.periods,
+    periods: isRedated ? later.periods : earlier.periods.slice(0, isNewQuestion ? 1 : 2),
     bounds: own(later.bounds, earlier.bounds),
     most: later.most ?? earlier.most,
   };
 }
+
+export const adding = (meaning: Meaning, facets: Facets, ...marks: Mark[]): Meaning => ({
+  ...meaning,
+  facets: { ...meaning.facets, ...facets },
+  marks: union(meaning.marks, marks),
+});
 
 export const unshaped = (meaning: Meaning): Meaning => ({
   ...meaning,
@@ -138,7 +169,10 @@ export function joined(earlier: Meaning, later: Meaning, today: string): Meaning
   }
   const [named, another] = later.periods;
   const current =
-    earlier.periods[0] ?? (clues.has("yardstick") && named?.unit && whole(named.unit, today));
+    earlier.periods[0] ??
+    (clues.has("yardstick", "refer:thing") &&
+      named &&
+      (named.unit ? whole(named.unit, today) : clues.has("yardstick") && period));
   const periods = named && !another && current ? [current, named] : later.periods;
   return { ...later, facets, periods };
 }

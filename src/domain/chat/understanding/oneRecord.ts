@@ -1,4 +1,5 @@
 import { without } from "es-toolkit/array";
+import { omit } from "es-toolkit/object";
 import { isEqual } from "es-toolkit/predicate";
 import { notFollowed } from "../declined";
 import type { RecordQuery } from "../query";
@@ -9,11 +10,21 @@ import type { Thread } from "./thread";
 
 /** What the line about one record answers. */
 const TOLD: Mark[] = [
-  ...(["ask:when", "ask:who", "ask:which", "ask:what", "ask:whether"] as const),
+  ...([
+    "ask:when",
+    "ask:who",
+    "ask:which",
+    "ask:what",
+    "ask:whether",
+    "choice",
+    "there",
+    "then",
+    "loose",
+  ] as const),
   ...(["by:store", "by:person", "by:day", "by:piece", "role:inspector"] as const),
   ...(["refer:thing", "refer:record", "past", "did", "also", "mended", "served", "car"] as const),
 ];
-const TOLD_OF_ACTIONS: Mark[] = ["assigned", "due", "raised", "present", "perfect"];
+const TOLD_OF_ACTIONS: Mark[] = ["refer:person", "assigned", "due", "raised", "present", "perfect"];
 
 function isTold(clues: Clues, { subject }: RecordQuery): boolean {
   const { meaning } = clues;
@@ -27,7 +38,10 @@ function isTold(clues: Clues, { subject }: RecordQuery): boolean {
       meaning.conditions.some(({ state }) => state !== "done")) ||
     (clues.has("ask:who") && clues.has("raised"));
   return (
-    isEqual({ ...meaning, marks, conditions: [] }, emptyMeaning()) &&
+    isEqual(
+      { ...meaning, marks, conditions: [], facets: omit(meaning.facets, ["food"]) },
+      emptyMeaning(),
+    ) &&
     clues.hasAny("ask", "by") &&
     fits(subject, clues) &&
     fittingSubject(clues) !== "items" &&
@@ -43,7 +57,7 @@ export function aboutTheRecord(said: Meaning, { record, focus }: Thread): Record
   const goesWithoutSaying =
     said.conditions.length === 0 &&
     (clues.hasAny("noun")
-      ? focus.day && clues.has("past") && !clues.hasAny("by")
+      ? (focus.day ?? clues.has("ask:who", "ask:when")) && clues.has("past") && !clues.hasAny("by")
       : clues.has("ask:when", "ask:who", "by:store"));
   if ((pointsToIt || goesWithoutSaying) && isTold(clues, record))
     return { ...record, conditions: conditionsOf(record.subject, clues) };

@@ -78,7 +78,8 @@ const PROFILES: Record<Subject, Profile> = {
     isMeant: (clues) =>
       clues.has("noun:food") ||
       (clues.touches("food", "dish") &&
-        (clues.has("did") || clues.all("noun").length + clues.meaning.conditions.length > 0)),
+        ((clues.has("did", "ask:how") && !clues.has("weHave")) ||
+          clues.all("noun").length + clues.meaning.conditions.length > 0)),
     nouns: ["food", "check", "temperature", "log", "problem"],
     dimensions: ["food", "dish", "person", "part"],
     states: {
@@ -165,13 +166,14 @@ const PROFILES: Record<Subject, Profile> = {
   actions: {
     isMeant: (clues) =>
       clues.has("noun:action", "due", "assigned") ||
+      clues.touches("title") ||
       clues.says("overdue", "late", "acknowledged", "verified", "reopened") ||
       // "Is Elm Street open?" is not about actions.
       (clues.says("open", "done") && clues.has("noun:item", "noun:problem")) ||
       (clues.says("open") &&
         (clues.touches("person") || clues.has("ask:what", "ask:who", "stat:count"))),
     nouns: ["action", "item", "problem", "age", "time"],
-    dimensions: ["person", "status"],
+    dimensions: ["person", "status", "item", "equipment", "title"],
     states: {
       ...{ open: "not done", done: "done", overdue: "overdue", late: "overdue", onTime: "onTime" },
       ...{

@@ -1,15 +1,19 @@
-import { orderBy, uniq, uniqWith, without } from "es-toolkit/array";
+import { intersection, orderBy, uniq, uniqWith, without } from "es-toolkit/array";
 import { omit } from "es-toolkit/object";
 import { isEqual } from "es-toolkit/predicate";
 import { dimensionsOf, type Facets, type Query, type RecordQuery, type Subject } from "../query";
-import type { Meaning, Period } from "../reading/meaning";
+import { emptyMeaning, holds, type Meaning, type Period } from "../reading/meaning";
 import { whole } from "../reading/periods";
+import type { Token } from "../reading/tokens";
 import { Clues } from "./clues";
+import type { Reading } from "./doubts";
 import { namesTopic } from "./merging";
+import { rivalsOf, type Rivals } from "./rivals";
 
 /** What one question leaves for the next. */
 export interface Thread {
   meaning: Meaning;
+  query?: Query;
   subject?: Subject;
   /** What the answer singled out, which "there", "he" or "why?" would mean. */
   focus: Facets;
@@ -19,6 +23,10 @@ export interface Thread {
   record?: RecordQuery;
   /** The dates that "and last month?" moved away from. */
   otherPeriod?: Period;
+  /** The stores or dates that it may have meant instead. */
+  rivals?: Rivals;
+  /** The reading that was offered in place of an answer. */
+  offered?: Meaning;
   /** The answer was a question back. */
   awaitsReply?: boolean;
   /** There was no answer, so there is nothing to build on. */
@@ -49,7 +57,12 @@ function speltOut(meaning: Meaning, query: Query): Meaning {
   if ("subject" in query && query.subject === "inspections" && query.latestEach)
     marks = [...without(marks, "now"), "lastVisit"];
   const [named, another] = periods;
-  if (query.form === "change" && !namesTopic(meaning) && query.subject === "inspections")
+  if (
+    "subject" in query &&
+    query.subject === "inspections" &&
+    !namesTopic(meaning) &&
+    (query.form === "change" || marks.includes("by:category"))
+  )
     marks.push("noun:score");
   if (named?.ends && !another && "against" in query && query.range.from === named.ends[1].from)
     periods = named.ends;
@@ -60,10 +73,10 @@ function speltOut(meaning: Meaning, query: Query): Meaning {
   return { ...meaning, facets, marks: uniq(marks), periods: orderBy(periods, ["from"], ["desc"]) };
 }
 
-/** What an answered question leaves. `said` is its own words, and `meaning` what they came to. */
+/** What an answered question leaves. */
 export function threadAfter(
   earlier: Thread | null,
-  { said, meaning, query }: { said: Meaning; meaning: Meaning; query: Query },
+  { said, meaning, query }: Reading,
   { focus = {}, listed, record }: Pick<Partial<Thread>, "focus" | "listed" | "record">,
 ): Thread {
   const clues = new Clues(meaning);
@@ -81,11 +94,32 @@ export function threadAfter(
     !namesTopic(said);
   return {
     meaning: speltOut(meaning, query),
+    query,
     subject: "subject" in query ? query.subject : undefined,
     focus: isOfAll ? {} : focus,
     // "And the third one?" is still of the same list.
     listed: said.place === undefined ? ownList : earlier?.listed,
     record,
+    rivals: rivalsOf(said, meaning, earlier),
     otherPeriod: isRedated ? period : undefined,
+  };
+}
+
+/** The stores and dates still under discussion if a question is declined. */
+export function scopeAfter(tokens: readonly Token[], earlier: Thread | null): Meaning {
+  const tags = tokens.flatMap((token) => token.tags ?? []);
+  const named = tags.flatMap((tag) =>
+    holds(tag, "facet") && tag.facet === "store" ? [tag.values] : [],
+  );
+  const periods = tags.flatMap((tag) => (holds(tag, "period") ? tag.period : []));
+  const mayNameAnother = tokens.some((token) => !token.tags);
+  const store = named.length > 0 || mayNameAnother ? named : (earlier?.meaning.facets.store ?? []);
+  const widens =
+    intersection(tags, ["by:store", "chain", "except", "peers"]).length > 0 ||
+    (tags.includes("ask:who") && named.length === 0);
+  return {
+    ...emptyMeaning(),
+    facets: widens || store.length === 0 ? {} : { store },
+    periods: [...periods, ...(earlier?.meaning.periods ?? [])].slice(0, 1),
   };
 }

@@ -133,6 +133,7 @@ function impliedSubject(clues: Clues): Subject | null {
     clues.all("change").some((way) => way !== "any" || clues.has("by:store")) ||
     clues.has("rank", "peers", "stat:mean", "by:week", "by:month", "lastVisit");
   if (!isJudged || (clues.has("vague") && clues.has("ask:whether", "ask:how"))) return null;
+  if (clues.has("noun:safety") && !clues.hasAny("by") && !clues.has("ask:who", "rank")) return null;
   if (clues.has("noun:safety"))
     askBack("Which side of food safety do you mean?", [
       "Readings out of range",
@@ -146,11 +147,14 @@ function impliedSubject(clues: Clues): Subject | null {
 
 function generalQuery(clues: Clues, horizon: Horizon): StoreQuery {
   const safetyOnly = clues.has("noun:safety");
+  // Nearly all of a store's risk is about food safety.
+  if (clues.has("noun:risk") && clues.has("by:store", "ask:who") && clues.take("noun:safety"))
+    return concernQuery(clues, horizon);
   if (!safetyOnly && clues.has("ask:fix", "ask:why", "noun:risk", "noun:problem"))
     return concernQuery(clues, horizon);
   const { facets, marks } = clues.meaning;
   const isOfMoves =
-    asksWhatMoved(clues) &&
+    (asksWhatMoved(clues) || safetyOnly) &&
     clues.take("change:better", "change:worse", "comparative", "order:best", "order:worst");
   const isBareName =
     facets.store && marks.every((mark) => ["ask:which", "also", "now"].includes(mark));
@@ -164,7 +168,9 @@ function generalQuery(clues: Clues, horizon: Horizon): StoreQuery {
   const eachStore =
     clues.has("by:store", "ask:who") ||
     clues.contrasts().length > 0 ||
-    (clues.has("compare") && clues.has("chain"));
+    (clues.has("compare") &&
+      clues.has("chain") &&
+      clues.meaning.periods.flatMap((each) => each.ends ?? each).length < 2);
   const scope = safetyOnly ? scopeOf(clues, horizon) : scopeOf(clues, horizon, "person");
   const { range, against = periodBefore(range) } = datesOf(clues, horizon);
   clues.take("noun:safety", "noun:problem", "noun:risk", "compare", "change:any", "now", "ask:who");

@@ -2,9 +2,12 @@ import { ActivityIndicator, View } from "react-native";
 import type { Asking } from "@/domain/chat/chatCall";
 import type { CoachNote } from "@/domain/coachNote";
 import { NoteText } from "@/features/coach/components/NoteText";
+import { WRITING_PATIENCE } from "@/features/coach/hooks/useNote";
 import { useTask } from "@/hooks/useTask";
+import { useWaitingError } from "@/hooks/useWaitingError";
 import { sendQuestion } from "@/stores/askingCoach";
 import { Hint } from "@/ui/Hint";
+import { LoadNotice } from "@/ui/LoadNotice";
 import { Notice } from "@/ui/Notice";
 import { Text } from "@/ui/Text";
 import { COLOURS } from "@/ui/theme";
@@ -17,6 +20,8 @@ type ExchangeProps = {
 
 function Answer({ asking, note }: ExchangeProps) {
   const { run: retry, busy } = useTask(() => sendQuestion(asking));
+  const overdue = useWaitingError(!note || note.status === "pending", WRITING_PATIENCE);
+  if (overdue) return <LoadNotice error={overdue} />;
   if (note?.status === "failed")
     return (
       <Notice message="Answer unavailable" action={{ label: "Retry", onPress: retry, busy }} />
@@ -33,7 +38,7 @@ function Answer({ asking, note }: ExchangeProps) {
   return (
     <View className="gap-1 rounded-xl bg-gray-100 px-4 py-3">
       <NoteText body={note.body} />
-      {strange ? <Hint>Nothing in them matches {strange}.</Hint> : null}
+      {strange ? <Hint>Not understood: {strange}.</Hint> : null}
     </View>
   );
 }

@@ -11,7 +11,7 @@ import { useMe } from "@/stores/useSessionStore";
 import { useRetry } from "@/ui/retry";
 
 /** By now the server should have written the note, or marked it as failed. */
-const WRITING_PATIENCE = 2 * MINUTE;
+export const WRITING_PATIENCE = 2 * MINUTE;
 
 type NoteFilter = Omit<RecordFilter<"coachNotes">, "collection" | "orgId">;
 
