@@ -5,6 +5,9 @@ const answerTo = (turns) => askSample(...turns.split(" > "));
 
 test.each(
   Object.entries({
+    "where do I need to show up first today": "the earliest of the inspections",
+    "which store tripped up the most on flags":
+      "the number of readings out of range, by store, highest first",
     "flags by county": "a list of the readings out of range",
     "how many cooker flags": "the number of readings out of range",
     "how many flags does the Stoer have": "the number of readings out of range",

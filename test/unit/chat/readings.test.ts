@@ -61,6 +61,7 @@ const WORDINGS = {
   "highest walk-in temp at any store in June": "highest walk-in temp in June",
   "why is Elm behind Riverside": "why is Elm worse than Riverside",
   "this Monday vs last Monday flags": "flags July 13 vs July 6",
+  "kitchen times, this week against last": "kitchen times this week vs last week",
   "flags 2day": "flags today",
   "what do my people keep getting marked down for": "what keeps failing",
   "what did I miss yesterday": "summary for yesterday",
@@ -122,6 +123,11 @@ const FOLLOW_UPS = {
   "did Harbor pass its last inspection > how does that compare with the one before":
     "Harbor's last 2 inspections",
   "which store improved most > and which got worse": "which store got worse",
+  "Elm's walk-in now > is anybody fixing it": "list actions raised for Elm's walk-in",
+  "which stores averaged under 80 in June > how many A grades did we get that month":
+    "how many A grades in June",
+  "why are Harbor's logs on time so low > was it that bad in May":
+    "Harbor's rate of logs on time in May",
   "weakest category > which store is worst there": "which store has the worst speed score",
   "Elm's walk-in now > has anyone done anything about it": "list actions raised for Elm's walk-in",
   "Elm's score in May > has oil failed lately": "did oil fail at Elm",
@@ -193,6 +199,7 @@ test.each([
   "which stores scored lower than Midway in June",
   "is the gap between Elm and Riverside closing",
   "how far is Harbor from Elm",
+  "which store has the best window time > by how much does it beat the worst",
 ])("“%s” is declined, since the nearest figure answers something else", async (turns) => {
   expect((await answerTo(turns)).outcome).toBe("declined");
 });

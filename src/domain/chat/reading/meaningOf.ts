@@ -65,7 +65,12 @@ function requireOwnStores(text: string, { people, askerId, stores }: ChatSources
 /** Everything that the words say. One that means nothing is passed over, and so puts it in doubt. */
 export function meaningOf(tokens: readonly Token[], sources: ChatSources): Meaning {
   requireRecordedThings(tokens, sources);
-  const placed = settledTags(tokens, sources);
+  // Beside an unknown word, "up" is likelier to be part of it than a rise.
+  const hasStrange = tokens.some(({ tags }) => !tags);
+  const placed = settledTags(
+    tokens.filter(({ text }) => !(hasStrange && /^(up|down)$/.test(text))),
+    sources,
+  );
 
   const opener = tokens.find(({ text }) => text !== "so")?.text ?? "";
   const meaning = emptyMeaning();

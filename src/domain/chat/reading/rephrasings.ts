@@ -46,7 +46,10 @@ const REPHRASINGS: [RegExp, string][] = [
   [/^(which .*) (?:is|was) it (?:mostly|mainly)$/, "$1 most"],
   [/^(?:and )?who (?:got|had|scored) it$/, "which store was it"],
   [/^for how long$/, "how long out of range"],
-  [/^(?:did|has) (?:anyone|anybody) (?:fix|fixed) (it|that)(?: yet)?$/, "was $1 fixed"],
+  [
+    /^(?:did|has|is|are) (?:anyone|anybody|someone|they) (?:fix|fixed|fixing) (it|that)(?: yet)?$/,
+    "was $1 fixed",
+  ],
   [/\bthis (morning|afternoon|evening)\b/g, "today $1"],
   [
     /^(?:if )?(?:i|we) (?:(?:only|just|can|could|have|got|time|to|for|visit|get|go|see) )+1 (?:store visit|store|location|visit)(?: \w+day| tomorrow| \w+ week)? (?:so )?(?:which(?: 1| store)?|where|who) /,
@@ -179,7 +182,7 @@ const REPHRASINGS: [RegExp, string][] = [
   [/\b(should|can) (i|we) do to (improve|fix)\b/g, "$1 $2 $3"],
   [/\b(start|beginning) of the (week|month|quarter|year)\b/g, "$1 of this $2"],
   [
-    /\bthis (week|month|quarter) (than|vs|versus|compared to|compared with) last$/,
+    /\bthis (week|month|quarter) (than|vs|versus|against|to|with|and|compared to|compared with) last$/,
     "this $1 $2 last $1",
   ],
   [/\bnext (week|month|quarter)\b/g, "for next $1"],

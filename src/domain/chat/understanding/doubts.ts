@@ -90,10 +90,10 @@ const SIGNS: Sign[] = [
       : added.hasAny("order", "change") && !clues.has("vague", "comparative");
     return isNew && JSON.stringify(query) === JSON.stringify(earlier?.query);
   },
-  // It counts inspections, and nothing in it says inspections.
+  // It counts or picks out inspections, and nothing in it says inspections.
   (_, { meaning, query }) =>
     "subject" in query &&
-    query.stat === "count" &&
+    (query.stat === "count" || meaning.marks.includes("order:earliest")) &&
     query.subject === "inspections" &&
     !namesTopic(meaning) &&
     !isTested(query),

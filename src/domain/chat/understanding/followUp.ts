@@ -194,7 +194,7 @@ function followUpReadings(clues: Clues, thread: Thread, today: string): Meaning[
     clues.has("none") ||
     meaning.bounds.length + meaning.conditions.length > 0;
   const isReordered =
-    (clues.hasAny("order") ||
+    ((clues.hasAny("order") && !(clues.has("vague") && thread.query?.form === "why")) ||
       (clues.has("ask:which") && chooses && thread.meaning.marks.includes("by:store"))) &&
     !clues.hasAny("by") &&
     !clues.has("ask:when", "ask:who", "compare", "change:trend", "noun:reading");

@@ -128,7 +128,9 @@ function changeForm(
   horizon: Horizon,
 ): MeasureQuery {
   const { measure, dates, having } = asked;
-  if (having.length > 0 || standsNow(measure)) notFollowed();
+  // "Does it beat the worst?" compares two of a kind, and not two periods.
+  const isOfRivals = !dates.against && !clues.hasAny("change") && clues.all("order").length > 1;
+  if (having.length > 0 || standsNow(measure) || isOfRivals) notFollowed();
   const isTrend = clues.hasAny("change") && !dates.against;
   const way = wayMoved(clues, measure);
   clues.take("compare", "rank");

@@ -103,7 +103,7 @@ export function over(earlier: Meaning, later: Meaning): Meaning {
     facets: { ...omit(earlier.facets, dimensionsOf(later.except)), ...later.facets },
     except: { ...omit(earlier.except, dimensionsOf(later.facets)), ...later.except },
     periods: isRedated ? later.periods : earlier.periods.slice(0, isNewQuestion ? 1 : 2),
-    bounds: own(later.bounds, earlier.bounds),
+    bounds: later.facets.grade && !narrows ? later.bounds : own(later.bounds, earlier.bounds),
     most: later.most ?? earlier.most,
   };
 }
