@@ -57,9 +57,12 @@ test.each([
   expect((await answerTo(turns)).text).toContain(`\nOr did you mean ${instead}? ${figure}\n`);
 });
 
-test.each(["flags at Elm in June > and Harbor", "flags at Elm > what is the score there"])(
-  "“%s” has one reading",
-  async (turns) => expect((await answerTo(turns)).text).not.toContain("Or did you mean"),
+test.each([
+  "flags at Elm in June > and Harbor",
+  "flags at Elm > what is the score there",
+  "what was the slowest car at Elm",
+])("“%s” has one reading", async (turns) =>
+  expect((await answerTo(turns)).text).not.toContain("Or did you mean"),
 );
 
 test("a second reading is left out where it would read a large chain", async () => {

@@ -65,10 +65,12 @@ export function rivalMeanings(meaning: Meaning, { stores, periods }: Rivals = {}
     : omit(meaning.facets, ["store"]);
   const isUndated =
     meaning.periods.length === 0 && !clues.has("lately", "now", "ever") && !clues.hasAny("change");
+  const isOfScores = clues.has("noun:score", "noun:grade", "noun:inspection");
   // "Has Elm had…" and "the lowest score" may look further back than the usual days.
   const mayBeEver =
     isUndated &&
-    (clues.has("perfect") || (clues.has("past") && clues.hasAny("order") && !clues.hasAny("by")));
+    (clues.has("perfect") ||
+      (clues.has("past") && isOfScores && clues.hasAny("order") && !clues.hasAny("by")));
   // "Did Elm do its checks?" may be about today's.
   const mayBeToday =
     isUndated && clues.has("ask:whether") && clues.says("done") && !clues.has("noun:action");
