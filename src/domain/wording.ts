@@ -1,5 +1,8 @@
+// One for all: a large chain's report words thousands of counts.
+const numberFormat = new Intl.NumberFormat("en-US");
+
 export function grouped(value: number): string {
-  return value.toLocaleString("en-US");
+  return numberFormat.format(value);
 }
 
 /** "1 store", "3 stores". */

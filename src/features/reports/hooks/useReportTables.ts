@@ -19,12 +19,10 @@ export function useReportTables(report: Report, { view, category, sort, first }:
   const names = useReportNames(namesItems(view) ? report : null);
   const trend = trendOf(report, { category });
   const risks = risksOf(report);
-  const ranking = sortedRanking(report, { sort, first });
-  const people = accountabilityOf(report);
   const entriesOf: Record<ReportView, () => Entry[]> = {
-    ranking: () => ranking.map(storeRow),
+    ranking: () => sortedRanking(report, { sort, first }).map(storeRow),
     risk: () => risks.map((risk) => ({ ...risk, id: risk.store.id })),
-    people: () => people.map((person) => personRow(person, names)),
+    people: () => accountabilityOf(report).map((person) => personRow(person, names)),
     items: () => failedItemRows(report).map((item) => itemRow(item, names)),
     fixes: () => storeFixRows(report),
     fixItems: () => subjectFixRows(report, names),
