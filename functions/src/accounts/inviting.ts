@@ -1,4 +1,5 @@
 import { chunk, difference, uniq } from "es-toolkit/array";
+import type { Transaction } from "firebase-admin/firestore";
 import { DAY, HOUR } from "@/domain/calendar";
 import { AppError } from "@/domain/errors";
 import {
@@ -33,6 +34,10 @@ const MAILS_AT_ONCE = 5;
 
 type AdminCall = CallContext & { me: User };
 
+/** An organisation has one invitation for each address. */
+const invitationTo = (orgId: string, email: string) =>
+  records("invitations").doc(derivedId(orgId, email));
+
 /** The mail goes first, so an invitation that is listed was really sent. */
 async function invite(
   { email, role, storeIds }: Pick<Invitation, "email" | "role" | "storeIds">,
@@ -40,7 +45,8 @@ async function invite(
   { me, services, now }: AdminCall,
 ) {
   await spendAllowance(INVITATIONS_PER_ADDRESS, email, now);
-  const id = derivedId(org.id, email);
+  const reference = invitationTo(org.id, email);
+  const { id } = reference;
   const expiresAt = now + INVITATION_LIFE;
   const link = { email, purpose: "invitation", invitationId: id, expiresAt } as const;
   await services.messenger.sendMail(
@@ -54,7 +60,7 @@ async function invite(
       footnote: "If you did not expect it, ignore this email. Do not forward it to anyone.",
     }),
   );
-  await records("invitations").doc(id).set({
+  await reference.set({
     id,
     orgId: org.id,
     email,
@@ -119,6 +125,13 @@ export async function inviteAgain(invitationId: string, call: AdminCall): Promis
   await spendAllowance(INVITATIONS_PER_ORG, org.id, call.now);
   await invite(invitation, org, call);
   return null;
+}
+
+/** It belongs between the caller's reads and writes. */
+export async function withdrawInvitationTo({ orgId, email }: User, transaction: Transaction) {
+  const invitation = await transaction.get(invitationTo(orgId, email));
+  if (invitation.data()?.status === "pending")
+    transaction.update(invitation.ref, { status: "revoked" });
 }
 
 /** Works on a lapsed plan too, as removing access does. */

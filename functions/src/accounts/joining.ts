@@ -3,7 +3,12 @@ import { getAuth } from "firebase-admin/auth";
 import type { Transaction } from "firebase-admin/firestore";
 import { planAt } from "@/domain/entitlement";
 import { AppError } from "@/domain/errors";
-import { isOpen, type Invitation, type InvitationOffer } from "@/domain/invitation";
+import {
+  INVITATION_LIFE,
+  isOpen,
+  type Invitation,
+  type InvitationOffer,
+} from "@/domain/invitation";
 import type { Organisation } from "@/domain/organisation";
 import type { User } from "@/domain/people";
 import { subscriptionsOf } from "../plans/subscriptions";
@@ -25,9 +30,23 @@ const HELD_WITHOUT_STORES = [
   "coachNotes",
 ] as const;
 
+/**
+ * A removal revokes the person's invitation. This finds those that it missed: one whose mail was
+ * still going out, and one that an earlier release left pending.
+ */
+async function predatesRemoval({ orgId, email, expiresAt }: Invitation, transaction?: Transaction) {
+  const invitee = recordsOfOrg("users", orgId).where("email", "==", email).limit(1);
+  const { docs } = await (transaction ? transaction.get(invitee) : invitee.get());
+  const sentAt = expiresAt - INVITATION_LIFE;
+  return docs.some((person) => person.data().disabled && person.updateTime.toMillis() > sentAt);
+}
+
 async function stillOpen(invitation: Invitation, now: number, transaction?: Transaction) {
   const sender = await findInOrg("users", invitation.orgId, invitation.invitedBy, transaction);
-  return isOpen(invitation, sender ?? undefined, now);
+  return (
+    isOpen(invitation, sender ?? undefined, now) &&
+    !(await predatesRemoval(invitation, transaction))
+  );
 }
 
 export async function requireOpen(

@@ -2,6 +2,7 @@ import type { Transaction } from "firebase-admin/firestore";
 import { AppError } from "@/domain/errors";
 import type { User } from "@/domain/people";
 import { writeClaims } from "../accounts/claims";
+import { withdrawInvitationTo } from "../accounts/inviting";
 import { getInOrg, list, records, recordsOfOrg, transact } from "../platform/database";
 
 const isActiveAdmin = ({ role, disabled }: User) => role === "admin" && !disabled;
@@ -27,6 +28,8 @@ export async function changeMember(
     const stepsDown = isActiveAdmin(before) && !isActiveAdmin(after);
     if (stepsDown && (await twoActiveAdmins(orgId, transaction)).length < 2)
       throw new AppError("last-admin");
+    // Accepting an earlier invitation would undo this decision.
+    await withdrawInvitationTo(before, transaction);
     transaction.set(records("users").doc(userId), after);
     return after;
   });
