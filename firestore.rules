@@ -65,9 +65,10 @@ service cloud.firestore {
       return request.time.toMillis() < until || (beganAt < until && withinGrace(until));
     }
 
+    // A store that an earlier release archived has no archivedAt until its next change.
     function takesLogs(store) {
       return !store.archived || stored('organisations', store.orgId).plan != 'starter'
-        || withinGrace(store.history[store.history.size() - 1].from);
+        || withinGrace(store.get('archivedAt', store.history[store.history.size() - 1].from));
     }
 
     // Starter counts only active stores, so an archived one takes logs only while devices catch up.

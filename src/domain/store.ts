@@ -1,3 +1,5 @@
+import { takeRightWhile } from "es-toolkit/array";
+import { omit } from "es-toolkit/object";
 import * as z from "zod/mini";
 import { localDate, localInstant } from "./calendar";
 import { changeSettings, dated } from "./dated";
@@ -19,6 +21,8 @@ export const storeSchema = z.object({
   createdAt: instantField,
   /** Archived by a move to Starter, until an admin chooses which stores to keep. */
   awaitingChoice: z.optional(z.boolean()),
+  /** While archived, since when. It is for the rules, which cannot search the history. */
+  archivedAt: z.optional(instantField),
   ...dated({
     timezone: z.string(),
     archived: z.boolean(),
@@ -39,7 +43,9 @@ export function startOn(date: string, timezone: string, now: number): number {
   return Math.max(now, localInstant(date, "00:00", timezone));
 }
 
-type StoreChange = Partial<Omit<Store, "id" | "orgId" | "codeKey" | "createdAt" | "history">>;
+type StoreChange = Partial<
+  Omit<Store, "id" | "orgId" | "codeKey" | "createdAt" | "archivedAt" | "history">
+>;
 
 /** The store after a change. Its dated settings keep the values that they had. */
 export function changedStore(store: Store, change: StoreChange, now: number): Store {
@@ -50,10 +56,17 @@ export function changedStore(store: Store, change: StoreChange, now: number): St
       : store.startsAt;
   const next = { ...store, startsAt, ...change };
   const { timezone, archived, closedWeekdays, closedDates } = next;
+  const { history } = changeSettings(
+    store.history,
+    { timezone, archived, closedWeekdays, closedDates },
+    now,
+  );
+  const [archiving] = takeRightWhile(history, (settings) => settings.archived);
   return {
-    ...next,
+    ...omit(next, ["archivedAt"]),
     codeKey: storeCodeKey(next.code),
-    ...changeSettings(store.history, { timezone, archived, closedWeekdays, closedDates }, now),
+    history,
+    ...(archiving && { archivedAt: archiving.from }),
   };
 }
 

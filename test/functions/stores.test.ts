@@ -130,8 +130,12 @@ test("two admins' edits merge, unless they change the same thing", async () => {
 });
 
 test("archiving and restoring are dated, and safe to repeat", async () => {
-  for (const call of [archiveStore, archiveStore, restoreStore, restoreStore])
+  const archivedAt = [];
+  for (const call of [archiveStore, archiveStore, restoreStore, restoreStore]) {
     await admin.call(call, { storeId: chain.store.id });
+    archivedAt.push((await stored("stores", chain.store.id)).archivedAt);
+  }
   const { history } = await stored("stores", chain.store.id);
   expect(history.map(({ archived }) => archived)).toEqual([false, true, false]);
+  expect(archivedAt).toEqual([history[1].from, history[1].from, undefined, undefined]);
 });

@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 import { HOUR } from "@/domain/calendar";
 import { canStillSync, SYNC_GRACE } from "@/domain/entitlement";
+import { changedStore } from "@/domain/store";
 import { AUTHORED, creation } from "./support/collections";
 import { author, canGet, canWrite, org, seed, store } from "./support/world";
 
@@ -38,4 +39,22 @@ test.each([
   );
   for (const name of AUTHORED)
     expect(await canWrite(author, ...creation(name)), name).toBe(taken.includes(name));
+});
+
+test.each([
+  ["a new timezone", [{ timezone: "Asia/Tokyo" }], false],
+  ["two edits of its closed days", [{ closedWeekdays: [1] }, { closedWeekdays: [2] }], false],
+  ["being restored", [{ archived: false }], true],
+  ["being restored and archived again", [{ archived: false }, { archived: true }], true],
+])("whether Starter's long archived store takes logs after %s", async (_name, changes, takes) => {
+  const history = [
+    { archived: false, from: 0 },
+    { archived: true, from: Date.now() - SYNC_GRACE - HOUR },
+  ];
+  const changed = changes.reduce((was, change) => changedStore(was, change, Date.now()), {
+    ...{ ...store, code: "0101", startsAt: 0, archived: true, history },
+    ...{ timezone: "UTC", closedWeekdays: [], closedDates: [] },
+  });
+  await seed(["organisations", { ...org, plan: "starter" }], ["stores", changed]);
+  expect(await canWrite(author, ...creation("tempLogs"))).toBe(takes);
 });

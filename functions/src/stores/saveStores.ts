@@ -1,5 +1,4 @@
 import { uniqBy } from "es-toolkit/array";
-import { isEqual } from "es-toolkit/predicate";
 import { AppError } from "@/domain/errors";
 import { changedStore, storeCodeKey, type NewStore } from "@/domain/store";
 import { records, transact } from "../platform/database";
@@ -31,9 +30,8 @@ export function saveStores(orgId: string, { rows, ...forNew }: StoreBatch, now: 
         writeNewStore(transaction, { id, orgId }, { ...forNew, name, code, timezone }, now);
         continue;
       }
-      const next = changedStore(store, { name, timezone }, now);
-      if (isEqual(next, store)) continue;
-      writeStore(transaction, next);
+      if (store.name === name && store.timezone === timezone) continue;
+      writeStore(transaction, changedStore(store, { name, timezone }, now));
       changed += 1;
     }
     return { added, changed, unchanged: known.size - changed };
