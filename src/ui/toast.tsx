@@ -6,12 +6,15 @@ import { Text } from "./Text";
 
 function renderToast({ type, text1 }: ToastConfigParams<unknown>) {
   if (!text1) return null;
+  // Without a frame of known width, a long word would widen the toast past the screen.
   return (
-    <View
-      aria-live="polite"
-      className={`!pointer-events-none mx-4 max-w-md rounded-xl border border-white/40 px-4 py-3 ${type === "error" ? "bg-red-700" : "bg-gray-900"}`}
-    >
-      <Text className="text-center text-sm font-semibold text-white">{text1}</Text>
+    <View className="!pointer-events-none w-full max-w-lg items-center px-4">
+      <View
+        aria-live="polite"
+        className={`max-w-full rounded-xl border border-white/40 px-4 py-3 ${type === "error" ? "bg-red-700" : "bg-gray-900"}`}
+      >
+        <Text className="text-center text-sm font-semibold text-white">{text1}</Text>
+      </View>
     </View>
   );
 }

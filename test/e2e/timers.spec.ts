@@ -3,6 +3,7 @@ import { manualRaise } from "../support/builders";
 import { records } from "../support/chain";
 import { TimersPage } from "./pages/TimersPage";
 import { expect, test } from "./support/fixtures";
+import { flawsOn } from "./support/flaws";
 import { countTaps } from "./support/taps";
 
 const RED = "rgb(185, 28, 28)";
@@ -103,19 +104,27 @@ test("timings attach to the inspection, and a timer outlasts a restart as an est
     .toMatchObject([{ inspectionId }, { inspectionId }]);
 });
 
-test("an action's due time raises a reminder", async ({ phone, chain, page }) => {
+test("an action's due time raises a reminder, which fits a small phone", async ({
+  phone,
+  chain,
+  page,
+}) => {
+  const title = "Fix the Llanfairpwllgwyngyllgogerychwyrndrobwllllantysiliogogogoch sign";
+  await page.setViewportSize({ width: 320, height: 640 });
   // With nothing else due, no other reminder can take this one's place on the screen.
   await records("stores")
     .doc(chain.store.id)
     .update({ startsAt: Date.now() + 72 * HOUR });
   const raise = manualRaise(chain.manager, chain.store, chain.inspector, {
+    title,
     dueAt: Date.now() + 20 * MINUTE,
   });
   await records("actionEvents").doc(raise.id).set(raise);
   await page.clock.install();
   const home = await phone.signInAs(chain.inspector);
-  await expect(home.section("My actions")).toContainText("Fix the gasket");
+  await expect(home.section("My actions")).toContainText(title);
   await expect.poll(() => phone.storedRows("/reminders/")).toHaveLength(1);
 
-  await home.expectToast("Due now: Fix the gasket", () => page.clock.fastForward(20 * MINUTE));
+  await home.expectToast(`Due now: ${title}`, () => page.clock.fastForward(20 * MINUTE));
+  expect.soft(await flawsOn(page)).toEqual([]);
 });
