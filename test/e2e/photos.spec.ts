@@ -1,6 +1,7 @@
 import { range } from "es-toolkit/math";
 import { LIMITS } from "@/domain/limits";
 import { PhotosPage } from "./pages/PhotosPage";
+import { SignInPage } from "./pages/SignInPage";
 import { expect, test } from "./support/fixtures";
 import { SERVICES } from "./support/Phone";
 import { breakMediaStore, picture, storedPictures, withCameraTags } from "./support/pictures";
@@ -12,6 +13,24 @@ async function failOneItem(phone, chain) {
   await phone.holdsShift();
   const run = await (await home.startInspection()).answer("Item 1", "Fail");
   return { home, run, photos: new PhotosPage(run.item("Item 1")) };
+}
+
+/** Wherever the app speaks of unsent work, it owns up to the draft's 19 photos. */
+async function showsHeldPhotos(phone, home, { email }) {
+  await home.tap("1 to finish");
+  await expect(phone.text("19 photos are only on this device until you submit")).toBeVisible();
+  await expect(phone.text("Everything else is sent")).toBeVisible();
+  await phone.tap("Back");
+  await home.tap("Settings");
+  await expect(phone.text("19 photos in unfinished work")).toBeVisible();
+  await phone.tap("Request data deletion");
+  await expect(phone.text("1 unfinished inspection, 19 unsent photos.")).toBeVisible();
+  await phone.tap("Back");
+  await phone.tap("Sign out");
+  await expect(phone.text("unfinished work has 19 photos only on this device")).toBeVisible();
+  await phone.confirm("Sign out");
+  await new SignInPage(phone.page).signIn(email);
+  await expect(home.button("1 to finish")).toBeVisible();
 }
 
 const failedItems = (screen) => new PhotosPage(screen.section("Result"));
@@ -107,9 +126,11 @@ test(
 
     await run.tap("Back");
     await home.allSent();
+    await showsHeldPhotos(phone, home, chain.inspector);
     await home.tap("Discard the draft for Elm Street");
     await expect(page.getByRole("dialog")).toContainText("1 answer and 19 photos");
     await home.confirm("Discard");
+    await expect(home.button("1 to finish")).toBeHidden();
     await expect.poll(() => phone.storedRows("/photos/")).toEqual([]);
     await expect.poll(() => storedPictures(page, "")).toEqual([]);
     expect(await chain.all("photos")).toEqual([]);

@@ -86,6 +86,19 @@ test("a photo picked after the app was killed lands on its item, and with no Med
   expect(kept()).toEqual([]);
 });
 
+test("a draft's unqueued answers and held photos never read as sent", async () => {
+  await failFirstItem();
+  await pick("picture of a sink");
+  await tap("Pass", { role: "radio", inside: item("Item 1") });
+  act(() => router.navigate("/sync"));
+  await settle();
+  expectShown("Everything else is sent", /^1 answer and 1 photo are only on this device/);
+
+  await settle(5000);
+  expect(sent.map(({ collection }) => collection)).toEqual(["inspections"]);
+  expectShown("Everything else is sent", /^1 photo is only on this device until you submit/);
+});
+
 test("Retry uploads a failed photo, and its file is freed once the server has the key", async () => {
   const mediaStore = localMediaStore();
   jest.spyOn(mediaStore, "put").mockRejectedValueOnce(new Error("The store is down"));

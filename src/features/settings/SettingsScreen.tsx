@@ -4,7 +4,9 @@ import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import { ROLE_NAMES } from "@/domain/people";
 import { grouped } from "@/domain/wording";
 import { DeviceOnlyNotice } from "@/features/sync/components/DeviceOnlyNotice";
+import { useUnfinishedWork } from "@/features/sync/hooks/useUnfinishedWork";
 import { useUnsentCounts } from "@/features/sync/hooks/useUnsentCounts";
+import { unfinishedText } from "@/features/sync/unfinishedText";
 import { useOrganisation } from "@/stores/chain";
 import { useMe } from "@/stores/useSessionStore";
 import { Button } from "@/ui/Button";
@@ -21,7 +23,12 @@ export function SettingsScreen() {
   const me = useMe();
   const org = useOrganisation();
   const { waiting, failed } = useUnsentCounts();
-  const unsent = [failed && `${grouped(failed)} failed`, waiting && `${grouped(waiting)} waiting`];
+  const unfinished = unfinishedText(useUnfinishedWork());
+  const unsent = [
+    failed && `${grouped(failed)} failed`,
+    waiting && `${grouped(waiting)} waiting`,
+    unfinished && `${unfinished} in unfinished work`,
+  ];
   return (
     <PushedScreen title="Settings">
       <ListCard

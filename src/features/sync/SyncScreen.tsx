@@ -13,13 +13,25 @@ import { PushedScreen } from "@/ui/PushedScreen";
 import { DeviceOnlyNotice } from "./components/DeviceOnlyNotice";
 import { OthersUnsentNotice } from "./components/OthersUnsentNotice";
 import { SendingProgress } from "./components/SendingProgress";
+import { UnfinishedCard } from "./components/UnfinishedCard";
 import { UnsentCard } from "./components/UnsentCard";
+import { useUnfinishedWork } from "./hooks/useUnfinishedWork";
 import { useUnsentWork } from "./hooks/useUnsentCounts";
+
+const ALL_SENT = {
+  title: "Everything is sent",
+  message: "The server has all the work that you saved here.",
+};
+const REST_SENT = {
+  title: "Everything else is sent",
+  message: "The server has the rest of the work that you saved here.",
+};
 
 export function SyncScreen() {
   const me = useMe();
   const online = useOnline();
   const { failed, waiting, unreadable } = useUnsentWork();
+  const unfinished = useUnfinishedWork();
   const items = [...failed, ...waiting];
   const retryAll = useTask(() => retryUnsent(failed.map(({ id }) => id)));
   return (
@@ -55,15 +67,14 @@ export function SyncScreen() {
             )}
             <DeviceOnlyNotice />
             <OthersUnsentNotice userId={me.id} />
+            {unfinished.map((item) => (
+              <UnfinishedCard key={item.id} item={item} />
+            ))}
           </View>
         }
         ListEmptyComponent={
           unreadable > 0 ? null : (
-            <EmptyState
-              icon={CloudCheck}
-              title="Everything is sent"
-              message="The server has all the work that you saved here."
-            />
+            <EmptyState icon={CloudCheck} {...(unfinished.length > 0 ? REST_SENT : ALL_SENT)} />
           )
         }
       />

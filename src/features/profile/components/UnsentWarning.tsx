@@ -1,5 +1,7 @@
+import { sumBy } from "es-toolkit/math";
 import { router } from "expo-router";
 import { counted } from "@/domain/wording";
+import { useUnfinishedWork } from "@/features/sync/hooks/useUnfinishedWork";
 import { useUnsentCounts } from "@/features/sync/hooks/useUnsentCounts";
 import { useDraftsStore } from "@/stores/useDraftsStore";
 import { Notice } from "@/ui/Notice";
@@ -8,9 +10,11 @@ import { Notice } from "@/ui/Notice";
 export function useUnsentWarning(): string | null {
   const { waiting, failed, deviceOnly } = useUnsentCounts();
   const drafts = useDraftsStore((state) => Object.keys(state.drafts).length);
+  const unfinished = useUnfinishedWork();
   const losses = Object.entries({
     "unsent item": waiting + failed,
     "unfinished inspection": drafts,
+    "unsent photo": sumBy(unfinished, ({ photos }) => photos),
     "full-size photo": deviceOnly,
   }).flatMap(([kind, count]) => (count > 0 ? counted(count, kind) : []));
   if (losses.length === 0) return null;

@@ -1,8 +1,10 @@
 import LogOut from "lucide-react-native/icons/log-out";
 import { counted } from "@/domain/wording";
+import { unfinishedText } from "@/features/sync/unfinishedText";
 import { useTask } from "@/hooks/useTask";
 import { queueDrafts } from "@/stores/draftSync";
 import { signOut } from "@/stores/session";
+import { unfinishedWork } from "@/stores/unfinishedWork";
 import { unsentWork } from "@/stores/unsentWork";
 import { useOnline } from "@/stores/useDeviceStore";
 import { useDraftsStore } from "@/stores/useDraftsStore";
@@ -15,11 +17,14 @@ export function SignOutButton() {
     await queueDrafts();
     const { waiting, failed, unreadable } = unsentWork();
     const unsent = waiting.length + failed.length + unreadable;
+    const unfinished = unfinishedText(unfinishedWork());
     const losing = Object.values(useDraftsStore.getState().unstored).includes("failed");
     const warnings = [
       losing && "This device could not store your latest answers, and signing out may lose them.",
       unsent > 0 &&
         `Your unsent work (${counted(unsent, "item")}) stays on this device, and is sent when you sign in here again.`,
+      unfinished &&
+        `Your unfinished work has ${unfinished} only on this device. Sign in here again to finish and send it.`,
       !online && "You are offline, and signing in needs a connection.",
     ].filter(Boolean);
     const sure =

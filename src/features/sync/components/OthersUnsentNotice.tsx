@@ -21,7 +21,7 @@ export function OthersUnsentNotice({ userId }: OthersUnsentNoticeProps) {
   return (
     <Notice
       tone="warn"
-      message="Someone has unsent work on this device. It is sent when they sign in here again."
+      message="Someone has unsent work on this device. They need to sign in here to send it."
     />
   );
 }
