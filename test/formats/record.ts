@@ -1,6 +1,11 @@
+import { randomUUID } from "node:crypto";
 import { getFirestore } from "firebase-admin/firestore";
+import type { StoreMove } from "@/domain/organisation";
 import { leaveMark } from "../../functions/src/alerts/marks";
+import { transact } from "../../functions/src/platform/database";
 import { markMonths } from "../../functions/src/reports/rebuildRollups";
+import { createStore } from "../../functions/src/stores/createStore";
+import { writeStanding } from "../../functions/src/stores/storeStanding";
 import { FoodPage } from "../e2e/pages/FoodPage";
 import { PhotosPage } from "../e2e/pages/PhotosPage";
 import { TimersPage } from "../e2e/pages/TimersPage";
@@ -9,7 +14,10 @@ import { SERVICES } from "../e2e/support/Phone";
 import { picture } from "../e2e/support/pictures";
 import { chainSince, storeTime } from "../e2e/support/storeTime";
 import { freshEmail, records } from "../support/chain";
+import { clientFor } from "../support/client";
+import { runWeekly } from "../support/coach";
 import { rebuildRollupsOf } from "../support/rollups";
+import { ask, CONVERSATION } from "./conversation";
 import { copyDevice } from "./deviceCopy";
 import { saveFixture } from "./fixtures";
 import { copyServer } from "./serverCopy";
@@ -18,6 +26,7 @@ import { copyServer } from "./serverCopy";
 
 const PAID_UNTIL = Date.UTC(2100, 0, 1);
 const DAY_END = storeTime("2025-06-02 23:00");
+const NEXT_MONDAY = storeTime("2025-06-09 06:00");
 
 const holds = (phone, part, words) =>
   expect.poll(async () => String(await phone.storedRows(part))).toContain(words);
@@ -79,6 +88,34 @@ async function leaveUnfinished(phone, home) {
   await Promise.all([phone.page.waitForEvent("filechooser"), run.tap("From library")]);
 }
 
+/** A move to Starter that was cut short. The server leaves one only with hundreds of stores. */
+async function leaveStoresMoving(chain) {
+  const [moved] = await Promise.all(
+    ["Harbor Road", "Lakeview"].map((name, index) =>
+      createStore(
+        chain.orgId,
+        {
+          requestId: randomUUID(),
+          name,
+          code: `020${index}`,
+          timezone: chain.store.timezone,
+          presets: [],
+        },
+        NEXT_MONDAY,
+      ),
+    ),
+  );
+  const now = Date.now();
+  await transact(async (transaction) => writeStanding(transaction, [moved], "awaitingChoice", now));
+  const storeMove: StoreMove = {
+    to: "awaitingChoice",
+    keptIds: [chain.store.id],
+    grant: { plan: "starter", at: now, until: PAID_UNTIL },
+    beganAt: now,
+  };
+  await chain.changeOrg({ storeMove });
+}
+
 test("record a new version of the fixtures", async ({ phone, page }) => {
   const chain = await chainSince("2025-06-02 06:00", { presets: ["cooler"] });
   const { orgId, admin, manager, store } = chain;
@@ -122,7 +159,13 @@ test("record a new version of the fixtures", async ({ phone, page }) => {
     await leaveUnfinished(phone, home);
   });
 
+  expect(await runWeekly(chain, NEXT_MONDAY)).toHaveLength(2);
+  const client = await clientFor(admin);
+  for (const { question, answer } of CONVERSATION)
+    expect((await ask(client, question)).body).toContain(answer);
+
   await rebuildRollupsOf(orgId, undefined, DAY_END);
+  await leaveStoresMoving(chain);
   await markMonths([store], DAY_END);
   const [flag] = await chain.all("actions");
   await leaveMark(manager.id, { orgId, kind: "flag", refId: flag.id, dueAt: DAY_END }, DAY_END);

@@ -1,9 +1,11 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { difference, partition } from "es-toolkit/array";
 import { describe, expect, test, vi } from "vitest";
+import { coachNoteSchema } from "@/domain/coachNote";
 import { foldFoodLog } from "@/domain/food/foodFold";
 import { buildReport } from "@/domain/reports/report";
 import { FORMAT, SHELVES } from "@/lib/deviceStorage";
+import { CONVERSATION } from "../formats/conversation";
 import { loadFixtures } from "../formats/fixtures";
 import { SCHEMAS } from "../formats/schemas";
 
@@ -37,7 +39,7 @@ describe.each(fixtures)("version $version", ({ documents, all }) => {
 });
 
 describe("the newest version", () => {
-  const { documents, rows, onShelf } = fixtures.at(-1);
+  const { documents, rows, all, onShelf } = fixtures.at(-1);
   const rules = readFileSync("firestore.rules", "utf8")
     .split(/(?=match \/\w+\/\{id\})/)
     .slice(1);
@@ -58,6 +60,21 @@ describe("the newest version", () => {
     expect(new Set(documents.map(({ collection }) => collection))).toEqual(
       new Set([...rules.map(nameOf), ...serverCollections()]),
     );
+  });
+
+  test("has a finished coach note of every kind", () => {
+    const finished = all("coachNotes").filter(({ status }) => status === "ready");
+    expect(new Set(finished.map(({ kind }) => kind))).toEqual(
+      new Set(coachNoteSchema.shape.kind.options),
+    );
+  });
+
+  test("has a thread for each question, and a store move under way", () => {
+    const threaded = all("coachNotes").filter(({ thread }) => thread);
+    expect(new Set(threaded.map(({ asking }) => asking.question))).toEqual(
+      new Set(CONVERSATION.map(({ question }) => question)),
+    );
+    expect(all("organisations")[0].storeMove).toMatchObject({ grant: { plan: "starter" } });
   });
 
   test("has a row on every shelf, in the format that the app writes", () => {
