@@ -33,21 +33,32 @@ export function withAnswer(draft: Draft, itemId: string, change: DraftAnswer, at
   };
 }
 
+function omitFields(
+  answers: DraftAnswers,
+  goes: (itemId: string, field: keyof DraftAnswer) => boolean,
+): DraftAnswers {
+  const left = mapValues(answers, (fields, itemId) =>
+    omitBy(fields, (_value, field) => goes(itemId, field)),
+  );
+  return pickBy(left, (fields) => Object.keys(fields).length > 0) as DraftAnswers;
+}
+
 /** Clears what the server confirmed, unless it was changed again meanwhile. */
 export function withConfirmed(draft: Draft, confirmed: DraftAnswers): Draft {
-  const left = mapValues(draft.unsent, (fields, itemId) =>
-    omitBy(fields, (value, field) => confirmed[itemId]?.[field] === value),
-  );
+  const { unsent } = draft;
   return {
     ...draft,
-    unsent: pickBy(left, (fields) => Object.keys(fields).length > 0) as DraftAnswers,
+    unsent: omitFields(unsent, (id, field) => confirmed[id]?.[field] === unsent[id]?.[field]),
   };
 }
 
 /** Takes in the server's copy, which another of the author's devices may have changed. */
 export function withServerCopy(local: Draft | undefined, copy: Inspection): Draft {
   const { id, orgId, storeId, inspectorId, templateVersionId, startedAt, date, deviceAt } = copy;
-  const unsent = local?.unsent ?? {};
+  const theirs = copy.draft ?? {};
+  // A draft that one device discarded and another went on with comes back with only the changes.
+  const lacking = omitFields(local?.answers ?? {}, (item, field) => field in (theirs[item] ?? {}));
+  const unsent = mergeAnswers(lacking, local?.unsent ?? {});
   const merged = {
     id,
     orgId,
@@ -56,7 +67,7 @@ export function withServerCopy(local: Draft | undefined, copy: Inspection): Draf
     templateVersionId,
     startedAt,
     date,
-    answers: mergeAnswers(mergeAnswers(local?.answers ?? {}, copy.draft ?? {}), unsent),
+    answers: mergeAnswers(theirs, unsent),
     unsent,
     editedAt: Math.max(local?.editedAt ?? 0, deviceAt),
     mergedAt: deviceAt,

@@ -1,20 +1,22 @@
 import { debounce } from "es-toolkit/function";
+import { isEqual } from "es-toolkit/predicate";
 import { draftWrite, withConfirmed, withServerCopy, type Draft } from "@/domain/draft";
 import type { Inspection } from "@/domain/inspection";
 import { canSeeStore, type User } from "@/domain/people";
-import type { OutboxUnit } from "@/services/outbox/outboxUnit";
+import { submittedElsewhere, type OutboxUnit } from "@/services/outbox/outboxUnit";
 import { visibleTo, type RecordQuery } from "@/services/recordQuery";
-import { watchRecords } from "@/services/recordReads";
+import { readRecords, watchRecords } from "@/services/recordReads";
 import { withOwn } from "./ownRecords";
 import type { ShiftPart } from "./shiftPart";
 import { draftById, dropDraft, showDraft, storeDraft, useDraftsStore } from "./useDraftsStore";
 import { useEchoStore } from "./useEchoStore";
-import { onDeparture, saveWork, useOutboxStore } from "./useOutboxStore";
+import { onDeparture, saveWork, unitOf, useOutboxStore } from "./useOutboxStore";
 import { keepOnlyTemplates, needTemplate } from "./useTemplatesStore";
 
 const QUIET_BEFORE_SYNC = 3000;
 const MOST_DRAFTS = 100;
 
+let followed: RecordQuery<"inspections"> | null = null;
 let serverCopies: Inspection[] = [];
 
 const localDrafts = () => Object.values(useDraftsStore.getState().drafts);
@@ -32,6 +34,13 @@ function isFinished(id: string): boolean {
   );
 }
 
+/** All of it, and long enough ago that the listener knows. */
+function wasOnServer(draft: Draft): boolean {
+  if (hasUnsent(draft) || Object.keys(draft.answers).length === 0) return false;
+  const { echoes } = useEchoStore.getState();
+  return draft.mergedAt !== null || !echoes.some(({ record }) => record.id === draft.id);
+}
+
 async function replaceDraft(draft: Draft) {
   if (draft === draftById(draft.id)) return;
   showDraft(draft);
@@ -43,7 +52,7 @@ export async function queueDrafts(): Promise<void> {
   await Promise.allSettled(
     localDrafts().map(async (draft) => {
       if (isFinished(draft.id)) return dropDraft(draft.id);
-      if (!hasUnsent(draft)) return;
+      if (!hasUnsent(draft) || submittedElsewhere(unitOf(draft.id))) return;
       await saveWork({
         id: draft.id,
         label: "Inspection draft",
@@ -61,35 +70,40 @@ async function afterDeparture({ writes: [write] }: OutboxUnit, how: "delivered" 
   if (!draft || write.collection !== "inspections") return;
   const confirmed = how === "delivered" && !write.remove && write.record.draft;
   if (!confirmed) return dropDraft(draft.id);
-  const settled = withConfirmed(draft, confirmed);
-  // Another device's later change may have arrived while these fields, still unsent, hid it.
-  const later = serverCopies.find(
-    ({ id, deviceAt }) => id === draft.id && deviceAt > write.record.deviceAt,
-  );
-  await replaceDraft(later ? withServerCopy({ ...settled, mergedAt: null }, later) : settled);
+  await replaceDraft(withConfirmed(draft, confirmed));
+  // Another device's change was hidden while these fields were unsent. Only the server knows
+  // whether it landed before this one or after.
+  if (serverCopies.some(({ id, deviceAt }) => id === draft.id && deviceAt > write.record.deviceAt))
+    readAgain(draft.id).catch(() => {});
+}
+
+async function readAgain(id: string) {
+  const query = followed;
+  const copy = query && (await readRecords(query)).find((each) => each.id === id);
+  if (copy && followed === query) await takeServerCopy(copy);
+}
+
+async function takeServerCopy(copy: Inspection) {
+  if (isFinished(copy.id)) return;
+  needTemplate(copy.orgId, copy.templateVersionId);
+  const local = draftById(copy.id);
+  const merged = withServerCopy(local, copy);
+  if (local && !isEqual(merged.unsent, local.unsent)) queueDraftsSoon();
+  await replaceDraft(merged);
 }
 
 function takeServerCopies(copies: Inspection[], me: User) {
   serverCopies = copies;
-  const merges = copies
-    .filter((copy) => !isFinished(copy.id))
-    .map((copy) => {
-      needTemplate(copy.orgId, copy.templateVersionId);
-      return replaceDraft(withServerCopy(draftById(copy.id), copy));
-    });
+  const merges = copies.map(takeServerCopy);
   // A draft that was on the server and is gone was finished on another device, unless its store
   // has only gone out of sight.
   const drops = localDrafts()
     .filter((draft) => canSeeStore(me, draft.storeId))
-    .filter(
-      (draft) =>
-        draft.mergedAt !== null && !hasUnsent(draft) && !copies.some(({ id }) => id === draft.id),
-    )
+    .filter((draft) => wasOnServer(draft) && !copies.some(({ id }) => id === draft.id))
     .map((draft) => dropDraft(draft.id));
   void Promise.allSettled([...merges, ...drops]);
 }
 
-let followed = "";
 let stopWatching = () => {};
 let stopListening = () => {};
 
@@ -109,8 +123,8 @@ export const draftSyncPart: ShiftPart = {
       ],
       limit: MOST_DRAFTS,
     };
-    if (followed === JSON.stringify(query)) return;
-    followed = JSON.stringify(query);
+    if (isEqual(followed, query)) return;
+    followed = query;
     void queueDrafts();
     if (org) {
       const inUse = [org, ...localDrafts(), ...withOwn("inspections", [])];
@@ -123,7 +137,7 @@ export const draftSyncPart: ShiftPart = {
     queueDraftsSoon.cancel();
     stopWatching();
     stopListening();
-    followed = "";
+    followed = null;
     serverCopies = [];
   },
 };

@@ -1,12 +1,16 @@
 import { uniqBy } from "es-toolkit/array";
 import { DAY } from "@/domain/calendar";
 import type { LocalPhoto } from "@/domain/localPhoto";
-import type { OutboxUnit, RecordWrite } from "@/services/outbox/outboxUnit";
+import {
+  submittedElsewhere,
+  type OutboxUnit,
+  type RecordWrite,
+} from "@/services/outbox/outboxUnit";
 import type { Album } from "@/services/photos/openAlbum";
 import { readRecords } from "@/services/recordReads";
 import { draftById } from "./useDraftsStore";
 import { useEchoStore } from "./useEchoStore";
-import { useOutboxStore } from "./useOutboxStore";
+import { unitOf } from "./useOutboxStore";
 import { myPhotos } from "./usePhotosStore";
 
 // Saving a draft or a form is one write, to the outbox. Its photos follow from what the outbox
@@ -19,7 +23,6 @@ function fateAfter({ collection, record, remove }: RecordWrite): Fate {
   return collection === "inspections" && record.status === "draft" ? "open" : "saved";
 }
 
-const unitOf = (workId: string) => useOutboxStore.getState().units.find(({ id }) => id === workId);
 const photosOf = (album: Album, workId: string) =>
   album.list().filter((photo) => photo.workId === workId);
 
@@ -55,18 +58,15 @@ export async function settleHeldPhotos(album: Album): Promise<void> {
   }
 }
 
-/** Its inspection was submitted from another device, where these photos still belong. */
-const leavesPhotos = (unit?: OutboxUnit) => unit?.failure === "already-submitted";
-
-/** How many photos go if this draft or refused work is discarded. */
+/** How many photos go if this work is discarded. Those of a submitted inspection are still sent. */
 export function countPhotosLostWith(workId: string): number {
-  return leavesPhotos(unitOf(workId)) ? 0 : photosOf(myPhotos().album, workId).length;
+  return submittedElsewhere(unitOf(workId)) ? 0 : photosOf(myPhotos().album, workId).length;
 }
 
 /** Runs before the unit leaves the outbox, and so before the device forgets that it was saved. */
 export function settlePhotosOf(album: Album, unit: OutboxUnit, how: "delivered" | "discarded") {
   if (how === "delivered") return settle(album, unit.id, fateAfter(unit.writes[0]));
-  return settle(album, unit.id, leavesPhotos(unit) ? "saved" : "discarded");
+  return settle(album, unit.id, submittedElsewhere(unit) ? "saved" : "discarded");
 }
 
 /** Asks the server about drafts that left this device, since another may have submitted them. */

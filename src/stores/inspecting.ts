@@ -5,11 +5,12 @@ import type { Store } from "@/domain/store";
 import type { TemplateVersion } from "@/domain/template";
 import { counted } from "@/domain/wording";
 import { afterPaint } from "@/lib/afterPaint";
+import { submittedElsewhere } from "@/services/outbox/outboxUnit";
 import { queueDraftsSoon } from "./draftSync";
 import { stampFor } from "./ownRecords";
 import { requirePlan } from "./plan";
 import { draftById, dropDraft, showDraft, storeDraft } from "./useDraftsStore";
-import { saveWork } from "./useOutboxStore";
+import { discardWork, saveWork, unitOf } from "./useOutboxStore";
 import { currentUser } from "./useSessionStore";
 import { currentTemplate, keepTemplate } from "./useTemplatesStore";
 
@@ -64,6 +65,8 @@ export async function submitInspection(
 }
 
 export async function discardDraft(draft: Draft): Promise<void> {
+  const unit = unitOf(draft.id);
+  if (unit && submittedElsewhere(unit) && (await discardWork(unit))) return;
   // A draft without answers has never been sent.
   if (Object.keys(draft.answers).length > 0) {
     await saveWork({

@@ -1,3 +1,4 @@
+import { delay } from "es-toolkit/promise";
 import { hasNews } from "@/domain/localPhoto";
 import { coalesced } from "@/lib/coalesced";
 import type { OutboxUnit } from "@/services/outbox/outboxUnit";
@@ -11,6 +12,8 @@ import { myPhotos, usePhotosStore } from "./usePhotosStore";
 
 /** Previews are heavy beside other records, so only this many share the outbox with them. */
 const MOST_IN_OUTBOX = 5;
+/** Even a write that a full device refuses calls for the next run, which would never end. */
+const REST_AFTER_FAILURE = 5000;
 
 async function queueRecords(album: Album) {
   const news = album.list().filter(hasNews);
@@ -46,7 +49,11 @@ let tick: (() => void) | null = null;
 function startSync() {
   const { album, uploader } = myPhotos();
   const askServer = coalesced(() => settleFinishedElsewhere(album));
-  const sendRecords = coalesced(() => settleHeldPhotos(album).then(() => queueRecords(album)));
+  const sendRecords = coalesced(() =>
+    settleHeldPhotos(album)
+      .then(() => queueRecords(album))
+      .catch(() => delay(REST_AFTER_FAILURE)),
+  );
   function advance() {
     quietly(sendRecords());
     quietly(uploader?.run());

@@ -62,9 +62,9 @@ export async function discardUnsent(id: string): Promise<void> {
   const refused = useOutboxStore.getState().units.find((unit) => unit.id === id && unit.failure);
   // Without a refusal, a key means that the upload came through after all.
   if (!refused) return storageKey ? undefined : album.remove(id);
-  await discardWork(refused);
+  const gone = await discardWork(refused);
   // No record will ever name this image. If it cannot be removed, it only takes up room.
-  if (storageKey) mediaStore?.remove(storageKey).catch(() => {});
+  if (gone && storageKey) mediaStore?.remove(storageKey).catch(() => {});
 }
 
 export const countOthersPhotos = (userId: string | null) => countForOthers([PHOTOS_SHELF], userId);

@@ -26,7 +26,8 @@ async function keep(echoes: Echo[]) {
 }
 
 function forgetSettled() {
-  const settled = (echo: Echo) => Date.now() - echo.deliveredAt > SETTLED_AFTER;
+  // The clock may have been set back since.
+  const settled = (echo: Echo) => Math.abs(Date.now() - echo.deliveredAt) > SETTLED_AFTER;
   const { echoes } = useEchoStore.getState();
   if (echoes.some(settled)) void keep(echoes.filter((echo) => !settled(echo)));
 }

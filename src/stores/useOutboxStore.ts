@@ -19,6 +19,9 @@ const RELOAD_EVERY = 250;
 
 export const useOutboxStore = create<QueueState>(() => ({ units: [], unreadable: 0 }));
 
+export const unitOf = (workId: string) =>
+  useOutboxStore.getState().units.find(({ id }) => id === workId);
+
 /** Told of units just before they leave the queue. */
 export type DepartureListener = (
   units: OutboxUnit[],
@@ -54,10 +57,11 @@ export async function sendNow(): Promise<void> {
 
 export const retryWork = (ids: readonly string[]) => openOutbox().retry(ids);
 
-export async function discardWork(unit: OutboxUnit): Promise<void> {
-  await announce([unit], "discarded");
-  await openOutbox().discard([unit.id]);
+/** False if it was no longer refused, and so may be on its way. */
+export async function discardWork({ id }: OutboxUnit): Promise<boolean> {
+  const gone = await openOutbox().discard([id], (units) => announce(units, "discarded"));
   void sendNow();
+  return gone.length > 0;
 }
 
 export const outboxPart: ShiftPart = {

@@ -1,109 +1,64 @@
-import { noop } from "es-toolkit/function";
-import { AppError } from "@/domain/errors";
-import { createOutbox } from "@/services/outbox/createOutbox";
-import { memoryDisk } from "./memoryDisk";
-
-/** Calls that take effect in order, each when the schedule says. Clearing it is a kill mid-await. */
-function createLane() {
-  const lane = {
-    steps: [],
-    hung: false,
-    enter: (effect) =>
-      new Promise((resolve, reject) => {
-        lane.steps.push(() => Promise.resolve().then(effect).then(resolve, reject));
-      }),
-  };
-  return lane;
-}
-
-/** The effect and the news of it are separate steps, so anything can happen in between. */
-const roundTrip = (out, back) => (effect) => out.enter(effect).finally(() => back.enter(noop));
+import { memoryDisk } from "../support/memoryDisk";
+import { roundTrip } from "./lanes";
+import { launchApp } from "./launch";
 
 /** A person is told of these, and nothing reads "Saved". Any other error fails the run. */
 export function toldOfStorageFault(error) {
   if (!["device-full", "device-unreadable"].includes(error.code)) throw error;
 }
 
-export function createDevice(world, index, mountStorage) {
-  const lanes = Array.from({ length: 4 }, createLane);
-  const [toDisk, fromDisk, requests, replies] = lanes;
-  const disk = memoryDisk(roundTrip(toDisk, fromDisk));
-  const { openShelf, CACHE } = mountStorage(disk);
+/** A phone. Its disk, signal and clock outlast the app, whose parts it shows as its own. */
+export function createDevice(world, index) {
   const device = {
-    ...{ index, lanes, requests, replies, disk, openShelf, launch, kill },
+    ...{ index, restart, signIn, sense },
     ...{ session: null, offline: false, tokenExpired: false, clockError: 0 },
+    disk: memoryDisk((effect) => roundTrip(device.toDisk, device.fromDisk, effect)),
     now: () => world.tick() + device.clockError,
   };
 
-  const request = (effect) =>
-    roundTrip(
-      requests,
-      replies,
-    )(async () => {
-      if (device.offline) throw new AppError("offline");
-      if (world.mishap()) await effect();
-      const reply = await effect();
-      if (world.mishap()) throw new AppError("offline");
-      return reply;
-    });
-
-  const overBadNetwork = (transport) => ({
-    ready: () => request(transport.ready),
-    diagnose: (unit) => request(() => transport.diagnose(unit)),
-    refreshToken: () =>
-      request(async () => {
-        await transport.refreshToken();
-        device.tokenExpired = false;
-      }),
-    commit: (writes) =>
-      request(async () => {
-        const taken = !device.tokenExpired && (await transport.commit(writes));
-        if (taken) world.arrivals.push(writes.map(({ record }) => record.id));
-        return taken;
-      }),
-  });
-
-  function kill() {
-    device.session?.outbox.close();
-    lanes.forEach((lane) => Object.assign(lane, { steps: [], hung: false }));
+  /** Kills the app wherever it stands. */
+  function restart(person = device.session.person) {
+    Object.assign(device, launchApp(world, device));
+    signIn(person);
   }
 
-  /** Signs this person in. Without a kill first, the last person's calls are still under way. */
-  function launch(person) {
-    device.session?.outbox.close();
-    const announce = (units, how) =>
-      Promise.allSettled(
-        units.flatMap((unit) => world.kinds.map((kind) => kind.onDeparture?.(session, unit, how))),
-      );
-    const ports = {
-      shelf: openShelf(person.id, "outbox"),
-      transport: overBadNetwork(world.server.transportFor(person)),
-      newRevision: () => String(world.tick()),
-      exclusively: (task) => task(),
-      onChange: ({ units }) => (session.units = units),
-      onDelivered: async (units) => device.session === session && announce(units, "delivered"),
-    };
-    const outbox = createOutbox({ ...ports, ...world.sabotage(ports) });
+  /** Tells the app the time and the signal, as happens every few seconds. */
+  function sense() {
+    device.app.useDeviceStore.setState({ online: !device.offline, now: device.now() });
+  }
+
+  /** Without a restart first, the last person's calls are still under way. */
+  function signIn(person) {
+    const { app } = device;
     const session = {
-      ...{ device, person, outbox, units: [], open: false },
-      async save(work) {
-        const entry = { work, device, person, saved: false, discarded: false };
-        world.ledger.push(entry);
-        await outbox.put(work);
-        entry.saved = true;
+      ...{ device, person, app, open: false, save: app.saveWork },
+      /** Work that is being submitted or discarded, and so cannot be tapped. */
+      busy: new Set(),
+      get units() {
+        return app.useOutboxStore.getState().units;
       },
-      async discard(unit) {
+      get drafts() {
+        const { drafts } = app.useDraftsStore.getState();
+        return Object.values(drafts).filter(({ id }) => !session.busy.has(id));
+      },
+      finish(id, task) {
+        session.busy.add(id);
+        return task().finally(() => session.busy.delete(id));
+      },
+      discard(id, task = () => app.discardUnsent(id)) {
         for (const entry of world.ledger)
-          if (entry.device === device && entry.work.id === unit.id) entry.discarded = true;
-        await Promise.all([announce([unit], "discarded"), outbox.discard([unit.id])]);
+          if (entry.device === device && entry.work.id === id) entry.discarded = true;
+        world.kinds.forEach((kind) => kind.beforeDiscard?.(session, id));
+        return session.finish(id, task);
       },
     };
     device.session = session;
-    openShelf(person.id, CACHE).write("stores", "x".repeat(600)).catch(toldOfStorageFault);
-    Promise.all([outbox.load(), ...world.kinds.map((kind) => kind.open?.(session))]).then(() => {
-      session.open = true;
-      void outbox.flush();
-    }, toldOfStorageFault);
+    app.openShelf(person.id, app.CACHE).write("stores", "x".repeat(600)).catch(toldOfStorageFault);
+    void app.admit({ uid: person.id }).then(() => {
+      const { phase, problem } = app.useSessionStore.getState();
+      session.open = phase === "member" && device.session === session;
+      if (problem) toldOfStorageFault(problem);
+    });
   }
 
   return device;

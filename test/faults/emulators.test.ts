@@ -29,13 +29,8 @@ async function emulatedServer() {
     people,
     templateVersionId: await chain.setTemplate([{}, {}, {}, {}]),
     transportFor: (person) => firestoreTransport(clients[people.indexOf(person)], person.id),
-    setAccess: (person, granted) =>
-      records("users")
-        .doc(person.id)
-        .update({ storeIds: granted ? [chain.store.id] : [] }),
+    saveAccess: ({ id, storeIds }) => records("users").doc(id).update({ storeIds }),
     setPlan: (entitledUntil) => chain.changeOrg({ entitledUntil }),
-    // The SDK needs real timers, so here time passes by itself.
-    passTime: () => {},
     eventually: (check) => vi.waitFor(check, { timeout: 60_000, interval: 200 }),
     snapshot: async () =>
       Object.fromEntries(

@@ -9,10 +9,28 @@ const CORRECTED = ["date", "loggedAt", "startedAt", "submittedAt"];
 /** What a photo's upload changes. */
 const UPLOADED = ["uploadState", "storageKey", "deviceAt"];
 
-function isStored(stored, { collection, record, remove }) {
+const removes = (id) => (write) => write.remove && write.record.id === id;
+
+/** Its author discarded it, on any device, and the server took that. */
+export const wasRemoved = (world, id) =>
+  world.arrivals.some(({ writes }) => writes.some(removes(id)));
+
+/** Only another device, which still had answers to send, may bring a discarded draft back. */
+function staysRemoved(world, device, id) {
+  const fromHere = world.arrivals.flatMap((each) => (each.device === device ? each.writes : []));
+  const at = fromHere.findLastIndex(removes(id));
+  const all = world.arrivals
+    .flatMap(({ writes }) => writes)
+    .filter(({ record }) => record.id === id);
+  const next = all[all.lastIndexOf(fromHere[at]) + 1];
+  return at >= 0 && !fromHere.includes(next);
+}
+
+function isStored(stored, { collection, record }) {
   const copy = stored[collection].find(({ id }) => id === record.id);
-  if (remove || !copy) return Boolean(remove) && !copy;
-  const fixed = omit(record, [...CORRECTED, ...(record.uploadState === "pending" ? UPLOADED : [])]);
+  if (!copy) return false;
+  const uploading = collection === "photos" && record.uploadState !== "uploaded";
+  const fixed = omit(record, [...CORRECTED, ...(uploading ? UPLOADED : [])]);
   return Object.entries(fixed).every(([field, value]) => isEqual(copy[field], value));
 }
 
@@ -23,8 +41,9 @@ export function checkNothingLost(world, session, stored) {
     // Replaceable work is checked by its kind, which knows what the latest should be.
     if (!saved || discarded || work.replaceable) continue;
     assert(
-      work.writes.every((write) => isStored(stored, write)) ||
-        session.units.some((unit) => isEqual(unit.writes, work.writes)),
+      work.writes.every((write) =>
+        write.remove ? staysRemoved(world, device, work.id) : isStored(stored, write),
+      ) || session.units.some((unit) => isEqual(unit.writes, work.writes)),
       `Lost: ${work.label} ${work.id}`,
     );
   }
@@ -33,8 +52,12 @@ export function checkNothingLost(world, session, stored) {
 /** After healing, the server has everything once and in order, but for a second submit. */
 export function checkAllArrived(world, session, stored) {
   checkNothingLost(world, session, stored);
-  for (const { failure, label } of session.units)
-    assert(failure === "already-submitted", `Stuck: ${label} (${failure})`);
+  const wasDiscarded = (id) =>
+    world.ledger.some((entry) => entry.work.id === id && entry.discarded);
+  for (const { id, failure, label } of session.units) {
+    const halfDiscarded = failure === "photo-unreadable" && wasDiscarded(id);
+    assert(failure === "already-submitted" || halfDiscarded, `Stuck: ${label} (${failure})`);
+  }
 
   const made = new Set(
     world.ledger.flatMap(({ work }) => work.writes.map(({ record }) => record.id)),
@@ -42,9 +65,8 @@ export function checkAllArrived(world, session, stored) {
   for (const { id, source } of AUTHORED.flatMap((collection) => stored[collection]))
     assert(made.has(id) || source?.sourceType === "templog", `Duplicate: ${id}`);
 
-  const arrival = (id) => world.arrivals.findIndex((ids) => ids.includes(id));
-  const wasDiscarded = (id) =>
-    world.ledger.some((entry) => entry.work.id === id && entry.discarded);
+  const arrival = (id) =>
+    world.arrivals.findIndex(({ writes }) => writes.some(({ record }) => record.id === id));
   for (const { work } of world.ledger.filter((entry) => arrival(entry.work.id) >= 0))
     for (const id of work.after ?? [])
       assert(wasDiscarded(id) || arrival(id) < arrival(work.id), `Out of order: ${work.id}`);

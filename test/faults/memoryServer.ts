@@ -1,10 +1,9 @@
 import { mapValues, toMerged } from "es-toolkit/object";
 import { isEqual } from "es-toolkit/predicate";
-import { vi } from "vitest";
 import { diagnoseRefusal } from "@/services/outbox/diagnoseRefusal";
 import { AUTHORED, FOLDED } from "./work";
 
-/** The parts of the rules and triggers that an outbox can notice. It needs fake timers. */
+/** The parts of the rules and triggers that an outbox can notice. */
 export function memoryServer() {
   const store = { id: "store", orgId: "org", timezone: "UTC" };
   const org = { id: "org", entitledUntil: Infinity };
@@ -23,7 +22,7 @@ export function memoryServer() {
     if (!record.id.startsWith(`${person.id}_`)) return false;
     if (remove) return !before || before.status === "draft";
     if (before && isEqual(toMerged(before, record), before)) return true;
-    const open = !before || before.status === "draft" || before.uploadState === "pending";
+    const open = !before || before.status === "draft" || before.storageKey === null;
     return open && hasAccess(person) && Date.now() < org.entitledUntil;
   }
 
@@ -53,9 +52,9 @@ export function memoryServer() {
         return allowed;
       },
     }),
-    setAccess: (person, granted) => (person.storeIds = granted ? [store.id] : []),
+    saveAccess: () => {},
     setPlan: (entitledUntil) => Object.assign(org, { entitledUntil }),
-    passTime: (ms) => void vi.advanceTimersByTime(ms),
+    all: (name) => [...tables[name].values()],
     eventually: (check) => check(),
     snapshot() {
       const stored = mapValues(tables, (table) => [...table.values()]);

@@ -1,57 +1,21 @@
 import { setImmediate as microtasksDone } from "node:timers/promises";
-import { integer, noBias, sample } from "fast-check";
-import { DAY, HOUR } from "@/domain/calendar";
-import { createDevice, toldOfStorageFault } from "./device";
+import { DAY, HOUR, MINUTE } from "@/domain/calendar";
+import { toldOfStorageFault } from "./device";
 import { checkAllArrived, checkNothingLost } from "./invariants";
-import { storageCopy } from "./storageCopy";
-import { WORK_KINDS } from "./work";
+import { advance, createWorld, settle } from "./world";
 
 const MOVES = 70;
-const storages = [await storageCopy(), await storageCopy(), await storageCopy()];
-
-function createWorld(seed, server, sabotage) {
-  const dice = sample(noBias(integer({ min: 0, max: 2 ** 30 })), { seed, numRuns: 1009 });
-  let rolls = 0;
-  let clock = Date.now() - HOUR;
-  const below = (count) => dice[rolls++ % dice.length] % count;
-  const world = {
-    ...{ server, sabotage, below, healed: false, ledger: [], arrivals: [], kinds: [], devices: [] },
-    pick: (choices) => choices[below(choices.length)],
-    mishap: () => !world.healed && below(8) === 0,
-    tick: () => ++clock,
-    newId: (person) => `${person.id}_${world.tick()}`,
-  };
-  world.kinds = WORK_KINDS.map((kind) => kind(world));
-  world.devices = storages.map((storage, index) => createDevice(world, index, storage));
-  return world;
-}
-
-async function advance(world, steps, lanes = world.devices.flatMap((device) => device.lanes)) {
-  for (let step = 0; step < steps; step++) {
-    await microtasksDone();
-    const due = lanes.filter((lane) => !lane.hung && lane.steps.length > 0);
-    if (due.length === 0) return true;
-    await world.pick(due).steps.shift()();
-  }
-  return false;
-}
-
-async function settle(world, lanes?) {
-  if (!(await advance(world, 20_000, lanes))) throw new Error("The devices never come to rest");
-}
-
-function restart(device, person = device.session.person) {
-  device.kill();
-  device.launch(person);
-}
+const ECHOES_GONE = 6 * MINUTE;
 
 const FAULTS = {
-  kill: (_, device) => restart(device),
+  kill: (_, device) => device.restart(),
   async switchUser(world, device) {
-    device.session.outbox.close();
     // Signing in takes longer than a storage call, but not always longer than a reply.
-    await settle(world, device.lanes.slice(0, 2));
-    device.launch(world.pick(world.server.people));
+    const storage = [device.toDisk, device.fromDisk];
+    if (!device.session.open) await settle(world, storage);
+    device.session.open = false;
+    await Promise.all([device.app.signOut(), settle(world, storage)]);
+    device.signIn(world.pick(world.server.people));
   },
   signal: (world, device) => (device.offline = world.below(2) === 0),
   hang: (world, device) => (world.pick([device.requests, device.replies]).hung = true),
@@ -59,16 +23,16 @@ const FAULTS = {
   breakDisk: (_, { disk }) => (disk.unreadable = true),
   expireToken: (_, device) => (device.tokenExpired = true),
   setClock: (world, device) => (device.clockError = world.pick([-30, -2, 2, 30]) * HOUR),
-  changeAccess: (world, { session }) =>
-    world.server.setAccess(session.person, world.below(2) === 0),
+  changeAccess: (world, { session }) => world.setAccess(session.person, world.below(2) === 0),
   lapseOrRenew: (world) => world.server.setPlan(Date.now() + world.pick([-30, 30, 30]) * DAY),
-  wait: (world) => world.server.passTime(world.pick([1000, 31_000])),
+  wait: (world) => world.passTime(world.pick([1000, 31_000, ECHOES_GONE])),
 };
 
 function mend(device) {
   Object.assign(device, { offline: false });
   Object.assign(device.disk, { capacity: Infinity, unreadable: false });
   device.lanes.forEach((lane) => (lane.hung = false));
+  device.sense();
 }
 
 const idsOf = (units) => units.map(({ id }) => id);
@@ -79,43 +43,51 @@ async function move(world) {
   const roll = world.below(20);
   if (roll < 6) return world.pick(Object.values(FAULTS))(world, device);
   if (roll < 8) return mend(device);
-  if (!session.open) return restart(device);
-  const failed = session.units.filter((unit) => unit.failure);
-  const kind = world.pick(world.kinds);
-  const visible = await world.server.snapshot();
+  if (!session.open) return device.restart();
+  const failed = () => idsOf(session.app.unsentWork().failed);
+  if (roll >= 10 && roll < 13) return hear(world, session, await world.server.snapshot());
   const tap = async () => {
-    if (roll === 8 && failed.length > 0) return session.discard(world.pick(failed));
-    if (roll === 9) return session.outbox.retry(idsOf(failed));
-    return roll < 13 ? kind.sync?.(session, visible) : kind.act(session);
+    if (roll === 8 && failed().length > 0) return session.discard(world.pick(failed()));
+    return roll === 9 ? session.app.retryUnsent(failed()) : world.pick(world.acts)(session);
   };
-  tap().catch(toldOfStorageFault);
+  tap()
+    .catch((error) => (error.code === "signed-out" && !session.open) || toldOfStorageFault(error))
+    .catch((error) => (world.failure ??= error));
 }
 
-/** Each person in turn signs in on every device. */
-async function visitAll(world, visit) {
+function hear(world, session, visible) {
+  session.device.network.catchUp();
+  world.kinds.forEach((kind) => kind.sync?.(session, visible));
+}
+
+/** Each person in turn signs in on every device, and takes each step on all of them. */
+async function visitAll(world, ...steps) {
   for (const person of world.server.people) {
-    world.devices.forEach((device) => restart(device, person));
+    world.devices.forEach((device) => device.restart(person));
     await settle(world);
-    for (const { session } of world.devices) {
+    for (const step of steps) {
       const visible = await world.server.snapshot();
-      await Promise.all([visit(session, visible), settle(world)]);
+      const taken = world.devices.map(async ({ session }) => step(session, visible));
+      await Promise.all([...taken, settle(world)]);
     }
   }
 }
 
 /** Plays one seed's faults, heals them, and throws if a promise was broken. Returns the ledger. */
-export async function runSchedule(seed, server, sabotage = (_ports) => ({})) {
+export async function runSchedule(seed, server, sabotage?) {
   const world = createWorld(seed, server, sabotage);
-  const sync = (...seen) => Promise.all(world.kinds.map((kind) => kind.sync?.(...seen)));
   try {
-    world.devices.forEach((device) => device.launch(server.people[device.index % 2]));
+    world.devices.forEach((device) => device.restart(server.people[device.index % 2]));
     await settle(world);
     for (let count = 0; count < MOVES; count++) {
       await move(world);
       await advance(world, world.below(24));
       await microtasksDone();
+      if (world.failure) throw world.failure;
     }
 
+    // Nothing may spin while a fault lasts.
+    await settle(world);
     world.healed = true;
     world.devices.forEach(mend);
     await settle(world);
@@ -124,25 +96,31 @@ export async function runSchedule(seed, server, sabotage = (_ports) => ({})) {
     await visitAll(world, (...seen) => checkNothingLost(world, ...seen));
 
     await server.setPlan(Date.now() + 30 * DAY);
-    for (const person of server.people) await server.setAccess(person, true);
-    await visitAll(world, async (session, visible) => {
-      await session.outbox.retry(idsOf(session.units));
-      await sync(session, visible);
-    });
+    for (const person of server.people) await world.setAccess(person, true);
+    await visitAll(
+      world,
+      ({ app, units }) => app.retryUnsent(idsOf(units)),
+      ({ device }) => device.network.catchUp(),
+      ({ device }) => device.timers.pass(MINUTE),
+    );
     await server.eventually(async () => {
       const stored = await server.snapshot();
       world.kinds.forEach((kind) => kind.checkServer?.(stored));
     });
-    await visitAll(world, async (session, visible) => {
-      checkAllArrived(world, session, visible);
-      await sync(session, visible);
-      world.kinds.forEach((kind) => kind.checkDevice?.(session, visible));
-    });
+    world.passTime(ECHOES_GONE);
+    await visitAll(
+      world,
+      (...seen) => checkAllArrived(world, ...seen),
+      (session) => Promise.all(session.units.map(({ id }) => session.discard(id))),
+      ({ device }) => device.sense(),
+      (...seen) => {
+        hear(world, ...seen);
+        world.kinds.forEach((kind) => kind.checkDevice?.(...seen));
+      },
+    );
     return world.ledger;
   } catch (error) {
     error.message = `Seed ${seed}: ${error.message}`;
     throw error;
-  } finally {
-    world.devices.forEach((device) => device.kill());
   }
 }

@@ -3,13 +3,7 @@ import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { memoryServer } from "./memoryServer";
 import { runSchedule } from "./schedule";
 
-beforeEach(
-  () =>
-    void vi.useFakeTimers({
-      now: Date.UTC(2027, 0, 8),
-      toFake: ["setTimeout", "clearTimeout", "Date"],
-    }),
-);
+beforeEach(() => void vi.setSystemTime(Date.UTC(2027, 0, 8)));
 afterEach(() => void vi.useRealTimers());
 
 async function play(seeds, sabotage?) {

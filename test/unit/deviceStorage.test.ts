@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, test } from "vitest";
-import { memoryDisk } from "../faults/memoryDisk";
-import { storageCopy } from "../faults/storageCopy";
+import { memoryDisk } from "../support/memoryDisk";
+import { storageCopy } from "./storageCopy";
 
 const KEY = "linewalk/ada/outbox/a";
 const NEWER = JSON.stringify({ format: 2, value: "later" });

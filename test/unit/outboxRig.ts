@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { onTestFinished, vi } from "vitest";
 import { createOutbox } from "@/services/outbox/createOutbox";
-import { memoryDisk } from "../faults/memoryDisk";
-import { storageCopy } from "../faults/storageCopy";
+import { memoryDisk } from "../support/memoryDisk";
+import { storageCopy } from "./storageCopy";
 
 const mount = await storageCopy();
 

@@ -1,6 +1,6 @@
 import { beforeEach, expect, test, vi } from "vitest";
-import { memoryDisk } from "../faults/memoryDisk";
-import { storageCopy } from "../faults/storageCopy";
+import { memoryDisk } from "../support/memoryDisk";
+import { storageCopy } from "./storageCopy";
 
 const ada = { id: "ada" };
 const bo = { id: "bo" };

@@ -83,9 +83,11 @@ export function createQueue({ shelf, newRevision, onChange }: QueuePorts) {
         for (const unit of marked) if (await isCurrent(unit)) await store(unit);
       }),
     remove: (done: readonly OutboxUnit[]) => change(() => removeCurrent(done)),
-    discard: (ids: readonly string[]) =>
+    /** `first` runs in the same turn, so that no retry can send what it has cleared away. */
+    discard: (ids: readonly string[], first?: (refused: OutboxUnit[]) => Promise<void>) =>
       change(async () => {
         const refused = list().filter((unit) => unit.failure && ids.includes(unit.id));
+        await first?.(refused);
         const waiting = list().filter(
           (unit) => !unit.failure && refused.some(({ id }) => unit.after?.includes(id)),
         );
@@ -93,6 +95,7 @@ export function createQueue({ shelf, newRevision, onChange }: QueuePorts) {
         for (const unit of await filterAsync(waiting, isCurrent))
           await store({ ...unit, failure: "needs-discarded-work" });
         await removeCurrent(refused);
+        return refused;
       }),
   };
 }

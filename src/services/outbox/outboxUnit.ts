@@ -26,6 +26,9 @@ export interface OutboxUnit extends Work {
   failure: ErrorCode | null;
 }
 
+/** Its inspection was submitted from another device, so it can never be sent. */
+export const submittedElsewhere = (unit?: OutboxUnit) => unit?.failure === "already-submitted";
+
 /** A commit of up to this many writes gets through on any connection, and keeps its place in line. */
 export const SMALL_COMMIT = 100;
 

@@ -1,116 +1,68 @@
 import assert from "node:assert/strict";
-import { isEqual } from "es-toolkit/predicate";
-import { draftWrite, submission, withAnswer, withConfirmed, withServerCopy } from "@/domain/draft";
-import { draft as blankInspection } from "../../support/builders";
+import { wasRemoved } from "../invariants";
 
-/** Each device has an item of its own, whose last answer must survive. All share the fourth. */
-const ITEMS = [1, 2, 3, 4].map((position) => ({ id: `item-${position}` }));
-
-/** One inspection a person, answered on any of their devices and sometimes submitted. */
+/** Drafts that are begun, answered on any of their author's devices, and submitted or discarded. */
 export function inspectionWork(world) {
-  const { store, people, templateVersionId } = world.server;
-  const blanks = new Map(
-    people.map((person) => [
-      person,
-      blankInspection(person, store, templateVersionId, {
-        id: world.newId(person),
-        at: world.tick(),
-      }),
-    ]),
-  );
+  const { store } = world.server;
+  const { template } = world;
+  /** Each device has an item of its own, whose last answer must survive. All share the fourth. */
+  const itemOf = (device) => template.items[device.index].id;
   const taps = [];
-  const shelfOf = ({ device, person }) => device.openShelf(person.id, "drafts");
-  const copyFor = (person, stored) =>
-    stored.inspections.find(({ id }) => id === blanks.get(person).id);
-  const isFinished = ({ draft, units, submitting }) =>
-    submitting || units.some((unit) => unit.id === draft.id && !unit.replaceable);
+  const tapsOn = (device, id) => taps.filter((tap) => tap.device === device && tap.id === id);
 
-  function keep(session, draft) {
-    session.draft = draft;
-    return session.drafts.write(draft.id, draft);
-  }
-
-  async function queue(session) {
-    const { draft } = session;
-    if (isFinished(session) || Object.keys(draft.unsent).length === 0) return;
-    const writes = [{ collection: "inspections", record: draftWrite(draft) }];
-    await session.save({ id: draft.id, label: "draft", writes, replaceable: true });
-  }
-
-  function submit(session) {
-    const { draft, device } = session;
-    const { inspection, answers } = submission(draft, ITEMS, device.now(), draft.date);
-    const writes = [
-      { collection: "inspections", record: inspection },
-      ...answers.map((record) => ({ collection: "inspectionAnswers", record })),
-    ];
-    session.submitting = true;
-    return session.save({ id: draft.id, label: "submit", writes });
-  }
-
-  async function answer(session) {
-    const { device, person, draft } = session;
-    const shared = world.below(4) === 0;
-    const tap = { device, person, result: world.pick(["pass", "na"]), saved: false };
-    if (!shared) taps.push(tap);
-    const { id } = ITEMS[shared ? 3 : device.index];
-    await keep(session, withAnswer(draft, id, { result: tap.result }, device.now()));
-    tap.saved = true;
-    if (world.below(3) > 0) await queue(session);
-  }
-
-  function checkLastAnswer(person, device, copy) {
-    const here = (entry) => entry.person === person && entry.device === device;
-    const own = taps.filter(here);
-    const last = own.findLastIndex((tap) => tap.saved);
-    const discarded = world.ledger.some(
-      (entry) => here(entry) && entry.discarded && entry.work.id === blanks.get(person).id,
-    );
-    if (last < 0 || discarded || copy?.status === "submitted") return;
-    const result = copy?.draft[ITEMS[device.index].id]?.result;
+  function checkLastAnswer(device, id, answers) {
+    const own = tapsOn(device, id);
+    const last = own.findLastIndex((tap) => tap.saved && !tap.discarded);
+    if (last < 0 || wasRemoved(world, id)) return;
     assert(
-      own.slice(last).some((tap) => tap.result === result),
-      `Lost: an answer on device ${device.index}`,
+      own.slice(last).some((tap) => tap.result === answers?.[itemOf(device)]?.result),
+      `Lost: an answer to ${id} on device ${device.index}`,
     );
   }
 
-  const fresh = ({ person }) => ({
-    ...withServerCopy(undefined, blanks.get(person)),
-    mergedAt: null,
-  });
+  function answer({ app, device }, { id }) {
+    const shared = world.below(4) === 0;
+    const tap = { device, id, result: world.pick(["pass", "na"]), saved: false };
+    if (!shared) taps.push(tap);
+    app.answerItem(id, shared ? template.items[3].id : itemOf(device), { result: tap.result });
+    const stop = app.useDraftsStore.subscribe(({ drafts, unstored }) => {
+      if (unstored[id]) return;
+      tap.saved = id in drafts;
+      stop();
+    });
+    // As when the person pauses, or leaves the screen.
+    if (world.below(3) > 0) return app.queueDrafts();
+  }
 
   return {
-    async open(session) {
-      session.drafts = shelfOf(session);
-      session.draft = (await session.drafts.readAll()).values[0] ?? fresh(session);
+    amongDrafts: 4,
+    async act(session) {
+      const { app, device } = session;
+      const draft = world.pick(session.drafts);
+      if (!draft) return app.startInspection(store);
+      checkLastAnswer(device, draft.id, draft.answers);
+      const roll = world.below(12);
+      if (roll === 0) return session.discard(draft.id, () => app.discardDraft(draft));
+      if (roll > 2 || Object.keys(draft.answers).length === 0) return answer(session, draft);
+      return session.finish(draft.id, () => app.submitInspection(draft, template, store.timezone));
     },
-    act(session) {
-      if (isFinished(session)) return;
-      const answered = Object.keys(session.draft.answers).length > 0;
-      return answered && world.below(12) === 0 ? submit(session) : answer(session);
+    beforeDiscard({ device }, id) {
+      for (const tap of tapsOn(device, id)) tap.discarded = true;
     },
-    onDeparture(session, { id, writes: [{ record }] }, how) {
-      if (id !== session.draft.id) return;
-      const confirmed = how === "delivered" && record.draft;
-      return keep(session, confirmed ? withConfirmed(session.draft, confirmed) : fresh(session));
+    checkServer({ inspections }) {
+      for (const { device, id } of taps) {
+        const copy = inspections.find((inspection) => inspection.id === id);
+        if (copy?.status !== "submitted") checkLastAnswer(device, id, copy?.draft);
+      }
     },
-    async sync(session, stored) {
-      const copy = copyFor(session.person, stored);
-      if (copy?.status === "draft") await keep(session, withServerCopy(session.draft, copy));
-      await queue(session);
-    },
-    checkServer(stored) {
-      for (const person of people)
-        for (const device of world.devices)
-          checkLastAnswer(person, device, copyFor(person, stored));
-    },
-    checkDevice({ person, draft, device }, stored) {
-      const copy = copyFor(person, stored);
-      if (copy?.status === "draft")
-        assert(
-          isEqual(draft.answers, copy.draft),
-          `Disagrees: the draft on device ${device.index}`,
-        );
+    checkDevice({ person, drafts, device }, { inspections }) {
+      const answered = drafts.filter(({ answers }) => Object.keys(answers).length > 0);
+      const copies = inspections.filter((each) => each.inspectorId === person.id && each.draft);
+      assert.deepEqual(
+        Object.fromEntries(answered.map(({ id, answers }) => [id, answers])),
+        Object.fromEntries(copies.map(({ id, draft }) => [id, draft])),
+        `Disagrees: the drafts on device ${device.index}`,
+      );
     },
   };
 }

@@ -1,8 +1,11 @@
 import { sumBy } from "es-toolkit/math";
 
-/** AsyncStorage in memory. `perform` decides when, and whether, each call takes effect. */
+const FILE_SIZE = 100;
+
+/** AsyncStorage and files in memory. `perform` decides when, and whether, each call takes effect. */
 export function memoryDisk(perform = async (effect) => effect()) {
   const rows = new Map<string, string>();
+  const files = new Map<string, string>();
   const read = (effect) =>
     perform(() => {
       if (disk.unreadable) throw new Error("disk I/O error");
@@ -10,6 +13,7 @@ export function memoryDisk(perform = async (effect) => effect()) {
     });
   const disk = {
     rows,
+    files,
     capacity: Infinity,
     unreadable: false,
     used: () => sumBy([...rows.values()], (row) => row.length),
@@ -25,6 +29,17 @@ export function memoryDisk(perform = async (effect) => effect()) {
           rows.set(key, row);
         }),
     },
+    folder: (name) => ({
+      keep: (file, content) =>
+        perform(() => {
+          if (disk.used() + FILE_SIZE > disk.capacity) throw new Error("No space left on device");
+          files.set(`${name}/${file}`, content);
+        }),
+      uriOf: (file) =>
+        read(() => files.get(`${name}/${file}`) ?? Promise.reject(new Error("No such file"))),
+      remove: (file) => perform(() => files.delete(`${name}/${file}`)),
+      names: () => read(() => [...files.keys()].flatMap((key) => key.split(`${name}/`)[1] ?? [])),
+    }),
   };
   return disk;
 }
