@@ -38,8 +38,12 @@ export function createDevice(world, index) {
         return app.useOutboxStore.getState().units;
       },
       get drafts() {
-        const { drafts } = app.useDraftsStore.getState();
-        return Object.values(drafts).filter(({ id }) => !session.busy.has(id));
+        const { drafts, unstored } = app.useDraftsStore.getState();
+        // A new draft opens only once it is stored.
+        const hasOpened = ({ id, answers }) => !unstored[id] || Object.keys(answers).length > 0;
+        return Object.values(drafts).filter(
+          (each) => hasOpened(each) && !session.busy.has(each.id),
+        );
       },
       finish(id, task) {
         session.busy.add(id);
