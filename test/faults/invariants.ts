@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { omit } from "es-toolkit/object";
 import { isEqual } from "es-toolkit/predicate";
+import { SERVER_AUTHOR } from "@/domain/action";
 import { AUTHORED } from "./work";
 
 /** What the server may correct after a wrong clock. */
@@ -8,6 +9,10 @@ const CORRECTED = ["date", "loggedAt", "startedAt", "submittedAt"];
 
 /** What a photo's upload changes. */
 const UPLOADED = ["uploadState", "storageKey", "deviceAt"];
+
+/** The server raises a flagged reading, and hands on the actions of someone who leaves a store. */
+const isServersOwn = ({ source, userId }) =>
+  source?.sourceType === "templog" || userId === SERVER_AUTHOR;
 
 const removes = (id) => (write) => write.remove && write.record.id === id;
 
@@ -62,8 +67,8 @@ export function checkAllArrived(world, session, stored) {
   const made = new Set(
     world.ledger.flatMap(({ work }) => work.writes.map(({ record }) => record.id)),
   );
-  for (const { id, source } of AUTHORED.flatMap((collection) => stored[collection]))
-    assert(made.has(id) || source?.sourceType === "templog", `Duplicate: ${id}`);
+  for (const record of AUTHORED.flatMap((collection) => stored[collection]))
+    assert(made.has(record.id) || isServersOwn(record), `Duplicate: ${record.id}`);
 
   const arrival = (id) =>
     world.arrivals.findIndex(({ writes }) => writes.some(({ record }) => record.id === id));
