@@ -1,5 +1,7 @@
 /** Packages that ship ES modules, beyond those that the preset already transforms. */
 const ES_MODULES = "firebase|@firebase|lucide-react-native|@shopify/flash-list|d3-|internmap";
+/** The router's testing library is left to Babel, which hoists its mocks. */
+const PLAIN_LIBRARIES = `/node_modules/(${ES_MODULES}|expo-router/build/(?!testing)).*\\.m?js$`;
 
 function project(platform) {
   const { watchPlugins: _rootOnly, ...preset } = require(`jest-expo/${platform}/jest-preset`);
@@ -8,7 +10,10 @@ function project(platform) {
     roots: ["<rootDir>/test/native"],
     testMatch: ["**/*.test.ts?(x)"],
     setupFilesAfterEnv: ["<rootDir>/test/native/support/setup.ts"],
-    transform: { ...preset.transform, "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
+    transform: {
+      [PLAIN_LIBRARIES]: ["<rootDir>/test/native/support/quickTransform.js", { platform }],
+      ...preset.transform,
+    },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace("(?!(", `(?!(${ES_MODULES}|`),
     ),

@@ -1,20 +1,23 @@
+import { readdirSync, readFileSync } from "node:fs";
 import { fileURLToPath } from "node:url";
 import { defineConfig } from "vitest/config";
 
-const suite = (name: string, groupOrder: number, { emulated = true, isolate = true } = {}) => ({
+const MOCKING_UNIT_TESTS = readdirSync("test/unit")
+  .filter((file) => file.endsWith(".test.ts"))
+  .map((file) => `test/unit/${file}`)
+  .filter((file) => /vi\.mock|storageCopy|outboxRig/.test(readFileSync(file, "utf8")));
+
+const EMULATED = {
+  globalSetup: "test/support/sharedEmulators.ts",
+  // The emulator runs triggers one at a time, and scheduled jobs act on every organisation.
+  fileParallelism: false,
+};
+/** For files that mock no module. Loading all afresh for each can take as long as its tests. */
+const SHARING_MODULES = { isolate: false, restoreMocks: true };
+
+const suite = (name: string, groupOrder: number, settings: object) => ({
   extends: true as const,
-  test: {
-    name,
-    isolate,
-    sequence: { groupOrder },
-    restoreMocks: !isolate,
-    include: [`test/${name}/**/*.test.ts`],
-    ...(emulated && {
-      globalSetup: "test/support/sharedEmulators.ts",
-      // The emulator runs triggers one at a time, and scheduled jobs act on every organisation.
-      fileParallelism: false,
-    }),
-  },
+  test: { name, sequence: { groupOrder }, include: [`test/${name}/**/*.test.ts`], ...settings },
 });
 
 export default defineConfig({
@@ -27,11 +30,11 @@ export default defineConfig({
     expect: { requireAssertions: true, poll: { timeout: 60_000, interval: 300 } },
     // The emulator slows as it fills, so the suite that fills it goes last.
     projects: [
-      suite("unit", 1, { emulated: false }),
-      suite("rules", 2),
-      suite("faults", 3),
-      // Loading the server and both SDKs again for each file would take a fifth of the time.
-      suite("functions", 4, { isolate: false }),
+      suite("unit", 1, { ...SHARING_MODULES, exclude: MOCKING_UNIT_TESTS }),
+      suite("unit-mocking", 2, { include: MOCKING_UNIT_TESTS }),
+      suite("rules", 3, { ...EMULATED, ...SHARING_MODULES }),
+      suite("faults", 4, EMULATED),
+      suite("functions", 5, { ...EMULATED, ...SHARING_MODULES }),
     ],
   },
 });

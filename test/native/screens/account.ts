@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import { DAY } from "@/domain/calendar";
 import { errorMessage } from "@/domain/errors";
-import { expectShown, fill, tap } from "./support/gestures";
-import { organisation, person } from "./support/records";
-import { startPhone } from "./support/startPhone";
+import { expectShown, fill, tap } from "../support/gestures";
+import { organisation, person } from "../support/records";
+import { startPhone } from "../support/startPhone";
 
 const BAD_EMAIL = "Enter an email address such as name@example.com.";
 const newOwner = { me: person("admin", { storeIds: [] }), cached: { stores: [], equipment: [] } };

@@ -1,9 +1,9 @@
 import { MINUTE } from "@/domain/calendar";
 import { foldFoodLog } from "@/domain/food/foodFold";
-import { foodReading } from "../support/food";
-import { expectShown, fill, tap } from "./support/gestures";
-import { person, store } from "./support/records";
-import { settle, startPhone } from "./support/startPhone";
+import { foodReading } from "../../support/food";
+import { expectShown, fill, tap } from "../support/gestures";
+import { person, store } from "../support/records";
+import { settle, startPhone } from "../support/startPhone";
 
 const type = async (digits) => {
   for (const digit of digits) await tap(digit);

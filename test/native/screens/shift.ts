@@ -1,7 +1,7 @@
 import { act, screen, within } from "@testing-library/react-native";
 import { useStoreListStore } from "@/stores/chainMirrors";
-import { expectShown, fill, tap } from "./support/gestures";
-import { startPhone } from "./support/startPhone";
+import { expectShown, fill, tap } from "../support/gestures";
+import { startPhone } from "../support/startPhone";
 
 const answer = (item, result) =>
   tap(result, { role: "radio", inside: within(screen.getByLabelText(item)) });

@@ -1,9 +1,9 @@
 import { screen, within } from "@testing-library/react-native";
 import { useOutboxStore } from "@/stores/useOutboxStore";
-import { actionThatIs } from "../support/actionStories";
-import { expectShown, fill, tap } from "./support/gestures";
-import { person, store } from "./support/records";
-import { startPhone } from "./support/startPhone";
+import { actionThatIs } from "../../support/actionStories";
+import { expectShown, fill, tap } from "../support/gestures";
+import { person, store } from "../support/records";
+import { startPhone } from "../support/startPhone";
 
 const manager = person("manager");
 const inspector = person("inspector");

@@ -1,9 +1,9 @@
 import { act, screen } from "@testing-library/react-native";
 import { AppState } from "react-native";
 import { signOut } from "@/stores/session";
-import { expectShown, tap } from "./support/gestures";
-import { cooler } from "./support/records";
-import { settle, startPhone } from "./support/startPhone";
+import { expectShown, tap } from "../support/gestures";
+import { cooler } from "../support/records";
+import { settle, startPhone } from "../support/startPhone";
 
 const becomes = (state) =>
   act(() =>

@@ -2,9 +2,9 @@ import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import DateTimePickerModal from "react-native-modal-datetime-picker";
 import { firstSettings } from "@/domain/dated";
-import { expectShown, fill, tap } from "./support/gestures";
-import { organisation, person, store } from "./support/records";
-import { settle, startPhone } from "./support/startPhone";
+import { expectShown, fill, tap } from "../support/gestures";
+import { organisation, person, store } from "../support/records";
+import { settle, startPhone } from "../support/startPhone";
 
 const me = person("admin");
 

@@ -3,8 +3,8 @@ import { AccessibilityInfo, Modal } from "react-native";
 import { signOut } from "@/stores/session";
 import { ask } from "@/ui/Dialog";
 import { keepingUnits } from "@/ui/Text";
-import { expectShown, tap } from "./support/gestures";
-import { settle, startPhone } from "./support/startPhone";
+import { expectShown, tap } from "../support/gestures";
+import { settle, startPhone } from "../support/startPhone";
 
 test("a question asked over a sheet opens inside it, where iOS can show it", async () => {
   await startPhone({ me: null, at: "/sign-up" });

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { errorMessage } from "@/domain/errors";
-import { expectShown, fill, tap } from "./support/gestures";
-import { startPhone } from "./support/startPhone";
+import { expectShown, fill, tap } from "../support/gestures";
+import { startPhone } from "../support/startPhone";
 
 const secret = "5".repeat(64);
 const at = `/link?secret=${secret}&purpose=invitation`;

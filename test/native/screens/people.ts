@@ -4,11 +4,11 @@ import { DAY } from "@/domain/calendar";
 import { errorMessage } from "@/domain/errors";
 import { useDeviceStore } from "@/stores/useDeviceStore";
 import { saveWork } from "@/stores/useOutboxStore";
-import { localBilling } from "../../dev/localBilling";
-import { reading } from "../support/builders";
-import { expectShown, fill, tap } from "./support/gestures";
-import { cooler, organisation, person, store } from "./support/records";
-import { settle, startPhone } from "./support/startPhone";
+import { localBilling } from "../../../dev/localBilling";
+import { reading } from "../../support/builders";
+import { expectShown, fill, tap } from "../support/gestures";
+import { cooler, organisation, person, store } from "../support/records";
+import { settle, startPhone } from "../support/startPhone";
 
 const admin = person("admin");
 const inspector = person("inspector");

@@ -3,10 +3,10 @@ import { DeviceEventEmitter } from "react-native";
 import { Path } from "react-native-svg";
 import { HOUR } from "@/domain/calendar";
 import { firstSettings } from "@/domain/dated";
-import { reading } from "../support/builders";
-import { expectShown, fill, tap } from "./support/gestures";
-import { cooler, organisation, person, store } from "./support/records";
-import { startPhone } from "./support/startPhone";
+import { reading } from "../../support/builders";
+import { expectShown, fill, tap } from "../support/gestures";
+import { cooler, organisation, person, store } from "../support/records";
+import { startPhone } from "../support/startPhone";
 
 const lines = [
   { id: "sinks", text: "Stock the sinks" },
