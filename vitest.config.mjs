@@ -15,8 +15,8 @@ const EMULATED = {
 /** For files that mock no module. Loading all afresh for each can take as long as its tests. */
 const SHARING_MODULES = { isolate: false, restoreMocks: true };
 
-const suite = (name: string, groupOrder: number, settings: object) => ({
-  extends: true as const,
+const suite = (name, groupOrder, settings) => ({
+  extends: true,
   test: { name, sequence: { groupOrder }, include: [`test/${name}/**/*.test.ts`], ...settings },
 });
 
