@@ -30,9 +30,12 @@ test("a limit takes a minus and a decimal from a number pad, and a time from the
   jest.mocked(console.warn).mockImplementationOnce(warned);
   await tap("Time: Choose");
   expect(warned).toHaveBeenCalledWith(expect.stringContaining("`onChange` is deprecated"));
-  act(() =>
-    screen.UNSAFE_getByType(DateTimePickerModal).props.onConfirm(new Date(2001, 0, 10, 6, 30)),
-  );
+  const picker = () => screen.UNSAFE_getByType(DateTimePickerModal).props;
+  expect(Date.now() - picker().date).toBeLessThan(1000);
+  act(() => picker().onConfirm(new Date(2001, 0, 10, 6, 30)));
+  await tap("Time: 06:30");
+  expect(picker().date).toEqual(new Date(new Date().getFullYear(), 0, 10, 6, 30));
+  act(() => picker().onCancel());
   await tap("Add");
   await tap("Save equipment");
   expect(sent()).toMatchObject([
