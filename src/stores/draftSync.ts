@@ -18,6 +18,7 @@ const MOST_DRAFTS = 100;
 
 let followed: RecordQuery<"inspections"> | null = null;
 let serverCopies: Inspection[] = [];
+let sentBeforeListening: string[] = [];
 
 const localDrafts = () => Object.values(useDraftsStore.getState().drafts);
 const hasUnsent = (draft: Draft) => Object.keys(draft.unsent).length > 0;
@@ -34,12 +35,9 @@ function isFinished(id: string): boolean {
   );
 }
 
-/** All of it, and long enough ago that the listener knows. */
-function wasOnServer(draft: Draft): boolean {
-  if (hasUnsent(draft) || Object.keys(draft.answers).length === 0) return false;
-  const { echoes } = useEchoStore.getState();
-  return draft.mergedAt !== null || !echoes.some(({ record }) => record.id === draft.id);
-}
+/** All of it, and not so lately that the listener may be behind. */
+const wasOnServer = (draft: Draft) =>
+  !hasUnsent(draft) && (draft.mergedAt !== null || sentBeforeListening.includes(draft.id));
 
 async function replaceDraft(draft: Draft) {
   if (draft === draftById(draft.id)) return;
@@ -93,8 +91,10 @@ async function takeServerCopy(copy: Inspection) {
 }
 
 function takeServerCopies(copies: Inspection[], me: User) {
+  // A reconnection repeats the last copy, which may be older than a write acknowledged since.
+  const isRepeat = (copy: Inspection) => serverCopies.includes(copy) && draftById(copy.id);
+  const merges = copies.filter((copy) => !isRepeat(copy)).map(takeServerCopy);
   serverCopies = copies;
-  const merges = copies.map(takeServerCopy);
   // A draft that was on the server and is gone was finished on another device, unless its store
   // has only gone out of sight.
   const drops = localDrafts()
@@ -125,6 +125,9 @@ export const draftSyncPart: ShiftPart = {
     };
     if (isEqual(followed, query)) return;
     followed = query;
+    sentBeforeListening = localDrafts()
+      .filter((draft) => !hasUnsent(draft) && Object.keys(draft.answers).length > 0)
+      .map(({ id }) => id);
     void queueDrafts();
     if (org) {
       const inUse = [org, ...localDrafts(), ...withOwn("inspections", [])];

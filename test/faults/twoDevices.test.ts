@@ -1,4 +1,4 @@
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 import { HOUR, MINUTE } from "@/domain/calendar";
 import { memoryServer } from "./memoryServer";
 import { createWorld, settle } from "./world";
@@ -75,4 +75,18 @@ test("an answer changed offline stays changed when it is sent behind another dev
   await done(phone.app.retryUnsent([]));
   expect(draftOn(phone)).toMatchObject({ answers: { "item-1": { result: "fail" } } });
   expect(phone.session.units).toEqual([]);
+});
+
+test("a copy that the listener repeats undoes nothing acknowledged since", async () => {
+  const { server, phone, done, draftOn, answer } = await sharedDraft();
+  phone.restart();
+  const watch = vi.spyOn(phone.network, "watch");
+  await done();
+  const heard = server.all("inspections");
+  await answer(phone, "item-1", "fail");
+  await answer(phone, "item-2", "na");
+  const sent = draftOn(phone);
+  const [, , onRecords] = watch.mock.lastCall;
+  await done(onRecords(heard));
+  expect(draftOn(phone)).toEqual(sent);
 });
