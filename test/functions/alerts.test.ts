@@ -45,6 +45,13 @@ async function flag(...details) {
   return taken;
 }
 
+async function cookChicken(value, fields = {}) {
+  const details = { kind: "poultry", food: "Chicken", value, ...fields };
+  const taken = foodReading(chain.inspector, chain.store, details);
+  await records("foodReadings").doc(taken.id).set(taken);
+  return taken;
+}
+
 async function failInspection(store) {
   const version = await chain.setTemplate([{ critical: true }, { critical: true }, {}]);
   const results = { "item-1": "fail", "item-2": "fail", "item-3": "fail" };
@@ -91,6 +98,42 @@ describe("a flag", () => {
     expect(await mailed(FLAG)).toMatchObject([{ subject: "Elm Street: Walk-in cooler at 48 °F" }]);
   });
 
+  test("that is corrected to another bad value is mailed and escalated as it stands", async () => {
+    const { id: correctsId, date } = await flag(83, 3);
+    const corrected = await log(48, 2, { correctsId, date, reason: "Misread" });
+    await cued("flag", 2);
+    await cued("escalation", 2);
+    const mails = [...(await mailed(FLAG)), ...(await mailed(ESCALATION, 2 * HOUR))];
+    expect(mails.map(({ subject }) => subject)).toEqual([
+      "Elm Street: Walk-in cooler at 48 °F",
+      "Not acknowledged: Walk-in cooler at 48 °F (Elm Street)",
+    ]);
+    for (const { text } of mails) {
+      expect(text).toContain(`/actions/${actionOf(corrected)}`);
+      expect(text).not.toMatch(/83 °F|more flag/);
+    }
+  });
+
+  test("on food is mailed when it stands again, and escalated after time to answer", async () => {
+    const { id: correctsId, logId } = await cookChicken(158, { at: Date.now() - 3 * HOUR });
+    const correct = (value) => cookChicken(value, { logId, correctsId, reason: "Misread" });
+    await cued("flag", 1);
+    await cued("escalation", 1);
+    await correct(168);
+    await expect
+      .poll(() => list(records("actions").where("orgId", "==", chain.orgId)))
+      .toMatchObject([{ title: "Flag withdrawn: Chicken" }]);
+    expect(await mailed(/Chicken/, HOUR)).toEqual([]);
+
+    await correct(158);
+    await cued("flag", 1);
+    await cued("escalation", 1);
+    expect(await mailed(/Chicken/)).toMatchObject([
+      { to: chain.manager.email, subject: "Elm Street: Chicken cooked to 158 °F" },
+    ]);
+    expect(await mailed(ESCALATION, 30 * MINUTE)).toMatchObject([{ to: chain.admin.email }]);
+  });
+
   test("shares one mail with the rest of a backlog, which may arrive over several runs", async () => {
     const oak = await chain.addStore("Oak Avenue");
     await change("users", chain.manager, { storeIds: [chain.store.id, oak.id] });
@@ -99,12 +142,7 @@ describe("a flag", () => {
     const server = mailServer();
     await runAlerts(chain, Date.now(), server);
 
-    const chicken = foodReading(chain.inspector, chain.store, {
-      kind: "poultry",
-      value: 158,
-      food: "Chicken",
-    });
-    await records("foodReadings").doc(chicken.id).set(chicken);
+    await cookChicken(158);
     await failInspection(oak);
     await cued("flag", 2);
     await sendAlertsAt(chain, Date.now() + MINUTE, server);

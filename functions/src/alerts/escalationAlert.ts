@@ -10,7 +10,7 @@ import { bullets, MOST_LISTED, NOBODY, type Alert, type Letter } from "./alert";
 import { markedRecords, momentText, untoldProblems, type Problem } from "./problems";
 
 /** An action that syncs late may be overdue before its manager could have seen it. */
-const TIME_TO_ANSWER = 30 * MINUTE;
+export const TIME_TO_ANSWER = 30 * MINUTE;
 
 export function canEscalate({ critical, sourceType, status, acknowledgedAt }: Action): boolean {
   return critical && sourceType !== "manual" && status === "open" && acknowledgedAt === null;

@@ -2,7 +2,7 @@ import { compact, groupBy, mapAsync, sortBy } from "es-toolkit/array";
 import { memoize } from "es-toolkit/function";
 import type { Action } from "@/domain/action";
 import { addDays } from "@/domain/calendar";
-import { actionIdsOf, episodesOf } from "@/domain/episodes";
+import { actionIdsOf, episodesOf, type Episode } from "@/domain/episodes";
 import { foodActionId } from "@/domain/food/foodFlag";
 import { isFoodFlag } from "@/domain/food/foodLog";
 import { canSeeStore, type AlertKind, type User } from "@/domain/people";
@@ -35,8 +35,7 @@ export async function markedRecords<Name extends "actions" | "inspections">(
   return found.filter(({ storeId }) => canSeeStore(person, storeId));
 }
 
-/** The action ids of each episode near a flagged reading. */
-async function episodesNear(flag: Action): Promise<string[][]> {
+async function episodesNear(flag: Action): Promise<Episode[]> {
   const logs = await list(
     recordsOfStore("tempLogs", flag)
       .where("equipmentId", "==", flag.subjectId)
@@ -44,14 +43,17 @@ async function episodesNear(flag: Action): Promise<string[][]> {
       .where("date", "<=", addDays(flag.date, EPISODE_DAYS))
       .orderBy("date", "desc"),
   );
-  return episodesOf(standingReadings(logs)).map(({ flags }) => flags.flatMap(actionIdsOf));
+  return episodesOf(standingReadings(logs));
 }
 
 /** The ids of every action of the same problem. None once its flag is corrected or withdrawn. */
 async function kinOf(action: Action, episodes: typeof episodesNear): Promise<string[]> {
   const { id, orgId, sourceType, sourceId, inspectionId } = action;
-  if (sourceType === "templog")
-    return (await episodes(action)).find((ids) => ids.includes(id)) ?? [];
+  if (sourceType === "templog") {
+    const near = await episodes(action);
+    const episode = near.find(({ flags }) => flags.some((flag) => flag.id === sourceId));
+    return episode?.flags.flatMap(actionIdsOf) ?? [];
+  }
   if (sourceType === "foodlog") {
     const log = sourceId && (await findInOrg("foodLogs", orgId, sourceId));
     return log && isFoodFlag(log) && foodActionId(log) === id ? [id] : [];

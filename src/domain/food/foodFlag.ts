@@ -17,6 +17,12 @@ import { ceilingText, foodReadingText, isFoodFlag, type FoodLog } from "./foodLo
 const WITHDRAWN = "Flag withdrawn: ";
 const dayOf = (store: Store, at: number) => storeTimeText(store, at, "YYYY-MM-DD");
 
+/** Whether the server last told this action that its flag is withdrawn, whatever people retitled it. */
+export function isWithdrawn({ history }: Action): boolean {
+  const told = history.findLast(({ userId, terms }) => userId === SERVER_AUTHOR && terms.title);
+  return !!told?.terms.title?.startsWith(WITHDRAWN);
+}
+
 /** One for each limit, so that a withdrawn flag never stands in for a later miss. */
 export function foodActionId(log: FoodLog, stage = log.target.stage): string {
   return actionIdFor(log, "foodlog", `${log.id}_${stage}`);
