@@ -21,9 +21,18 @@ function isRaise(event: ActionEvent): event is Raise {
 }
 
 /** What counts among the events between one reopen and the next. */
-function judgeRound(events: ActionEvent[], byAssignee: (event: ActionEvent) => boolean) {
+function judgeRound(events: ActionEvent[], assigneesUpTo: (at: number) => string[]) {
   const ofType = (type: ActionEvent["type"]) => events.filter((event) => event.type === type);
-  const done = ofType("done").filter((event) => byAssignee(event) && event.note?.trim());
+  const byAssignee = ({ userId, at }: ActionEvent) => assigneesUpTo(at).at(-1) === userId;
+  const claims = ofType("done").filter((event) => event.note?.trim());
+  const assigneeDoneAt = claims.find(byAssignee)?.at ?? Infinity;
+  const earlyReviews = [...ofType("verified"), ...ofType("reopened")].filter(
+    (event) => hasRole(event, "manager") && event.at < assigneeDoneAt,
+  );
+  // A reassignment that syncs late must not undo a former assignee's work that was reviewed.
+  const wasReviewed = ({ userId, at }: ActionEvent) =>
+    assigneesUpTo(at).includes(userId) && earlyReviews.some((review) => review.at >= at);
+  const done = claims.filter((event) => byAssignee(event) || wasReviewed(event));
   const reviews = (event: ActionEvent) => done.length > 0 && hasRole(event, "manager");
   return {
     acknowledged: ofType("acknowledged").filter(byAssignee),
@@ -50,15 +59,14 @@ export function foldAction(received: readonly ActionEvent[]): Action | null {
   );
 
   const edits = events.filter((event) => event.type === "edited" && hasRole(event, "manager"));
-  const termsAt = (at: number) =>
-    edits.reduce<ActionTerms>(
-      (terms, edit) => (edit.at <= at ? { ...terms, ...edit.terms } : terms),
-      raise.terms,
+  const assigneesUpTo = (at: number) =>
+    [raise, ...edits.filter((edit) => edit.at <= at)].flatMap(
+      ({ terms }) => terms.assigneeId ?? [],
     );
   const roundAfter = (reopenIds: (string | null)[]) =>
     judgeRound(
       events.filter((event) => reopenIds.includes(event.reopenId)),
-      (event) => event.userId === termsAt(event.at).assigneeId,
+      assigneesUpTo,
     );
 
   let round = roundAfter([null]);
@@ -88,7 +96,7 @@ export function foldAction(received: readonly ActionEvent[]): Action | null {
     orgId,
     storeId,
     ...raise.source,
-    ...termsAt(Infinity),
+    ...edits.reduce<ActionTerms>((terms, edit) => ({ ...terms, ...edit.terms }), raise.terms),
     status: reached ?? "open",
     doneNote: round.done.at(-1)?.note ?? null,
     createdBy: raise.userId,

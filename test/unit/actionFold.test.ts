@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { actionSchema } from "@/domain/action";
 import { foldAction } from "@/domain/actionFold";
 import { actionEvent, manualRaise } from "../support/builders";
@@ -95,6 +95,43 @@ test("the last edit wins per field, and work counts from the assignee at that ti
     "open",
     "done",
   ]);
+});
+
+describe("a reassignment that syncs late", () => {
+  const toIan = event(max, "edited", 10, { terms: { assigneeId: "ian" } });
+  const verify = event(ada, "verified", 30);
+
+  test("leaves a verified action verified", () => {
+    expect(fold(done, verify, toIan)).toMatchObject({
+      status: "verified",
+      assigneeId: "ian",
+      doneAt: 20,
+      doneNote: "Fixed",
+      verifiedAt: 30,
+    });
+  });
+
+  test("leaves a reopen standing, and the verified work that followed it", () => {
+    const reopenId = reopen.id;
+    const again = [event(ivy, "done", 40, { reopenId }), event(ada, "verified", 50, { reopenId })];
+    expect(fold(done, reopen, toIan)).toMatchObject({ status: "open", reopenId });
+    expect(fold(done, reopen, ...again, toIan)).toMatchObject({ status: "verified", doneAt: 40 });
+  });
+
+  test.each([
+    ["that nobody reviewed", done, []],
+    ["that only an inspector verified", done, [event(ian, "verified", 30)]],
+    ["that came after the review", event(ivy, "done", 40), [verify]],
+    ["when the review was of the new assignee's", done, [event(ian, "done", 25), verify]],
+    ["from someone who was never the assignee", event(max, "done", 20), [verify]],
+    [
+      "from someone who became the assignee only later",
+      event(max, "done", 20),
+      [verify, event(ada, "edited", 25, { terms: { assigneeId: "max" } })],
+    ],
+  ])("does not apply a done %s", (_name, attempt, others) => {
+    expect(fold(attempt, ...others, toIan).history).toContainEqual({ ...attempt, applied: false });
+  });
 });
 
 test.each(["orgId", "storeId", "actionId"])("an event with another %s is left out", (field) => {

@@ -36,7 +36,7 @@ export function NextSteps({ action, store }: ActionInStore) {
   if (offered.length === 0) {
     const waiting = {
       open: `Waiting for ${nameOf(action.assigneeId)} to acknowledge it.`,
-      acknowledged: `${nameOf(action.assigneeId)} is working on it.`,
+      acknowledged: `Waiting for ${nameOf(action.assigneeId)} to mark it done.`,
       done: "Waiting for a manager to verify it.",
       verified: "A manager has checked the fix.",
     };
