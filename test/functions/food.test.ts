@@ -1,5 +1,5 @@
 import { range, sumBy } from "es-toolkit/math";
-import { beforeEach, expect, onTestFinished, test } from "vitest";
+import { beforeEach, describe, expect, onTestFinished, test } from "vitest";
 import { foldAction } from "@/domain/actionFold";
 import { DAY, HOUR, MINUTE } from "@/domain/calendar";
 import { foodActionId, raiseForFood } from "@/domain/food/foodFlag";
@@ -7,6 +7,7 @@ import { foldFoodLog, foodLogAt } from "@/domain/food/foodFold";
 import { editFoodLimits, FOOD_CODE_LIMITS } from "@/domain/food/foodLimits";
 import { unpackDays } from "@/domain/reports/packedDays";
 import { flagMissedCooling } from "../../functions/src/food";
+import { actionEvent } from "../support/builders";
 import { records, seedChain } from "../support/chain";
 import { clientFor } from "../support/client";
 import { edit } from "../support/edits";
@@ -22,6 +23,8 @@ beforeEach(async () => {
 
 const first = (options) => foodReading(chain.inspector, chain.store, options);
 const later = (...reading) => laterReading(chain.inspector, chain.store, ...reading);
+const correction = (original, minutes, value) =>
+  later(original, minutes, value, { correctsId: original.id, note: "Mistyped" });
 const runJob = () => flagMissedCooling.run(Date.now() + 2 * MINUTE, {});
 const shownOnPhone = (...readings) =>
   raiseForFood(foodLogAt(foldFoodLog(readings), Date.now()), chain.store, chain.manager.id);
@@ -34,6 +37,14 @@ async function send(reading, sender = client) {
     .poll(async () => (await log())?.readings.map(({ id }) => id) ?? [])
     .toContain(reading.id);
   return log();
+}
+
+/** Resolves with the event, once the server has reacted to it. */
+async function managerSends(...step) {
+  const event = actionEvent(chain.manager, chain.store, ...step);
+  await (await clientFor(chain.manager)).write(["actionEvents", event]);
+  await redeliver("actionEvents", event);
+  return event;
 }
 
 async function reportedFlags() {
@@ -81,6 +92,89 @@ test("a silent deadline is a miss, a late-synced reading withdraws it, and the n
     "Chili not cooled to 41 °F in 6 h",
     "Flag withdrawn: Chili",
   ]);
+});
+
+test("an action's title follows a miss that is corrected to another, until a manager rewrites it", async () => {
+  const chicken = first({ kind: "poultry", food: "Chicken", value: 128, at: Date.now() - HOUR });
+  const log = await send(chicken);
+  const title = async () => (await stored("actions", foodActionId(log))).title;
+  await send(correction(chicken, 1, 158));
+  await expect.poll(title).toBe("Chicken cooked to 158 °F");
+  await managerSends(foodActionId(log), "edited", { terms: { title: "Mend the fryer" } });
+  await send(correction(chicken, 2, 159));
+  expect(await chain.all("actionEvents")).toHaveLength(3);
+  expect(await title()).toBe("Mend the fryer");
+});
+
+test("a correction that brings a missed deadline forward leaves its flag standing", async () => {
+  const start = first({ value: 150, at: Date.now() - 3 * HOUR });
+  await send(start);
+  await runJob();
+  const cooling = { ...start.cooling, elapsedMinutes: 45 };
+  expect(await send({ ...correction(start, 170, 105), cooling })).toMatchObject({
+    status: "missed",
+    target: { at: start.at + 75 * MINUTE },
+  });
+  expect(await chain.all("actionEvents")).toEqual([shownOnPhone(start)]);
+});
+
+describe("work on an action that only a phone had raised", () => {
+  const markDone = (...seen) =>
+    managerSends(shownOnPhone(...seen).actionId, "done", { note: "Threw it out" });
+
+  test.each([
+    ["before", "passes the batch", 40],
+    ["after", "passes the batch", 40],
+    ["before", "meets the first limit", 68],
+    ["after", "meets the first limit", 68],
+  ])("is kept when it arrives %s a reading that %s", async (order, _effect, value) => {
+    const start = first({ at: Date.now() - 3 * HOUR });
+    await send(start);
+    const inTime = later(start, 110, value);
+    if (order === "after") await send(inTime);
+    const done = await markDone(start);
+    if (order === "before") await send(inTime);
+    await runJob();
+    await redeliver("actionEvents", done);
+    await redeliver("foodReadings", inTime);
+    await runJob();
+    expect(await chain.all("actions")).toMatchObject([
+      {
+        ...{ title: "Flag withdrawn: Chili", status: "done", doneNote: "Threw it out" },
+        createdAt: shownOnPhone(start).at,
+        history: [{ type: "raised" }, { id: done.id }, { type: "edited" }],
+      },
+    ]);
+    const log = await stored("foodLogs", start.id);
+    expect(log.withdrawn).toEqual(["first"]);
+    expect(log.reviewAt).toBe(log.status === "cooling" ? log.target.at + 1 : undefined);
+  });
+
+  test("is kept when it arrives before a check that was corrected to a pass", async () => {
+    const slip = first({ kind: "poultry", value: 107, at: Date.now() - HOUR });
+    await markDone(slip);
+    await client.write(["foodReadings", correction(slip, 5, 170)]);
+    await send(slip);
+    await runJob();
+    expect(await chain.all("actions")).toMatchObject([
+      { title: "Flag withdrawn: Chili", doneNote: "Threw it out" },
+    ]);
+  });
+
+  test("waits for the real raise while the reading that makes the miss is on its way", async () => {
+    const start = first({ at: Date.now() - 3 * HOUR });
+    const slip = later(start, 110, 9);
+    const fixed = later(start, 130, 90, { correctsId: slip.id, note: "Mistyped" });
+    await send(start);
+    await send(slip);
+    const done = await markDone(start, slip, fixed);
+    await send(fixed);
+    expect(await chain.all("actionEvents")).toEqual([done]);
+    await runJob();
+    await expect
+      .poll(() => chain.all("actions"))
+      .toMatchObject([foldAction([shownOnPhone(start, slip, fixed), done])]);
+  });
 });
 
 test("batches that cannot be reviewed hold up no other", async () => {

@@ -127,6 +127,40 @@ describe("an entry", () => {
     expect(lacking(review(next, { typed: null }, 5))).toEqual(["note"]);
     expect(lacking(review({ log, correctsId: log.id }, { typed: "140" }, 5))).toEqual(["note"]);
   });
+
+  test("that corrects a batch's first reading says afresh when its clock began", () => {
+    const start = first("cooling", 150);
+    const correct = (log, entry, minutes) =>
+      review({ log, correctsId: start.id }, { note: "Mistyped", ...entry }, minutes);
+    const log = foldFoodLog([start]);
+    expect(lacking(correct(log, { typed: "105" }, 5))).toEqual(["elapsed"]);
+    const cooler = correct(log, { typed: "105", elapsedMinutes: 45 }, 5);
+    const tooOld = correct(cooler.outcome, { typed: "95", elapsedMinutes: 121 }, 6);
+    const hot = correct(tooOld.outcome, { typed: "150", elapsedMinutes: 121 }, 7);
+    const readings = [start];
+    for (const [{ reading, outcome }, status, minutes] of [
+      [cooler, "cooling", 75],
+      [tooOld, "missed", -1],
+      [hot, "cooling", 120],
+    ]) {
+      expect(outcome).toMatchObject({ status, target: { at: at + minutes * MINUTE } });
+      readings.unshift(reading);
+      expect(foldFoodLog(readings)).toMatchObject({ status, target: outcome.target });
+    }
+    const withoutTheMiddle = foldFoodLog([start, cooler.reading, hot.reading]);
+    expect(foldFoodLog([tooOld.reading], withoutTheMiddle).target).toEqual(hot.outcome.target);
+  });
+
+  test("that corrects a pass away after its deadline shows the miss, and asks what was done", () => {
+    const start = first("cooling", 135);
+    const cold = laterReading(ivy, store, start, 300, 38);
+    const log = foldFoodLog([start, laterReading(ivy, store, start, 60, 68), cold]);
+    const correctedAt = (minutes) => review({ log, correctsId: cold.id }, { typed: "48" }, minutes);
+    expect([360, 420].map(correctedAt)).toMatchObject([
+      { outcome: { status: "cooling" }, needsRemedy: false, begunEarlier: false },
+      { outcome: { status: "missed" }, needsRemedy: true, begunEarlier: false },
+    ]);
+  });
 });
 
 test("the export and the binder keep a corrected reading beside what replaced it", () => {

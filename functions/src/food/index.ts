@@ -1,6 +1,7 @@
 import { changeSettings } from "@/domain/dated";
 import { changesIn } from "@/domain/edit";
 import { parseInput } from "@/domain/fields";
+import { foodLogIdIn } from "@/domain/food/foodFlag";
 import { editFoodLimits, foodLimitsAt, foodLimitsSchema } from "@/domain/food/foodLimits";
 import { findInOrg, records } from "../platform/database";
 import { job } from "../platform/job";
@@ -23,7 +24,14 @@ const judgeFood = reaction("foodReadings", ({ record, receivedAt }) =>
   refoldFoodLog(record, record.logId, receivedAt),
 );
 
-/** Flags the batches whose deadline has passed with no reading. */
+/** A phone that lacked a reading may have shown an action that the server has no cause to raise. */
+const noticeStrayWork = reaction("actionEvents", async ({ record: event, receivedAt }) => {
+  const logId = event.type !== "raised" && foodLogIdIn(event.actionId);
+  if (logId && !(await findInOrg("actions", event.orgId, event.actionId)))
+    await refoldFoodLog(event, logId, receivedAt);
+});
+
+/** Flags the batches whose deadline has passed with no reading, and keeps stray work. */
 export const flagMissedCooling = job({
   name: "flagMissedCooling",
   schedule: "every 1 minutes",
@@ -38,6 +46,6 @@ export const flagMissedCooling = job({
 
 export const food: Subject = {
   operations: [changeLimits],
-  reactions: [judgeFood],
+  reactions: [judgeFood, noticeStrayWork],
   jobs: [flagMissedCooling],
 };

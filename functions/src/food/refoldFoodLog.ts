@@ -3,7 +3,14 @@ import { isEqual } from "es-toolkit/predicate";
 import type { Transaction } from "firebase-admin/firestore";
 import { foldAction } from "@/domain/actionFold";
 import { MINUTE } from "@/domain/calendar";
-import { explainFlag, flaggedStages, foodActionId, raiseForFood } from "@/domain/food/foodFlag";
+import {
+  explainFlag,
+  flaggedStages,
+  foodActionId,
+  missTitle,
+  raiseForFood,
+  retitleFlag,
+} from "@/domain/food/foodFlag";
 import { foldFoodLog } from "@/domain/food/foodFold";
 import { foodLimitsAt, stricterTerms } from "@/domain/food/foodLimits";
 import { isFoodFlag, type FoodLog } from "@/domain/food/foodLog";
@@ -12,6 +19,7 @@ import { findInOrg, records, recordsOfStore, transact } from "../platform/databa
 import { settleTime } from "../platform/deviceTime";
 import { dayMarks, markWithin } from "../reports/marks";
 import { findStoreManager } from "../stores/findStoreManager";
+import { findStrayWork, keepStrayWork } from "./strayWork";
 
 /** A backlog may arrive in parts, so a batch is not called missed while it is still coming in. */
 const SYNC_PAUSE = MINUTE;
@@ -19,13 +27,15 @@ const SYNC_PAUSE = MINUTE;
 /** Gives a new miss its action, and tells the action of an earlier one what became of it. */
 async function followFlag(transaction: Transaction, store: Store, log: FoodLog, before?: FoodLog) {
   const [was, is] = [before, log].map((each) => each && isFoodFlag(each) && foodActionId(each));
-  if (was === is) return;
+  const corrected = !!is && !!before && missTitle(before) !== missTitle(log);
+  if (was === is && !corrected) return;
   const actions = compact(
     await Promise.all(
       uniq(compact([was, is])).map((id) => findInOrg("actions", log.orgId, id, transaction)),
     ),
   );
-  const events = actions.flatMap((action) => explainFlag(action, log, store, Date.now()));
+  const tell = was === is ? retitleFlag : explainFlag;
+  const events = actions.flatMap((action) => tell(action, log, store, Date.now()));
   if (is && !actions.some(({ id }) => id === is)) {
     const manager = await findStoreManager(store);
     const raises = compact([raiseForFood(log, store, manager?.id ?? log.userId)]);
@@ -64,10 +74,14 @@ export async function refoldFoodLog(
     if (!folded) return;
 
     let log = folded;
+    const arrivals = docs.map(({ createTime }) => createTime.toMillis() + SYNC_PAUSE);
     if (folded.status === "cooling") {
-      const arrivals = docs.map(({ createTime }) => createTime.toMillis() + SYNC_PAUSE);
       const reviewAt = Math.max(folded.target.at + 1, ...arrivals);
-      const stillMissed = before && isFoodFlag(before) && isEqual(before.target, folded.target);
+      const stillMissed =
+        before &&
+        isFoodFlag(before) &&
+        before.target.stage === folded.target.stage &&
+        before.target.at >= folded.target.at;
       log = {
         ...folded,
         ...(stillMissed || now >= reviewAt ? { status: "missed" } : { reviewAt }),
@@ -75,8 +89,19 @@ export async function refoldFoodLog(
     }
     const withdrawn = difference(before ? flaggedStages(before) : [], flaggedStages(log));
     if (withdrawn.length > 0) log = { ...log, withdrawn };
+
+    // The reading that makes a phone's flag a real one may be in a later part of its backlog.
+    const strays = await findStrayWork(transaction, log);
+    const quietAt = Math.max(...arrivals, ...strays.map(({ arrivedAt }) => arrivedAt + SYNC_PAUSE));
+    const kept = now >= quietAt ? strays : [];
+    if (kept.length > 0)
+      log = { ...log, withdrawn: [...withdrawn, ...kept.map(({ stage }) => stage)] };
+    else if (strays.length > 0)
+      log = { ...log, reviewAt: Math.min(quietAt, log.reviewAt ?? quietAt) };
+
     if (isEqual(log, before)) return;
     await followFlag(transaction, store, log, before);
+    for (const work of kept) await keepStrayWork(transaction, store, log, work);
     transaction.set(reference, log);
     markWithin(transaction, dayMarks(log, before, Date.now()));
   });

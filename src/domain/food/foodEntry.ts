@@ -1,6 +1,6 @@
 import { fieldProblem, noteProblem, requiredText } from "../fields";
 import { checkReading, parseReading, type TemperatureLimits, type Unit } from "../temperature";
-import { foldFoodLog } from "./foodFold";
+import { foldFoodLog, foodLogAt } from "./foodFold";
 import { termsFor, type FoodKind, type FoodLimits } from "./foodLimits";
 import {
   atLeast,
@@ -46,12 +46,11 @@ export function reviewFoodEntry(purpose: FoodPurpose, entry: FoodEntry, stamp: F
   const value = typed === null ? null : parseReading(typed);
   const untyped = typed !== null && value === null;
   const { kind, limitC, cooling } = purpose.log ?? termsFor(purpose.kind, purpose.limits);
+  const startsClock = !!cooling && (!purpose.log || purpose.correctsId === purpose.log.id);
   // Its clock started when it was last hot, and only the person can say when that was.
   const begunEarlier =
-    !log &&
-    !!cooling &&
-    value !== null &&
-    checkReading(value, unit, atLeast(cooling.fromC)).outOfRange;
+    startsClock && value !== null && checkReading(value, unit, atLeast(cooling.fromC)).outOfRange;
+  const headStart = begunEarlier ? (elapsedMinutes ?? 0) : 0;
   const unnoted: FoodReading = {
     ...stamp,
     kind,
@@ -61,12 +60,13 @@ export function reviewFoodEntry(purpose: FoodPurpose, entry: FoodEntry, stamp: F
     note: null,
     logId: log?.id ?? stamp.id,
     food: log?.food ?? entry.food.trim(),
-    cooling: begunEarlier ? { ...cooling, elapsedMinutes: elapsedMinutes ?? 0 } : cooling,
+    cooling: startsClock ? { ...cooling, elapsedMinutes: headStart } : cooling,
     correctsId: purpose.log ? purpose.correctsId : null,
     // It has to follow the others, whether this phone's clock is slow or fast.
     at: Math.max(stamp.deviceAt, (log?.readings.at(-1)?.at ?? 0) + 1),
   };
-  const outcome = untyped ? null : foldFoodLog([unnoted], log);
+  const folded = untyped ? null : foldFoodLog([unnoted], log);
+  const outcome = folded && foodLogAt(folded, unnoted.at);
   const answered = !!log && isFoodFlag(log) && !awaitsReading(log);
   const needsRemedy = !!outcome && isFoodFlag(outcome) && !answered;
   const needsNote = needsRemedy || typed === null || unnoted.correctsId !== null;

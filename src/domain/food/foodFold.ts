@@ -62,7 +62,7 @@ const logged = (reading: LoggedReading): LoggedReading =>
 export function foldFoodLog(received: readonly FoodReading[], stored?: FoodLog): FoodLog | null {
   const subject = stored ?? received.find(({ id, logId }) => id === logId);
   if (!subject) return null;
-  const { id, orgId, storeId, date, food, kind, limitC, cooling } = subject;
+  const { id, orgId, storeId, date, food, kind, limitC } = subject;
   const first = "readings" in subject ? subject.readings[0] : logged(subject);
   const belonging = received.filter(
     (each) => each.logId === id && each.orgId === orgId && each.storeId === storeId,
@@ -70,7 +70,15 @@ export function foldFoodLog(received: readonly FoodReading[], stored?: FoodLog):
   const all = uniqBy([...(stored?.readings ?? []), ...belonging.map(logged)], (each) => each.id);
   if (all.length === stored?.readings.length) return stored;
 
-  const later = all.filter((each) => each.id !== id);
+  const others = all.filter((each) => each.id !== id);
+  const later = sortBy(others, ["at", "id"]).slice(0, MOST_READINGS - 1);
+  // The latest correction of the first reading says afresh when the clock began.
+  const restartId = later.findLast((each) => each.correctsId === id)?.id;
+  const restart = belonging.find((each) => each.id === restartId)?.cooling;
+  const cooling = subject.cooling && {
+    ...subject.cooling,
+    elapsedMinutes: (restart ?? subject.cooling).elapsedMinutes,
+  };
   const log: Unjudged = {
     id,
     orgId,
@@ -83,7 +91,7 @@ export function foldFoodLog(received: readonly FoodReading[], stored?: FoodLog):
     ...(stored?.withdrawn && { withdrawn: stored.withdrawn }),
     userId: first.userId,
     startedAt: first.at,
-    readings: [first, ...sortBy(later, ["at", "id"]).slice(0, MOST_READINGS - 1)],
+    readings: [first, ...later],
   };
   return { ...log, ...(cooling ? judgeBatch(log, cooling) : judgeCheck(log)) };
 }

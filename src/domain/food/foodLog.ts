@@ -57,9 +57,9 @@ export interface FoodLog extends FoodSubject {
   status: "cooling" | "passed" | "missed" | "ended";
   /** The limit that it is heading for, or that it met or missed. */
   target: FoodTarget;
-  /** The limits for which the server raised a flag that it has since withdrawn. */
+  /** The limits that have an action, and whose flag the server has withdrawn. */
   withdrawn?: FoodTarget["stage"][];
-  /** When the server will call it missed, if it is still cooling. */
+  /** When the server will look again: to call it missed, or to keep work on a phone's own flag. */
   reviewAt?: number;
 }
 

@@ -62,6 +62,19 @@ test("a batch found after its first stage has run out is flagged at once", async
   expectShown("Gravy not cooled to 70 °F in 2 h");
 });
 
+test("a first reading that is corrected to under 135 °F asks when the batch was last hot", async () => {
+  const started = foodReading(person("inspector"), store, { at: Date.now() - 10 * MINUTE });
+  await startPhone({ at: `/food/${started.id}`, cached: { foodLogs: [foldFoodLog([started])] } });
+  await tap("Correct");
+  await type("105");
+  await tap("Mistyped", { role: "checkbox" });
+  await tap("Save correction");
+  expectShown("When was it last 135 °F or above?", "Choose when it began to cool.");
+  await tap("45 min before the reading", { role: "radio" });
+  await tap("Save correction");
+  expectShown("1 h 5 min left");
+});
+
 test("limits that do not fit together are refused beside the field", async () => {
   await startPhone({
     me: person("admin"),

@@ -12,12 +12,23 @@ const MINUTES_AGO = [5, 15, 30, 45, 60, 90];
 type ElapsedFieldProps = {
   terms: CoolingTerms;
   unit: Unit;
+  /** A correction counts back from its original's time, not from now. */
+  correcting: boolean;
   value: number | null;
   onChange: (minutes: number) => void;
   error: string | null | undefined;
 };
 
-export function ElapsedField({ terms, unit, value, onChange, error }: ElapsedFieldProps) {
+export function ElapsedField({
+  terms,
+  unit,
+  correcting,
+  value,
+  onChange,
+  error,
+}: ElapsedFieldProps) {
+  const earlierBy = (minutes: number) =>
+    `${durationText(minutes * MINUTE)} ${correcting ? "before the reading" : "ago"}`;
   const tooLong = terms.firstMinutes + 1;
   return (
     <Section title={`When was it last ${limitsText(atLeast(terms.fromC), unit)}?`}>
@@ -26,13 +37,13 @@ export function ElapsedField({ terms, unit, value, onChange, error }: ElapsedFie
         {MINUTES_AGO.filter((minutes) => minutes < terms.firstMinutes).map((minutes) => (
           <Chip
             key={minutes}
-            label={`${durationText(minutes * MINUTE)} ago`}
+            label={earlierBy(minutes)}
             selected={minutes === value}
             onPress={() => onChange(minutes)}
           />
         ))}
         <Chip
-          label={`Over ${durationText(terms.firstMinutes * MINUTE)} ago`}
+          label={`Over ${earlierBy(terms.firstMinutes)}`}
           selected={value === tooLong}
           onPress={() => onChange(tooLong)}
         />

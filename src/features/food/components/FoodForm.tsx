@@ -151,6 +151,7 @@ export function FoodForm({ title, saveLabel, store, purpose, children }: FoodFor
           <ElapsedField
             terms={cooling}
             unit={unit}
+            correcting={correctsId !== null}
             value={elapsedMinutes}
             onChange={setElapsedMinutes}
             error={errors?.elapsed}
