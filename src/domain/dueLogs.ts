@@ -80,11 +80,21 @@ export interface LogSources {
 function checkTimesOn(day: StoreDay, { history }: Equipment): string[] {
   return uniq(history.flatMap((settings) => settings.checkTimes))
     .filter((time) => {
-      const at = day.instantOf(time);
-      const settings = settingsAt(history, at);
-      return settings?.checkTimes.includes(time) && !settings.archived && day.expectsLogsAt(at);
+      const settings = settingsAt(history, day.instantOf(time));
+      return settings?.checkTimes.includes(time) && !settings.archived && day.expectsLogsBy(time);
     })
     .sort();
+}
+
+/** When each check was seen to open, by the settings of that moment, even if it was dropped later. */
+function openingsSeenOn(day: StoreDay, { history }: Equipment) {
+  return history.flatMap(({ from, checkTimes, archived }, index) =>
+    checkTimes
+      .filter((time) => !archived && from <= day.instantOf(time))
+      .map((time) => ({ time, at: Math.max(day.neared(time, CHECK_LEEWAY), from) }))
+      .filter(({ at }) => at < (history[index + 1]?.from ?? Infinity))
+      .filter(({ time, at }) => day.expectsLogsBy(time) || day.expectsLogsAt(at)),
+  );
 }
 
 /** Each check takes the earliest reading in its time that an earlier check has not taken. */
@@ -94,15 +104,14 @@ function checksOf(
   dayEndsAt: number,
   readings: readonly StandingReading[],
 ): DueCheck[] {
-  // A reading never belongs to a day that has not begun, so no check opens before midnight.
-  const opening = (time: string) =>
-    Math.max(day.instantOf(time) - CHECK_LEEWAY, day.instantOf("00:00"));
+  const openings = openingsSeenOn(day, equipment);
   const taken = new Set<StandingReading | null>();
-  return checkTimesOn(day, equipment).map((time, index, times) => {
-    const next = times[index + 1];
-    const opensAt = opening(time);
+  return checkTimesOn(day, equipment).map((time) => {
+    const laterOpenings = openings.filter((each) => each.time > time).map(({ at }) => at);
+    // A reading never belongs to a day that has not begun, so no check opens before midnight.
+    const opensAt = Math.max(day.instantOf(time) - CHECK_LEEWAY, day.instantOf("00:00"));
     const dueAt = day.instantOf(time) + CHECK_LEEWAY;
-    const missedAt = Math.max(lateAt({ dueAt }), next ? opening(next) : dayEndsAt);
+    const missedAt = Math.max(lateAt({ dueAt }), Math.min(dayEndsAt, ...laterOpenings));
     const reading =
       readings.find(
         (each) => !taken.has(each) && each.takenAt >= opensAt && each.takenAt < missedAt,
@@ -125,7 +134,8 @@ function checklistsOn(day: StoreDay, { store, templates, checklistLogs }: LogSou
       blankChecklist(key, linesAt(history, missedAt));
     if (log.items.length === 0) return [];
     const dueAt = day.instantOf(CHECKLIST_DEADLINES[kind]);
-    const required = day.expectsLogsAt(dueAt) && linesAt(history, dueAt).length > 0;
+    const required =
+      day.expectsLogsBy(CHECKLIST_DEADLINES[kind]) && linesAt(history, dueAt).length > 0;
     const opensAt = dueAt - CHECKLIST_NOTICE;
     return [{ log, required, opensAt, dueAt, missedAt, doneAt: log.completedAt }];
   });

@@ -48,20 +48,32 @@ function checksOn(world, store, date) {
   return world.equipment
     .filter((piece) => piece.storeId === store.id)
     .flatMap((piece) => {
-      const times = [...new Set(piece.history.flatMap(({ checkTimes }) => checkTimes))]
+      const everListed = [...new Set(piece.history.flatMap(({ checkTimes }) => checkTimes))]
         .sort()
-        .flatMap((clock) => {
-          const at = instant(store, date, clock);
-          const { checkTimes = [], archived } = inForce(piece, at) ?? {};
-          const due = checkTimes.includes(clock) && !archived && isWorking(world, store, date, at);
-          return due ? at : [];
-        });
+        .map((clock) => ({ clock, at: instant(store, date, clock) }));
+      const working = (moment) => isWorking(world, store, date, moment);
+      function listedAt(moment, clock) {
+        const { checkTimes = [], archived } = inForce(piece, moment) ?? {};
+        return checkTimes.includes(clock) && !archived;
+      }
+      const comingAt = (moment) =>
+        everListed
+          .filter(({ at }) => at - HOUR <= moment && moment <= at)
+          .filter(({ clock, at }) => listedAt(moment, clock) && (working(moment) || working(at)));
+      const moments = [
+        ...everListed.map(({ at }) => at - HOUR),
+        ...piece.history.map(({ from }) => from),
+      ];
+      const due = everListed.filter(({ clock, at }) => listedAt(at, clock) && working(at));
       let unused = world.readings
         .filter((each) => each.equipmentId === piece.id && each.date === date)
         .map((each) => each.loggedAt);
-      return times.map((at, index) => {
+      return due.map(({ at }) => {
         const deadline = at + HOUR;
-        const nextOpens = times[index + 1] - HOUR || instant(store, dayAfter(date, 1), "00:00");
+        const nextOpens = Math.min(
+          instant(store, dayAfter(date, 1), "00:00"),
+          ...moments.filter((moment) => comingAt(moment).some((later) => later.at > at)),
+        );
         const end = Math.max(deadline + MINUTE, nextOpens);
         const doneAt = unused.find((taken) => taken >= at - HOUR && taken < end);
         unused = unused.filter((_, n) => n !== unused.indexOf(doneAt));

@@ -107,6 +107,29 @@ describe("a check's time", () => {
     expect(shifts).toEqual([0, HOUR, HOUR]);
     expect(day({ store: moved }, "2026-05-29")).toEqual(day({}, "2026-05-29"));
   });
+
+  test("leaves out the times that a move east jumps over", () => {
+    const moved = changed(store, { timezone: "Europe/London" }, at("09:30"));
+    const { checks, checklists } = day({ store: moved });
+    expect(checks.map(({ time, dueAt }) => [time, utc(dueAt)])).toEqual([["18:00", "06-01T18:00"]]);
+    expect(checklists.map(({ required }) => required)).toEqual([false, true]);
+    expect(day({ store: moved }, TUESDAY).checks).toHaveLength(3);
+  });
+
+  const edited = (settings, clock) => ({ equipment: [changed(cooler, settings, at(clock))] });
+  const movedTo = (timezone, clock) => ({ store: changed(store, { timezone }, at(clock)) });
+  test.each([
+    ["its store moves west", "13:10", movedTo("America/Chicago", "13:30")],
+    ["its store moves east", "12:20", movedTo("America/Halifax", "12:30")],
+    ["the next is brought forward", "12:20", edited({ checkTimes: ["10:00", "13:00"] }, "12:30")],
+    ["the next is put back", "13:10", edited({ checkTimes: ["10:00", "15:00"] }, "13:30")],
+    ["its equipment is archived", "13:10", edited({ archived: true }, "13:30")],
+    ["its store is archived", "13:10", { store: changed(store, { archived: true }, at("13:30")) }],
+  ])("keeps a check's outcome when %s afterwards", (_change, taken, sources) => {
+    const tempLogs = [read(at(taken))];
+    const outcome = (given) => dutyStatus(day({ ...given, tempLogs }).checks[0], Infinity);
+    expect(outcome(sources)).toBe(outcome({}));
+  });
 });
 
 describe("what fills a check", () => {
