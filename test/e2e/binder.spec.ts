@@ -7,7 +7,7 @@ import { BinderPage } from "./pages/BinderPage";
 import { expect, test } from "./support/fixtures";
 import { chainSince, signInAt, storeTime } from "./support/storeTime";
 
-/** A reading in April, then on June 1 a corrected one, a missed check and a flag that was dealt with. */
+/** A reading and a flag in April, then on June 1 a corrected one, a missed check and a flag that was dealt with. */
 async function seedRecord() {
   const chain = await chainSince("2025-04-10 08:00", { presets: ["cooler"] });
   const { inspector, manager, store, cooler } = chain;
@@ -19,7 +19,13 @@ async function seedRecord() {
     actionEvent(manager, store, actionIdFor(flag, "templog", flag.id), type, { at: at(moment) });
   const work = {
     tempLogs: [
-      ...[read("04-10 10:00", 34.5), mistyped, flag, read("06-01 18:30", 40)],
+      ...[
+        read("04-10 10:00", 34.5),
+        read("04-15 10:00", 47),
+        mistyped,
+        flag,
+        read("06-01 18:30", 40),
+      ],
       read("06-01 10:02", 38, { correctsId: mistyped.id, reason: "Hit the wrong key" }),
     ],
     foodReadings: [
@@ -81,6 +87,8 @@ test(
     await phone.goOnline();
     await expect(binder.line("34.5 °F")).toContainText("In range");
     await expect(binder.completeness).toContainText("Complete from Apr 10, 2025 to Apr 10, 2025.");
+    await binder.showDates("2025-04-15", "2025-04-15");
+    await expect(binder.line("47 °F")).toContainText(/Last in range .* at 34\.5\s°F/);
     await binder.showDates("2025-06-02", "2025-06-02");
     await expect(binder.line("No reading for the 10:00 check")).toContainText("Missed");
     await expect(binder.completeness).toContainText(/up to Jun 2, 2025 at 16:0\d/);

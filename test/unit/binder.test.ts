@@ -11,6 +11,7 @@ import {
   emptyDayText,
   followUpLines,
 } from "@/domain/binder/binderText";
+import { blankChecklist } from "@/domain/checklistFold";
 import { firstSettings } from "@/domain/dated";
 import { episodesOf } from "@/domain/episodes";
 import { exposureOf } from "@/domain/exposure";
@@ -156,4 +157,21 @@ test.each([
   const eachKB = sumBy(records, (record) => JSON.stringify(record).length) / records.length / 1000;
   // Real ids are longer than the sample's, so a quarter must be left spare.
   expect(1.25 * count * eachKB).toBeLessThan(LOG_BUDGETS_KB[name]);
+});
+
+test("a checklist's wording is printed at each change, also when an edit is undone", () => {
+  const formsOf = (...texts) => {
+    const checklistLogs = texts.map((text, index) => {
+      const date = `2025-06-0${index + 1}`;
+      const key = { orgId: store.orgId, storeId: store.id, date, kind: "opening" };
+      return {
+        ...blankChecklist(key, [{ id: "a", text }]),
+        startedAt: june(`0${index + 1} 09:00`),
+      };
+    });
+    const coverage = { from: range.from, upTo: june("03 16:00") };
+    return binderOf({ templates, checklistLogs }, coverage).forms.flatMap(({ lines }) => lines);
+  };
+  expect(formsOf("Sinks", "Sinks", "Taps")).toEqual(["Sinks", "Taps"]);
+  expect(formsOf("Sinks", "Taps", "Sinks")).toEqual(["Sinks", "Taps", "Sinks"]);
 });

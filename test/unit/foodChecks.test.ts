@@ -14,7 +14,7 @@ import {
   stricterTerms,
   termsFor,
 } from "@/domain/food/foodLimits";
-import { foodLimitText } from "@/domain/food/foodLog";
+import { awaitsReading, foodLimitText } from "@/domain/food/foodLog";
 import { stamp } from "../support/builders";
 import { foodReading, laterReading } from "../support/food";
 
@@ -160,6 +160,8 @@ describe("an entry", () => {
       { outcome: { status: "cooling" }, needsRemedy: false, begunEarlier: false },
       { outcome: { status: "missed" }, needsRemedy: true, begunEarlier: false },
     ]);
+    const stillAsks = (minutes) => awaitsReading(correctedAt(minutes).outcome);
+    expect([360, 420].map(stillAsks)).toEqual([true, false]);
   });
 });
 
@@ -176,7 +178,7 @@ test("the export and the binder keep a corrected reading beside what replaced it
   expect(["Reading", "Replaced", "Result", "Logged by"].map(column)).toEqual([
     [16, 166],
     ["Yes", "No"],
-    ["Passed", null],
+    [null, "Passed"],
     ["ivy", "max"],
   ]);
   expect(foodBinderEntries([log], store, at)).toMatchObject([

@@ -1,4 +1,5 @@
-import { groupBy, sortBy, uniqBy } from "es-toolkit/array";
+import { groupBy, sortBy } from "es-toolkit/array";
+import { isEqual } from "es-toolkit/predicate";
 import type { Action } from "../action";
 import { dateText } from "../calendar";
 import { CHECKLIST_NAMES } from "../checklist";
@@ -38,7 +39,7 @@ export interface Binder {
   /** The latest day first, each in the order that it happened. */
   days: { date: string; entries: BinderEntry[] }[];
   actions: ReadonlyMap<string, Action>;
-  /** What the checklists asked: each wording once, oldest first. */
+  /** What the checklists asked: each change of wording, oldest first. */
   forms: { title: string; lines: string[] }[];
 }
 
@@ -70,10 +71,14 @@ function formsIn(days: readonly DueDay[]): Binder["forms"] {
     .flatMap((day) => day.checklists)
     .filter(({ log }) => log.startedAt !== null)
     .map(({ log }) => ({
+      kind: log.kind,
       title: `${CHECKLIST_NAMES[log.kind]} checklist, as used from ${dateText(log.date)}`,
       lines: log.items.map((item) => item.text),
     }));
-  return uniqBy(forms, ({ lines }) => lines.join("\n"));
+  return forms.filter((form, index) => {
+    const previous = forms.slice(0, index).findLast(({ kind }) => kind === form.kind);
+    return !isEqual(previous?.lines, form.lines);
+  });
 }
 
 /** Days before the coverage are left out, and nothing after it is called a gap. */

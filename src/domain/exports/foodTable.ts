@@ -37,8 +37,9 @@ export const FOOD_TABLE: RecordTable<FoodRow> = {
     "Reading (°C)": (row) =>
       row.enteredValue === null ? null : toCelsius(row.enteredValue, row.enteredUnit),
     Limit: (row) => foodLimitText(row.log, row.enteredUnit),
-    // On its first row alone, so that counting the column counts each flag once.
-    Result: ({ id, log }) => (id === log.id ? FOOD_STATUS_NAMES[log.status] : null),
+    // On its first reading alone, as that stands, so that counting the column counts each flag once.
+    Result: ({ id, correctsId, stands, log }) =>
+      stands && (correctsId ?? id) === log.id ? FOOD_STATUS_NAMES[log.status] : null,
     Deadline: ({ log }, { time }) => time(log.cooling && log.target.at),
     Note: (row) => row.note,
     Replaced: (row) => !row.stands,

@@ -118,5 +118,5 @@ export function standingFoodReadings(readings: readonly LoggedReading[]): Standi
 /** Still cooling, or past its deadline with no word yet of what became of it. */
 export function awaitsReading({ status, cooling, readings, target }: FoodLog): boolean {
   if (status !== "missed" || !cooling) return status === "cooling";
-  return !readings.some(({ at, correctsId }) => correctsId === null && at > target.at);
+  return !readings.some(({ at }) => at > target.at);
 }

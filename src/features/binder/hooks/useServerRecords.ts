@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { MOST_BINDER_RECORDS as limit, type Coverage } from "@/domain/binder/binder";
+import { BINDER_DAYS, MOST_BINDER_RECORDS as limit, type Coverage } from "@/domain/binder/binder";
 import { addDays } from "@/domain/calendar";
 import type { DateRange } from "@/domain/reports/period";
 import type { Store } from "@/domain/store";
@@ -15,18 +15,22 @@ export function useServerRecords({ id, orgId }: Store, range: DateRange) {
   const [askedAt] = useState(Date.now);
   const place = { orgId, storeIds: [id] };
   const days = { ...place, ...range };
-  // An episode or a cooling batch can cross the edge of the range.
-  const andAround = {
+  // An episode or a cooling batch can cross the edge of the range. Later days are read first, so
+  // many of them would use up the limit.
+  const lookingBack = (daysBack: number) => ({
     ...place,
-    from: addDays(range.from, -MARGIN_DAYS),
+    from: addDays(range.from, -daysBack),
     to: addDays(range.to, MARGIN_DAYS),
-  };
+  });
   const pieces = useLiveRecords({ collection: "equipment", ...place, limit });
   const lines = useLiveRecords({ collection: "checklistTemplates", orgId, limit });
-  const readings = useLiveRecords({ ...datedWithin("tempLogs", andAround), limit });
+  const readings = useLiveRecords({ ...datedWithin("tempLogs", lookingBack(BINDER_DAYS)), limit });
   const checklists = useLiveRecords({ ...datedWithin("checklistLogs", days), limit });
   const food = useLiveRecords({ ...datedWithin("foodLogs", days), limit });
-  const flags = useLiveRecords({ ...ofFlags(datedWithin("actions", andAround)), limit });
+  const flags = useLiveRecords({
+    ...ofFlags(datedWithin("actions", lookingBack(MARGIN_DAYS))),
+    limit,
+  });
 
   const parts = [pieces, lines, readings, checklists, food, flags];
   const error = parts.find((part) => part.error)?.error ?? null;
