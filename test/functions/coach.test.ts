@@ -6,6 +6,7 @@ import { planToday, retryWeeklySummary, summariseInspection } from "@/domain/coa
 import { percentText } from "@/domain/wording";
 import { builtInWriter } from "../../functions/src/coach/coachWriter";
 import { loadReport } from "../../functions/src/reports/loadReport";
+import { leaveMarks } from "../../functions/src/reports/marks";
 import { manualRaise } from "../support/builders";
 import { records, seedChain } from "../support/chain";
 import { clientFor } from "../support/client";
@@ -25,6 +26,15 @@ async function weeklyChain(timezone = "Asia/Kolkata") {
   const monday = mondayAfter(since, timezone);
   return { ...chain, since, monday, dueAt: localInstant(monday, "06:00", timezone) };
 }
+
+test("a week waits for a store whose failed rebuild is not yet due again", async () => {
+  const chain = await weeklyChain();
+  const { orgId, store, monday, dueAt } = chain;
+  const mark = { orgId, storeId: store.id, date: addDays(monday, -9), reach: "day" };
+  await leaveMarks([{ ...mark, dueAt: dueAt + HOUR, failed: true }]);
+  expect(await runWeekly(chain, dueAt)).toEqual([]);
+  expect(await runWeekly(chain, dueAt + HOUR)).toHaveLength(2);
+});
 
 test("a failed summary is retried into the same note, by the store's own people only", async () => {
   const [chain, rival] = await Promise.all([seedChain(), seedChain()]);

@@ -210,7 +210,9 @@ test("a damaged rollup holds up no other store, and the operator's script mends 
 
   const now = Date.now();
   expect(await rebuildMarked(now, { orgId })).toBe(1);
-  expect(await dayMarks()).toMatchObject([{ storeId: store.id, dueAt: now + 5 * MINUTE }]);
+  expect(await dayMarks()).toMatchObject([
+    { storeId: store.id, dueAt: now + 5 * MINUTE, failed: true },
+  ]);
   const [{ date }] = timings;
   // More stores than one query can name.
   const storeIds = [...range(40).map(String), other.id];

@@ -8,7 +8,7 @@ import { findInOrg, transact } from "../platform/database";
 import { job } from "../platform/job";
 import { serveUntilNoneDue, type RunBounds } from "../platform/serveDue";
 import { reaction } from "../platform/trigger";
-import { rebuildMarked } from "../reports/rebuildRollups";
+import { hasFailedRebuild, rebuildMarked } from "../reports/rebuildRollups";
 import type { CoachWriter } from "./coachWriter";
 import { summariseWeek } from "./weeklySummary";
 
@@ -51,7 +51,8 @@ async function writeWeek(run: WeeklyRun, writer: CoachWriter, now: number, timeU
   if (!org || org.closedAt || planRefusal(org, "pro", now)) return true;
   // A note is never rewritten, so the week's last records must be in the rollups first.
   const failures = await rebuildMarked(now, { orgId, timeUp });
-  return failures === 0 && !timeUp?.aborted && summariseWeek(run, writer, now, timeUp);
+  if (failures > 0 || timeUp?.aborted || (await hasFailedRebuild(orgId))) return false;
+  return summariseWeek(run, writer, now, timeUp);
 }
 
 /** Writes every week that is owed, longest owed first. One report is in memory at a time. */

@@ -46,11 +46,17 @@ export async function rebuildMarked(now: number, bounds: RunBounds = {}): Promis
         logError(`The rollups of mark ${seen[0].id} could not be rebuilt.`, error);
         failures += 1;
         return mapAsync(seen, ({ ref }) =>
-          unlessOvertaken(ref.update({ dueAt: now + RETRY_AFTER })),
+          unlessOvertaken(ref.update({ dueAt: now + RETRY_AFTER, failed: true })),
         );
       }),
   });
   return failures;
+}
+
+/** Whether some store's rollups are behind, after a failure in this run or an earlier one. */
+export async function hasFailedRebuild(orgId: string): Promise<boolean> {
+  const failed = rollupMarks().where("orgId", "==", orgId).where("failed", "==", true);
+  return !(await failed.limit(1).get()).empty;
 }
 
 /** Marks whole months, by default from the one in which each store was added. */

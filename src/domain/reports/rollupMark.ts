@@ -17,6 +17,8 @@ export interface RollupMark {
    */
   reach: "day" | "run" | "onward";
   dueAt: number;
+  /** Its rebuild failed, and `dueAt` is the next try. */
+  failed?: true;
 }
 
 export function markId({ orgId, storeId, date, reach }: RollupMark): string {
