@@ -68,3 +68,11 @@ test("an export imports back with nothing changed, whatever people typed", () =>
     { numRuns: 150 },
   );
 });
+
+test("a row with no category changes the active item, and revives no retired namesake", () => {
+  const twins = [item("Ice"), item("Ice", { id: "retired", category: "speed", active: false })];
+  const reading = read(ITEM_SHAPE, "Question,Weight\nIce,5");
+  const plan = planItems(reading, twins, { ...REPLACE, mode: "add" });
+  expect(outline(plan)).toEqual([["changed", "Ice", "Weight 3 → Weight 5"]]);
+  expect(plan.activeItems).toBe(1);
+});

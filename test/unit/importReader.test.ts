@@ -194,3 +194,10 @@ test("check-import reads a relative path, and exits 1 only for a problem", () =>
     { rows: [{ text: "Ice", weight: 2 }], problems: [problem(3, "Weight is empty. A weight is")] },
   ]);
 }, 120_000);
+
+test("a column that numbers the rows is not taken for store codes", async () => {
+  const codesIn = async (text) => (await stores(text)).rows.map(({ code }) => code);
+  expect(await codesIn("#,Store,Store Name\n1,0142,Elm\n2,0207,Oak")).toEqual(["0142", "0207"]);
+  expect(await codesIn("No.,Name\n142,Elm\n207,Oak")).toEqual(["142", "207"]);
+  expect(JSON.stringify((await stores("No.,Name\n1,Elm\n2,Oak")).problems)).toMatch(/store code/i);
+});

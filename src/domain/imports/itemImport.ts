@@ -128,9 +128,11 @@ export function withImported(
 
   const matches = rows.map((row, at) => {
     const namesakes = namesakesOf(row);
+    const active = namesakes.filter((item) => item.active);
+    const candidates = row.category || active.length === 0 ? namesakes : active;
     const before =
-      namesakes.find((item) => item.category === (row.category ?? category)) ??
-      (row.category ? undefined : (namesakes.find(({ active }) => active) ?? namesakes[0]));
+      candidates.find((item) => item.category === (row.category ?? category)) ??
+      (row.category ? undefined : candidates[0]);
     const base = before ?? { id: newId(at), category, weight, required: true, critical: false };
     const text = before && tidy(before.text) === row.text ? before.text : row.text;
     const after = { ...base, active: true, ...row, text };

@@ -9,7 +9,7 @@ export interface Field<Value = unknown> {
   /** What people call its column, the surest first. */
   headers: string[];
   /** Headers that mean this field only when the first values under them fit. */
-  vague?: { headers: string[]; fits: (values: string[]) => boolean };
+  vague?: { headers: string[]; fits: (values: string[], header: string) => boolean };
   /** No row is usable without its column. */
   needed?: boolean;
   cell: z.ZodMiniType<Value>;
@@ -64,7 +64,7 @@ export function layoutUnder<Row>(
   const titled = (key: string) => titles.flatMap((title, column) => (title === key ? column : []));
 
   const matches = fieldsOf(shape).map(([name, { label, headers, vague }]) => {
-    const fitting = (key: string) => titled(key).filter((at) => vague?.fits(firstValues(at)));
+    const fitting = (key: string) => titled(key).filter((at) => vague?.fits(firstValues(at), key));
     const candidates = [
       ...headers.map(wordKey).map(titled),
       ...(vague?.headers ?? []).map(wordKey).map(fitting),

@@ -49,6 +49,7 @@ function zoneIn(text: string): string | null {
 
 const PLACES = ["store", "restaurant", "location", "site", "branch", "unit", "shop", "outlet"];
 const ofPlace = (word: string) => PLACES.map((place) => `${place} ${word}`);
+const countsRows = (values: string[]) => values.every((value, at) => value === String(at + 1));
 
 export const STORE_SHAPE: ImportShape<StoreRow> = {
   fields: {
@@ -62,8 +63,11 @@ export const STORE_SHAPE: ImportShape<StoreRow> = {
     code: {
       label: "Store code",
       needed: true,
-      headers: [...ofPlace("code"), ...ofPlace("number"), "code", ...ofPlace("id"), "id", "number"],
-      vague: { headers: PLACES, fits: mostlyCodes },
+      headers: [...ofPlace("code"), ...ofPlace("number"), "code", ...ofPlace("id"), "id"],
+      vague: {
+        headers: ["number", ...PLACES],
+        fits: (values, header) => (header === "number" ? !countsRows(values) : mostlyCodes(values)),
+      },
       cell: z.pipe(
         z.string().check(
           z.overwrite((text) => text.replace(/^'(?=0\d*$)/, "")),
