@@ -3,7 +3,7 @@ import { callServer } from "@/services/callServer";
 import { queueDrafts } from "./draftSync";
 import { signOutForGood } from "./session";
 import { sendNow } from "./useOutboxStore";
-import { currentUser } from "./useSessionStore";
+import { currentUser, requireStillSignedIn } from "./useSessionStore";
 
 export const sendAllWork = () => queueDrafts().then(sendNow);
 
@@ -11,6 +11,7 @@ export const sendAllWork = () => queueDrafts().then(sendNow);
 export async function deleteMyData(request: DeletionRequest): Promise<void> {
   const { id } = currentUser();
   await sendAllWork();
+  requireStillSignedIn(id);
   await callServer(requestDeletion, request);
   await signOutForGood(id);
 }

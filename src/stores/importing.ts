@@ -6,17 +6,19 @@ import { storeCodeKey } from "@/domain/store";
 import { grouped, compareNames } from "@/domain/wording";
 import { callServer } from "@/services/callServer";
 import { readRecords } from "@/services/recordReads";
-import { currentUser } from "./useSessionStore";
+import { currentUser, requireStillSignedIn } from "./useSessionStore";
 
 /** Sends any number of stores, a call at a time. Each call is saved whole or not at all. */
 export async function sendStores(
   { rows, ...forNew }: z.input<typeof importStores.input>,
   onProgress: (saved: number) => void,
 ): Promise<void> {
+  const importer = currentUser();
   let saved = 0;
   // The server reads neighbouring codes as one range.
   const byCode = sortBy(rows, [({ code }) => storeCodeKey(code)]);
   for (const batch of chunk(byCode, STORES_PER_CALL)) {
+    requireStillSignedIn(importer.id);
     await callServer(importStores, { rows: batch, ...forNew }).catch((cause: unknown) => {
       if (saved === 0) throw cause;
       const { code, message } = toAppError(cause);

@@ -29,6 +29,11 @@ export function currentUser(): User {
   return required(useSessionStore.getState().me);
 }
 
+/** For a later step of slow work, which must not go out under whoever has signed in since. */
+export function requireStillSignedIn(userId: string): void {
+  if (useSessionStore.getState().account?.uid !== userId) throw new AppError("signed-out");
+}
+
 export function useMe(): User {
   return required(useSessionStore((session) => session.me));
 }

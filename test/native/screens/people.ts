@@ -2,6 +2,9 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen } from "@testing-library/react-native";
 import { DAY } from "@/domain/calendar";
 import { errorMessage } from "@/domain/errors";
+import { STORES_PER_CALL } from "@/domain/imports/storeImport";
+import { sendStores } from "@/stores/importing";
+import { signOut } from "@/stores/session";
 import { useDeviceStore } from "@/stores/useDeviceStore";
 import { saveWork } from "@/stores/useOutboxStore";
 import { localBilling } from "../../../dev/localBilling";
@@ -76,6 +79,37 @@ test("someone else's receipt on the device is not handed in unasked", async () =
   expect(redeemReceipt).not.toHaveBeenCalled();
 });
 
+async function openDeletionWithUnsentWork(replies) {
+  await startPhone({ me: inspector, at: "/settings/deletion", cached, replies });
+  const record = reading(inspector, store, cooler);
+  const writes = [{ collection: "tempLogs", record }];
+  await act(() => saveWork({ id: record.id, label: "Reading", writes }));
+  await findSignal();
+  return record;
+}
+
+test("a deletion that is still sending work is dropped once its person signs out", async () => {
+  const requestDeletion = jest.fn(() => null);
+  await openDeletionWithUnsentWork({ requestDeletion });
+  await tap("Delete my data");
+  await tap("Discard and delete");
+  act(() => void signOut());
+  await settle(120_000);
+  expectShown("Sign in to Linewalk");
+  expect(requestDeletion).not.toHaveBeenCalled();
+});
+
+test("an import sends no further part once its admin signs out", async () => {
+  const importStores = jest.fn(() => null);
+  await startPhone({ me: admin, replies: { importStores } });
+  await findSignal();
+  const rows = Array.from({ length: 3 * STORES_PER_CALL }, (_, n) => ({ code: `${n}` }));
+  const outcome = sendStores({ rows }, () => void signOut()).catch(({ code }) => code);
+  await settle(120_000);
+  expect(await outcome).toBe("signed-out");
+  expect(importStores.mock.calls.length).toBeLessThan(3);
+});
+
 test("unsent work is discarded only by choice, and only once the server has the request", async () => {
   const replies = {};
   const keysLeft = async () =>
@@ -85,11 +119,7 @@ test("unsent work is discarded only by choice, and only once the server has the 
     await tap("Discard and delete");
     await settle(120_000);
   }
-  await startPhone({ me: inspector, at: "/settings/deletion", cached, replies });
-  const record = reading(inspector, store, cooler);
-  const writes = [{ collection: "tempLogs", record }];
-  await act(() => saveWork({ id: record.id, label: "Reading", writes }));
-  await findSignal();
+  const record = await openDeletionWithUnsentWork(replies);
 
   await discardAndDelete();
   expectShown(errorMessage("offline"));
