@@ -1,5 +1,6 @@
 import { records } from "../support/chain";
 import { expect, test } from "./support/fixtures";
+import { SERVICES } from "./support/Phone";
 
 test("an admin adds a store past every slip, and switches between stores", async ({
   phone,
@@ -52,4 +53,20 @@ test("someone without a store is told so, until they are assigned one", async ({
   await expect(home.button("Start inspection")).toBeVisible();
   await phone.open("/stores/new");
   await expect(home.heading("Admins only")).toBeVisible();
+});
+
+test("a slow save closes no screen that was opened meanwhile", async ({ phone, chain }) => {
+  const home = await phone.signInAs(chain.admin);
+  let answer;
+  const answered = new Promise((resolve) => (answer = resolve));
+  await phone.intercept([SERVICES.functions], (route) => answered.then(() => route.continue()));
+  await home.tap(/switch store$/);
+  await home.tryAddStore("Oak Avenue", "0102");
+  await home.tap("Back");
+  await home.confirm("Leave");
+  await home.tap("Settings");
+  await home.expectToast("Oak Avenue added", answer);
+  await home.tap("Back");
+  await expect.poll(async () => String(await phone.storedRows("/cache/stores"))).toContain("Oak");
+  await expect(home.button("Elm Street: switch store")).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import { useNavigation } from "expo-router";
 import { useState } from "react";
 import { Controller } from "react-hook-form";
 import { PRESET_IDS } from "@/domain/equipment";
@@ -16,12 +17,15 @@ import { StoreNameFields } from "./components/StoreNameFields";
 
 function AddStore() {
   const timezone = useOrganisation()?.timezone ?? deviceZone();
+  const navigation = useNavigation();
   const [requestId] = useState(randomId);
   const { control, ...form } = useSchemaForm(
     addStore.input,
     { requestId, name: "", code: "", timezone, presets: [...PRESET_IDS] },
     async (store, leave) => {
-      switchStore((await callServer(addStore, store)).storeId);
+      const { storeId } = await callServer(addStore, store);
+      // Someone who left during a slow save may be at work in their own store by now.
+      if (navigation.isFocused()) switchStore(storeId);
       toast(`${store.name} added`);
       leave();
     },

@@ -1,12 +1,13 @@
 import Trash from "lucide-react-native/icons/trash";
 import { deleteRemovedPerson, restoreAccess } from "@/domain/access";
 import { ROLE_NAMES, type User } from "@/domain/people";
+import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useTask } from "@/hooks/useTask";
 import { callServer } from "@/services/callServer";
 import { Button } from "@/ui/Button";
 import { ask } from "@/ui/Dialog";
 import { Notice } from "@/ui/Notice";
-import { goBack, PushedScreen } from "@/ui/PushedScreen";
+import { PushedScreen } from "@/ui/PushedScreen";
 import { toast } from "@/ui/toast";
 import { PersonHeading } from "./PersonHeading";
 
@@ -14,6 +15,7 @@ type RemovedPersonProps = { person: User };
 
 export function RemovedPerson({ person }: RemovedPersonProps) {
   const { id: userId, displayName, role } = person;
+  const leave = useLeaveGuard(false);
   const restoring = useTask(async () => {
     await callServer(restoreAccess, { userId });
     toast("Access restored");
@@ -30,7 +32,7 @@ export function RemovedPerson({ person }: RemovedPersonProps) {
     if (!sure) return;
     await callServer(deleteRemovedPerson, { userId });
     toast("Their data will be erased within a day");
-    goBack();
+    leave();
   });
   return (
     <PushedScreen
