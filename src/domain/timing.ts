@@ -15,7 +15,7 @@ export const LANE_NAMES: Record<Lane, string> = {
 export const DEFAULT_TARGETS: Record<Lane, number> = { drive_thru: 240, window: 90, kitchen: 300 };
 
 const SHORTEST_TIMING = 1;
-const LONGEST_TIMING = 3600;
+export const LONGEST_TIMING = 3600;
 
 const SECONDS_RANGE = "Enter whole seconds, from 1 to 3,600.";
 export const secondsField = z

@@ -1,6 +1,7 @@
 import { Stack } from "expo-router";
 import { useEffect } from "react";
 import { Reminders } from "@/features/reminders/Reminders";
+import { AwakeWhileTiming } from "@/features/timers/components/AwakeWhileTiming";
 import { RetryProvider } from "@/providers/RetryProvider";
 import { dismissDialog } from "@/ui/Dialog";
 import { hideWhileCovered, STACK_OPTIONS } from "./coveredScreens";
@@ -19,6 +20,7 @@ export function MemberStack() {
         <Stack.Screen name="(tabs)" />
       </Stack>
       <Reminders />
+      <AwakeWhileTiming />
     </RetryProvider>
   );
 }

@@ -1,4 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
+import { useEffect } from "react";
 import { AppState } from "react-native";
 import { signOut } from "@/stores/session";
 import { expectShown, tap } from "../support/gestures";
@@ -28,6 +30,34 @@ test("setting the clock leaves a timing alone, and a sleep makes it an estimate"
   becomes("active");
   await tap("Stop");
   expectShown("Drive-thru · 1:05 (estimate)");
+});
+
+test("the screen stays awake until a timer stops or is forgotten, also away from Timers", async () => {
+  let locksHeld = 0;
+  function useCountedLock() {
+    useEffect(() => {
+      locksHeld += 1;
+      return () => void (locksHeld -= 1);
+    }, []);
+  }
+  jest
+    .spyOn(jest.requireActual("expo-keep-awake"), "useKeepAwake")
+    .mockImplementation(useCountedLock);
+  await startPhone({ at: "/timers" });
+  await tap("Start");
+  await tap("Back");
+  expect(locksHeld).toBe(1);
+  act(() => router.navigate("/timers"));
+  await settle(2000);
+  await tap("Stop");
+  expect(locksHeld).toBe(0);
+
+  await settle(2000);
+  await tap("Start");
+  expect(locksHeld).toBe(1);
+  jest.setSystemTime(Date.now() + 3_600_000);
+  await settle(120_000);
+  expect(locksHeld).toBe(0);
 });
 
 test("logs that fall due are booked with the Notifier, and signing out cancels them", async () => {

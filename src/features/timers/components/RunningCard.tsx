@@ -1,4 +1,3 @@
-import { useKeepAwake } from "expo-keep-awake";
 import X from "lucide-react-native/icons/x";
 import { View } from "react-native";
 import { noteProblem } from "@/domain/fields";
@@ -20,7 +19,6 @@ import { paceOf } from "../pace";
 type RunningCardProps = { timer: RunningTimer };
 
 export function RunningCard({ timer }: RunningCardProps) {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { seconds, estimated } = useElapsed(timer);
   const pace = paceOf(seconds > timer.targetSeconds);
   const tone = TONES[pace.tone];
