@@ -51,6 +51,8 @@ const MESSAGES = {
   "newer-format": "This device holds work from a newer Linewalk. Update the app to open it.",
   "store-unassigned":
     "You no longer have access to this store. Ask an admin to assign you, then retry.",
+  "store-archived":
+    "This store is archived. Ask an admin to restore it or upgrade to Pro, then retry.",
   "already-submitted": "This inspection was already submitted from another device.",
   "needs-discarded-work":
     "This belongs with work that you discarded. Retry to send it anyway, or discard it too.",

@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { orderBy } from "es-toolkit/array";
+import { orderBy, uniq } from "es-toolkit/array";
 import { attemptAsync } from "es-toolkit/util";
 import { AppError } from "@/domain/errors";
 import { inTurn } from "./inTurn";
@@ -88,6 +88,14 @@ export async function countForOthers(
   return (await storedKeys()).filter(
     ({ owner, shelf = "" }) => owner !== userId && shelves.includes(shelf),
   ).length;
+}
+
+/** Who else keeps values on this shelf. */
+export async function othersWith(name: string, userId: string | null): Promise<string[]> {
+  const keys = (await storedKeys()).filter(
+    ({ owner, shelf }) => owner !== userId && shelf === name,
+  );
+  return uniq(keys.flatMap(({ owner }) => owner ?? []));
 }
 
 export function openShelf<Value>(owner: string, name: (typeof SHELVES)[number]): Shelf<Value> {

@@ -1,7 +1,7 @@
-import { partition, sortBy } from "es-toolkit/array";
+import { flatMapAsync, partition, sortBy } from "es-toolkit/array";
 import { errorMessage } from "@/domain/errors";
 import { localStanding, type LocalPhoto } from "@/domain/localPhoto";
-import { countForOthers } from "@/lib/deviceStorage";
+import { openShelf, othersWith } from "@/lib/deviceStorage";
 import type { QueueState } from "@/services/outbox/createQueue";
 import type { OutboxUnit } from "@/services/outbox/outboxUnit";
 import { PHOTOS_SHELF } from "@/services/photos/openAlbum";
@@ -67,4 +67,12 @@ export async function discardUnsent(id: string): Promise<void> {
   if (gone && storageKey) mediaStore?.remove(storageKey).catch(() => {});
 }
 
-export const countOthersPhotos = (userId: string | null) => countForOthers([PHOTOS_SHELF], userId);
+/** Leaves out the photos that stay here for good, for want of a MediaStore. */
+export async function countOthersPhotos(userId: string | null, canUpload: boolean) {
+  const photos = await flatMapAsync(
+    await othersWith(PHOTOS_SHELF, userId),
+    async (owner) => (await openShelf<LocalPhoto>(owner, PHOTOS_SHELF).readAll()).values,
+  );
+  const standings = photos.map((photo) => localStanding(photo, { refused: false, canUpload }));
+  return standings.filter((standing) => standing !== "local").length;
+}

@@ -92,6 +92,11 @@ test("an admin finds a store, edits it, archives it and restores it", async ({ p
   await app.tap("Archive store");
   await app.confirm("Archive");
   await expect(app.button("Restore store")).toBeVisible();
+  const piece = (await chain.all("equipment")).find(({ storeId }) => storeId === oak.id);
+  const bookmark = await phone.newTab();
+  await bookmark.open(`/reading/${piece.id}`);
+  await expect(bookmark.text("Oak Plaza is archived. Ask an admin to restore it.")).toBeVisible();
+  await bookmark.page.close();
   await app.backTo(app.heading("No store matches"));
   await app.openTab("Archived · 1");
   await app.tap("Edit Oak Plaza");

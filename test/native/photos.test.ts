@@ -5,6 +5,7 @@ import { getPendingResultAsync, launchImageLibraryAsync } from "expo-image-picke
 import { router } from "expo-router";
 import { Linking } from "react-native";
 import { firestoreTransport } from "@/services/outbox/firestoreTransport";
+import { signOut } from "@/stores/session";
 import { useDeviceStore } from "@/stores/useDeviceStore";
 import { localMediaStore } from "../../dev/localMediaStore";
 import { expectShown, tap } from "./support/gestures";
@@ -97,6 +98,22 @@ test("a draft's unqueued answers and held photos never read as sent", async () =
   await settle(5000);
   expect(sent.map(({ collection }) => collection)).toEqual(["inspections"]);
   expectShown("Everything else is sent", /^1 photo is only on this device until you submit/);
+});
+
+test.each([
+  ["mentions a draft's photo", "Back", 1],
+  ["leaves out a photo whose record is sent", "Submit", 0],
+])("without a MediaStore, the sign-in screen %s", async (_what, lastStep, notices) => {
+  const phone = await failFirstItem();
+  act(() => useDeviceStore.setState({ online: true }));
+  await pick("picture of a sink");
+  await tap(lastStep);
+  await settle(60_000);
+  act(() => void signOut());
+  await settle();
+  await phone.restart();
+  expectShown("Sign in to Linewalk");
+  expect(screen.queryAllByText(/^Someone has unsent work/)).toHaveLength(notices);
 });
 
 test("Retry uploads a failed photo, and its file is freed once the server has the key", async () => {

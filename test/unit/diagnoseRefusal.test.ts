@@ -32,6 +32,18 @@ test.each([
   expect(await diagnose([["tempLogs", log]], [stored])).toBe(reason);
 });
 
+test.each([
+  ["starter", true, "store-archived"],
+  ["starter", false, "write-refused"],
+  ["pro", true, "write-refused"],
+])("on %s, with its store archived %s, a refusal is %s", async (plan, archived, reason) => {
+  const stored = [
+    ["organisations", { ...org, plan }],
+    ["stores", { ...store, archived }],
+  ];
+  expect(await diagnose([["tempLogs", log]], stored)).toBe(reason);
+});
+
 test("another device's inspection with the same deviceAt is not taken for a repeat", async () => {
   const [hands, floor] = [{ hands: { result: "pass" } }, { floor: { result: "na" } }];
   expect(await diagnose(submit("pass"), submit("pass"))).toBeNull();

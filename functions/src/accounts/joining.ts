@@ -84,7 +84,8 @@ export async function organisationLeftBy(
 ): Promise<Organisation | null> {
   if (person?.deletionRequestedAt) {
     throw new AppError("account-disabled", {
-      message: "The account with this address is being deleted. You can join once that is done.",
+      message:
+        "The account with this address is being deleted, and this invitation with it. Ask for a new one tomorrow.",
     });
   }
   if (!person || person.disabled || person.orgId === invitation.orgId) return null;

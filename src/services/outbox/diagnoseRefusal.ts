@@ -6,6 +6,9 @@ import type { ErrorCode } from "@/domain/errors";
 import { canSeeStore } from "@/domain/people";
 import type { RecordWrite, Work } from "./outboxUnit";
 
+/** An archived store takes these on any plan. */
+const FOLLOW_UPS: CollectionName[] = ["actionEvents", "photos"];
+
 /** The server's copy, or undefined if there is none that the author may read. */
 type Peek = <Name extends CollectionName>(
   name: Name,
@@ -44,5 +47,7 @@ export async function diagnoseRefusal(
   if (!me || me.disabled) return "account-disabled";
   if (!org || !canSeeStore(me, record.storeId)) return "store-unassigned";
   const beganAt = "startedAt" in record ? record.startedAt : record.deviceAt;
-  return canStillSync(org, beganAt, Date.now()) ? "write-refused" : "plan-lapsed";
+  if (!canStillSync(org, beganAt, Date.now())) return "plan-lapsed";
+  if (org.plan !== "starter" || FOLLOW_UPS.includes(collection)) return "write-refused";
+  return (await peek("stores", record.storeId))?.archived ? "store-archived" : "write-refused";
 }

@@ -11,8 +11,7 @@ export function OthersUnsentNotice({ userId }: OthersUnsentNoticeProps) {
   const [count, setCount] = useState(0);
   const { mediaStore } = useServices();
   useEffect(() => {
-    // Without a MediaStore, the photos kept here are not waiting for anything.
-    Promise.all([countOthersUnsent(userId), mediaStore ? countOthersPhotos(userId) : 0]).then(
+    Promise.all([countOthersUnsent(userId), countOthersPhotos(userId, Boolean(mediaStore))]).then(
       ([records, photos]) => setCount(records + photos),
       () => {},
     );
