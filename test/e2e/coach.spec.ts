@@ -124,3 +124,16 @@ test("the weekly archive leads to its records, keeps to one's stores, and needs 
   await phone.tap("See plans");
   await expect(phone.page).toHaveURL("/settings/subscription");
 });
+
+test("a device whose day began before the server's asks again for the plan", async ({
+  phone,
+  chain,
+}) => {
+  const forThePlan = (request) => request.postData()?.includes("planToday") ?? false;
+  await phone.page.clock.install({ time: Date.now() + 2 * DAY });
+  await phone.signInAs(chain.manager);
+  await expect(new CoachPage(phone.page).steps.first()).toBeVisible();
+  const askedAgain = phone.page.waitForRequest(forThePlan);
+  await phone.page.clock.fastForward("06:00");
+  expect((await askedAgain).postData()).toContain(chain.store.id);
+});

@@ -21,7 +21,7 @@ type RecentReadingsProps = { store: Store; equipment: Equipment };
 
 function RecentReadings({ store, equipment }: RecentReadingsProps) {
   const [days, setDays] = useState(WEEK);
-  const { shown, cutShort, error } = useEquipmentHistory(store, equipment, days);
+  const { shown, cutShort, fromDevice, error } = useEquipmentHistory(store, equipment, days);
   if (!shown) return <Unavailable error={error} />;
   return (
     <CardList
@@ -44,6 +44,7 @@ function RecentReadings({ store, equipment }: RecentReadingsProps) {
             />
           )}
           <HistoryChart store={store} equipment={equipment} history={shown} />
+          {fromDevice && <Hint>Readings taken on other phones may not show yet.</Hint>}
         </View>
       }
     />

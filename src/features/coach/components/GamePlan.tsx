@@ -1,3 +1,5 @@
+import { useEffect } from "react";
+import { MINUTE } from "@/domain/calendar";
 import { planToday } from "@/domain/coachNote";
 import type { Store } from "@/domain/store";
 import { useStoreClock } from "@/hooks/useStoreClock";
@@ -8,6 +10,8 @@ import { Section } from "@/ui/Section";
 import { useNote } from "../hooks/useNote";
 import { PlanSteps } from "./PlanSteps";
 import { Generating } from "./Summary";
+
+const ASK_AGAIN_AFTER = 5 * MINUTE;
 
 const WITHOUT_A_PLAN = {
   offline: "The plan will load once you are back online.",
@@ -28,6 +32,14 @@ function PlanOfDay({ store, inFull, today }: GamePlanProps & { today: string }) 
     () => callServer(planToday, { storeId: store.id }),
     (stored) => !stored || stored.date < today,
   );
+  // A device whose clock is fast first asks while it is still yesterday on the server.
+  const outdated = !!note && note.date < today;
+  useEffect(() => {
+    if (!outdated) return;
+    const askQuietly = () => callServer(planToday, { storeId: store.id }).catch(() => {});
+    const timer = setInterval(askQuietly, ASK_AGAIN_AFTER);
+    return () => clearInterval(timer);
+  }, [outdated, store.id]);
   if (stage === "offline" || stage === "failed") {
     const action = { label: "Reload", onPress: retry };
     return <Notice tone="neutral" message={WITHOUT_A_PLAN[stage]} action={action} />;

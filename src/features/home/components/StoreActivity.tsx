@@ -11,7 +11,8 @@ import { useStoreActivity } from "../hooks/useStoreActivity";
 type StoreActivityProps = { store: Store };
 
 export function StoreActivity({ store }: StoreActivityProps) {
-  const { known, error, inspections, showEarlier, readings } = useStoreActivity(store);
+  const { known, error, inspections, showEarlier, readings, readingsKnown, readingsError } =
+    useStoreActivity(store);
   if (!known) return <Unavailable error={error} />;
   const [latest, ...earlier] = inspections;
   return (
@@ -28,7 +29,10 @@ export function StoreActivity({ store }: StoreActivityProps) {
         {readings.map((log) => (
           <ReadingCard key={log.id} log={log} />
         ))}
-        {readings.length === 0 && <Hint>No temperatures have been logged yet.</Hint>}
+        {!readingsKnown && <Unavailable error={readingsError} />}
+        {readingsKnown && readings.length === 0 && (
+          <Hint>No temperatures have been logged yet.</Hint>
+        )}
       </Section>
       {earlier.length > 0 && (
         <Section title="Past inspections">

@@ -40,6 +40,8 @@ export function useStoreActivity({ id, orgId }: Store) {
     inspections: inspections.slice(0, depth),
     /** Null when there are no earlier ones. */
     showEarlier: inspections.length > depth ? () => setDepth(depth + SHOWN) : null,
+    readingsKnown: live.readings.records !== null || kept.readings.storeId === id,
+    readingsError: live.readings.error,
     readings: standingReadings(readings).reverse().slice(0, SHOWN),
   };
 }

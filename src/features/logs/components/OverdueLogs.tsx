@@ -7,6 +7,7 @@ import type { Store } from "@/domain/store";
 import { counted } from "@/domain/wording";
 import { useDueLogs } from "@/stores/dueLogs";
 import { useNow, useOnline } from "@/stores/useDeviceStore";
+import { useTempLogsStore } from "@/stores/useTempLogsStore";
 import { Hint } from "@/ui/Hint";
 import { ListCard } from "@/ui/ListCard";
 import { Pill } from "@/ui/Pill";
@@ -21,6 +22,7 @@ type OverdueLogsProps = { store: Store };
 export function OverdueLogs({ store }: OverdueLogsProps) {
   const now = useNow();
   const online = useOnline();
+  const live = useTempLogsStore((mirror) => mirror.live);
   const days = useDueLogs(store);
   const { yesterday, today, loaded } = days;
 
@@ -54,7 +56,7 @@ export function OverdueLogs({ store }: OverdueLogsProps) {
       {loaded && cards.length > 0 && (
         <Section title="Overdue">
           {cards}
-          {!online && <Hint>You are offline, so work done on other phones may not show yet.</Hint>}
+          {!(online && live) && <Hint>Work done on other phones may not show yet.</Hint>}
         </Section>
       )}
     </>

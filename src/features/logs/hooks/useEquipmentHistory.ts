@@ -45,6 +45,7 @@ export function useEquipmentHistory(store: Store, piece: Equipment, days: number
       ? { from, to, ...equipmentHistory(piece, { from, to }, { org, store, tempLogs }, now) }
       : null,
     cutShort: from !== dates[0],
+    fromDevice: !live.records,
     error: live.error,
   };
 }
