@@ -116,7 +116,10 @@ export function createMirror<Name extends CollectionName>(plan: MirrorPlan<Name>
     },
 
     follow(scope) {
+      const switched = latestScope && latestScope.storeIds[0] !== scope.storeIds[0];
       latestScope = scope;
+      // A switch of store may bring no new records, and still changes which ones come first.
+      if (switched && keepFirst && useMirror.getState().syncedAt !== null) keep();
       const wanted = queries(scope);
       const key = JSON.stringify(wanted);
       if (!wanted || key === followed || pauses > 0) return;

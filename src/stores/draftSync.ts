@@ -11,7 +11,7 @@ import type { ShiftPart } from "./shiftPart";
 import { draftById, dropDraft, showDraft, storeDraft, useDraftsStore } from "./useDraftsStore";
 import { useEchoStore } from "./useEchoStore";
 import { onDeparture, saveWork, unitOf, useOutboxStore } from "./useOutboxStore";
-import { keepOnlyTemplates, needTemplate } from "./useTemplatesStore";
+import { freeTemplatesExcept, keepOnlyTemplates, needTemplate } from "./useTemplatesStore";
 
 const QUIET_BEFORE_SYNC = 3000;
 const MOST_DRAFTS = 100;
@@ -104,6 +104,15 @@ function takeServerCopies(copies: Inspection[], me: User) {
   void Promise.allSettled([...merges, ...drops]);
 }
 
+const templatesInUse = () =>
+  [...localDrafts(), ...withOwn("inspections", [])].map((each) => each.templateVersionId);
+
+/** At sign-out. Until the shift has opened whole, it is not known what the drafts need. */
+export async function freeUnusedTemplates(): Promise<void> {
+  if (followed) await freeTemplatesExcept(templatesInUse()).catch(() => {});
+}
+
+let currentTemplateId: string | null = null;
 let stopWatching = () => {};
 let stopListening = () => {};
 
@@ -114,6 +123,10 @@ export const draftSyncPart: ShiftPart = {
     );
   },
   follow({ me, org }) {
+    if (org && org.templateVersionId !== currentTemplateId) {
+      currentTemplateId = org.templateVersionId;
+      keepOnlyTemplates([currentTemplateId, ...templatesInUse()]).catch(() => {});
+    }
     const query: RecordQuery<"inspections"> = {
       collection: "inspections",
       ...visibleTo(me),
@@ -129,10 +142,6 @@ export const draftSyncPart: ShiftPart = {
       .filter((draft) => !hasUnsent(draft) && Object.keys(draft.answers).length > 0)
       .map(({ id }) => id);
     void queueDrafts();
-    if (org) {
-      const inUse = [org, ...localDrafts(), ...withOwn("inspections", [])];
-      keepOnlyTemplates(inUse.map((user) => user.templateVersionId)).catch(() => {});
-    }
     stopWatching();
     stopWatching = watchRecords(query, { onRecords: (copies) => takeServerCopies(copies, me) });
   },
@@ -141,6 +150,7 @@ export const draftSyncPart: ShiftPart = {
     stopWatching();
     stopListening();
     followed = null;
+    currentTemplateId = null;
     serverCopies = [];
   },
 };

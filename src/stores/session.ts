@@ -7,7 +7,7 @@ import { closeAccount, watchAccount, type Account } from "@/services/accounts";
 import { reopenStreams } from "@/services/keepListening";
 import { ensureClaims, readProfile, watchProfile } from "@/services/membership";
 import type { OperatorServices } from "@/services/operatorServices";
-import { queueDrafts } from "./draftSync";
+import { freeUnusedTemplates, queueDrafts } from "./draftSync";
 import { finishFounding, forgetFounding } from "./founding";
 import { closeShift, openShift } from "./shift";
 import { watchDevice, watchReconnection } from "./useDeviceStore";
@@ -53,6 +53,7 @@ function keepProfile(me: User) {
 async function end() {
   stopProfile();
   await queueDrafts();
+  await freeUnusedTemplates();
   closeShift();
   await Promise.allSettled([savedProfile.remove(["me"]), clearCaches()]);
 }

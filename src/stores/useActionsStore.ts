@@ -3,7 +3,7 @@ import { actionIdFor, raiseForReading, type Action, type ActionEvent } from "@/d
 import { orderOf, statusesIn, type ActionFilter } from "@/domain/actionFilter";
 import { withUnconfirmed } from "@/domain/actionFold";
 import { raiseForFood } from "@/domain/food/foodFlag";
-import { hasRole, storeManager, type User } from "@/domain/people";
+import { canSeeStore, hasRole, storeManager, type User } from "@/domain/people";
 import type { OutboxUnit, RecordWrite } from "@/services/outbox/outboxUnit";
 import { MAX_DISJUNCTIONS, visibleTo, type RecordQuery } from "@/services/recordQuery";
 import { usePeopleStore, useStoreListStore } from "./chainMirrors";
@@ -12,6 +12,7 @@ import { useWithOwn } from "./ownRecords";
 import { useEchoStore } from "./useEchoStore";
 import { useUnconfirmedFoodFlags } from "./useFoodLogsStore";
 import { useOutboxStore } from "./useOutboxStore";
+import { useMe } from "./useSessionStore";
 
 const KEPT_ACTIVE = 200;
 const KEPT_DONE = 100;
@@ -57,8 +58,9 @@ export const useEchoedActionsStore = createMirror<"actions">({
   budgetKB: 40,
   keepFirst: (action) => !useActionsStore.getState().byId.has(action.id),
   queries: ({ me }) =>
-    Object.entries(groupBy(useEchoStore.getState().echoes, (echo) => echo.record.storeId)).flatMap(
-      ([storeId, echoes]) =>
+    Object.entries(groupBy(useEchoStore.getState().echoes, (echo) => echo.record.storeId))
+      .filter(([storeId]) => canSeeStore(me, storeId))
+      .flatMap(([storeId, echoes]) =>
         chunk(uniq(echoes.flatMap((echo) => actionIdOf(echo) ?? [])).sort(), MAX_DISJUNCTIONS).map(
           (ids): RecordQuery<"actions"> => ({
             collection: "actions",
@@ -68,11 +70,12 @@ export const useEchoedActionsStore = createMirror<"actions">({
             limit: ids.length,
           }),
         ),
-    ),
+      ),
 });
 
 /** Events that the server may not have folded yet: this person's, and the raises of fresh flags. */
 function useOwnEvents(): ActionEvent[] {
+  const me = useMe();
   const events = useWithOwn("actionEvents");
   const readings = useWithOwn("tempLogs");
   const stores = useStoreListStore((mirror) => mirror.byId);
@@ -85,7 +88,7 @@ function useOwnEvents(): ActionEvent[] {
     const store = stores.get(log.storeId);
     return (store && raiseForFood(log, store, storeManager(store, people)?.id ?? log.userId)) ?? [];
   });
-  return [...events, ...raises, ...foodRaises];
+  return [...events, ...raises, ...foodRaises].filter(({ storeId }) => canSeeStore(me, storeId));
 }
 
 /**

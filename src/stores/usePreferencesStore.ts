@@ -23,6 +23,7 @@ export const usePreferencesStore = create<Preferences>(() => ({
 }));
 
 let shelf: Shelf<Preferences> | null = null;
+let lastCurrent: string | undefined;
 
 export function prefer(choice: Partial<Preferences>): void {
   usePreferencesStore.setState(choice);
@@ -40,7 +41,16 @@ export const preferencesPart: ShiftPart = {
     shelf = openShelf(me.id, "preferences");
     usePreferencesStore.setState((await shelf.read("all")) ?? {});
   },
+  follow({ storeIds: [current] }) {
+    // Putting it first stops a store that is added or restored from taking its place mid-shift.
+    // At launch the list may be a stale copy that lacks the chosen store, so that choice stands.
+    const moved = lastCurrent !== undefined && current !== lastCurrent;
+    const { recentStoreIds } = usePreferencesStore.getState();
+    if (current && (moved || !recentStoreIds.includes(current))) switchStore(current);
+    lastCurrent = current;
+  },
   close() {
+    lastCurrent = undefined;
     shelf = null;
     usePreferencesStore.setState(usePreferencesStore.getInitialState());
   },

@@ -1,4 +1,4 @@
-import { keyBy, maxBy, sortBy } from "es-toolkit/array";
+import { difference, keyBy, maxBy } from "es-toolkit/array";
 import { create } from "zustand";
 import type { TemplateVersion } from "@/domain/template";
 import { AppError } from "@/domain/errors";
@@ -43,6 +43,9 @@ export function needTemplate(orgId: string, id: string): void {
   fetching.set(id, stop);
 }
 
+const newestTemplate = () =>
+  maxBy(Object.values(useTemplatesStore.getState().versions), ({ createdAt }) => createdAt);
+
 /** The version to begin with. Online it waits a moment for one still on its way; else the newest here will do. */
 export async function currentTemplate(): Promise<TemplateVersion> {
   const kept = () => useTemplatesStore.getState().versions;
@@ -54,7 +57,7 @@ export async function currentTemplate(): Promise<TemplateVersion> {
     );
     await within(ARRIVAL_WAIT, arrival).then(stop, stop);
   }
-  const version = current() ?? maxBy(Object.values(kept()), ({ createdAt }) => createdAt);
+  const version = current() ?? newestTemplate();
   if (version) return version;
   throw new AppError("offline", {
     message: "The checklist has not reached this device yet. Connect and try again.",
@@ -65,15 +68,16 @@ export async function keepTemplate(version: TemplateVersion): Promise<void> {
   await shelf?.write(version.id, version);
 }
 
-/** Frees the device of every version but these and the newest. */
-export async function keepOnlyTemplates(ids: readonly string[]): Promise<void> {
-  const older = sortBy(Object.values(useTemplatesStore.getState().versions), ["createdAt"]).slice(
-    0,
-    -1,
-  );
-  const unused = older.map(({ id }) => id).filter((id) => !ids.includes(id));
+export async function freeTemplatesExcept(ids: readonly string[]): Promise<void> {
+  const unused = difference(Object.keys(useTemplatesStore.getState().versions), ids);
   unused.forEach((id) => freed.add(id));
   await shelf?.remove(unused);
+}
+
+/** Frees the device of every version but these and the newest. */
+export function keepOnlyTemplates(ids: readonly string[]): Promise<void> {
+  const newest = newestTemplate();
+  return freeTemplatesExcept(newest ? [...ids, newest.id] : ids);
 }
 
 export const templatesPart: ShiftPart = {

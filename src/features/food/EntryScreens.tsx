@@ -4,17 +4,16 @@ import { CHECK_KINDS, FOOD_KIND_NAMES, termsFor, type FoodKind } from "@/domain/
 import { foodLimitText, foodReadingText, standingFoodReadings } from "@/domain/food/foodLog";
 import { AwaitingScreen } from "@/features/shell/AwaitingScreen";
 import { NOT_FOUND } from "@/hooks/useLiveRecords";
-import { useKnownStore } from "@/hooks/useRouteStore";
-import { useCurrentStore } from "@/stores/chain";
 import { useFoodLimits } from "@/stores/useFoodLogsStore";
 import { usePreferencesStore } from "@/stores/usePreferencesStore";
 import { ChoiceChips } from "@/ui/ChoiceChips";
 import { Hint } from "@/ui/Hint";
 import { FoodForm } from "./components/FoodForm";
+import { useOpeningStore } from "./hooks/useOpeningStore";
 import { useRouteFoodLog } from "./hooks/useRouteFoodLog";
 
 export function FoodCheckScreen() {
-  const { store, error } = useKnownStore(useCurrentStore()?.id);
+  const { store, error } = useOpeningStore();
   const limits = useFoodLimits();
   const [kind, setKind] = useState<FoodKind>("poultry");
   if (!store) return <AwaitingScreen title="Food check" error={error} />;
@@ -32,7 +31,7 @@ export function FoodCheckScreen() {
 }
 
 export function NewBatchScreen() {
-  const { store, error } = useKnownStore(useCurrentStore()?.id);
+  const { store, error } = useOpeningStore();
   const limits = useFoodLimits();
   const unit = usePreferencesStore((preferences) => preferences.unit);
   if (!store) return <AwaitingScreen title="New batch" error={error} />;

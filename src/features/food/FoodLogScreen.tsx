@@ -63,7 +63,7 @@ export function FoodLogScreen() {
   const now = useNow();
   const online = useOnline();
   const unit = usePreferencesStore((preferences) => preferences.unit);
-  const readOnly = usePlanRefusal("write") !== null;
+  const readOnly = usePlanRefusal("write") !== null || store?.archived === true;
   if (!log || !store) return <AwaitingScreen title="Food" error={error} />;
   const waiting = awaitsReading(log);
   return (

@@ -1,0 +1,11 @@
+import { useState } from "react";
+import { useKnownStore } from "@/hooks/useRouteStore";
+import { useCurrentStore, useStoreById } from "@/stores/chain";
+
+/** The store that was current as the screen opened. An admin's change can make another current. */
+export function useOpeningStore() {
+  const { store: current, error } = useKnownStore(useCurrentStore()?.id);
+  const [opening, setOpening] = useState(current);
+  if (current && !opening) setOpening(current);
+  return { store: useStoreById(opening?.id) ?? opening, error };
+}
