@@ -12,6 +12,8 @@ import type { User } from "@/domain/people";
 import { backend } from "@/lib/backend";
 
 export const MAX_DISJUNCTIONS = 30;
+/** Firestore allows 100 filters and sorts once the alternatives are multiplied out. Two go to sorts. */
+const MAX_FILTERS = 98;
 
 type FieldOf<Name extends CollectionName> = keyof Records[Name] & string;
 
@@ -36,7 +38,7 @@ export function visibleTo({ orgId, role, storeIds }: User): Place {
   return role === "admin" ? { orgId } : { orgId, storeIds };
 }
 
-/** One Firestore query per group of stores, since a query allows only 30 alternatives in all. */
+/** One Firestore query per group of stores, since a query allows only so many alternatives. */
 export function firestoreQueries<Name extends CollectionName>(filter: RecordFilter<Name>): Query[] {
   const conditions = filter.where ?? [];
   const base = query(
@@ -51,7 +53,9 @@ export function firestoreQueries<Name extends CollectionName>(filter: RecordFilt
     1,
   );
   const field = filter.collection === "stores" ? "id" : "storeId";
-  return chunk(filter.storeIds, Math.floor(MAX_DISJUNCTIONS / alternatives)).map((ids) =>
+  // Each alternative also names the organisation and its store.
+  const room = Math.min(MAX_DISJUNCTIONS, MAX_FILTERS / (conditions.length + 2));
+  return chunk(filter.storeIds, Math.floor(room / alternatives)).map((ids) =>
     query(base, where(field, "in", ids)),
   );
 }

@@ -2,7 +2,8 @@ import { chunk, flatMapAsync } from "es-toolkit/array";
 import type { Query, Transaction } from "firebase-admin/firestore";
 import { list } from "./database";
 
-export const MOST_IN_A_QUERY = 30;
+/** Firestore allows 100 filters and sorts, and each value repeats a query's five filters or fewer. */
+export const MOST_IN_A_QUERY = 19;
 
 /** An "in" query over any number of values. */
 export function listWhereIn<Record>(
