@@ -19,6 +19,7 @@ import { forgetAddress } from "../../functions/src/accounts/forgetAddress";
 import {
   INVITATIONS_PER_ADDRESS,
   INVITATIONS_PER_ORG,
+  inviteAgain,
   inviteAll,
 } from "../../functions/src/accounts/inviting";
 import { links } from "../../functions/src/accounts/links";
@@ -87,6 +88,15 @@ test("the link joins with the invitation's role and stores, and then every copy 
 
 test.each([
   ["revoked", ({ admin, invitationId }) => admin.call(revokeInvitation, { invitationId })],
+  [
+    "revoked while it is resent",
+    async ({ chain, admin, invitationId }) => {
+      const sendMail = () => admin.call(revokeInvitation, { invitationId });
+      const services = { appUrl: () => "https://app.example.test/", messenger: { sendMail } };
+      const resending = inviteAgain(invitationId, { me: chain.admin, now: Date.now(), services });
+      await expect(resending).rejects.toMatchObject({ code: "conflict" });
+    },
+  ],
   [
     "expired",
     ({ invitationId }) => records("invitations").doc(invitationId).update({ expiresAt: 1 }),

@@ -33,6 +33,7 @@ export const INVITATIONS_PER_ADDRESS = { what: "invitations to this address", mo
 const MAILS_AT_ONCE = 5;
 
 type AdminCall = CallContext & { me: User };
+type Terms = Pick<Invitation, "email" | "role" | "storeIds"> & Partial<Pick<Invitation, "status">>;
 
 /** An organisation has one invitation for each address. */
 const invitationTo = (orgId: string, email: string) =>
@@ -40,13 +41,14 @@ const invitationTo = (orgId: string, email: string) =>
 
 /** The mail goes first, so an invitation that is listed was really sent. */
 async function invite(
-  { email, role, storeIds }: Pick<Invitation, "email" | "role" | "storeIds">,
+  { email, role, storeIds, status: seen }: Terms,
   org: Organisation,
   { me, services, now }: AdminCall,
 ) {
   await spendAllowance(INVITATIONS_PER_ADDRESS, email, now);
   const reference = invitationTo(org.id, email);
   const { id } = reference;
+  const statusBefore = seen ?? (await reference.get()).data()?.status;
   const expiresAt = now + INVITATION_LIFE;
   const link = { email, purpose: "invitation", invitationId: id, expiresAt } as const;
   await services.messenger.sendMail(
@@ -60,15 +62,15 @@ async function invite(
       footnote: "If you did not expect it, ignore this email. Do not forward it to anyone.",
     }),
   );
-  await reference.set({
-    id,
-    orgId: org.id,
-    email,
-    role,
-    storeIds,
-    status: "pending",
-    invitedBy: me.id,
-    expiresAt,
+  const terms = { id, orgId: org.id, email, role, storeIds, invitedBy: me.id, expiresAt };
+  await transact(async (transaction) => {
+    const status = (await transaction.get(reference)).data()?.status;
+    if (status !== "pending" && status !== statusBefore) {
+      throw new AppError("conflict", {
+        message: "This invitation was revoked or accepted meanwhile.",
+      });
+    }
+    transaction.set(reference, { ...terms, status: "pending" });
   });
 }
 
