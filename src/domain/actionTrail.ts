@@ -1,3 +1,4 @@
+import { sortBy } from "es-toolkit/array";
 import type { Action, ActionEvent } from "./action";
 import { automaticName, EVENT_NAMES, whyNotApplied } from "./actionHistory";
 
@@ -15,7 +16,8 @@ export interface TrailStep {
 
 export function actionTrail(events: readonly ActionEvent[], actions: readonly Action[]) {
   const byId = new Map(actions.map((action) => [action.id, action]));
-  return events.map((event): TrailStep => {
+  // Steps that arrive together from a fast clock are all given one time.
+  return sortBy(events, ["at", "deviceAt"]).map((event): TrailStep => {
     // An event can arrive a moment before the server has folded it into its action.
     const { title = event.terms.title ?? "Action", history = [] } = byId.get(event.actionId) ?? {};
     const entry = history.find(({ id }) => id === event.id);

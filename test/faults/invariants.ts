@@ -35,7 +35,9 @@ function isStored(stored, { collection, record }) {
   const copy = stored[collection].find(({ id }) => id === record.id);
   if (!copy) return false;
   const uploading = collection === "photos" && record.uploadState !== "uploaded";
-  const fixed = omit(record, [...CORRECTED, ...(uploading ? UPLOADED : [])]);
+  // The server pulls an action step from a fast clock back to when it arrived.
+  const pulledBack = collection === "actionEvents" && copy.at < record.at ? ["at"] : [];
+  const fixed = omit(record, [...CORRECTED, ...pulledBack, ...(uploading ? UPLOADED : [])]);
   return Object.entries(fixed).every(([field, value]) => isEqual(copy[field], value));
 }
 

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { foldAction } from "@/domain/actionFold";
-import { DAY } from "@/domain/calendar";
+import { DAY, localDate } from "@/domain/calendar";
 import { actionEvent, manualRaise } from "../support/builders";
 import { seedChain } from "../support/chain";
 import { clientFor } from "../support/client";
@@ -63,8 +63,11 @@ test("a stale done does not undo a reopen, and only the assignee's new one count
 
 test("an edit from a fast clock does not outrank a later one", async () => {
   const { raise, event, read } = newAction();
-  await send(raise, event(manager, "edited", 9 * DAY, { terms: { title: "First" } }));
+  const early = event(manager, "edited", 9 * DAY, { terms: { title: "First" } });
+  await send(raise, early);
   await expect.poll(read).toMatchObject({ title: "First" });
+  const { at, date } = await stored("actionEvents", early.id);
+  expect([at, date]).toEqual([(await read()).updatedAt, localDate(at, store.timezone)]);
   await send(event(manager, "edited", Date.now() - YESTERDAY, { terms: { title: "Second" } }));
   await expect.poll(read).toMatchObject({ title: "Second" });
 });

@@ -15,15 +15,15 @@ export const refoldAction = reaction("actionEvents", async ({ record: event }) =
     const { docs } = await transaction.get(
       recordsOfStore("actionEvents", event).where("actionId", "==", event.actionId),
     );
-    const folded = foldAction(
-      docs.map((document) => {
-        const sent = document.data();
-        return {
-          ...sent,
-          ...settleTime(sent.at, sent.date, document.createTime.toMillis(), store),
-        };
-      }),
-    );
+    const events = docs.map((document) => {
+      const sent = document.data();
+      const settled = settleTime(sent.at, sent.date, document.createTime.toMillis(), store);
+      // Replay and exports find an event by its own time.
+      if (settled.at !== sent.at || settled.date !== sent.date)
+        transaction.update(document.ref, settled);
+      return { ...sent, ...settled };
+    });
+    const folded = foldAction(events);
     const fitted = folded && fitHistory(keepVerdict(folded, stored.data()));
     if (fitted && !isEqual(fitted, stored.data())) transaction.set(reference, fitted);
     return fitted;
