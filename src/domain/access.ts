@@ -31,6 +31,8 @@ export const requestDeletion = serverCall()(
   z.object({ successorId: z.nullable(idField), closeOrganisation: z.boolean() }),
 );
 export type DeletionRequest = z.output<typeof requestDeletion.input>;
+/** For someone who signed up or followed a link, and then joined no organisation. */
+export const deleteUnusedAccount = serverCall()("deleteUnusedAccount", "account", z.object({}));
 
 /** Whether a change only takes access away, which a lapsed plan still allows. */
 export function onlyNarrows(before: RoleAndStores, after: RoleAndStores): boolean {

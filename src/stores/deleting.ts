@@ -1,6 +1,8 @@
-import { requestDeletion, type DeletionRequest } from "@/domain/access";
+import { deleteUnusedAccount, requestDeletion, type DeletionRequest } from "@/domain/access";
+import type { Account } from "@/services/accounts";
 import { callServer } from "@/services/callServer";
 import { queueDrafts } from "./draftSync";
+import { forgetFounding } from "./founding";
 import { signOutForGood } from "./session";
 import { sendNow } from "./useOutboxStore";
 import { currentUser, requireStillSignedIn } from "./useSessionStore";
@@ -14,4 +16,10 @@ export async function deleteMyData(request: DeletionRequest): Promise<void> {
   requireStillSignedIn(id);
   await callServer(requestDeletion, request);
   await signOutForGood(id);
+}
+
+export async function deleteAccountWithoutOrganisation({ uid, email }: Account): Promise<void> {
+  await callServer(deleteUnusedAccount, {});
+  await forgetFounding(email);
+  await signOutForGood(uid);
 }

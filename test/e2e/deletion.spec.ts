@@ -1,4 +1,5 @@
 import { errorMessage } from "@/domain/errors";
+import { seedAccount } from "../../dev/sample/seeding";
 import { erasePeople } from "../../functions/src/people/erasure";
 import { freshEmail } from "../support/chain";
 import { expect, test } from "./support/fixtures";
@@ -44,4 +45,14 @@ test("a sole member is told that the organisation closes with them", async ({ ph
   await expect(phone.heading("Close Robin's Grill?")).toBeVisible();
   await phone.confirm("Delete for good");
   await expect(phone.text(CLOSED)).toBeVisible();
+});
+
+test("someone who joined no organisation deletes their account", async ({ phone }) => {
+  const { email } = await seedAccount(freshEmail());
+  await (await phone.open()).trySignIn(email);
+  await phone.tap("Delete my account");
+  await phone.confirm("Delete");
+  await expect(phone.text(errorMessage("account-deleted"))).toBeVisible();
+  await (await phone.open()).trySignIn(email);
+  await expect(phone.alert(errorMessage("wrong-credentials"))).toBeVisible();
 });

@@ -2,7 +2,13 @@ import { randomUUID } from "node:crypto";
 import { getAuth } from "firebase-admin/auth";
 import { getFirestore } from "firebase-admin/firestore";
 import { beforeEach, expect, test } from "vitest";
-import { deleteRemovedPerson, removeAccess, requestDeletion, restoreAccess } from "@/domain/access";
+import {
+  deleteRemovedPerson,
+  deleteUnusedAccount,
+  removeAccess,
+  requestDeletion,
+  restoreAccess,
+} from "@/domain/access";
 import { acceptInvitation, invitePeople } from "@/domain/invitation";
 import { nameOf } from "@/domain/people";
 import { requestLink } from "@/domain/signInLink";
@@ -139,3 +145,21 @@ test("erasure takes the drafts left in an earlier organisation", async () => {
   await erasePeople.run();
   expect(await stored("inspections", left.id)).toBeUndefined();
 });
+
+test.each([
+  [true, []],
+  [false, [{ status: "pending" }]],
+])(
+  "a newcomer's account is deleted at once, with its invitations if verified: %s",
+  async (emailVerified, left) => {
+    const account = await seedAccount(freshEmail());
+    await getAuth().updateUser(account.uid, { emailVerified });
+    await invite(account.email);
+    await (await clientFor(account)).call(deleteUnusedAccount, {});
+    await expect(getAuth().getUser(account.uid)).rejects.toMatchObject({
+      code: "auth/user-not-found",
+    });
+    expect(await chain.all("invitations")).toMatchObject(left);
+    expect(await admin.refusal(deleteUnusedAccount, {})).toMatchObject({ code: "conflict" });
+  },
+);

@@ -1,20 +1,23 @@
 import { difference } from "es-toolkit/array";
+import { getAuth } from "firebase-admin/auth";
 import {
   changeAccess,
   deleteRemovedPerson,
+  deleteUnusedAccount,
   onlyNarrows,
   removeAccess,
   requestDeletion,
   restoreAccess,
 } from "@/domain/access";
 import { AppError } from "@/domain/errors";
+import { forgetAddress } from "../accounts/forgetAddress";
 import { requirePlan } from "../plans/requirePlan";
 import { getAllInOrg } from "../platform/database";
 import { operation } from "../platform/operation";
 import type { Subject } from "../platform/subject";
 import { changeMember } from "./changeMember";
 import { closeAccount, disableSignIn } from "./closeAccount";
-import { deletionMarks, erasePeople } from "./erasure";
+import { deletionMarks, erasePeople, unlessAlreadyErased } from "./erasure";
 
 export const people: Subject = {
   operations: [
@@ -45,6 +48,13 @@ export const people: Subject = {
     }),
     operation(requestDeletion, async (request, { me, now }) => {
       await closeAccount(me, request, now);
+      return null;
+    }),
+    operation(deleteUnusedAccount, async (_input, { account, me }) => {
+      if (me) throw new AppError("conflict");
+      // Anyone can sign up with any address, so only its proven owner erases its invitations.
+      if (account.emailVerified) await forgetAddress(account.email);
+      await getAuth().deleteUser(account.uid).catch(unlessAlreadyErased);
       return null;
     }),
   ],

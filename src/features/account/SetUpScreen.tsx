@@ -7,6 +7,7 @@ import { plannedFounding } from "@/stores/founding";
 import { signOut } from "@/stores/session";
 import { useSessionStore } from "@/stores/useSessionStore";
 import { Button } from "@/ui/Button";
+import { DeleteAccountButton } from "./components/DeleteAccountButton";
 import { EntryCard } from "./components/EntryCard";
 import { FoundingForm } from "./components/FoundingForm";
 import { JoinForm } from "./components/JoinForm";
@@ -52,6 +53,7 @@ function SetUp({ account }: SetUpProps) {
         />
       )}
       <Button variant="link" {...SIGN_OUT} />
+      <DeleteAccountButton account={account} />
     </EntryCard>
   );
 }
