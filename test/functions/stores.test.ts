@@ -51,6 +51,9 @@ test("a store is added once with its equipment, however often the request arrive
 
   expect(await admin.call(addStore, { ...details, code: "Corrected" })).toEqual({ storeId });
   expect(await stored("stores", storeId)).toMatchObject({ codeKey: "corrected" });
+  await admin.call(addStore, { ...details, presets: ["freezer"] });
+  const inUse = (await chain.all("equipment")).filter(({ archived }) => !archived);
+  expect(inUse).toMatchObject([{ name: "Freezer" }]);
 });
 
 test("a taken code or a bad value is refused beside its field", async () => {

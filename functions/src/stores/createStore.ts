@@ -8,8 +8,9 @@ import {
   PRESET_IDS,
   type PresetId,
 } from "@/domain/equipment";
+import { changedEquipment } from "@/domain/equipmentEditing";
 import { changedStore, startOn, storeCodeKey, type NewStore, type Store } from "@/domain/store";
-import { derivedId, findInOrg, records, transact } from "../platform/database";
+import { derivedId, findAllInOrg, findInOrg, records, transact } from "../platform/database";
 import { requireFreeCode, requireRoom } from "./storeGuards";
 import { writeStore } from "./writeStore";
 
@@ -50,16 +51,37 @@ export function writeNewStore(
   return store;
 }
 
+/** The pieces to add, archive or restore so that the store has just these presets. */
+async function presetChanges(
+  transaction: Transaction,
+  store: Store,
+  presets: readonly PresetId[],
+  now: number,
+) {
+  const everyPreset = presetEquipment(store, PRESET_IDS);
+  const wanted = presetEquipment(store, presets).map(({ id }) => id);
+  const ids = everyPreset.map(({ id }) => id);
+  const held = await findAllInOrg("equipment", store.orgId, ids, transaction);
+  return everyPreset.flatMap((preset) => {
+    const piece = held.find(({ id }) => id === preset.id);
+    const archived = !wanted.includes(preset.id);
+    if (archived === (piece?.archived ?? true)) return [];
+    return piece ? changedEquipment(piece, { archived }, now) : preset;
+  });
+}
+
 /** After a lost reply the same request comes again, perhaps corrected. */
 async function correctStore(
   transaction: Transaction,
   added: Store,
-  { name, code, timezone }: NewStore,
+  { name, code, timezone, presets }: NewStore,
   now: number,
 ) {
   const store = changedStore(added, { name, code, timezone }, now);
   if (store.codeKey !== added.codeKey) await requireFreeCode(transaction, store.orgId, code);
-  if (!isEqual(store, added)) writeStore(transaction, store);
+  const pieces = await presetChanges(transaction, added, presets, now);
+  for (const piece of pieces) transaction.set(records("equipment").doc(piece.id), piece);
+  if (pieces.length > 0 || !isEqual(store, added)) writeStore(transaction, store);
   return store;
 }
 
