@@ -1,4 +1,4 @@
-import { sortBy, uniqBy } from "es-toolkit/array";
+import { partition, sortBy, uniqBy } from "es-toolkit/array";
 import type { Reminder } from "@/domain/reminders";
 import type { Shelf } from "@/lib/deviceStorage";
 import { inTurn } from "@/lib/inTurn";
@@ -21,13 +21,11 @@ export function reminderBook(notifier: Notifier, shelf: Shelf<string[]>) {
     turn(async () => {
       // An earlier launch's ids match no key, so they are cancelled and booked afresh.
       const ids = (booked ??= new Map((await shelf.read("ids"))?.map((id) => [id, id])));
-      const keys = new Set(wanted.map(keyOf));
+      const [ahead, past] = partition(uniqBy(wanted, keyOf), ({ at }) => at > Date.now());
+      const soonest = sortBy(ahead, ["at"]).slice(0, MOST_AHEAD);
+      const keys = new Set([...past, ...soonest].map(keyOf));
       const stale = [...ids].filter(([key]) => !keys.has(key));
-      const ahead = sortBy(
-        uniqBy(wanted, keyOf).filter(({ at }) => at > Date.now()),
-        ["at"],
-      );
-      const fresh = ahead.slice(0, MOST_AHEAD).filter((reminder) => !ids.has(keyOf(reminder)));
+      const fresh = soonest.filter((reminder) => !ids.has(keyOf(reminder)));
       if (stale.length + fresh.length === 0) return;
       // Whatever the Notifier refuses is left as it was, and tried again at the next change.
       await Promise.allSettled(

@@ -1,3 +1,4 @@
+import { range } from "es-toolkit/math";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { HOUR, MINUTE } from "@/domain/calendar";
 import { reminderBook } from "@/services/reminderBook";
@@ -34,6 +35,15 @@ test("a later launch replaces what an earlier one booked", async () => {
   await reminderBook(notifier, shelf)([due("Round"), due("Done meanwhile")]);
   await reminderBook(notifier, shelf)([due("Round")]);
   expect(await pass(HOUR)).toEqual(["Round"]);
+});
+
+test("sooner reminders push the latest out, so that no more than 60 are booked", async () => {
+  const { notifier, shelf, pass } = newDevice();
+  const book = reminderBook(notifier, shelf);
+  const later = range(60).map((n) => due(`Action ${n}`, HOUR + n));
+  await book(later);
+  await book([...later, due("Round")]);
+  expect(await pass(2 * HOUR)).toEqual(["Round", ...range(59).map((n) => `Action ${n}`)]);
 });
 
 test("a refused reminder holds back no other, and is tried again", async () => {
