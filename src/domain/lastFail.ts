@@ -35,6 +35,16 @@ export function standingFails(
   return fails;
 }
 
+/** An action from another visit that was still open when this one failed the same item. */
+export function actionCovering(visit: Inspection, itemId: string, actions: readonly Action[]) {
+  return actions
+    .filter(({ sourceType, storeId }) => sourceType === "answer" && storeId === visit.storeId)
+    .find(
+      ({ subjectId, doneAt }) =>
+        subjectId === itemId && (doneAt ?? Infinity) > (visit.submittedAt ?? 0),
+    );
+}
+
 /** What a row of the run screen says about the last time. */
 export interface LastFail {
   label: string;
@@ -62,11 +72,13 @@ export function lastFails(sources: LastFailSources): Map<string, LastFail> {
   const notes = new Map(sources.answers.map(({ id, note }) => [id, note]));
   const actions = new Map(sortBy(sources.actions, ["eventCount"]).map((each) => [each.id, each]));
   const ownEvents = groupBy(sources.ownEvents, (event) => event.actionId);
+  const standing = (id: string) => withUnconfirmed(actions.get(id), ownEvents[id] ?? []);
 
   function tell(itemId: string, inspection: Inspection): LastFail {
     const sourceId = answerId(inspection.id, itemId);
     const id = actionIdFor(inspection, "answer", sourceId);
-    const action = withUnconfirmed(actions.get(id), ownEvents[id] ?? []);
+    const covering = actionCovering(inspection, itemId, [...actions.values()]);
+    const action = standing(id) ?? (covering && standing(covering.id));
     const label = "Failed last time";
     const failed = withNote(`Failed ${dateText(inspection.date)}`, notes.get(sourceId));
     if (!action)

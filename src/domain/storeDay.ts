@@ -54,3 +54,8 @@ export function storeDay(org: PlanHistory, store: Store, date: string) {
   return { date, instantOf, neared, expectsLogsAt, expectsLogsBy };
 }
 export type StoreDay = ReturnType<typeof storeDay>;
+
+/** False on a closed day and before the store's start, whatever the plan. */
+export function opensOn(store: Store, date: string): boolean {
+  return storeDay({ entitledUntil: Infinity, lapses: [] }, store, date).expectsLogsBy("23:59");
+}

@@ -5,15 +5,20 @@ import { createMirror } from "./createMirror";
 import type { Scope } from "./shiftPart";
 import { useInspectionsStore } from "./useInspectionsStore";
 
-/** One query for each kept inspection that has a fail still standing, the newest first. */
+/** One query for each kept inspection that failed an item which still fails, its last fail first. */
 function ofStandingFails<Name extends "inspectionAnswers" | "actions">(
   collection: Name,
   condition: NonNullable<RecordQuery<Name>["where"]>[number],
 ) {
   return ({ me, storeIds }: Scope): RecordQuery<Name>[] => {
     const { records } = useInspectionsStore.getState();
-    const fails = standingFails(records.filter(({ storeId }) => storeId === storeIds[0]));
-    return uniq([...fails.values()]).map(({ id, failedItemIds = [] }) => ({
+    const ofStore = records.filter(({ storeId }) => storeId === storeIds[0]);
+    const fails = standingFails(ofStore);
+    // An earlier fail's action can be the one that fixes it, but its note is never shown.
+    const earlier = ofStore.filter(
+      ({ failedItemIds }) => collection === "actions" && failedItemIds?.some((id) => fails.has(id)),
+    );
+    return uniq([...fails.values(), ...earlier]).map(({ id, failedItemIds = [] }) => ({
       ...{ collection, orgId: me.orgId, storeIds },
       where: [["inspectionId", "==", id], condition],
       // A result that fills its limit counts as cut short.

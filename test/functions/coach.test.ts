@@ -1,10 +1,12 @@
 import { uniq } from "es-toolkit/array";
+import { FieldValue } from "firebase-admin/firestore";
 import { describe, expect, test } from "vitest";
 import { addDays, DAY, HOUR, localDate, localInstant } from "@/domain/calendar";
 import { mondayAfter, weekBefore } from "@/domain/coach/week";
 import { planToday, retryWeeklySummary, summariseInspection } from "@/domain/coachNote";
 import { percentText } from "@/domain/wording";
 import { builtInWriter } from "../../functions/src/coach/coachWriter";
+import { recentVisits } from "../../functions/src/coach/recentVisits";
 import { loadReport } from "../../functions/src/reports/loadReport";
 import { leaveMarks } from "../../functions/src/reports/marks";
 import { manualRaise } from "../support/builders";
@@ -34,6 +36,15 @@ test("a week waits for a store whose failed rebuild is not yet due again", async
   await leaveMarks([{ ...mark, dueAt: dueAt + HOUR, failed: true }]);
   expect(await runWeekly(chain, dueAt)).toEqual([]);
   expect(await runWeekly(chain, dueAt + HOUR)).toHaveLength(2);
+});
+
+test("an earlier visit is compared although its score is not stored yet", async () => {
+  const chain = await seedChain();
+  const { id } = await inspect(chain, chain.store, { greeting: "pass", oil: "fail" });
+  await expect.poll(() => statuses(chain)).toEqual(["ready"]);
+  const scored = await chain.all("inspections");
+  await records("inspections").doc(id).update({ grade: FieldValue.delete() });
+  expect((await recentVisits(scored[0])).visits).toEqual(scored);
 });
 
 test("a failed summary is retried into the same note, by the store's own people only", async () => {

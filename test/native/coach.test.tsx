@@ -6,7 +6,7 @@ import { NoteMarkdown } from "@/features/coach/components/NoteMarkdown";
 import { usePeopleStore } from "@/stores/chainMirrors";
 import { useSessionStore } from "@/stores/useSessionStore";
 import { expectShown, tap } from "./support/gestures";
-import { person as member } from "./support/records";
+import { person as member, store } from "./support/records";
 import { startPhone } from "./support/startPhone";
 
 test("with no signal, Home says when the plan will come and Coach needs a connection", async () => {
@@ -14,6 +14,12 @@ test("with no signal, Home says when the plan will come and Coach needs a connec
   expectShown("Today’s game plan", "The plan will load once you are back online.");
   fireEvent.press(screen.getByLabelText("Coach"));
   expectShown("Needs connection");
+});
+
+test("a closed day has no plan", async () => {
+  const history = [{ ...store.history[0], closedWeekdays: [0, 1, 2, 3, 4, 5, 6] }];
+  await startPhone({ cached: { stores: [{ ...store, history }] } });
+  expectShown("The store is not open today, so there is no plan.");
 });
 
 test("a note shows users' text as typed, names its people and opens its records", async () => {

@@ -160,6 +160,13 @@ describe("what failed last time", () => {
     expect(told([], { answers: [], allActions: false }).lines).toEqual(["Failed Jun 7"]);
   });
 
+  test("follows an earlier action that was still open when the item failed again", () => {
+    const again = [visit(-2 * DAY, "fail")];
+    expect(told(again, { actions: [foldAction([raise])] }).lines[1]).toMatch(/^Not fixed yet/);
+    expect(told(again, { actions: [fixed(raise)] }).label).toBe("Fixed Jun 10");
+    expect(told([visit(DAY, "fail")], { actions: [fixed(raise)] }).label).toBe("Failed last time");
+  });
+
   test("cuts a long note once, between characters", () => {
     expect(excerpt("🧊".repeat(160))).toBe("🧊".repeat(160));
     expect(excerpt(excerpt("🧊".repeat(161)))).toBe(`${"🧊".repeat(160)}…`);

@@ -12,6 +12,7 @@ import type { Store } from "@/domain/store";
 import { standingReadings } from "@/domain/tempLog";
 import { requirePlan } from "../plans/requirePlan";
 import { derivedId, getInOrg, list, recordsOfStore } from "../platform/database";
+import { listWhereIn } from "../platform/listWhereIn";
 import { operation } from "../platform/operation";
 import { loadReport } from "../reports/loadReport";
 import { builtInWriter } from "./coachWriter";
@@ -38,14 +39,14 @@ async function readSources(store: Store, today: string, now: number): Promise<Pl
         .limit(ACTIONS_WEIGHED),
     ),
   ]);
-  const [visit] = recent.visits;
-  const ofVisit = visit ? await list(actions.where("inspectionId", "==", visit.id)) : [];
+  const visitIds = recent.visits.map(({ id }) => id);
+  const ofVisits = await listWhereIn(actions, "inspectionId", visitIds);
   return {
     ...{ ...recent, store, today, report },
     readings: standingReadings(logs),
     equipmentIds: equipment.filter(({ archived }) => !archived).map(({ id }) => id),
     hasClosingLines: closing.lines.length > 0,
-    actions: uniqBy([...unresolved, ...ofVisit], ({ id }) => id),
+    actions: uniqBy([...unresolved, ...ofVisits], ({ id }) => id),
   };
 }
 

@@ -1,6 +1,8 @@
+import { mapAsync } from "es-toolkit/array";
 import { VISITS_COMPARED, type RecentVisits, type Visit } from "@/domain/coach/visits";
 import type { Inspection } from "@/domain/inspection";
 import { fixesThatCameBackIn } from "../actions/judgeFixes";
+import { readOutcome } from "../inspections/readOutcome";
 import { getInOrg, list, recordsOfStore } from "../platform/database";
 
 export const isVisit = (inspection: Inspection): inspection is Visit =>
@@ -18,7 +20,11 @@ export async function recentVisits(
   const found = latest
     ? [latest, ...(await list(newestFirst.startAfter(latest.submittedAt)))]
     : await list(newestFirst);
-  const visits = found.filter(isVisit).slice(0, VISITS_COMPARED);
+  // Of two that arrive together, the later can be scored first.
+  const scored = await mapAsync(found, async (each): Promise<Inspection> =>
+    each.grade === undefined ? { ...each, ...(await readOutcome(each)) } : each,
+  );
+  const visits = scored.filter(isVisit).slice(0, VISITS_COMPARED);
   const [visit] = visits;
   if (!visit) return { visits, items: [], cameBack: [] };
   const [{ items }, store] = await Promise.all([

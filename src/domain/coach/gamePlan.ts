@@ -2,6 +2,7 @@ import { groupBy, orderBy, uniqBy } from "es-toolkit/array";
 import { actionIdFor, isOutstanding, isOverdue, type Action } from "../action";
 import { dateText, daysBetween, localDate } from "../calendar";
 import { answerId } from "../inspection";
+import { actionCovering } from "../lastFail";
 import { undoneCount } from "../reports/dutyTally";
 import type { Report } from "../reports/report";
 import type { Store } from "../store";
@@ -33,7 +34,7 @@ export interface PlanSources extends RecentVisits {
   /** Of the equipment in use. */
   equipmentIds: readonly string[];
   hasClosingLines: boolean;
-  /** Those not yet verified, soonest due first, and any others of the latest visit. */
+  /** Those not yet verified, soonest due first, and any others of the recent visits. */
   actions: readonly Action[];
 }
 
@@ -65,8 +66,10 @@ function fixes(sources: PlanSources): Candidate[] {
   if (!visit) return [];
   return failuresOf(sources).flatMap((failure) => {
     const { item, failedIn, undoneFix, risk } = failure;
-    const actionId = actionIdFor(visit, "answer", answerId(visit.id, item.id));
-    const action = sources.actions.find(({ id }) => id === actionId);
+    const ownId = actionIdFor(visit, "answer", answerId(visit.id, item.id));
+    const action =
+      sources.actions.find(({ id }) => id === ownId) ??
+      actionCovering(visit, item.id, sources.actions);
     if (action && !isOutstanding(action)) return [];
     const when =
       failedIn.length > 1 ? repeatText(failure, sources.visits) : `on ${dateText(visit.date)}`;
@@ -76,7 +79,7 @@ function fixes(sources: PlanSources): Candidate[] {
       how: fixFor(item),
       opens: action ? actionPath(action) : inspectionPath(visit),
       evidence: inspectionPath(visit),
-      goal: { kind: "fix", actionId, itemId: item.id },
+      goal: { kind: "fix", actionId: action?.id ?? ownId, itemId: item.id },
       risk,
     };
   });

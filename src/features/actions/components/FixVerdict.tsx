@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import type { Hold } from "@/domain/action";
-import { dateText, localText } from "@/domain/calendar";
+import { dateText, DAY, localText } from "@/domain/calendar";
 import { watchEndsAt, type Fix } from "@/domain/fixHold";
 import { counted } from "@/domain/wording";
 import { useNow } from "@/stores/useDeviceStore";
@@ -21,8 +21,11 @@ function evidenceText({ sourceType }: Fix, { verdict, subject, readings }: Hold,
 function waitingText(fix: Fix, zone: string, now: number) {
   const endsAt = watchEndsAt(fix);
   const ofItem = fix.sourceType === "answer";
-  if (now > endsAt)
-    return `No verdict: it takes ${ofItem ? "an inspection from the year" : "a reading from the week"} after the fix was verified.`;
+  // The verdict may come only with the store's next midnight.
+  if (now > endsAt + DAY)
+    return ofItem
+      ? "No verdict: it takes an inspection from the year after the fix was verified."
+      : "No verdict: the flag was mistyped, or no reading was taken in the week after the fix was verified.";
   return ofItem
     ? "The next inspection that answers this item will tell."
     : `This equipment's readings up to ${localText(endsAt, zone, "MMM D")} will tell, unless the flag was mistyped.`;

@@ -2,6 +2,7 @@ import { useEffect } from "react";
 import { MINUTE } from "@/domain/calendar";
 import { planToday } from "@/domain/coachNote";
 import type { Store } from "@/domain/store";
+import { opensOn } from "@/domain/storeDay";
 import { useStoreClock } from "@/hooks/useStoreClock";
 import { callServer } from "@/services/callServer";
 import { usePlanRefusal } from "@/stores/plan";
@@ -53,7 +54,11 @@ export function GamePlan(props: GamePlanProps) {
   if (usePlanRefusal("write")) return null;
   return (
     <Section title="Today’s game plan">
-      <PlanOfDay key={`${props.store.id} ${today}`} today={today} {...props} />
+      {opensOn(props.store, today) ? (
+        <PlanOfDay key={`${props.store.id} ${today}`} today={today} {...props} />
+      ) : (
+        <Notice tone="neutral" message="The store is not open today, so there is no plan." />
+      )}
     </Section>
   );
 }
