@@ -127,7 +127,10 @@ export function signOut(problem: AppError | null = null): Promise<void> {
 
 /** Ends the session of someone who asked for deletion, and leaves nothing of theirs on the device. */
 export async function signOutForGood(userId: string): Promise<void> {
-  await signOut(new AppError("account-deleted"));
+  const problem = new AppError("account-deleted");
+  await signOut(problem);
+  // Auth can notice the closed account first, and end the session without knowing why.
+  setState({ problem });
   await wipePerson(userId);
 }
 

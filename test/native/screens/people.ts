@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen } from "@testing-library/react-native";
 import { DAY } from "@/domain/calendar";
-import { errorMessage } from "@/domain/errors";
+import { AppError, errorMessage } from "@/domain/errors";
 import { STORES_PER_CALL } from "@/domain/imports/storeImport";
 import { sendStores } from "@/stores/importing";
 import { signOut } from "@/stores/session";
@@ -97,6 +97,18 @@ test("a deletion that is still sending work is dropped once its person signs out
   await settle(120_000);
   expectShown("Sign in to Linewalk");
   expect(requestDeletion).not.toHaveBeenCalled();
+});
+
+test("a deletion is confirmed although Auth ends the session before the reply comes", async () => {
+  function requestDeletion() {
+    void signOut(new AppError("signed-out"));
+    return null;
+  }
+  await openDeletionWithUnsentWork({ requestDeletion });
+  await tap("Delete my data");
+  await tap("Discard and delete");
+  await settle(120_000);
+  expectShown(errorMessage("account-deleted"));
 });
 
 test("an import sends no further part once its admin signs out", async () => {
