@@ -16,7 +16,8 @@ export default defineConfig({
     ...PHONE,
     baseURL: `http://${HOST}:${TEST_PORTS.web}`,
     actionTimeout: 90_000,
-    launchOptions: launchOptions("--disable-gpu"),
+    // Under a debugger, each launch would otherwise parse the bundle again for one stack trace.
+    launchOptions: launchOptions("--disable-gpu", "--js-flags=--no-enable-lazy-source-positions"),
     screenshot: "only-on-failure",
   },
 });

@@ -1,1 +1,2 @@
+// Without this file, Expo gives the dev entry a cache key of its own.
 module.exports = require("../babel.config");

@@ -1,1 +1,2 @@
-module.exports = require("../metro.shared")(__dirname);
+// With one project root, the two entries share Metro's cache of compiled files.
+module.exports = require("../metro.config");
