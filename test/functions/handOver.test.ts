@@ -41,6 +41,19 @@ test("losing a store hands over what is outstanding there, once, and nothing els
   await expect.poll(elsewhere).toMatchObject({ assigneeId: admin.id });
 });
 
+test("a hand-over that read an action just before its reassignment leaves that standing", async () => {
+  const leaver = await chain.addPerson("inspector", [elm]);
+  const read = await seed("open", elm, leaver);
+  const before = await read();
+  const terms = { assigneeId: chain.inspector.id };
+  await sendEvents(actionEvent(admin, elm, before.id, "edited", { terms }));
+  await expect.poll(read).toMatchObject(terms);
+  await records("users").doc(leaver.id).update({ disabled: true });
+  await handOverActions(orgId, leaver.id, [before]);
+  const events = (await chain.all("actionEvents")).filter(({ actionId }) => actionId === before.id);
+  expect(events.map(({ type }) => type).sort()).toEqual(["edited", "raised"]);
+});
+
 test("an action for someone in another organisation goes to the manager", async () => {
   const { admin: outsider } = await seedChain();
   await expect.poll(await seed("open", elm, outsider)).toMatchObject({ assigneeId: manager.id });

@@ -1,12 +1,19 @@
-import { forEachAsync, groupBy } from "es-toolkit/array";
+import { countBy, forEachAsync, groupBy } from "es-toolkit/array";
 import { once } from "es-toolkit/function";
 import { isOutstanding, OUTSTANDING, SERVER_AUTHOR, type Action } from "@/domain/action";
 import { nextEventTime } from "@/domain/actionSteps";
 import { localDate } from "@/domain/calendar";
 import { canSeeStore, storeManager, type User } from "@/domain/people";
 import type { Store } from "@/domain/store";
-import { derivedId, findAllInOrg, findInOrg, pagesOf, recordsOfOrg } from "../platform/database";
-import { MOST_IN_A_QUERY } from "../platform/listWhereIn";
+import {
+  derivedId,
+  findAllInOrg,
+  findInOrg,
+  onlyFields,
+  pagesOf,
+  recordsOfOrg,
+} from "../platform/database";
+import { listWhereIn, MOST_IN_A_QUERY } from "../platform/listWhereIn";
 import { reaction } from "../platform/trigger";
 import { managersAndAdmins, peopleAround } from "../stores/findStoreManager";
 import { appendEvent } from "./appendEvent";
@@ -53,6 +60,17 @@ async function giveToManagers(
   await forEachAsync(moves, (move) => reassign(...move), AT_ONCE);
 }
 
+/** An event that is yet to be folded may be a reassignment. Its own fold hands over if need be. */
+async function fullyFolded(orgId: string, actions: Action[]) {
+  const events = await listWhereIn(
+    onlyFields(recordsOfOrg("actionEvents", orgId), ["actionId"]),
+    "actionId",
+    actions.map(({ id }) => id),
+  );
+  const sent = countBy(events, ({ actionId }) => actionId);
+  return actions.filter(({ id, eventCount }) => (sent[id] ?? 0) <= eventCount);
+}
+
 /**
  * Gives each store's manager the outstanding actions that this person can no longer reach: all of
  * theirs, or only those named. Safe to repeat.
@@ -62,8 +80,8 @@ export async function handOverActions(orgId: string, userId: string, only?: Acti
   const isStranded = (action: Action) =>
     isOutstanding(action) && !(person && canSeeStore(person, action.storeId));
   const everyManager = once(() => managersAndAdmins(orgId));
-  const handOver = (actions: Action[]) =>
-    giveToManagers(orgId, actions.filter(isStranded), everyManager);
+  const handOver = async (actions: Action[]) =>
+    giveToManagers(orgId, await fullyFolded(orgId, actions.filter(isStranded)), everyManager);
   if (only) return handOver(only);
   const theirs = recordsOfOrg("actions", orgId)
     .where("assigneeId", "==", userId)
