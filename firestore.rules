@@ -336,8 +336,11 @@ service cloud.firestore {
       }
       allow read: if readsStore();
       allow create: if valid(request.resource.data);
+      // A fast clock sends its own time again after the server has pulled that back.
       allow update: if repeats(id) || (resource.data.uploadState != 'uploaded' && valid(request.resource.data)
-        && changesOnly(['storageKey', 'uploadState', 'deviceAt']));
+        && changesOnly(['storageKey', 'uploadState', 'deviceAt']
+          .concat(request.resource.data.takenAt > resource.data.takenAt
+            && request.resource.data.date >= resource.data.date ? ['takenAt', 'date'] : [])));
     }
   }
 }

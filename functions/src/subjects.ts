@@ -8,6 +8,7 @@ import { imports } from "./imports";
 import { inspections } from "./inspections";
 import { logs } from "./logs";
 import { people } from "./people";
+import { photos } from "./photos";
 import { plans } from "./plans";
 import type { Subject } from "./platform/subject";
 import { reports } from "./reports";
@@ -28,6 +29,7 @@ const SUBJECTS: Subject[] = [
   logs,
   food,
   timers,
+  photos,
   chat,
   actions,
   alerts,

@@ -7,6 +7,9 @@ import { AUTHORED } from "./work";
 /** What the server may correct after a wrong clock. */
 const CORRECTED = ["date", "loggedAt", "startedAt", "submittedAt"];
 
+/** Times that the server may only move earlier, from a fast clock to when they arrived. */
+const PULLED_BACK = { actionEvents: "at", photos: "takenAt" };
+
 /** What a photo's upload changes. */
 const UPLOADED = ["uploadState", "storageKey", "deviceAt"];
 
@@ -35,8 +38,8 @@ function isStored(stored, { collection, record }) {
   const copy = stored[collection].find(({ id }) => id === record.id);
   if (!copy) return false;
   const uploading = collection === "photos" && record.uploadState !== "uploaded";
-  // The server pulls an action step from a fast clock back to when it arrived.
-  const pulledBack = collection === "actionEvents" && copy.at < record.at ? ["at"] : [];
+  const time = PULLED_BACK[collection];
+  const pulledBack = copy[time] < record[time] ? [time] : [];
   const fixed = omit(record, [...CORRECTED, ...pulledBack, ...(uploading ? UPLOADED : [])]);
   return Object.entries(fixed).every(([field, value]) => isEqual(copy[field], value));
 }

@@ -123,6 +123,9 @@ test("a photo's upload can fail and finish, but its picture never changes", asyn
   const change = (fields) => canWrite(author, ["photos", { ...taken, ...fields }]);
   expect(await change({})).toBe(true);
   expect(await change({ preview: "/9j/other" })).toBe(false);
+  expect(await change({ takenAt: taken.takenAt - 1 })).toBe(false);
+  expect(await change({ takenAt: taken.takenAt + 1, date: "2020-01-01" })).toBe(false);
+  expect(await change({ date: "2999-01-01" })).toBe(false);
   expect(await change({ uploadState: "failed" })).toBe(true);
   expect(await change({ uploadState: "uploaded", storageKey: "a.jpg" })).toBe(true);
   expect(await change({ uploadState: "uploaded", storageKey: "b.jpg" })).toBe(false);

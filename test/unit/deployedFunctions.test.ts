@@ -6,7 +6,14 @@ import { LIMITS } from "@/domain/limits";
 import deployed from "../../functions/src";
 import { networkOf } from "../../functions/src/platform/networkOf";
 import { REACTIONS } from "../../functions/src/subjects";
-import { actionEvent, checklistTick, manualRaise, reading, timing } from "../support/builders";
+import {
+  actionEvent,
+  checklistTick,
+  manualRaise,
+  photo,
+  reading,
+  timing,
+} from "../support/builders";
 import { foodReading } from "../support/food";
 
 test("every function is given the mail server's address and the model's key as secrets", () => {
@@ -64,6 +71,7 @@ describe("a trigger's event holds a document twice, in at most 512 KB", () => {
       { itemIds, failedItemIds: itemIds },
     ],
     organisations: [{ lapses: range(1000).map(() => ({ from: Date.now(), to: Date.now() })) }],
+    photos: [photo(author, store, { preview: longest(20_000), storageKey: longest(1000) })],
     tempLogs: [
       reading(author, store, { minC: 0, maxC: 5 }, { correctiveNote: note, reason: note }),
     ],

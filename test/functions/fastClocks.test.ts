@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { DAY, localDate } from "@/domain/calendar";
-import { timing } from "../support/builders";
+import { photo, timing } from "../support/builders";
 import { seedChain } from "../support/chain";
 import { clientFor } from "../support/client";
 
@@ -20,4 +20,19 @@ test("a timing from the future is pulled back whole", async () => {
     endedAt: stored.endedAt,
     startedAt: stored.endedAt - 200_000,
   });
+});
+
+test("a photo from the future is timed by its arrival, and stays so through its upload", async () => {
+  const chain = await seedChain();
+  const sent = photo(chain.inspector, chain.store, { at: Date.now() + 3 * DAY });
+  const client = await clientFor(chain.inspector);
+  const read = async () => (await chain.all("photos"))[0];
+  await client.write(["photos", sent]);
+  await expect.poll(async () => (await read()).takenAt).toBeLessThan(sent.takenAt - 2 * DAY);
+  const { takenAt } = await read();
+
+  const uploaded = { ...sent, uploadState: "uploaded", storageKey: "a.jpg" };
+  await client.write(["photos", uploaded]);
+  const date = localDate(takenAt, chain.store.timezone);
+  await expect.poll(read).toEqual({ ...uploaded, takenAt, date });
 });
