@@ -11,8 +11,6 @@ import { useDueLogs } from "@/stores/dueLogs";
 import { useNow } from "@/stores/useDeviceStore";
 import { saveReading } from "@/stores/useTempLogsStore";
 import { useAnnouncement } from "@/ui/announce";
-import { Notice } from "@/ui/Notice";
-import { PushedScreen } from "@/ui/PushedScreen";
 import { Text } from "@/ui/Text";
 import { TONES } from "@/ui/theme";
 import { toast } from "@/ui/toast";
@@ -75,12 +73,5 @@ function RoundStep({ store, equipment }: RoundStepProps) {
 export function ReadingScreen() {
   const { store, equipment, error } = useRouteEquipment();
   if (!store || !equipment) return <AwaitingScreen title="Temperature" error={error} />;
-  if (store.archived) {
-    return (
-      <PushedScreen title={equipment.name}>
-        <Notice tone="warn" message={`${store.name} is archived. Ask an admin to restore it.`} />
-      </PushedScreen>
-    );
-  }
   return <RoundStep store={store} equipment={equipment} />;
 }

@@ -9,7 +9,7 @@ import { saveWork, useOutboxStore } from "@/stores/useOutboxStore";
 import { switchStore } from "@/stores/usePreferencesStore";
 import { useSessionStore } from "@/stores/useSessionStore";
 import { keepTemplate, useTemplatesStore } from "@/stores/useTemplatesStore";
-import { manualRaise } from "../../support/builders";
+import { manualRaise, reading } from "../../support/builders";
 import { foodReading } from "../../support/food";
 import { expectShown, fill, tap } from "../support/gestures";
 import { cooler, organisation, person, store } from "../support/records";
@@ -36,6 +36,25 @@ test.each([
   await tap("Save");
   const saved = useOutboxStore.getState().units.map(({ writes }) => writes[0].record);
   expect(saved).toMatchObject([{ food: "Chicken", storeId: store.id }]);
+});
+
+test("a reading that is being typed as its store is archived can still be saved", async () => {
+  await startPhone({ me: admin, at: `/reading/${cooler.id}` });
+  await tap("°F", { role: "radio" });
+  await tap("2");
+  await arrive(useStoreListStore, [archived, oak]);
+  await arrive(useEquipmentStore, []);
+  for (const key of ["Erase", "3", "8"]) await tap(key);
+  await tap("Save");
+  const saved = useOutboxStore.getState().units.map(({ writes }) => writes[0].record);
+  expect(saved).toMatchObject([{ enteredValue: 38, storeId: store.id }]);
+});
+
+test("a link to a correction in an archived store opens no form", async () => {
+  const log = reading(admin, store, cooler);
+  await startPhone({ me: admin, at: `/readings/${log.id}/correct`, cached: { tempLogs: [log] } });
+  await arrive(useStoreListStore, [archived]);
+  expectShown(`${store.name} is archived. Ask an admin to restore it.`);
 });
 
 test("an archived store's batch can only be read", async () => {

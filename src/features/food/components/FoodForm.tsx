@@ -9,6 +9,8 @@ import { checkReading } from "@/domain/temperature";
 import { KeypadLayout } from "@/features/logs/components/KeypadLayout";
 import { QuickNoteField } from "@/features/logs/components/QuickNoteField";
 import { NO_NOTE, noteText } from "@/features/logs/quickNotes";
+import { ArchivedStoreScreen } from "@/features/shell/ArchivedStoreScreen";
+import { useEverTrue } from "@/hooks/useEverTrue";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useTask } from "@/hooks/useTask";
 import { warningBuzz } from "@/lib/haptics";
@@ -80,7 +82,9 @@ export function FoodForm({ title, saveLabel, store, purpose, children }: FoodFor
     scroller.current?.scrollTo({ y: tops.current.number });
   }
 
-  const leave = useLeaveGuard([food, typed, noted.note].some(Boolean));
+  const filled = [food, typed, noted.note].some(Boolean);
+  const begun = useEverTrue(filled);
+  const leave = useLeaveGuard(filled);
   const save = useTask(async () => {
     setTried(true);
     // A deadline may have passed since the last tick of the clock.
@@ -99,6 +103,7 @@ export function FoodForm({ title, saveLabel, store, purpose, children }: FoodFor
     }
   }, "inline");
 
+  if (store.archived && !begun) return <ArchivedStoreScreen title={title} store={store} />;
   return (
     <PushedScreen
       title={title}

@@ -9,6 +9,8 @@ import type { Store } from "@/domain/store";
 import { degreesText, isImplausible, limitsText } from "@/domain/temperature";
 import { PhotoStrip } from "@/features/photos/components/PhotoStrip";
 import { useFormPhotos } from "@/features/photos/hooks/useFormPhotos";
+import { ArchivedStoreScreen } from "@/features/shell/ArchivedStoreScreen";
+import { useEverTrue } from "@/hooks/useEverTrue";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useTask } from "@/hooks/useTask";
 import { warningBuzz } from "@/lib/haptics";
@@ -83,9 +85,9 @@ export function ReadingForm({
   });
   const errors = tried ? problems : null;
 
-  const leave = useLeaveGuard(
-    [typed, notes.correctiveNote, notes.reason, photos.count].some(Boolean),
-  );
+  const filled = [typed, notes.correctiveNote, notes.reason, photos.count].some(Boolean);
+  const begun = useEverTrue(filled);
+  const leave = useLeaveGuard(filled);
   const save = useTask(async () => {
     setTried(true);
     if (valid) return (await isMeant(fields)) && onSave(id, fields, leave);
@@ -94,6 +96,8 @@ export function ReadingForm({
     scroller.current?.scrollTo({ y: problems.typed ? 0 : noteTop });
   }, "inline");
 
+  if (store.archived && !begun)
+    return <ArchivedStoreScreen title={subject.equipmentName} store={store} />;
   return (
     <PushedScreen
       title={subject.equipmentName}
