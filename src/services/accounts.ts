@@ -47,6 +47,8 @@ export async function choosePassword(password: string): Promise<void> {
 
 export const closeAccount = () => signOut(backend().auth);
 
+export const openAccountId = () => backend().auth.currentUser?.uid;
+
 export function watchAccount(onChange: (account: Account | null) => void): () => void {
   return onAuthStateChanged(backend().auth, (user) => onChange(user && accountOf(user)));
 }

@@ -3,7 +3,7 @@ import { AppError, toAppError } from "@/domain/errors";
 import type { User } from "@/domain/people";
 import { clearCaches, DEVICE, openShelf } from "@/lib/deviceStorage";
 import { inTurn } from "@/lib/inTurn";
-import { closeAccount, watchAccount, type Account } from "@/services/accounts";
+import { closeAccount, openAccountId, watchAccount, type Account } from "@/services/accounts";
 import { reopenStreams } from "@/services/keepListening";
 import { ensureClaims, readProfile, watchProfile } from "@/services/membership";
 import type { OperatorServices } from "@/services/operatorServices";
@@ -128,9 +128,14 @@ export function signOut(problem: AppError | null = null): Promise<void> {
 /** Ends the session of someone who asked for deletion, and leaves nothing of theirs on the device. */
 export async function signOutForGood(userId: string): Promise<void> {
   const problem = new AppError("account-deleted");
-  await signOut(problem);
-  // Auth can notice the closed account first, and end the session without knowing why.
-  setState({ problem });
+  await turn(async () => {
+    // After a slow reply, the device may be in the next person's hands.
+    if ((openAccountId() ?? getState().account?.uid ?? userId) !== userId) return;
+    await leave(problem);
+    await closeAccount();
+    // Auth can notice the closed account first, and end the session without knowing why.
+    setState({ problem });
+  });
   await wipePerson(userId);
 }
 

@@ -4,7 +4,7 @@ import { DAY } from "@/domain/calendar";
 import { AppError, errorMessage } from "@/domain/errors";
 import { STORES_PER_CALL } from "@/domain/imports/storeImport";
 import { sendStores } from "@/stores/importing";
-import { signOut } from "@/stores/session";
+import { signOut, signOutForGood } from "@/stores/session";
 import { useDeviceStore } from "@/stores/useDeviceStore";
 import { saveWork } from "@/stores/useOutboxStore";
 import { localBilling } from "../../../dev/localBilling";
@@ -109,6 +109,15 @@ test("a deletion is confirmed although Auth ends the session before the reply co
   await tap("Discard and delete");
   await settle(120_000);
   expectShown(errorMessage("account-deleted"));
+});
+
+test("a deletion that is confirmed late leaves the next person signed in", async () => {
+  await startPhone({ me: admin });
+  await AsyncStorage.setItem(`linewalk/${inspector.id}/outbox/left`, "{}");
+  act(() => void signOutForGood(inspector.id));
+  await settle(120_000);
+  expectShown("Start inspection");
+  expect(await AsyncStorage.getItem(`linewalk/${inspector.id}/outbox/left`)).toBeNull();
 });
 
 test("an import sends no further part once its admin signs out", async () => {
