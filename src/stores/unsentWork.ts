@@ -10,6 +10,8 @@ import { myPhotos, usePhotosStore, type PhotosState } from "./usePhotosStore";
 
 const UPLOAD_FAILED = "The full-size photo could not be uploaded. Linewalk keeps trying.";
 
+const photoLabel = (subject: string) => `Photo: ${subject}`;
+
 /** A record or a photo that is saved here and not yet wholly on the server. */
 export interface UnsentItem {
   id: string;
@@ -36,8 +38,15 @@ export function unsentWork(
   const photoIds = new Set(album.photos.map(({ id }) => id));
   const [photoUnits, records] = partition(outbox.units, ({ id }) => photoIds.has(id));
   const items = records.map(({ id, label, writes, queuedAt, failure }): UnsentItem => {
-    const { storeId } = writes[0].record;
-    return { id, label, storeId, savedAt: queuedAt, problem: failure && errorMessage(failure) };
+    const [{ collection, record }] = writes;
+    return {
+      id,
+      // A photo leaves the album a moment before its record leaves the outbox.
+      label: collection === "photos" ? photoLabel(label) : label,
+      storeId: record.storeId,
+      savedAt: queuedAt,
+      problem: failure && errorMessage(failure),
+    };
   });
   const deviceOnly: string[] = [];
   for (const photo of album.photos) {
@@ -45,7 +54,7 @@ export function unsentWork(
     const { id, storeId, takenAt } = photo.record;
     if (standing === "local") deviceOnly.push(id);
     else if (standing !== "held")
-      items.push({ id, label: `Photo: ${photo.label}`, storeId, savedAt: takenAt, problem });
+      items.push({ id, label: photoLabel(photo.label), storeId, savedAt: takenAt, problem });
   }
   const [failed, waiting] = partition(sortBy(items, ["savedAt"]), (item) => item.problem !== null);
   return { failed, waiting, deviceOnly, unreadable: outbox.unreadable + album.unreadable };
