@@ -2,6 +2,8 @@ import { beforeEach, describe, expect, test } from "vitest";
 import { actionIdFor } from "@/domain/action";
 import { chooseAlerts } from "@/domain/alerts";
 import { DAY, HOUR, MINUTE } from "@/domain/calendar";
+import { leaveCues } from "../../functions/src/alerts/cues";
+import { escalationAlert } from "../../functions/src/alerts/escalationAlert";
 import { alertMarks } from "../../functions/src/alerts/marks";
 import { list } from "../../functions/src/platform/database";
 import {
@@ -132,6 +134,25 @@ describe("a flag", () => {
       { to: chain.manager.email, subject: "Elm Street: Chicken cooked to 158 °F" },
     ]);
     expect(await mailed(ESCALATION, 30 * MINUTE)).toMatchObject([{ to: chain.admin.email }]);
+  });
+
+  test("on food is cued again when one late fold takes its withdrawal and its return", async () => {
+    const { id: correctsId, logId } = await cookChicken(158, { at: Date.now() - 3 * HOUR });
+    const action = async () => (await chain.all("actions"))[0];
+    await cued("flag", 1);
+    const before = await action();
+    for (const [earlier, value] of [168, 158].entries()) {
+      await cookChicken(value, { logId, correctsId, reason: "Misread" });
+      await expect.poll(action).toMatchObject({ eventCount: earlier + 2 });
+    }
+    await mailed(/Chicken/);
+    const record = await action();
+    await leaveCues[0].run({ before, record, receivedAt: Date.now() });
+    await cued("flag", 1);
+    const org = await stored("organisations", chain.orgId);
+    expect(await escalationAlert.address(record.id, org, Date.now())).toEqual({
+      askAgainAt: record.updatedAt + 30 * MINUTE,
+    });
   });
 
   test("shares one mail with the rest of a backlog, which may arrive over several runs", async () => {

@@ -7,6 +7,7 @@ import { foldFoodLog, foodLogAt } from "@/domain/food/foodFold";
 import { editFoodLimits, FOOD_CODE_LIMITS } from "@/domain/food/foodLimits";
 import { unpackDays } from "@/domain/reports/packedDays";
 import { flagMissedCooling } from "../../functions/src/food";
+import { sendEvents } from "../support/actions";
 import { actionEvent } from "../support/builders";
 import { records, seedChain } from "../support/chain";
 import { clientFor } from "../support/client";
@@ -104,6 +105,20 @@ test("an action's title follows a miss that is corrected to another, until a man
   await send(correction(chicken, 2, 159));
   expect(await chain.all("actionEvents")).toHaveLength(3);
   expect(await title()).toBe("Mend the fryer");
+});
+
+test("a flag that stands again reopens an action whose done is yet to be folded", async () => {
+  const chicken = first({ kind: "poultry", food: "Chicken", value: 158, at: Date.now() - HOUR });
+  const actionId = foodActionId(await send(chicken));
+  const action = () => stored("actions", actionId);
+  await send(correction(chicken, 1, 168));
+  await expect.poll(action).toMatchObject({ title: "Flag withdrawn: Chicken" });
+  const unfolded = await action();
+  await sendEvents(actionEvent(chain.manager, chain.store, actionId, "done"));
+  await expect.poll(action).toMatchObject({ status: "done" });
+  await records("actions").doc(actionId).set(unfolded);
+  await send(correction(chicken, 2, 158));
+  await expect.poll(action).toMatchObject({ title: "Chicken cooked to 158 °F", status: "open" });
 });
 
 test("a correction that brings a missed deadline forward leaves its flag standing", async () => {

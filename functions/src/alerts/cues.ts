@@ -1,11 +1,11 @@
 import { receivesAlert } from "@/domain/alerts";
 import { planAt } from "@/domain/entitlement";
-import { isWithdrawn } from "@/domain/food/foodFlag";
+import { restoredAt } from "@/domain/food/foodFlag";
 import type { AlertKind } from "@/domain/people";
 import { activeMembers } from "../people/changeMember";
 import { pagesOf } from "../platform/database";
 import { reaction } from "../platform/trigger";
-import { canEscalate, TIME_TO_ANSWER } from "./escalationAlert";
+import { canEscalate } from "./escalationAlert";
 import { leaveCue } from "./marks";
 
 const cue = (kind: AlertKind, { id: refId, orgId }: { id: string; orgId: string }, dueAt: number) =>
@@ -14,12 +14,11 @@ const cue = (kind: AlertKind, { id: refId, orgId }: { id: string; orgId: string 
 /** A trigger only leaves a cue, so no record ever waits for the mail server. */
 export const leaveCues = [
   reaction("actions", async ({ record: action, before, receivedAt }) => {
-    const restored = before && isWithdrawn(before) && !isWithdrawn(action);
+    const restored = before && restoredAt(action) > restoredAt(before);
     if ((!before || restored) && ["templog", "foodlog"].includes(action.sourceType))
       await cue("flag", action, receivedAt);
     if (!canEscalate(action)) return;
-    if (restored) await cue("escalation", action, receivedAt + TIME_TO_ANSWER);
-    else if (!(before && canEscalate(before) && before.dueAt === action.dueAt))
+    if (restored || !(before && canEscalate(before) && before.dueAt === action.dueAt))
       await cue("escalation", action, receivedAt);
   }),
 

@@ -2,6 +2,7 @@ import { difference, mapAsync } from "es-toolkit/array";
 import type { Action } from "@/domain/action";
 import { MINUTE } from "@/domain/calendar";
 import { planAt } from "@/domain/entitlement";
+import { restoredAt } from "@/domain/food/foodFlag";
 import { nameOf, storeManager } from "@/domain/people";
 import { counted } from "@/domain/wording";
 import { findInOrg, getInOrg, records } from "../platform/database";
@@ -10,7 +11,7 @@ import { bullets, MOST_LISTED, NOBODY, type Alert, type Letter } from "./alert";
 import { markedRecords, momentText, untoldProblems, type Problem } from "./problems";
 
 /** An action that syncs late may be overdue before its manager could have seen it. */
-export const TIME_TO_ANSWER = 30 * MINUTE;
+const TIME_TO_ANSWER = 30 * MINUTE;
 
 export function canEscalate({ critical, sourceType, status, acknowledgedAt }: Action): boolean {
   return critical && sourceType !== "manual" && status === "open" && acknowledgedAt === null;
@@ -46,7 +47,8 @@ export const escalationAlert: Alert = {
     const stored = await records("actions").doc(actionId).get();
     const action = stored.data();
     if (!action || !stored.createTime || !canEscalate(action)) return NOBODY;
-    const askAgainAt = Math.max(action.dueAt, stored.createTime.toMillis() + TIME_TO_ANSWER);
+    const standsSince = Math.max(stored.createTime.toMillis(), restoredAt(action));
+    const askAgainAt = Math.max(action.dueAt, standsSince + TIME_TO_ANSWER);
     if (now < askAgainAt) return { askAgainAt };
     // Without a plan nobody can acknowledge it.
     if (planAt(org, now) === "lapsed") return NOBODY;

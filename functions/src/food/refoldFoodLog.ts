@@ -15,7 +15,7 @@ import { foldFoodLog } from "@/domain/food/foodFold";
 import { foodLimitsAt, stricterTerms } from "@/domain/food/foodLimits";
 import { isFoodFlag, type FoodLog } from "@/domain/food/foodLog";
 import type { Store } from "@/domain/store";
-import { findInOrg, records, recordsOfStore, transact } from "../platform/database";
+import { findInOrg, list, records, recordsOfStore, transact } from "../platform/database";
 import { settleTime } from "../platform/deviceTime";
 import { dayMarks, markWithin } from "../reports/marks";
 import { findStoreManager } from "../stores/findStoreManager";
@@ -29,11 +29,11 @@ async function followFlag(transaction: Transaction, store: Store, log: FoodLog, 
   const [was, is] = [before, log].map((each) => each && isFoodFlag(each) && foodActionId(each));
   const corrected = !!is && !!before && missTitle(before) !== missTitle(log);
   if (was === is && !corrected) return;
-  const actions = compact(
-    await Promise.all(
-      uniq(compact([was, is])).map((id) => findInOrg("actions", log.orgId, id, transaction)),
-    ),
-  );
+  // A step that synced with the reading may not be in the stored action yet.
+  const eventsOn = (id: string) =>
+    list(recordsOfStore("actionEvents", log).where("actionId", "==", id), transaction);
+  const histories = await Promise.all(uniq(compact([was, is])).map(eventsOn));
+  const actions = compact(histories.map(foldAction));
   const tell = was === is ? retitleFlag : explainFlag;
   const events = actions.flatMap((action) => tell(action, log, store, Date.now()));
   if (is && !actions.some(({ id }) => id === is)) {

@@ -17,10 +17,11 @@ import { ceilingText, foodReadingText, isFoodFlag, type FoodLog, type FoodTarget
 const WITHDRAWN = "Flag withdrawn: ";
 const dayOf = (store: Store, at: number) => storeTimeText(store, at, "YYYY-MM-DD");
 
-/** Whether the server last told this action that its flag is withdrawn, whatever people retitled it. */
-export function isWithdrawn({ history }: Action): boolean {
-  const told = history.findLast(({ userId, terms }) => userId === SERVER_AUTHOR && terms.title);
-  return !!told?.terms.title?.startsWith(WITHDRAWN);
+/** When the server told this action that its withdrawn flag stands again. Otherwise 0. */
+export function restoredAt({ history }: Action): number {
+  const told = history.filter(({ userId, terms }) => userId === SERVER_AUTHOR && terms.title);
+  const withdrawal = told.findLastIndex(({ terms }) => terms.title?.startsWith(WITHDRAWN));
+  return withdrawal < 0 ? 0 : (told[withdrawal + 1]?.at ?? 0);
 }
 
 /** One for each limit, so that a withdrawn flag never stands in for a later miss. */
