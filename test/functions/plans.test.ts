@@ -7,6 +7,7 @@ import { localReceiptCheck } from "../../dev/functions/localReceiptCheck";
 import { localReceipt } from "../../dev/localReceipt";
 import { plans } from "../../functions/src/plans";
 import { renewPlans } from "../../functions/src/plans/renewPlans";
+import { applyPurchase } from "../../functions/src/plans/subscriptions";
 import { seedChain } from "../support/chain";
 import { clientFor } from "../support/client";
 import { footprint, stored } from "../support/server";
@@ -64,6 +65,8 @@ test("a closed organisation frees its subscription for the buyer's next one", as
   for (const { id: userId } of [chain.manager, chain.inspector])
     await admin.call(removeAccess, { userId });
   await admin.call(requestDeletion, { successorId: null, closeOrganisation: true });
+  // As a renewal does that was waiting for the seller meanwhile.
+  await applyPurchase(chain.orgId, receipt, await localReceiptCheck(receipt), Date.now());
   const founder = await clientFor((await seedChain({ presets: [] })).admin);
   expect(await founder.call(redeemReceipt, { receipt })).toEqual({ plan: "pro", inForce: true });
 });

@@ -36,6 +36,8 @@ export async function applyPurchase(
     const known = (await transaction.get(reference)).data();
     if (known && known.orgId !== orgId) throw new AppError("purchase-elsewhere");
     const before = await getInOrg("organisations", orgId, orgId, transaction);
+    // It may have closed while the seller was being asked.
+    if (before.closedAt) return before;
     const org = advancesPlan(before, grant, now)
       ? await grantPlan(transaction, before, grant, now)
       : before;
