@@ -1,4 +1,4 @@
-import { isSubset, uniq } from "es-toolkit/array";
+import { difference, isSubset, union, uniq } from "es-toolkit/array";
 import * as z from "zod/mini";
 import { idField } from "./fields";
 import { LIMITS } from "./limits";
@@ -54,4 +54,17 @@ export function leavingNeeds(
   const others = activeColleagues(person, people);
   if (person.role !== "admin" || others.some(({ role }) => role === "admin")) return "nothing";
   return others.length > 0 ? "successor" : "closure";
+}
+
+/** Only what an admin changed, laid over whatever another has changed since they looked. */
+export function mergeAccess(
+  seen: RoleAndStores,
+  chosen: RoleAndStores,
+  latest: RoleAndStores,
+): RoleAndStores {
+  const kept = difference(latest.storeIds, difference(seen.storeIds, chosen.storeIds));
+  return {
+    role: chosen.role === seen.role ? latest.role : chosen.role,
+    storeIds: union(kept, difference(chosen.storeIds, seen.storeIds)),
+  };
 }

@@ -1,6 +1,6 @@
 import UserX from "lucide-react-native/icons/user-x";
-import { useEffect } from "react";
-import { changeAccess, removeAccess } from "@/domain/access";
+import { useEffect, useState } from "react";
+import { changeAccess, mergeAccess, removeAccess } from "@/domain/access";
 import type { User } from "@/domain/people";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { useTask } from "@/hooks/useTask";
@@ -27,10 +27,12 @@ type AccessFormProps = { person: User };
 export function AccessForm({ person }: AccessFormProps) {
   const { id: userId, displayName, role, storeIds } = person;
   const isMe = useMe().id === userId;
+  const [seen, setSeen] = useState(person);
   const { control, isDirty, reset, ...form } = useSchemaForm(
     changeAccess.input,
     { userId, role, storeIds },
-    async (access, leave) => {
+    async (chosen, leave) => {
+      const access = { userId, ...mergeAccess(seen, chosen, person) };
       if (isMe && access.role !== "admin" && !(await confirmSteppingDown())) return;
       await callServer(changeAccess, access);
       toast("Access saved");
@@ -39,6 +41,7 @@ export function AccessForm({ person }: AccessFormProps) {
     "guarded",
   );
   // The form may have opened on the device's copy, and saving that would undo a later change.
+  if (!isDirty && seen !== person) setSeen(person);
   useEffect(() => {
     if (!isDirty) reset({ userId, role, storeIds });
   }, [isDirty, reset, userId, role, storeIds]);
