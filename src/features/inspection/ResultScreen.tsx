@@ -9,7 +9,7 @@ import { useInspectionResult } from "./hooks/useInspectionResult";
 
 export function ResultScreen() {
   const { inspectionId } = useLocalSearchParams<{ inspectionId: string }>();
-  const { inspection, error, rows, rowsError } = useInspectionResult(inspectionId);
+  const { inspection, error, ...answers } = useInspectionResult(inspectionId);
   const store = useStoreById(inspection?.storeId);
   // A link to a draft can arrive before the draft does.
   const underWay = useDraftsStore(({ drafts }) => inspectionId in drafts);
@@ -21,7 +21,7 @@ export function ResultScreen() {
       footer={inspection && <DoneButton />}
     >
       {inspection ? (
-        <ResultList inspection={inspection} store={store} rows={rows} rowsError={rowsError} />
+        <ResultList inspection={inspection} store={store} {...answers} />
       ) : (
         <Unavailable error={error} />
       )}

@@ -1,6 +1,9 @@
 import { act, screen, within } from "@testing-library/react-native";
+import { inspectionOutcome } from "@/domain/inspection";
 import { useStoreListStore } from "@/stores/chainMirrors";
+import { submitted } from "../../support/builders";
 import { expectShown, fill, tap } from "../support/gestures";
+import { person, store, template } from "../support/records";
 import { startPhone } from "../support/startPhone";
 
 const answer = (item, result) =>
@@ -60,4 +63,14 @@ test("an unknown store needs a connection, and is not found once the server has 
   expectShown("Needs connection");
   act(() => useStoreListStore.setState({ live: true }));
   expectShown("Not found");
+});
+
+test("a colleague's last inspection shows its failed items with no signal", async () => {
+  const { inspection, answers } = submitted(person("inspector"), store, "version", {
+    item1: "fail",
+  });
+  const scored = { ...inspection, ...inspectionOutcome(template([{}]).items, () => "fail") };
+  const cached = { inspections: [scored], failedAnswers: answers };
+  await startPhone({ at: `/inspections/${scored.id}`, items: [{}], cached });
+  expectShown("Item 1", "“Seen on the line”", /^This device holds 1 of 1 failed item/);
 });

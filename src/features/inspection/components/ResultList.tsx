@@ -12,6 +12,7 @@ import type { ScoredInspection } from "@/stores/useInspectionsStore";
 import { Button } from "@/ui/Button";
 import { CardList } from "@/ui/CardList";
 import { Hint } from "@/ui/Hint";
+import { LoadNotice } from "@/ui/LoadNotice";
 import { Section } from "@/ui/Section";
 import { Unavailable } from "@/ui/Unavailable";
 import type { AnswerRow } from "../hooks/useInspectionResult";
@@ -31,18 +32,21 @@ type ResultListProps = {
   inspection: ScoredInspection;
   store: Store | null;
   rows: AnswerRow[] | null;
+  keptRows: AnswerRow[];
   rowsError: AppError | null;
 };
 
 /** Every answer is a row of one list, so that only those on screen are drawn. */
-export function ResultList({ inspection, store, rows, rowsError }: ResultListProps) {
+export function ResultList({ inspection, store, rows, keptRows, rowsError }: ResultListProps) {
   const [showsAll, setShowsAll] = useState(false);
   const [failed, others] = partition(rows ?? [], ({ answer }) => answer.result === "fail");
   const raising = useRaising(inspection, failed);
   const { raisable, raise, busy } = raising;
+  const failures = inspection.failedItemIds.length;
+  const fromDevice = !rows && rowsError !== null && keptRows.length > 0;
 
   function draw(row: Row) {
-    if (row.answer && row.answer.result === "fail")
+    if (rows && row.answer && row.answer.result === "fail")
       return <FailedItem row={row} raising={raising} />;
     if (row.answer) return <AnswerCard row={row} />;
     return (
@@ -62,7 +66,7 @@ export function ResultList({ inspection, store, rows, rowsError }: ResultListPro
   return (
     <View role="group" aria-label="Result" className="flex-1">
       <CardList<Row>
-        data={[...failed, BETWEEN, ...(showsAll ? others : [])]}
+        data={[...(fromDevice ? keptRows : failed), BETWEEN, ...(showsAll ? others : [])]}
         getItemType={kindOf}
         renderItem={({ item }) => draw(item)}
         ListHeaderComponent={
@@ -74,10 +78,13 @@ export function ResultList({ inspection, store, rows, rowsError }: ResultListPro
               <InspectionPdfButton store={store} inspection={inspection} rows={rows} />
             )}
             <Section title="Failed items">
-              {inspection.failedItemIds.length === 0 ? (
-                <Hint>Nothing failed.</Hint>
-              ) : (
-                !rows && <Unavailable error={rowsError} />
+              {failures === 0 && <Hint>Nothing failed.</Hint>}
+              {failures > 0 && !rows && !fromDevice && <Unavailable error={rowsError} />}
+              {fromDevice && (
+                <>
+                  <LoadNotice error={rowsError} />
+                  <Hint>{`This device holds ${keptRows.length} of ${counted(failures, "failed item")}, with long notes cut short.`}</Hint>
+                </>
               )}
               {raisable.length > 1 && (
                 <Button

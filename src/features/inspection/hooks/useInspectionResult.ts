@@ -1,6 +1,8 @@
+import type { InspectionAnswer } from "@/domain/inspection";
 import { useLiveRecord } from "@/hooks/useLiveRecord";
 import { NOT_FOUND, useLiveRecords } from "@/hooks/useLiveRecords";
 import { useWaitingError } from "@/hooks/useWaitingError";
+import { useFailedAnswersStore } from "@/stores/lastFailMirrors";
 import { useWithOwn } from "@/stores/ownRecords";
 import { useInspectionsStore, useScored } from "@/stores/useInspectionsStore";
 import { useTemplateVersion } from "./useTemplateVersion";
@@ -22,14 +24,17 @@ export function useInspectionResult(id: string) {
       limit: inspection.itemIds.length,
     },
   );
-  const answers = useWithOwn("inspectionAnswers", liveAnswers.records ?? []).filter(
-    (answer) => answer.inspectionId === id,
-  );
-  const byItem = new Map(answers.map((answer) => [answer.templateItemId, answer]));
-  const rows = template?.items.flatMap((item) => {
-    const answer = byItem.get(item.id);
-    return answer ? { id: item.id, item, answer } : [];
-  });
+  const isItsOwn = (answer: InspectionAnswer) => answer.inspectionId === id;
+  const answers = useWithOwn("inspectionAnswers", liveAnswers.records ?? []).filter(isItsOwn);
+  const keptFails = useFailedAnswersStore((mirror) => mirror.records).filter(isItsOwn);
+  function rowsOf(some: InspectionAnswer[]) {
+    const byItem = new Map(some.map((answer) => [answer.templateItemId, answer]));
+    return template?.items.flatMap((item) => {
+      const answer = byItem.get(item.id);
+      return answer ? { id: item.id, item, answer } : [];
+    });
+  }
+  const rows = rowsOf(answers);
   const whole = rows !== undefined && answers.length === inspection?.itemIds.length;
   const waitingError = useWaitingError(inspection !== null && !whole);
   return {
@@ -37,6 +42,8 @@ export function useInspectionResult(id: string) {
     error: fromServer?.status === "draft" ? NOT_FOUND : live.error,
     /** Null until every answer is at hand. */
     rows: whole ? rows : null,
+    /** The failed items that the device keeps, with long notes cut short. */
+    keptRows: rowsOf(keptFails) ?? [],
     rowsError: liveAnswers.error ?? waitingError,
   };
 }
