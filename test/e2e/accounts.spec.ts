@@ -124,7 +124,7 @@ test("an unreachable service keeps the session, and stops only a sign-in", async
   const home = await phone.restart();
   await home.logReading("Walk-in cooler", "38");
   await expect(home.syncPill).toHaveText("1 waiting");
-  await expect(home.text("Needs connection")).toBeHidden();
+  await expect(home.text(/Needs connection(?!\. The plan)/)).toBeHidden();
 
   await home.signOut();
   await home.confirm("Sign out");

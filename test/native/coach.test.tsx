@@ -11,7 +11,10 @@ import { startPhone } from "./support/startPhone";
 
 test("with no signal, Home says when the plan will come and Coach needs a connection", async () => {
   await startPhone();
-  expectShown("Today’s game plan", "The plan will load once you are back online.");
+  expectShown(
+    "Today’s game plan",
+    "Needs connection. The plan will load once you are back online.",
+  );
   fireEvent.press(screen.getByLabelText("Coach"));
   expectShown("Needs connection");
 });

@@ -15,7 +15,7 @@ import { Generating } from "./Summary";
 const ASK_AGAIN_AFTER = 5 * MINUTE;
 
 const WITHOUT_A_PLAN = {
-  offline: "The plan will load once you are back online.",
+  offline: "Needs connection. The plan will load once you are back online.",
   failed: "The plan could not be drawn up.",
 };
 
