@@ -7,6 +7,8 @@ import { usePeopleOf } from "@/features/people/hooks/usePeople";
 import { PhotoStrip } from "@/features/photos/components/PhotoStrip";
 import { useFormPhotos } from "@/features/photos/hooks/useFormPhotos";
 import { AwaitingScreen } from "@/features/shell/AwaitingScreen";
+import { useEverTrue } from "@/hooks/useEverTrue";
+import { useOnceFound } from "@/hooks/useOnceFound";
 import { useRouteStore } from "@/hooks/useRouteStore";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { raiseAction, usualAssigneeId } from "@/stores/acting";
@@ -59,9 +61,11 @@ function NewActionForm({ store, usualId }: NewActionFormProps) {
 }
 
 export function NewActionScreen() {
-  const { store, error } = useRouteStore();
+  const { error, ...found } = useRouteStore();
+  const store = useOnceFound(found.store);
   const { people, loading } = usePeopleOf(store ? [store.id] : []);
-  if (store && !loading)
+  const opened = useEverTrue(!!store && !loading);
+  if (store && opened)
     return <NewActionForm store={store} usualId={usualAssigneeId(store, people)} />;
   return <AwaitingScreen title={TITLE} error={error} />;
 }

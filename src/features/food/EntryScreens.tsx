@@ -4,12 +4,14 @@ import { CHECK_KINDS, FOOD_KIND_NAMES, termsFor, type FoodKind } from "@/domain/
 import { foodLimitText, foodReadingText, standingFoodReadings } from "@/domain/food/foodLog";
 import { AwaitingScreen } from "@/features/shell/AwaitingScreen";
 import { NOT_FOUND } from "@/hooks/useLiveRecords";
+import { useOnceFound } from "@/hooks/useOnceFound";
+import { useOpeningStore } from "@/hooks/useOpeningStore";
+import { useStoreById } from "@/stores/chain";
 import { useFoodLimits } from "@/stores/useFoodLogsStore";
 import { usePreferencesStore } from "@/stores/usePreferencesStore";
 import { ChoiceChips } from "@/ui/ChoiceChips";
 import { Hint } from "@/ui/Hint";
 import { FoodForm } from "./components/FoodForm";
-import { useOpeningStore } from "./hooks/useOpeningStore";
 import { useRouteFoodLog } from "./hooks/useRouteFoodLog";
 
 export function FoodCheckScreen() {
@@ -50,7 +52,9 @@ export function NewBatchScreen() {
 /** Another reading of a batch or, with `corrects`, a correction. */
 export function FoodReadingScreen() {
   const { corrects = null } = useLocalSearchParams<{ corrects?: string }>();
-  const { log, store, error } = useRouteFoodLog();
+  const { error, ...found } = useRouteFoodLog();
+  const log = useOnceFound(found.log);
+  const store = useOnceFound(useStoreById(log?.storeId));
   if (!log || !store) return <AwaitingScreen title="Food" error={error} />;
   const wrong = standingFoodReadings(log.readings).find(({ original }) => original.id === corrects);
   if (corrects ? !wrong : !log.cooling) return <AwaitingScreen title="Food" error={NOT_FOUND} />;

@@ -1,6 +1,8 @@
 import { correctionOf } from "@/domain/readingEntry";
 import { readingText } from "@/domain/tempLog";
 import { AwaitingScreen } from "@/features/shell/AwaitingScreen";
+import { useOnceFound } from "@/hooks/useOnceFound";
+import { useStoreById } from "@/stores/chain";
 import { saveCorrection } from "@/stores/useTempLogsStore";
 import { Hint } from "@/ui/Hint";
 import { toast } from "@/ui/toast";
@@ -8,7 +10,9 @@ import { ReadingForm } from "./components/ReadingForm";
 import { useRouteReading } from "./hooks/useRouteReading";
 
 export function CorrectionScreen() {
-  const { store, reading, error } = useRouteReading();
+  const { error, ...found } = useRouteReading();
+  const reading = useOnceFound(found.reading);
+  const store = useOnceFound(useStoreById(reading?.storeId));
   if (!store || !reading) return <AwaitingScreen title="Correction" error={error} />;
   return (
     <ReadingForm

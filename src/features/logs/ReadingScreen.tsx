@@ -6,7 +6,8 @@ import { awaitedCheck, leftToRead, nextInRound } from "@/domain/rounds";
 import type { Store } from "@/domain/store";
 import { readingText, type TempLog } from "@/domain/tempLog";
 import { AwaitingScreen } from "@/features/shell/AwaitingScreen";
-import { useActiveEquipment } from "@/stores/chain";
+import { useOnceFound } from "@/hooks/useOnceFound";
+import { useActiveEquipment, useStoreById } from "@/stores/chain";
 import { useDueLogs } from "@/stores/dueLogs";
 import { useNow } from "@/stores/useDeviceStore";
 import { saveReading } from "@/stores/useTempLogsStore";
@@ -71,7 +72,9 @@ function RoundStep({ store, equipment }: RoundStepProps) {
 }
 
 export function ReadingScreen() {
-  const { store, equipment, error } = useRouteEquipment();
+  const { error, ...found } = useRouteEquipment();
+  const equipment = useOnceFound(found.equipment);
+  const store = useOnceFound(useStoreById(equipment?.storeId));
   if (!store || !equipment) return <AwaitingScreen title="Temperature" error={error} />;
   return <RoundStep store={store} equipment={equipment} />;
 }

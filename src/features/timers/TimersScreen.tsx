@@ -1,10 +1,10 @@
 import { NoStore } from "@/features/home/components/NoStore";
-import { useCurrentStore } from "@/stores/chain";
+import { useOpeningStore } from "@/hooks/useOpeningStore";
 import { PushedScreen } from "@/ui/PushedScreen";
 import { TimerBoard } from "./components/TimerBoard";
 
 export function TimersScreen() {
-  const store = useCurrentStore();
+  const { store } = useOpeningStore();
   if (store) return <TimerBoard store={store} />;
   return (
     <PushedScreen title="Timers">

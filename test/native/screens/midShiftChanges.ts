@@ -2,8 +2,14 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen } from "@testing-library/react-native";
 import { range } from "es-toolkit/math";
 import { foldFoodLog } from "@/domain/food/foodFold";
-import { useEquipmentStore, useOrganisationStore, useStoreListStore } from "@/stores/chainMirrors";
+import {
+  useEquipmentStore,
+  useOrganisationStore,
+  usePeopleStore,
+  useStoreListStore,
+} from "@/stores/chainMirrors";
 import { signOut } from "@/stores/session";
+import { useDeviceStore } from "@/stores/useDeviceStore";
 import { useFoodLogsStore } from "@/stores/useFoodLogsStore";
 import { saveWork, useOutboxStore } from "@/stores/useOutboxStore";
 import { switchStore } from "@/stores/usePreferencesStore";
@@ -24,30 +30,78 @@ function arrive(mirror, records) {
   return settle();
 }
 
-test.each([
+const STORE_CHANGES = [
   ["is archived", [archived, oak]],
   ["is taken from its author", [oak]],
-])("a food check stays with a store that %s while it is typed", async (_change, records) => {
-  await startPhone({ me: admin, at: "/food/check", cached: { stores: [store, oak] } });
-  await fill({ Food: "Chicken" });
-  await tap("°F", { role: "radio" });
-  for (const digit of "170") await tap(digit);
+];
+
+test.each(STORE_CHANGES)(
+  "a food check stays with a store that %s while it is typed",
+  async (_change, records) => {
+    await startPhone({ me: admin, at: "/food/check", cached: { stores: [store, oak] } });
+    await fill({ Food: "Chicken" });
+    await tap("°F", { role: "radio" });
+    for (const digit of "170") await tap(digit);
+    await arrive(useStoreListStore, records);
+    await tap("Save");
+    const saved = useOutboxStore.getState().units.map(({ writes }) => writes[0].record);
+    expect(saved).toMatchObject([{ food: "Chicken", storeId: store.id }]);
+  },
+);
+
+test.each(STORE_CHANGES)(
+  "a reading can be finished in a store that %s",
+  async (_change, records) => {
+    await startPhone({ me: admin, at: `/reading/${cooler.id}` });
+    await tap("°F", { role: "radio" });
+    await tap("2");
+    await arrive(useStoreListStore, records);
+    await arrive(useEquipmentStore, []);
+    for (const key of ["Erase", "3", "8"]) await tap(key);
+    await tap("Save");
+    const saved = useOutboxStore.getState().units.map(({ writes }) => writes[0].record);
+    expect(saved).toMatchObject([{ enteredValue: 38, storeId: store.id }]);
+  },
+);
+
+test.each(STORE_CHANGES)("Timers stays with a store that %s", async (_change, records) => {
+  await startPhone({ me: admin, at: "/timers", cached: { stores: [store, oak] } });
+  await tap("Start");
   await arrive(useStoreListStore, records);
-  await tap("Save");
-  const saved = useOutboxStore.getState().units.map(({ writes }) => writes[0].record);
-  expect(saved).toMatchObject([{ food: "Chicken", storeId: store.id }]);
+  expectShown(/^Elm Street is no longer among your stores/);
+  expect(screen.queryByRole("button", { name: "Start" })).toBeNull();
+  await settle(5000);
+  await tap("Stop");
+  expect(useOutboxStore.getState().units[0].writes[0].record.storeId).toBe(store.id);
 });
 
-test("a reading that is being typed as its store is archived can still be saved", async () => {
-  await startPhone({ me: admin, at: `/reading/${cooler.id}` });
-  await tap("°F", { role: "radio" });
-  await tap("2");
-  await arrive(useStoreListStore, [archived, oak]);
-  await arrive(useEquipmentStore, []);
-  for (const key of ["Erase", "3", "8"]) await tap(key);
+test.each(STORE_CHANGES)(
+  "a new action keeps its words in a store that %s",
+  async (_change, records) => {
+    await startPhone({ me: admin, at: `/actions/new?storeId=${store.id}` });
+    act(() => useDeviceStore.setState({ online: true }));
+    await fill({ "What needs doing?": "Mend the seal" });
+    await arrive(useStoreListStore, records);
+    expect(screen.getByLabelText("What needs doing?")).toHaveDisplayValue("Mend the seal");
+  },
+);
+
+test("a change of role keeps the stores that another admin has changed meanwhile", async () => {
+  const changeAccess = jest.fn(() => null);
+  const ivy = person("inspector");
+  const cached = { people: [admin, ivy] };
+  await startPhone({
+    me: admin,
+    at: `/settings/people/${ivy.id}`,
+    cached,
+    replies: { changeAccess },
+  });
+  await tap(/^Manager/, { role: "radio" });
+  await arrive(usePeopleStore, [admin, { ...ivy, storeIds: [oak.id] }]);
   await tap("Save");
-  const saved = useOutboxStore.getState().units.map(({ writes }) => writes[0].record);
-  expect(saved).toMatchObject([{ enteredValue: 38, storeId: store.id }]);
+  expect(changeAccess.mock.calls).toEqual([
+    [{ userId: ivy.id, role: "manager", storeIds: [oak.id] }],
+  ]);
 });
 
 test("a link to a correction in an archived store opens no form", async () => {

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
-import { useKeptRecord } from "@/hooks/useLiveRecord";
+import { useLiveRecord } from "@/hooks/useLiveRecord";
 import { useStoreById } from "@/stores/chain";
 import { useFoldedFoodLogs, useFoodLogsStore } from "@/stores/useFoodLogsStore";
 
@@ -7,7 +7,8 @@ import { useFoldedFoodLogs, useFoodLogsStore } from "@/stores/useFoodLogsStore";
 export function useRouteFoodLog() {
   const { logId } = useLocalSearchParams<{ logId: string }>();
   const kept = useFoodLogsStore((mirror) => mirror.byId.get(logId));
-  const { record: known, error } = useKeptRecord("foodLogs", logId, kept);
+  const live = useLiveRecord("foodLogs", kept ? null : logId);
+  const known = kept ?? live.record;
   const log = useFoldedFoodLogs(known ? [known] : []).find(({ id }) => id === logId);
-  return { log, store: useStoreById(log?.storeId), error };
+  return { log, store: useStoreById(log?.storeId), error: live.error };
 }

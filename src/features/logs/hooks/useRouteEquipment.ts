@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
-import { useKeptRecord } from "@/hooks/useLiveRecord";
+import { useLiveRecord } from "@/hooks/useLiveRecord";
 import { useStoreById } from "@/stores/chain";
 import { useEquipmentStore } from "@/stores/chainMirrors";
 
@@ -7,6 +7,7 @@ import { useEquipmentStore } from "@/stores/chainMirrors";
 export function useRouteEquipment() {
   const { equipmentId } = useLocalSearchParams<{ equipmentId: string }>();
   const kept = useEquipmentStore((mirror) => mirror.byId.get(equipmentId));
-  const { record: equipment, error } = useKeptRecord("equipment", equipmentId, kept);
-  return { equipment, store: useStoreById(equipment?.storeId), error };
+  const live = useLiveRecord("equipment", kept ? null : equipmentId);
+  const equipment = kept ?? live.record;
+  return { equipment, store: useStoreById(equipment?.storeId), error: live.error };
 }

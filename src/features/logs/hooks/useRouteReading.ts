@@ -1,7 +1,7 @@
 import { uniqBy } from "es-toolkit/array";
 import { useLocalSearchParams } from "expo-router";
 import { standingReadings } from "@/domain/tempLog";
-import { useKeptRecord } from "@/hooks/useLiveRecord";
+import { useLiveRecord } from "@/hooks/useLiveRecord";
 import { useLiveRecords } from "@/hooks/useLiveRecords";
 import { useStoreById } from "@/stores/chain";
 import { useWithOwn } from "@/stores/ownRecords";
@@ -17,8 +17,8 @@ export function useRouteReading() {
     useTempLogsStore((mirror) => mirror.records),
   );
   const onDevice = kept.find(({ id }) => id === readingId);
-  const mirrored = useTempLogsStore((mirror) => mirror.byId.get(readingId));
-  const { record: named, error } = useKeptRecord("tempLogs", readingId, mirrored, onDevice);
+  const live = useLiveRecord("tempLogs", onDevice ? null : readingId);
+  const named = onDevice ?? live.record;
   const sameDay = useLiveRecords(
     named && {
       orgId: named.orgId,
@@ -32,7 +32,7 @@ export function useRouteReading() {
     },
   );
   const store = useStoreById(named?.storeId);
-  if (!named) return { reading: undefined, store, error };
+  if (!named) return { reading: undefined, store, error: live.error };
 
   const versions = [...(sameDay.records ?? []), ...kept, named].filter(
     ({ id, correctsId, equipmentId }) =>

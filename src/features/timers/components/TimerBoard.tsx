@@ -7,6 +7,7 @@ import { useDraftIdIn } from "@/features/inspection/hooks/useDraftIdIn";
 import { useStoreClock } from "@/hooks/useStoreClock";
 import { useTask } from "@/hooks/useTask";
 import { tick } from "@/lib/haptics";
+import { useWorkableStores } from "@/stores/chain";
 import { useOnline } from "@/stores/useDeviceStore";
 import { prefer, usePreferencesStore } from "@/stores/usePreferencesStore";
 import { startTimer, useTimersStore, useTimerTarget } from "@/stores/useTimersStore";
@@ -16,6 +17,7 @@ import { CardList } from "@/ui/CardList";
 import { CheckRow } from "@/ui/CheckRow";
 import { ChoiceChips } from "@/ui/ChoiceChips";
 import { Hint } from "@/ui/Hint";
+import { Notice } from "@/ui/Notice";
 import { PushedScreen } from "@/ui/PushedScreen";
 import { Section } from "@/ui/Section";
 import { LaneFigures } from "./LaneFigures";
@@ -30,6 +32,7 @@ export function TimerBoard({ store }: TimerBoardProps) {
   const timers = useTimersStore((state) => state.timers);
   const draftId = useDraftIdIn(store.id);
   const [attaching, setAttaching] = useState(true);
+  const workable = useWorkableStores().some(({ id }) => id === store.id);
   const online = useOnline();
   const { today } = useStoreClock(store.id);
   const timings = useTimings().filter(
@@ -52,7 +55,14 @@ export function TimerBoard({ store }: TimerBoardProps) {
             value={lane}
             onChange={(each) => prefer({ lane: each })}
           />
-          <Button label="Start" icon={Play} onPress={start.run} />
+          {workable ? (
+            <Button label="Start" icon={Play} onPress={start.run} />
+          ) : (
+            <Notice
+              tone="warn"
+              message={`${store.name} is no longer among your stores. Go back to choose another.`}
+            />
+          )}
         </>
       }
     >

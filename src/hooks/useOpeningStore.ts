@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { useKnownStore } from "@/hooks/useRouteStore";
 import { useCurrentStore, useStoreById } from "@/stores/chain";
+import { useKnownStore } from "./useRouteStore";
 
 /** The store that was current as the screen opened. An admin's change can make another current. */
 export function useOpeningStore() {
