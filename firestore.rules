@@ -1,7 +1,9 @@
 rules_version = '2';
 
 // A person writes only documents that they authored. Everything shared is written by a function.
-// Whatever is not allowed here is denied.
+// Whatever is not allowed here is denied. So is a request on which a rule fails, as it does when
+// nobody is signed in, or when a method of text is called on anything else.
+// A batch runs its rules for each record, so they make few calls, and hand on what they look up.
 service cloud.firestore {
   match /databases/{database}/documents {
 
@@ -13,16 +15,11 @@ service cloud.firestore {
 
     // Claims stay stale for up to an hour, so the role and stores come from the user document.
     function me() {
-      return stored('users', request.auth.uid);
+      return get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
     }
 
-    function claims(orgId) {
-      return request.auth != null && request.auth.token.get('orgId', null) == orgId;
-    }
-
-    // A batch runs its rules for each record, so a document is looked up once and handed on.
     function isMember(user, orgId) {
-      return user.orgId == orgId && user.disabled == false;
+      return request.auth.token.orgId == orgId && user.orgId == orgId && user.disabled == false;
     }
 
     function worksIn(user, orgId, storeId) {
@@ -30,15 +27,11 @@ service cloud.firestore {
     }
 
     function inOrg(orgId) {
-      return claims(orgId) && isMember(me(), orgId);
+      return isMember(me(), orgId);
     }
 
     function adminOf(orgId) {
       return inOrg(orgId) && me().role == 'admin';
-    }
-
-    function inStore(orgId, storeId) {
-      return claims(orgId) && worksIn(me(), orgId, storeId);
     }
 
     function readsOrg() {
@@ -46,13 +39,13 @@ service cloud.firestore {
     }
 
     function readsStore() {
-      return inStore(resource.data.orgId, resource.data.storeId);
+      return worksIn(me(), resource.data.orgId, resource.data.storeId);
     }
 
     // ---- What a person may write ----
 
     function ownsId(id) {
-      return request.auth != null && id.split('_')[0] == request.auth.uid;
+      return id.split('_')[0] == request.auth.uid;
     }
 
     function withinGrace(since) {
@@ -65,19 +58,15 @@ service cloud.firestore {
       return request.time.toMillis() < until || (beganAt < until && withinGrace(until));
     }
 
+    // Starter counts only active stores, so an archived one takes logs only while devices catch up.
     // A store that an earlier release archived has no archivedAt until its next change.
     function takesLogs(store) {
       return !store.archived || stored('organisations', store.orgId).plan != 'starter'
         || withinGrace(store.get('archivedAt', store.history[store.history.size() - 1].from));
     }
 
-    // Starter counts only active stores, so an archived one takes logs only while devices catch up.
-    function storeOnPlan(record) {
-      return takesLogs(stored('stores', record.storeId));
-    }
-
     function isId(value) {
-      return value is string && value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,399}');
+      return value.matches('[A-Za-z0-9][A-Za-z0-9_-]*') && value.size() <= 400;
     }
 
     function isInstant(value) {
@@ -90,7 +79,7 @@ service cloud.firestore {
     }
 
     function isText(value, most) {
-      return value is string && value.trim().size() > 0 && value.size() <= most;
+      return value.trim().size() > 0 && value.size() <= most;
     }
 
     function isNote(value) {
@@ -107,10 +96,9 @@ service cloud.firestore {
     }
 
     // A record of the caller's, in one of their stores, with exactly these fields beside the common ones.
-    function authored(id, record, author, beganAt, fields) {
+    function authored(id, record, store, author, beganAt, fields) {
       return ownsId(id) && isId(id) && record.id == id && author == request.auth.uid
-        && inStore(record.orgId, record.storeId)
-        && stored('stores', record.storeId).orgId == record.orgId
+        && worksIn(me(), record.orgId, record.storeId) && store.orgId == record.orgId
         && record.keys().toSet() == fields.concat(['id', 'orgId', 'storeId', 'date', 'deviceAt']).toSet()
         && isDate(record.date) && isInstant(record.deviceAt) && isInstant(beganAt)
         && entitled(record.orgId, beganAt);
@@ -133,7 +121,7 @@ service cloud.firestore {
     match /timerTargets/{id} { allow read: if readsOrg(); }
     match /checklistTemplates/{id} { allow read: if readsOrg(); }
     match /invitations/{id} { allow read: if adminOf(resource.data.orgId); }
-    match /stores/{id} { allow read: if inStore(resource.data.orgId, resource.data.id); }
+    match /stores/{id} { allow read: if worksIn(me(), resource.data.orgId, resource.data.id); }
     match /equipment/{id} { allow read: if readsStore(); }
     match /actions/{id} { allow read: if readsStore(); }
     match /checklistLogs/{id} { allow read: if readsStore(); }
@@ -165,10 +153,11 @@ service cloud.firestore {
 
     match /tempLogs/{id} {
       function valid(log) {
-        return authored(id, log, log.userId, log.loggedAt, ['userId', 'equipmentId', 'equipmentName',
+        let store = stored('stores', log.storeId);
+        return authored(id, log, store, log.userId, log.loggedAt, ['userId', 'equipmentId', 'equipmentName',
             'minC', 'maxC', 'enteredValue', 'enteredUnit', 'readingC', 'outOfRange', 'correctiveNote',
             'correctsId', 'reason', 'loggedAt'])
-          && storeOnPlan(log) && isId(log.equipmentId) && isText(log.equipmentName, 80)
+          && takesLogs(store) && isId(log.equipmentId) && isText(log.equipmentName, 80)
           && isDegrees(log.minC) && isDegrees(log.maxC) && log.enteredUnit in ['C', 'F']
           && log.outOfRange is bool && isNote(log.correctiveNote) && isNote(log.reason)
           && (log.enteredValue == null
@@ -191,9 +180,10 @@ service cloud.firestore {
       }
       // No verdict is among the fields, so only the server can store one.
       function valid(reading) {
-        return authored(id, reading, reading.userId, reading.at, ['userId', 'logId', 'food', 'kind', 'limitC',
+        let store = stored('stores', reading.storeId);
+        return authored(id, reading, store, reading.userId, reading.at, ['userId', 'logId', 'food', 'kind', 'limitC',
             'cooling', 'enteredValue', 'enteredUnit', 'note', 'correctsId', 'at'])
-          && storeOnPlan(reading) && isId(reading.logId) && isText(reading.food, 80) && isDegrees(reading.limitC)
+          && takesLogs(store) && isId(reading.logId) && isText(reading.food, 80) && isDegrees(reading.limitC)
           && reading.enteredUnit in ['C', 'F'] && isNote(reading.note)
           && (reading.kind == 'cooling' ? validCooling(reading.cooling)
             : reading.kind in ['poultry', 'groundMeat', 'wholeCuts', 'reheating', 'receiving']
@@ -211,9 +201,10 @@ service cloud.firestore {
     match /inspections/{id} {
       // No score is among the fields, so only the server can store one.
       function valid(inspection) {
-        return authored(id, inspection, inspection.inspectorId, inspection.startedAt, ['inspectorId',
+        let store = stored('stores', inspection.storeId);
+        return authored(id, inspection, store, inspection.inspectorId, inspection.startedAt, ['inspectorId',
             'templateVersionId', 'status', 'startedAt', 'submittedAt', 'draft', 'itemIds'])
-          && storeOnPlan(inspection) && isId(inspection.templateVersionId) && inspection.itemIds is list
+          && takesLogs(store) && isId(inspection.templateVersionId) && inspection.itemIds is list
           && (inspection.status == 'draft'
             ? inspection.submittedAt == null && inspection.itemIds.size() == 0
               && inspection.draft is map && inspection.draft.size() <= 1000
@@ -273,7 +264,8 @@ service cloud.firestore {
       }
       // An event never claims more authority than its author has.
       function valid(event) {
-        return authored(id, event, event.userId, event.at, ['userId', 'role', 'actionId', 'type', 'reopenId',
+        let store = stored('stores', event.storeId);
+        return authored(id, event, store, event.userId, event.at, ['userId', 'role', 'actionId', 'type', 'reopenId',
             'terms', 'source', 'note', 'at'])
           && (event.role in ['inspector', me().role] || (event.role == 'manager' && me().role == 'admin'))
           && isId(event.actionId) && isActionOf(event, event.actionId)
@@ -291,8 +283,9 @@ service cloud.firestore {
 
     match /checklistTicks/{id} {
       function valid(tick) {
-        return authored(id, tick, tick.userId, tick.at, ['userId', 'kind', 'lineId', 'done', 'at'])
-          && storeOnPlan(tick) && tick.kind in ['opening', 'closing'] && isId(tick.lineId) && tick.done is bool;
+        let store = stored('stores', tick.storeId);
+        return authored(id, tick, store, tick.userId, tick.at, ['userId', 'kind', 'lineId', 'done', 'at'])
+          && takesLogs(store) && tick.kind in ['opening', 'closing'] && isId(tick.lineId) && tick.done is bool;
       }
       allow read: if readsStore();
       allow create, update: if resource == null ? valid(request.resource.data) : repeats(id);
@@ -303,9 +296,10 @@ service cloud.firestore {
         return value is int && value >= 1 && value <= 3600;
       }
       function valid(timing) {
-        return authored(id, timing, timing.userId, timing.startedAt, ['userId', 'inspectionId', 'lane',
+        let store = stored('stores', timing.storeId);
+        return authored(id, timing, store, timing.userId, timing.startedAt, ['userId', 'inspectionId', 'lane',
             'startedAt', 'endedAt', 'seconds', 'targetSeconds', 'overTarget', 'estimated', 'note'])
-          && storeOnPlan(timing) && timing.lane in ['drive_thru', 'window', 'kitchen']
+          && takesLogs(store) && timing.lane in ['drive_thru', 'window', 'kitchen']
           && (timing.inspectionId == null || (isId(timing.inspectionId) && ownsId(timing.inspectionId)))
           && isInstant(timing.endedAt) && isSeconds(timing.seconds) && isSeconds(timing.targetSeconds)
           && timing.overTarget == (timing.seconds > timing.targetSeconds)
@@ -321,7 +315,8 @@ service cloud.firestore {
         return photo.ownerType == 'log' && photo.ownerId.split('_')[0:2] == [photo.orgId, photo.storeId];
       }
       function valid(photo) {
-        return authored(id, photo, photo.userId, photo.takenAt, ['userId', 'ownerType', 'ownerId',
+        let store = stored('stores', photo.storeId);
+        return authored(id, photo, store, photo.userId, photo.takenAt, ['userId', 'ownerType', 'ownerId',
             'inspectionId', 'storageKey', 'uploadState', 'preview', 'takenAt'])
           && photo.ownerType in ['answer', 'action', 'log'] && isId(photo.ownerId)
           && (photo.ownerType == 'action' ? isActionOf(photo, photo.ownerId)
