@@ -91,6 +91,8 @@ test.each([
   ["photos", { ownerId: checklistLogId(checklistTick(author, store, { at: 0 })) }, true],
   ["photos", { ownerId: checklistLogId(checklistTick(author, otherStore, { at: 0 })) }, false],
   ["photos", { uploadState: "uploaded" }, false],
+  ["tempLogs", { equipmentId: "e".repeat(400) }, true],
+  ["tempLogs", { equipmentId: "e".repeat(401) }, false],
   ["actionEvents", raisedFrom("answer"), true],
   ["actionEvents", raisedFrom("templog"), false],
   ["actionEvents", { actionId: actionIn(store) }, false],
