@@ -24,16 +24,22 @@ import { findStrayWork, keepStrayWork } from "./strayWork";
 /** A backlog may arrive in parts, so a batch is not called missed while it is still coming in. */
 const SYNC_PAUSE = MINUTE;
 
+/** From its events, since a step that synced with the reading may not be folded yet. */
+async function currentAction(transaction: Transaction, log: FoodLog, actionId: string) {
+  // Many stores' new misses come at once, and their queries would wait on each other's locks.
+  if (!(await findInOrg("actions", log.orgId, actionId, transaction))) return null;
+  const events = recordsOfStore("actionEvents", log).where("actionId", "==", actionId);
+  return foldAction(await list(events, transaction));
+}
+
 /** Gives a new miss its action, and tells the action of an earlier one what became of it. */
 async function followFlag(transaction: Transaction, store: Store, log: FoodLog, before?: FoodLog) {
   const [was, is] = [before, log].map((each) => each && isFoodFlag(each) && foodActionId(each));
   const corrected = !!is && !!before && missTitle(before) !== missTitle(log);
   if (was === is && !corrected) return;
-  // A step that synced with the reading may not be in the stored action yet.
-  const eventsOn = (id: string) =>
-    list(recordsOfStore("actionEvents", log).where("actionId", "==", id), transaction);
-  const histories = await Promise.all(uniq(compact([was, is])).map(eventsOn));
-  const actions = compact(histories.map(foldAction));
+  const actions = compact(
+    await Promise.all(uniq(compact([was, is])).map((id) => currentAction(transaction, log, id))),
+  );
   const tell = was === is ? retitleFlag : explainFlag;
   const events = actions.flatMap((action) => tell(action, log, store, Date.now()));
   if (is && !actions.some(({ id }) => id === is)) {
