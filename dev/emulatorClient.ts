@@ -14,5 +14,5 @@ export function pointAtEmulators(
   connectAuthEmulator(client.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(client.db, host, ports.firestore);
   connectFunctionsEmulator(client.functions, host, ports.functions);
-  return client;
+  return { ...client, spare: () => pointAtEmulators(client.spare(), host, ports) };
 }

@@ -3,7 +3,7 @@ import { throttle } from "es-toolkit/function";
 import { create } from "zustand";
 import type { CollectionName, Records } from "@/domain/collections";
 import type { AppError } from "@/domain/errors";
-import { SMALL_COMMIT, type AroundRequest } from "@/services/outbox/outboxUnit";
+import type { AroundRequest } from "@/services/outbox/outboxUnit";
 import type { RecordQuery } from "@/services/recordQuery";
 import { watchRecords } from "@/services/recordReads";
 import { cacheEntry, withinBudget } from "./boundedCache";
@@ -11,6 +11,8 @@ import type { Scope, ShiftPart } from "./shiftPart";
 import { refreshNow } from "./useDeviceStore";
 
 const KEEP_EVERY = 500;
+/** Records in one request, of which a backlog sends up to four at once. */
+const WORTH_A_PAUSE = 25;
 
 interface Kept<Record> {
   records: Record[];
@@ -38,7 +40,7 @@ export const withMirrorsPaused: AroundRequest = (writes, request) => {
   let job = request;
   for (const [name, pausedFor] of backlogPauses) {
     const returning = writes.filter((write) => write.collection === name);
-    if (returning.length > SMALL_COMMIT) job = pausedFor.bind(null, job);
+    if (returning.length > WORTH_A_PAUSE) job = pausedFor.bind(null, job);
   }
   return job();
 };

@@ -1,4 +1,5 @@
 import { range } from "es-toolkit/math";
+import { getApps } from "firebase/app";
 import { runTransaction } from "firebase/firestore";
 import { expect, test, vi } from "vitest";
 import { firestoreTransport } from "@/services/outbox/firestoreTransport";
@@ -36,4 +37,5 @@ test("a large commit obeys the rules, can be repeated, and survives a request th
   expect(await all("inspectionAnswers")).toHaveLength(2 * SMALL_COMMIT);
   // The fifth took the stream, which has no time limit, so nothing may be paused for it.
   expect(aroundRequest).toHaveBeenCalledTimes(4);
+  expect(getApps(), "No spare client is left signed in").toHaveLength(1);
 });

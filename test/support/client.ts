@@ -11,15 +11,16 @@ import { PASSWORD } from "./chain";
 
 setLogLevel("silent");
 
+function freshClient() {
+  const app = initializeApp(EMULATOR_OPTIONS, randomUUID());
+  const services = { auth: getAuth(app), db: getFirestore(app), functions: getFunctions(app) };
+  return { ...services, spare: freshClient };
+}
+
 /** The real client SDK, signed in as this person, or signed out without one. */
 export async function clientFor(person?) {
-  const app = initializeApp(EMULATOR_OPTIONS, randomUUID());
-  const client = pointAtEmulators(
-    { auth: getAuth(app), db: getFirestore(app), functions: getFunctions(app) },
-    HOST,
-    TEST_PORTS,
-  );
-  const reader = lite.getFirestore(app);
+  const client = pointAtEmulators(freshClient(), HOST, TEST_PORTS);
+  const reader = lite.getFirestore(client.db.app);
   lite.connectFirestoreEmulator(reader, HOST, TEST_PORTS.firestore);
   if (person) await signInWithEmailAndPassword(client.auth, person.email, PASSWORD);
 

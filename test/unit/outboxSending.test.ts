@@ -23,6 +23,41 @@ test("sends batches side by side: one store's records, a unit of several writes,
   expect(transport.refreshToken).not.toHaveBeenCalled();
 });
 
+describe("a backlog", () => {
+  const backlogOf = (size, { food = [], flags = [] }) =>
+    range(size).map((n) => {
+      const unit = work(`r${n}`);
+      if (food.includes(n)) unit.writes[0].collection = "foodReadings";
+      Object.assign(unit.writes[0].record, { equipmentId: n % 3, outOfRange: flags.includes(n) });
+      return unit;
+    });
+
+  test("goes in parts, the first with all food and flags, and only a part that fails goes again", async () => {
+    const { outbox, transport, saveOffline, sent, shown } = outboxRig();
+    await saveOffline(...backlogOf(500, { food: [200, 499], flags: [377] }));
+    transport.commit.mockRejectedValueOnce(new Error("offline"));
+    await outbox.flush();
+    const [first] = sent();
+    expect(sent().map((batch) => batch.length)).toEqual([125, 125, 125, 125]);
+    expect(first).toEqual(expect.arrayContaining(["r200", "r499", "r374", "r377"]));
+    expect(new Set(shown())).toEqual(new Set(first));
+    await outbox.flush();
+    expect([shown(), sent().flat().length]).toEqual([[], 625]);
+  });
+
+  test.each([
+    [201, 0, [201]],
+    [202, 0, [101, 101]],
+    [500, 166, [166, 167, 167]],
+    [500, 251, [500]],
+  ])("of %i with %i food readings goes as %j", async (size, food, sizes) => {
+    const { outbox, saveOffline, sent } = outboxRig();
+    await saveOffline(...backlogOf(size, { food: range(size - food, size) }));
+    await outbox.flush();
+    expect(sent().map((batch) => batch.length)).toEqual(sizes);
+  });
+});
+
 describe("a refusal", () => {
   test("refreshes the token once, tries each unit alone and sets aside only the refused", async () => {
     const { outbox, transport, saveOffline, refuse, sent, shown } = outboxRig();

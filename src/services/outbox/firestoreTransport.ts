@@ -1,3 +1,5 @@
+import { deleteApp } from "firebase/app";
+import { updateCurrentUser } from "firebase/auth";
 import {
   doc,
   getDocFromServer,
@@ -5,6 +7,7 @@ import {
   waitForPendingWrites,
   writeBatch,
   type DocumentReference,
+  type Firestore,
   type SetOptions,
 } from "firebase/firestore";
 import type { AuthoredCollection, CollectionName, Records } from "@/domain/collections";
@@ -29,11 +32,36 @@ interface Writer {
   delete(target: DocumentReference): unknown;
 }
 
+function addTo(writer: Writer, db: Firestore, writes: RecordWrite[]) {
+  for (const { collection, record, remove } of writes) {
+    const target = doc(db, collection, record.id);
+    if (remove) writer.delete(target);
+    else writer.set(target, record, { merge: CHANGING.includes(collection) });
+  }
+}
+
+/**
+ * A transaction that reads nothing is one request, which gives up after 15 seconds. It passes by
+ * the SDK's local copy of each write, which for hundreds of them takes longer than the sending.
+ * A client does nothing else until its transaction is answered, so each gets a client of its own.
+ */
+async function inOneRequest(client: FirebaseClient, writes: RecordWrite[]) {
+  const { auth, db } = client.spare();
+  try {
+    await updateCurrentUser(auth, client.auth.currentUser);
+    await runTransaction(db, async (writer) => addTo(writer, db, writes), { maxAttempts: 1 });
+  } finally {
+    await deleteApp(db.app);
+  }
+}
+
 export function firestoreTransport(
-  { auth, db }: Pick<FirebaseClient, "auth" | "db">,
+  client: FirebaseClient,
   userId: string,
   aroundRequest: AroundRequest = (_writes, request) => request(),
 ): OutboxTransport {
+  const { auth, db } = client;
+
   function requireAuthor() {
     if (auth.currentUser?.uid !== userId) throw new AppError("signed-out");
   }
@@ -54,29 +82,12 @@ export function firestoreTransport(
     }
   }
 
-  function addTo(writer: Writer, writes: RecordWrite[]) {
-    for (const { collection, record, remove } of writes) {
-      const target = doc(db, collection, record.id);
-      if (remove) writer.delete(target);
-      else writer.set(target, record, { merge: CHANGING.includes(collection) });
-    }
-  }
-
   /** The SDK keeps these in order, and tries them for as long as it takes. */
   function overStream(writes: RecordWrite[]) {
     const batch = writeBatch(db);
-    addTo(batch, writes);
+    addTo(batch, db, writes);
     return batch.commit();
   }
-
-  /**
-   * A transaction that reads nothing is one request, which gives up after 15 seconds. It passes by
-   * the SDK's local copy of each write, which for hundreds of them takes longer than the sending.
-   */
-  const inOneRequest = (writes: RecordWrite[]) =>
-    aroundRequest(writes, () =>
-      runTransaction(db, async (transaction) => addTo(transaction, writes), { maxAttempts: 1 }),
-    );
 
   let requestFailed = false;
 
@@ -84,7 +95,7 @@ export function firestoreTransport(
   async function send(writes: RecordWrite[]) {
     const patiently = requestFailed || writes.length <= SMALL_COMMIT;
     if (patiently) return overStream(writes).then(() => void (requestFailed = false));
-    await inOneRequest(writes).catch((cause: unknown) => {
+    await aroundRequest(writes, () => inOneRequest(client, writes)).catch((cause: unknown) => {
       if (explain(cause).code === "not-found") throw cause;
       requestFailed = true;
       throw new AppError("offline", { cause });
