@@ -1,6 +1,7 @@
 import dayjs, { extend } from "dayjs";
 import utcPlugin from "dayjs/plugin/utc.js";
 import { uniq } from "es-toolkit/array";
+import { attempt } from "es-toolkit/util";
 
 extend(utcPlugin);
 
@@ -11,11 +12,27 @@ export const DAY = 24 * HOUR;
 const DATE = "YYYY-MM-DD";
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
+/** Older Android phones lack these names. Each twin has shown the same clock since March 2025. */
+const OLDER_TWINS: Record<string, string> = {
+  "America/Ciudad_Juarez": "America/Denver",
+  "America/Coyhaique": "America/Punta_Arenas",
+  "America/Nuuk": "America/Godthab",
+  "Europe/Kyiv": "Europe/Kiev",
+  "Pacific/Kanton": "Pacific/Enderbury",
+};
+
+function nameOnThisDevice(timeZone: string): string {
+  const twin = OLDER_TWINS[timeZone];
+  if (!twin) return timeZone;
+  const [unknown] = attempt(() => new Intl.DateTimeFormat("en-US", { timeZone }));
+  return unknown ? twin : timeZone;
+}
+
 function formatterFor(zone: string): Intl.DateTimeFormat {
   let formatter = formatters.get(zone);
   if (!formatter) {
     formatter = new Intl.DateTimeFormat("en-US", {
-      timeZone: zone,
+      timeZone: nameOnThisDevice(zone),
       hour12: false,
       year: "numeric",
       month: "numeric",
