@@ -1,17 +1,11 @@
 import { chunk } from "es-toolkit/array";
 import { isNotNil } from "es-toolkit/predicate";
 import { OUTSTANDING, type Action } from "@/domain/action";
-import { AppError } from "@/domain/errors";
-import { LIMITS } from "@/domain/limits";
+import type { AppError } from "@/domain/errors";
+import { MOST_REPORTED, TOO_MANY_ACTIONS } from "@/domain/reports/reportLimit";
 import type { Rollup } from "@/domain/reports/rollup";
-import { grouped } from "@/domain/wording";
 import type { Place } from "./recordQuery";
 import { PAGE, watchRecords } from "./recordReads";
-
-const MOST_RECORDS = 25 * LIMITS.stores;
-const TOO_MANY = new AppError("over-limit", {
-  message: `A report holds up to ${grouped(MOST_RECORDS)} unresolved actions. Choose one store.`,
-});
 
 export interface SourcesRequest {
   place: Place;
@@ -45,11 +39,11 @@ export function watchReportSources(
 
   function publish() {
     if (!actions || !rollups.every(isNotNil)) return;
-    if (actions.length > MOST_RECORDS) onError(TOO_MANY);
+    if (actions.length > MOST_REPORTED) onError(TOO_MANY_ACTIONS);
     else onSources({ rollups: rollups.flat(), actions });
   }
 
-  const bounds = { ...place, limit: MOST_RECORDS + 1 };
+  const bounds = { ...place, limit: MOST_REPORTED + 1 };
   const stops = spans.map((span, index) =>
     watchRecords(
       {
