@@ -16,7 +16,7 @@ test.each([
   ["replaces a longer trial", on("trial"), "starter", NOW, END - DAY, true],
   ["renews", on("pro"), "pro", 70 * DAY, END + DAY, true],
   ["upgrades, even for a shorter time", on("starter"), "pro", NOW, END - DAY, true],
-  ["downgrades for the next period", on("pro"), "starter", NOW, END + DAY, true],
+  ["downgrades if it ends later", on("pro"), "starter", NOW, END + DAY, true],
   ["does not cut a paid year short", on("pro"), "starter", NOW, END - DAY, false],
   ["does not count twice", on("pro"), "pro", 70 * DAY, END, false],
   ["does not undo a later choice", on("starter"), "pro", 69 * DAY, END + DAY, false],

@@ -27,6 +27,7 @@ async function acceptsStarter(current: Plan, activeStores: number): Promise<bool
     activeStores > LIMITS.starterStores &&
       `You will choose ${LIMITS.starterStores} stores to keep active. The others are archived, and nothing is deleted.`,
     current !== "lapsed" && "Coach chat and weekly summaries will stop.",
+    current === "pro" && "Starter can begin at once, in place of the Pro days that are left.",
   ].filter(Boolean);
   if (losses.length === 0) return true;
   return ask({ title: "Move to Starter?", message: losses.join(" "), confirmLabel: "Continue" });
