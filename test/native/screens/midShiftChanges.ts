@@ -15,7 +15,7 @@ import { saveWork, useOutboxStore } from "@/stores/useOutboxStore";
 import { switchStore } from "@/stores/usePreferencesStore";
 import { useSessionStore } from "@/stores/useSessionStore";
 import { keepTemplate, useTemplatesStore } from "@/stores/useTemplatesStore";
-import { manualRaise, reading } from "../../support/builders";
+import { manualRaise, photo, reading } from "../../support/builders";
 import { foodReading } from "../../support/food";
 import { expectShown, fill, tap } from "../support/gestures";
 import { cooler, organisation, person, store } from "../support/records";
@@ -109,6 +109,24 @@ test("a link to a correction in an archived store opens no form", async () => {
   await startPhone({ me: admin, at: `/readings/${log.id}/correct`, cached: { tempLogs: [log] } });
   await arrive(useStoreListStore, [archived]);
   expectShown(`${store.name} is archived. Ask an admin to restore it.`);
+});
+
+test.each(["/food/check", "/food/batch"])(
+  "%s closes if its store is archived before it is begun",
+  async (at) => {
+    await startPhone({ me: admin, at, cached: { stores: [store, oak] } });
+    await arrive(useStoreListStore, [archived, oak]);
+    expectShown(`${store.name} is archived. Ask an admin to restore it.`);
+  },
+);
+
+test("a photo that has left the album still reads as a photo in Unsent work", async () => {
+  await startPhone({ me: admin, at: "/sync" });
+  const record = photo(admin, store, { uploadState: "uploaded", storageKey: "key" });
+  const writes = [{ collection: "photos", record }];
+  await act(() => saveWork({ id: record.id, label: "Item 1", writes }));
+  await settle();
+  expectShown("Photo: Item 1");
 });
 
 test("an archived store's batch can only be read", async () => {
