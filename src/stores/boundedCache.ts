@@ -9,11 +9,12 @@ export function withinBudget<Item>(items: readonly Item[], budgetKB: number): It
   return takeWhile(items, (item) => (room -= utf8.encode(`${JSON.stringify(item)},`).length) >= 0);
 }
 
-/** A copy of what the server holds, so a failure to read or keep it loses nothing. */
+/** A copy of what the server or the screen holds, so a failure to read or keep it is no error. */
 export function cacheEntry<Value>(userId: string, name: string) {
   const shelf = openShelf<Value>(userId, CACHE);
   return {
     read: () => shelf.read(name).catch(() => null),
     write: (value: Value) => shelf.write(name, value).catch(() => {}),
+    remove: () => shelf.remove([name]).catch(() => {}),
   };
 }

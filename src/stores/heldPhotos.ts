@@ -88,9 +88,9 @@ export async function settleFinishedElsewhere(album: Album): Promise<void> {
 
 /**
  * Gives a form the photos that it had when the app was killed. Returns how to close it, which
- * erases its photos unless it was saved.
+ * erases its photos unless it was saved, or was `interrupted` and not left.
  */
-export function openPhotoForm(form: string, workId: string, ownerId: string): () => void {
+export function openPhotoForm(form: string, workId: string, ownerId: string) {
   const { album } = myPhotos();
   openForms.add(workId);
   const adopted = Promise.allSettled(
@@ -101,8 +101,9 @@ export function openPhotoForm(form: string, workId: string, ownerId: string): ()
         album.update(id, (photo) => ({ ...photo, workId, record: { ...photo.record, ownerId } })),
       ),
   );
-  return () => {
+  return (interrupted = false) => {
     openForms.delete(workId);
+    if (interrupted) return;
     void adopted.then(() => {
       if (openForms.has(workId) || fateOf(workId) !== "open") return;
       const abandoned = heldIn(album).filter((photo) => photo.workId === workId);

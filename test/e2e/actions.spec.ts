@@ -48,6 +48,27 @@ test(
   },
 );
 
+test(
+  "a crash in the middle of Mark done loses no word",
+  { tag: "@field" },
+  async ({ phone, chain }) => {
+    await seedGasket(chain, "open");
+    const action = await (await phone.signInAs(chain.inspector)).openAction(GASKET);
+    await action.tap("Mark done");
+    await action.fill({ "What did you do?": "Fitted a new gasket" });
+    await expect.poll(() => phone.storedRows("/form/")).toHaveLength(1);
+
+    const restarted = await phone.crash();
+    const again = await (await restarted.restart()).openAction(GASKET);
+    await again.tap("Mark done");
+    await expect(again.field("What did you do?")).toHaveValue("Fitted a new gasket");
+    await expect(again.text("Restored what you had entered")).toBeAttached();
+    await again.tap("Save as done");
+    await again.is("Done");
+    await expect.poll(() => restarted.storedRows("/form/")).toEqual([]);
+  },
+);
+
 test("a failed item gives one action from two phones, and it stays closed", async ({
   phone,
   anotherPhone,

@@ -8,6 +8,7 @@ import { PhotoStrip } from "@/features/photos/components/PhotoStrip";
 import { useFormPhotos } from "@/features/photos/hooks/useFormPhotos";
 import { AwaitingScreen } from "@/features/shell/AwaitingScreen";
 import { useEverTrue } from "@/hooks/useEverTrue";
+import { useKeptFields } from "@/hooks/useKeptEntry";
 import { useOnceFound } from "@/hooks/useOnceFound";
 import { useRouteStore } from "@/hooks/useRouteStore";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
@@ -51,6 +52,7 @@ function NewActionForm({ store, usualId }: NewActionFormProps) {
     "guarded",
     photos.count > 0,
   );
+  useKeptFields({ name: `newAction/${store.id}`, workId: eventId }, form);
   return (
     <FormScreen title={TITLE} saveLabel="Raise action" form={form}>
       <Hint>{`At ${store.name}`}</Hint>

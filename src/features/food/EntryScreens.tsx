@@ -20,7 +20,13 @@ export function FoodCheckScreen() {
   const [kind, setKind] = useState<FoodKind>("poultry");
   if (!store) return <AwaitingScreen title="Food check" error={error} />;
   return (
-    <FoodForm title="Food check" saveLabel="Save" store={store} purpose={{ kind, limits }}>
+    <FoodForm
+      onKind={setKind}
+      title="Food check"
+      saveLabel="Save"
+      store={store}
+      purpose={{ kind, limits }}
+    >
       <ChoiceChips
         label="Kind of check"
         choices={CHECK_KINDS}

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { STEP_NOTES, type NotedStep } from "@/domain/actionSteps";
 import { PhotoStrip } from "@/features/photos/components/PhotoStrip";
 import { useFormPhotos } from "@/features/photos/hooks/useFormPhotos";
+import { useKeptFields } from "@/hooks/useKeptEntry";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { takeStep } from "@/stores/acting";
 import { newRecordId } from "@/stores/ownRecords";
@@ -33,8 +34,9 @@ export function NoteForm({ step, action, store }: NoteFormProps) {
   const [id] = useState(newRecordId);
   // A reopen that arrives behind this form has not been seen, so this step must not undo it.
   const [reopenId] = useState(action.reopenId);
+  const name = `${step}/${action.id}`;
   const photos = useFormPhotos({
-    form: `${step}/${action.id}`,
+    form: name,
     workId: id,
     storeId: store.id,
     ownerType: "action",
@@ -48,6 +50,7 @@ export function NoteForm({ step, action, store }: NoteFormProps) {
     "guarded",
     photos.count > 0,
   );
+  useKeptFields({ name, workId: id }, form);
   return (
     <FormScreen title={title} saveLabel={saveLabel} form={form}>
       <Text className="text-lg font-semibold text-gray-900">{action.title}</Text>

@@ -11,6 +11,7 @@ import { QuickNoteField } from "@/features/logs/components/QuickNoteField";
 import { NO_NOTE, noteText } from "@/features/logs/quickNotes";
 import { ArchivedStoreScreen } from "@/features/shell/ArchivedStoreScreen";
 import { useEverTrue } from "@/hooks/useEverTrue";
+import { TEMPERATURE_LASTS, useKeptEntry } from "@/hooks/useKeptEntry";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useTask } from "@/hooks/useTask";
 import { warningBuzz } from "@/lib/haptics";
@@ -46,11 +47,13 @@ type FoodFormProps = {
   saveLabel: string;
   store: Store;
   purpose: FoodPurpose;
+  /** Chooses the kind of a check that is restored after a crash. */
+  onKind?: (kind: FoodReading["kind"]) => void;
   /** Above the fields. */
   children?: ReactNode;
 };
 
-export function FoodForm({ title, saveLabel, store, purpose, children }: FoodFormProps) {
+export function FoodForm({ title, saveLabel, store, purpose, onKind, children }: FoodFormProps) {
   const now = useNow();
   const userId = useMe().id;
   const unit = usePreferencesStore((preferences) => preferences.unit);
@@ -85,6 +88,21 @@ export function FoodForm({ title, saveLabel, store, purpose, children }: FoodFor
   const filled = [food, typed, noted.note].some(Boolean);
   const begun = useEverTrue(filled);
   const leave = useLeaveGuard(filled);
+  useKeptEntry({
+    name: ["food", store.id, purpose.log?.id ?? title, correctsId].join("/"),
+    workId: opened.id,
+    lasts: TEMPERATURE_LASTS,
+    entry: filled ? { kind, food, typed, unit, ending, elapsedMinutes, note } : null,
+    restore(kept) {
+      onKind?.(kept.kind);
+      setFood(kept.food);
+      setTyped(kept.typed);
+      prefer({ unit: kept.unit });
+      setEnding(kept.ending);
+      setElapsedMinutes(kept.elapsedMinutes);
+      setNote(kept.note);
+    },
+  });
   const save = useTask(async () => {
     setTried(true);
     // A deadline may have passed since the last tick of the clock.

@@ -11,12 +11,13 @@ import { PhotoStrip } from "@/features/photos/components/PhotoStrip";
 import { useFormPhotos } from "@/features/photos/hooks/useFormPhotos";
 import { ArchivedStoreScreen } from "@/features/shell/ArchivedStoreScreen";
 import { useEverTrue } from "@/hooks/useEverTrue";
+import { TEMPERATURE_LASTS, useKeptEntry } from "@/hooks/useKeptEntry";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useTask } from "@/hooks/useTask";
 import { warningBuzz } from "@/lib/haptics";
 import { newRecordId } from "@/stores/ownRecords";
 import { usePlanRefusal } from "@/stores/plan";
-import { usePreferencesStore } from "@/stores/usePreferencesStore";
+import { prefer, usePreferencesStore } from "@/stores/usePreferencesStore";
 import { Button } from "@/ui/Button";
 import { ask } from "@/ui/Dialog";
 import { IconButton } from "@/ui/IconButton";
@@ -68,12 +69,13 @@ export function ReadingForm({
   const [tried, setTried] = useState(false);
   const scroller = useRef<ScrollView>(null);
   const tops = useRef({ remedy: 0, reason: 0 });
+  const name = `reading/${subject.correctsId ?? subject.equipmentId}`;
   const photos = useFormPhotos({
     storeId: store.id,
     workId: id,
     ownerId: id,
     label: subject.equipmentName,
-    form: `reading/${subject.correctsId ?? subject.equipmentId}`,
+    form: name,
     ownerType: "log",
   });
 
@@ -85,9 +87,23 @@ export function ReadingForm({
   });
   const errors = tried ? problems : null;
 
-  const filled = [typed, notes.correctiveNote, notes.reason, photos.count].some(Boolean);
+  const entered = [typed, notes.correctiveNote, notes.reason].some(Boolean);
+  const filled = entered || photos.count > 0;
   const begun = useEverTrue(filled);
   const leave = useLeaveGuard(filled);
+  useKeptEntry({
+    name,
+    workId: id,
+    lasts: TEMPERATURE_LASTS,
+    entry: entered ? { typed, unit, inUse, remedy, reason } : null,
+    restore(kept) {
+      setTyped(kept.typed);
+      prefer({ unit: kept.unit });
+      setInUse(kept.inUse);
+      setRemedy(kept.remedy);
+      setReason(kept.reason);
+    },
+  });
   const save = useTask(async () => {
     setTried(true);
     if (valid) return (await isMeant(fields)) && onSave(id, fields, leave);

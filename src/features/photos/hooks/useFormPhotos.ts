@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 import type { PhotoTarget } from "@/domain/localPhoto";
+import { isOutOfSight } from "@/lib/outOfSight";
 import { openPhotoForm } from "@/stores/heldPhotos";
 import { usePhotosStore } from "@/stores/usePhotosStore";
 
@@ -14,7 +15,10 @@ interface PhotoForm extends Omit<PhotoTarget, "hold"> {
 export function useFormPhotos({ form: name, workId, ...target }: PhotoForm) {
   const { storeId, ownerId } = target;
   const form = `${storeId}/${name}`;
-  useEffect(() => openPhotoForm(form, workId, ownerId), [form, workId, ownerId]);
+  useEffect(() => {
+    const close = openPhotoForm(form, workId, ownerId);
+    return () => close(isOutOfSight());
+  }, [form, workId, ownerId]);
   const count = usePhotosStore(
     ({ byOwner }) => byOwner[ownerId]?.filter((photo) => photo.workId === workId).length ?? 0,
   );
