@@ -60,9 +60,8 @@ test(
 
     const restarted = await phone.crash();
     const again = await (await restarted.restart()).openAction(GASKET);
-    await again.tap("Mark done");
+    await again.expectToast("Restored what you had entered", () => again.tap("Mark done"));
     await expect(again.field("What did you do?")).toHaveValue("Fitted a new gasket");
-    await expect(again.text("Restored what you had entered")).toBeAttached();
     await again.tap("Save as done");
     await again.is("Done");
     await expect.poll(() => restarted.storedRows("/form/")).toEqual([]);

@@ -11,13 +11,16 @@ test("a long queue is refused, retried and sent with one redraw a batch", async 
   refuse(...ids);
   await outbox.flush();
   expect(shown()).toEqual(ids.map((id) => `${id}: store-unassigned`));
-  expect(onChange).toHaveBeenCalledTimes(3);
+  // Two full rounds of four batches, and one batch of 200.
+  expect(onChange).toHaveBeenCalledTimes(9);
 
   onChange.mockClear();
   refuse();
   await outbox.retry(ids);
   await pass();
-  expect(onChange.mock.calls.map(([{ units }]) => units.length)).toEqual([1200, 700, 200, 0]);
+  expect(onChange.mock.calls.map(([{ units }]) => units.length)).toEqual([
+    1200, 1075, 950, 825, 700, 575, 450, 325, 200, 0,
+  ]);
 });
 
 test("a connection too slow for a full round still empties the queue", async () => {
@@ -28,7 +31,7 @@ test("a connection too slow for a full round still empties the queue", async () 
   );
   await outbox.flush();
   await pass(60_000);
-  expect(sent().map(({ length }) => length)).toEqual([250, 100, 150, 100, 50]);
+  expect(sent().map(({ length }) => length)).toEqual([125, 125, 100, 150, 100, 50]);
   expect(shown()).toEqual([]);
 });
 
