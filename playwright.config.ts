@@ -3,6 +3,13 @@ import { HOST } from "./dev/ports";
 import { TEST_PORTS } from "./dev/runner/settings";
 import { launchOptions, PHONE } from "./test/support/chromium";
 
+const V8_FLAGS = [
+  // Under a debugger, each launch would otherwise parse the bundle again for one stack trace.
+  "--no-enable-lazy-source-positions",
+  // A test's page lives too briefly to repay the optimising compilers.
+  ...["--no-turbofan", "--no-maglev"],
+];
+
 export default defineConfig({
   testDir: "test/e2e",
   globalSetup: "./test/e2e/support/globalSetup.ts",
@@ -16,8 +23,7 @@ export default defineConfig({
     ...PHONE,
     baseURL: `http://${HOST}:${TEST_PORTS.web}`,
     actionTimeout: 90_000,
-    // Under a debugger, each launch would otherwise parse the bundle again for one stack trace.
-    launchOptions: launchOptions("--disable-gpu", "--js-flags=--no-enable-lazy-source-positions"),
+    launchOptions: launchOptions("--disable-gpu", `--js-flags=${V8_FLAGS.join(" ")}`),
     screenshot: "only-on-failure",
   },
 });
