@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
@@ -20,10 +21,21 @@ function renderToast({ type, text1 }: ToastConfigParams<unknown>) {
 }
 
 const ABOVE_FOOTERS = 152;
+const BELOW_HEADER = 56;
 const CONFIG: ToastConfig = { success: renderToast, error: renderToast };
 
+let keypadsOpen = 0;
+
+/** While this screen is open, toasts show under the header, where they hide no key. */
+export function useToastsClearOfKeypad(): void {
+  useEffect(() => {
+    keypadsOpen += 1;
+    return () => void (keypadsOpen -= 1);
+  }, []);
+}
+
 function show(type: "success" | "error", message: string, visibilityTime: number) {
-  Toast.show({ type, text1: message, visibilityTime });
+  Toast.show({ type, text1: message, visibilityTime, position: keypadsOpen ? "top" : "bottom" });
   announce(message);
 }
 
@@ -37,7 +49,11 @@ export function ToastHost() {
   // A toast never takes a tap meant for what is under it.
   return (
     <View className="pointer-events-none absolute inset-0">
-      <Toast config={CONFIG} position="bottom" bottomOffset={insets.bottom + ABOVE_FOOTERS} />
+      <Toast
+        config={CONFIG}
+        topOffset={insets.top + BELOW_HEADER}
+        bottomOffset={insets.bottom + ABOVE_FOOTERS}
+      />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { AccessibilityInfo, Modal } from "react-native";
 import { signOut } from "@/stores/session";
 import { ask } from "@/ui/Dialog";
 import { keepingUnits } from "@/ui/Text";
+import { toast } from "@/ui/toast";
 import { expectShown, tap } from "../support/gestures";
 import { settle, startPhone } from "../support/startPhone";
 
@@ -42,4 +43,15 @@ test("a question left open is withdrawn at sign-out, so the next person cannot a
 
 test("no line can break between a temperature and its unit", () => {
   expect(keepingUnits("Was 45 °F, limit 0–5 °C")).toBe("Was 45\u00a0°F, limit 0–5\u00a0°C");
+});
+
+test("a toast keeps clear of the keypad, and is otherwise at the bottom", async () => {
+  const toasted = () => {
+    act(() => toast("Saved"));
+    return screen.getByTestId("toastAnimatedContainer");
+  };
+  await startPhone({ at: "/food/check" });
+  expect(toasted()).toHaveStyle({ top: 0 });
+  await tap("Back");
+  expect(toasted()).toHaveStyle({ bottom: 0 });
 });

@@ -2,6 +2,7 @@ import type { ReactNode, Ref } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import type { Key } from "@/domain/keypad";
 import { Notice } from "@/ui/Notice";
+import { useToastsClearOfKeypad } from "@/ui/toast";
 import { useSystemKeyboard } from "../hooks/useSystemKeyboard";
 import { Keypad } from "./Keypad";
 
@@ -20,6 +21,7 @@ type KeypadLayoutProps = {
 export function KeypadLayout({ onKey, failure, scrollRef, children }: KeypadLayoutProps) {
   const { width, height } = useWindowDimensions();
   const writing = useSystemKeyboard();
+  useToastsClearOfKeypad();
   const short = height < SHORT_SCREEN;
   const sideBySide = short && width > height;
   return (
