@@ -1,7 +1,7 @@
 import { localDate, MINUTE } from "@/domain/calendar";
 import type { User } from "@/domain/people";
 import { allFinished } from "@/lib/allFinished";
-import { watchForeground } from "@/lib/deviceSignals";
+import { watchForeground } from "@/lib/appForeground";
 import { reopenStreams } from "@/services/keepListening";
 import type { OperatorServices } from "@/services/operatorServices";
 import { nearStores, workableStores } from "./chain";

@@ -1,5 +1,6 @@
 import { create } from "zustand";
-import { watchConnection, watchForeground } from "@/lib/deviceSignals";
+import { watchForeground } from "@/lib/appForeground";
+import { watchConnection } from "@/lib/deviceConnection";
 
 const TICK = 15_000;
 

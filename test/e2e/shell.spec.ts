@@ -92,6 +92,19 @@ test("a second tap on Submit does not close the result", async ({ phone, page, c
   await expect(phone.button("Start inspection")).toBeVisible();
 });
 
+test("the connection is followed though the browser's estimate of its speed stays the same", async ({
+  phone,
+  page,
+  chain,
+}) => {
+  await page.addInitScript(() => (navigator.connection.addEventListener = () => {}));
+  const home = await phone.signInAs(chain.inspector);
+  await phone.goOffline();
+  await expect(home.button("Offline")).toBeVisible();
+  await phone.goOnline();
+  await expect(home.button("Offline")).toBeHidden();
+});
+
 test("the browser finds the web build installable", async ({ playwright, baseURL }) => {
   // Nothing installs from a private window, which is what the usual context is.
   const context = await playwright.chromium.launchPersistentContext("", launchOptions());

@@ -4,7 +4,7 @@ import { createLane, createTimers } from "./lanes";
 import { createNetwork } from "./network";
 
 const copyApp = await appCopier([
-  ...["async-storage", "deviceFiles", "deviceLocale", "deviceSignals"],
+  ...["appForeground", "async-storage", "deviceConnection", "deviceFiles", "deviceLocale"],
   ...["expo-crypto", "jpeg", "photoLibrary"],
   ...["backend", "firestore", "firestoreTransport", "keepListening", "recordReads"],
   ...["accounts", "founding", "membership", "wipePerson"],
@@ -39,10 +39,11 @@ export function launchApp(world, device) {
 
   const app = copyApp(
     {
+      appForeground: { watchForeground: () => noop },
       "async-storage": device.disk.api,
+      deviceConnection: { watchConnection: () => noop },
       deviceFiles: { deviceFiles: { folder: device.disk.folder, dropTemporary: noop } },
       deviceLocale: { deviceUnit: () => "F" },
-      deviceSignals: { watchForeground: () => noop },
       "expo-crypto": { randomUUID: () => String(world.tick()) },
       jpeg: { jpeg: { toFile: async (uri) => uri, toBase64: async () => "preview" } },
       backend: { backend: noop },
