@@ -6,6 +6,7 @@ import { foodReadingText, type FoodReading } from "@/domain/food/foodLog";
 import { afterKey, type Key } from "@/domain/keypad";
 import type { Store } from "@/domain/store";
 import { checkReading } from "@/domain/temperature";
+import { KeypadFooter } from "@/features/logs/components/KeypadFooter";
 import { KeypadLayout } from "@/features/logs/components/KeypadLayout";
 import { QuickNoteField } from "@/features/logs/components/QuickNoteField";
 import { NO_NOTE, noteText } from "@/features/logs/quickNotes";
@@ -21,7 +22,6 @@ import { refreshNow, useNow } from "@/stores/useDeviceStore";
 import { saveFoodReading } from "@/stores/useFoodLogsStore";
 import { prefer, usePreferencesStore } from "@/stores/usePreferencesStore";
 import { useMe } from "@/stores/useSessionStore";
-import { Button } from "@/ui/Button";
 import { DegreesDisplay } from "@/ui/DegreesDisplay";
 import { ask } from "@/ui/Dialog";
 import { PushedScreen } from "@/ui/PushedScreen";
@@ -127,21 +127,18 @@ export function FoodForm({ title, saveLabel, store, purpose, onKind, children }:
       title={title}
       scrolls={false}
       footer={
-        <View className="flex-row flex-wrap gap-2">
-          {purpose.log?.cooling && correctsId === null && (
-            <Button
-              variant="secondary"
-              label={ending ? "Take a reading" : "End batch"}
-              onPress={() => setEnding(!ending)}
-            />
-          )}
-          <Button
-            className="shrink grow basis-32"
-            label={saveLabel}
-            busy={save.busy}
-            onPress={save.run}
-          />
-        </View>
+        <KeypadFooter
+          saveLabel={saveLabel}
+          save={save}
+          toggle={
+            purpose.log?.cooling && correctsId === null
+              ? {
+                  label: ending ? "Take a reading" : "End batch",
+                  onPress: () => setEnding(!ending),
+                }
+              : undefined
+          }
+        />
       }
     >
       <KeypadLayout

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import ChartLine from "lucide-react-native/icons/chart-line";
 import { useRef, useState, type ReactNode } from "react";
-import { View, type ScrollView } from "react-native";
+import type { ScrollView } from "react-native";
 import { errorMessage } from "@/domain/errors";
 import { afterKey } from "@/domain/keypad";
 import { reviewEntry, type ReadingFields, type ReadingSubject } from "@/domain/readingEntry";
@@ -18,12 +18,12 @@ import { warningBuzz } from "@/lib/haptics";
 import { newRecordId } from "@/stores/ownRecords";
 import { usePlanRefusal } from "@/stores/plan";
 import { prefer, usePreferencesStore } from "@/stores/usePreferencesStore";
-import { Button } from "@/ui/Button";
 import { ask } from "@/ui/Dialog";
 import { IconButton } from "@/ui/IconButton";
 import { PushedScreen } from "@/ui/PushedScreen";
 import { NO_NOTE, noteText, reasonPrompt, remedyPrompt } from "../quickNotes";
 import { TypedExposure } from "./ExposureClock";
+import { KeypadFooter } from "./KeypadFooter";
 import { KeypadLayout } from "./KeypadLayout";
 import { QuickNoteField } from "./QuickNoteField";
 import { ReadingDisplay } from "./ReadingDisplay";
@@ -127,19 +127,11 @@ export function ReadingForm({
       }
       scrolls={false}
       footer={
-        <View className="flex-row flex-wrap gap-2">
-          <Button
-            variant="secondary"
-            label={inUse ? "Not in use" : "In use"}
-            onPress={() => setInUse(!inUse)}
-          />
-          <Button
-            className="shrink grow basis-32"
-            label={saveLabel}
-            busy={save.busy}
-            onPress={save.run}
-          />
-        </View>
+        <KeypadFooter
+          saveLabel={saveLabel}
+          save={save}
+          toggle={{ label: inUse ? "Not in use" : "In use", onPress: () => setInUse(!inUse) }}
+        />
       }
     >
       <KeypadLayout
