@@ -1,5 +1,6 @@
 import { defineConfig } from "@playwright/test";
 import { HOST } from "./dev/ports";
+import { findChromium } from "./dev/runner/prerequisites";
 import { TEST_PORTS } from "./dev/runner/settings";
 import { launchOptions, PHONE } from "./test/support/chromium";
 
@@ -23,7 +24,11 @@ export default defineConfig({
     ...PHONE,
     baseURL: `http://${HOST}:${TEST_PORTS.web}`,
     actionTimeout: 90_000,
-    launchOptions: launchOptions("--disable-gpu", `--js-flags=${V8_FLAGS.join(" ")}`),
+    launchOptions: {
+      ...launchOptions("--disable-gpu", `--js-flags=${V8_FLAGS.join(" ")}`),
+      // The whole browser draws a window around each page, even when headless.
+      executablePath: findChromium("chromium-headless-shell"),
+    },
     screenshot: "only-on-failure",
   },
 });

@@ -20,10 +20,10 @@ export function requireEmulatorTools(): void {
   }
 }
 
-export function findChromium(): string {
+export function findChromium(...preferred: string[]): string {
   const names = process.env.CHROMIUM_PATH
     ? [process.env.CHROMIUM_PATH]
-    : ["chromium", "chromium-browser", "google-chrome"];
+    : [...preferred, "chromium", "chromium-browser", "google-chrome"];
   const found = names.map((name) => which(name, { nothrow: true })).find(Boolean);
   if (!found)
     throw new SetupError(

@@ -1,10 +1,17 @@
 import { range } from "es-toolkit/math";
 import { LIMITS } from "@/domain/limits";
+import { findChromium } from "../../dev/runner/prerequisites";
 import { PhotosPage } from "./pages/PhotosPage";
 import { SignInPage } from "./pages/SignInPage";
 import { expect, test } from "./support/fixtures";
 import { SERVICES } from "./support/Phone";
 import { breakMediaStore, picture, storedPictures, withCameraTags } from "./support/pictures";
+
+// The headless shell grants no camera.
+test.use({
+  launchOptions: ({ launchOptions }, provide) =>
+    provide({ ...launchOptions, executablePath: findChromium() }),
+});
 
 /** Starts an inspection of one item, and fails it. */
 async function failOneItem(phone, chain) {
