@@ -1,7 +1,12 @@
 /** Packages that ship ES modules, beyond those that the preset already transforms. */
 const ES_MODULES = "firebase|@firebase|lucide-react-native|@shopify/flash-list|d3-|internmap";
-/** The router's testing library is left to Babel, which hoists its mocks. */
-const PLAIN_LIBRARIES = `/node_modules/(${ES_MODULES}|expo-router/build/(?!testing)).*\\.m?js$`;
+const PLAIN_FOLDERS = [
+  ES_MODULES,
+  // Babel must hoist the router's mocks, and write out each native component from its spec.
+  "expo-router/build/(?!testing)",
+  "react-native-(gesture-handler|reanimated|screens|svg|worklets)/(src|lib)/(?!.*(NativeComponent|fabric|specs))",
+];
+const PLAIN_LIBRARIES = `/node_modules/(${PLAIN_FOLDERS.join("|")}).*\\.(m?js|tsx?)$`;
 
 function project(platform) {
   const { watchPlugins: _rootOnly, ...preset } = require(`jest-expo/${platform}/jest-preset`);

@@ -7,7 +7,11 @@ module.exports = {
       // In an .mjs file, a default import would be the whole of a converted module.
       sourcefile: file.replace(/\.mjs$/, ".js"),
       ...{ sourcemap: true, format: "cjs" },
-      ...{ loader: "jsx", jsx: "automatic", jsxImportSource: "nativewind" },
+      ...{
+        loader: file.match(/tsx?$/)?.[0] ?? "jsx",
+        jsx: "automatic",
+        jsxImportSource: "nativewind",
+      },
       define: { "process.env.EXPO_OS": JSON.stringify(platform) },
     }),
 };

@@ -1,5 +1,8 @@
 import { format } from "node:util";
 
+// React records a stack for each element that it makes, and Jest makes every stack 100 calls deep.
+Error.stackTraceLimit = 10;
+
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
