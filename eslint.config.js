@@ -1,3 +1,4 @@
+const { readdirSync, readFileSync } = require("node:fs");
 const { defineConfig } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 
@@ -50,17 +51,27 @@ const banned = (...patterns) => ({
   ],
 });
 
+// import/namespace parses all that a file imports, so it runs only where it can find what tsc cannot.
+const UNTYPED_NAMESPACE_USERS = ["bench", "scripts", "test"]
+  .flatMap((folder) =>
+    readdirSync(`${__dirname}/${folder}`, { recursive: true }).map((file) => `${folder}/${file}`),
+  )
+  .filter((file) => /\.[jt]sx?$/.test(file))
+  .filter((file) => readFileSync(`${__dirname}/${file}`, "utf8").includes("* as "));
+
 module.exports = defineConfig([
   { ignores: ["dist", ".dev", "**/.expo", "**/functions/lib", "test-results", "**/expo-env.d.ts"] },
   expoConfig,
   {
     settings: { "import/resolver": { typescript: { project: "./tsconfig.json" } } },
     rules: {
+      "import/namespace": "off",
       "import/no-restricted-paths": ["error", { zones }],
       eqeqeq: ["error", "always", { null: "ignore" }],
       ...banned(),
     },
   },
+  { files: UNTYPED_NAMESPACE_USERS, rules: { "import/namespace": "error" } },
   {
     files: ["**/*.ts", "**/*.tsx"],
     rules: {
