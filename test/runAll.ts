@@ -1,24 +1,19 @@
 import concurrently from "concurrently";
 import { DEV_PORTS } from "../dev/runner/settings";
 
-const onOwnPorts = (command, offset) => ({
-  command,
-  env: { LINEWALK_PORT: DEV_PORTS.web + offset },
-});
-
-// The first two spend much of their time waiting, so the rest take turns beside them.
-// Each start of Metro blanks NativeWind's one cache, so test:build follows those that start it too.
-// By then it finds most of its web bundle compiled, for test:e2e.
-const SUITES = [
-  "npm:test:e2e",
-  onOwnPorts("npm:test:server", 10),
-  "npm:typecheck",
-  "npm:lint",
-  onOwnPorts("npm:test:build", 20),
-  "npm:test:native",
-  "npm:test:unit",
+// More at once would crowd two cores, and a suite that is kept waiting spends that time polling.
+const LANES = [
+  // These cannot overlap, since each start of Metro blanks NativeWind's one cache.
+  ["npm:typecheck", "npm:test:build", "npm:test:e2e"],
+  [
+    "npm:test:native",
+    { command: "npm:test:server", env: { LINEWALK_PORT: DEV_PORTS.web + 10 } },
+    "npm:lint",
+    "npm:test:unit",
+  ],
 ];
 
-concurrently(SUITES, { maxProcesses: 3, timings: true }).result.catch(() => {
-  process.exitCode = 1;
-});
+for (const suites of LANES)
+  concurrently(suites, { maxProcesses: 1, timings: true }).result.catch(() => {
+    process.exitCode = 1;
+  });

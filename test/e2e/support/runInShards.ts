@@ -1,7 +1,7 @@
 import { spawnSync } from "node:child_process";
 
 /** The Firestore emulator slows down as it fills, so each shard starts with an empty one. */
-const SHARDS = 3;
+const SHARDS = 2;
 
 function playwright(args, env = {}) {
   const { status } = spawnSync(
