@@ -18,6 +18,7 @@ export default defineConfig({
   timeout: 300_000,
   expect: { timeout: 90_000 },
   workers: 2,
+  fullyParallel: true,
   forbidOnly: true,
   reporter: "list",
   use: {
