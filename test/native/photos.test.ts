@@ -3,7 +3,7 @@ import { Camera } from "expo-camera";
 import { Paths } from "expo-file-system";
 import { getPendingResultAsync, launchImageLibraryAsync } from "expo-image-picker";
 import { router } from "expo-router";
-import { Linking } from "react-native";
+import { AppState, Linking } from "react-native";
 import { firestoreTransport } from "@/services/outbox/firestoreTransport";
 import { signOut } from "@/stores/session";
 import { useDeviceStore } from "@/stores/useDeviceStore";
@@ -136,11 +136,27 @@ test("Retry uploads a failed photo, and its file is freed once the server has th
   expect(kept()).toEqual([]);
 });
 
+async function openForm() {
+  act(() => router.push("/reading/cooler"));
+  await settle();
+}
+
+test("a form keeps its photo when Android takes the screens down behind another app", async () => {
+  const phone = await startPhone();
+  await openForm();
+  await pick("picture of the dial");
+  const { currentState } = AppState;
+  AppState.currentState = "background";
+  screen.unmount();
+  await settle();
+  AppState.currentState = currentState;
+  await phone.restart();
+  await openForm();
+  expect(screen.getByLabelText("Photo 1 of 1")).toBeVisible();
+  expect(kept()).toEqual(["picture of the dial, jpeg 2048"]);
+});
+
 test("a form's photo outlasts the app, goes with the saved record, and is erased on leaving", async () => {
-  async function openForm() {
-    act(() => router.push("/reading/cooler"));
-    await settle();
-  }
   const phone = await startPhone();
   await openForm();
   await pick("picture of the floor");
