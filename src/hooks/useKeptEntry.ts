@@ -3,6 +3,7 @@ import { useWatch, type Control, type FieldValues, type UseFormReset } from "rea
 import { DAY, MINUTE } from "@/domain/calendar";
 import { isOutOfSight } from "@/lib/outOfSight";
 import { cacheEntry } from "@/stores/boundedCache";
+import { announceForm, isFormOpen } from "@/stores/openForms";
 import { unitOf, useOutboxStore } from "@/stores/useOutboxStore";
 import { useMe } from "@/stores/useSessionStore";
 import { toast } from "@/ui/toast";
@@ -27,9 +28,6 @@ interface Keeping<Entry> extends KeptForm {
 
 type Kept = { workId: string; at: number; json: string };
 
-/** The work ids of the forms on screen, one of which may lie under another of its name. */
-const openForms = new Set<string>();
-
 /** Gives a form back what was entered when the app was killed. Saving or leaving forgets it. */
 export function useKeptEntry<Entry>({ name, workId, lasts, entry, restore }: Keeping<Entry>): void {
   const userId = useMe().id;
@@ -38,17 +36,17 @@ export function useKeptEntry<Entry>({ name, workId, lasts, entry, restore }: Kee
   const unsaved = entry !== null && !saved;
   const json = JSON.stringify(entry);
 
-  const takeUp = useEffectEvent((kept: Kept | null) => {
-    if (!kept || unsaved || openForms.has(kept.workId) || unitOf(kept.workId)) return;
-    if (Math.abs(Date.now() - kept.at) > lasts) return;
+  const takeUp = useEffectEvent((kept: Kept) => {
+    if (unsaved || unitOf(kept.workId) || Math.abs(Date.now() - kept.at) > lasts) return;
     restore(JSON.parse(kept.json) as Entry);
     toast("Restored what you had entered");
   });
+  useEffect(() => announceForm(workId), [workId]);
   useEffect(() => {
-    openForms.add(workId);
-    return () => void openForms.delete(workId);
-  }, [workId]);
-  useEffect(() => void row.read().then((kept) => takeUp(kept)), [row]);
+    void row.read().then(async (kept) => {
+      if (kept && !(await isFormOpen(kept.workId))) takeUp(kept);
+    });
+  }, [row]);
   useEffect(() => {
     if (unsaved) void row.write({ workId, at: Date.now(), json });
   }, [row, unsaved, workId, json]);

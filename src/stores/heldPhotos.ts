@@ -8,6 +8,7 @@ import {
 } from "@/services/outbox/outboxUnit";
 import type { Album } from "@/services/photos/openAlbum";
 import { readRecords } from "@/services/recordReads";
+import { announceForm, isFormOpen } from "./openForms";
 import { draftById } from "./useDraftsStore";
 import { useEchoStore } from "./useEchoStore";
 import { unitOf } from "./useOutboxStore";
@@ -44,17 +45,15 @@ async function settle(album: Album, workId: string, fate: Fate) {
 const heldIn = (album: Album) => album.list().filter(({ held }) => held);
 const newestOfEachWork = (album: Album) => uniqBy(heldIn(album).reverse(), ({ workId }) => workId);
 
-/** The work ids of the forms on screen. */
-const openForms = new Set<string>();
-
 /** On a form that died with the app, and that nobody came back to. */
-const isForgotten = ({ form, workId, record }: LocalPhoto) =>
-  form !== null && !openForms.has(workId) && Date.now() - record.takenAt > DAY;
+const isForgotten = async ({ form, workId, record }: LocalPhoto) =>
+  form !== null && Date.now() - record.takenAt > DAY && !(await isFormOpen(workId));
 
 export async function settleHeldPhotos(album: Album): Promise<void> {
   for (const photo of newestOfEachWork(album)) {
+    const forgotten = await isForgotten(photo);
     const fate = fateOf(photo.workId);
-    await settle(album, photo.workId, fate === "open" && isForgotten(photo) ? "discarded" : fate);
+    await settle(album, photo.workId, fate === "open" && forgotten ? "discarded" : fate);
   }
 }
 
@@ -86,26 +85,27 @@ export async function settleFinishedElsewhere(album: Album): Promise<void> {
   }
 }
 
+const closedUnsaved = async (workId: string) =>
+  !(await isFormOpen(workId)) && fateOf(workId) === "open";
+
 /**
  * Gives a form the photos that it had when the app was killed. Returns how to close it, which
  * erases its photos unless it was saved, or was `interrupted` and not left.
  */
 export function openPhotoForm(form: string, workId: string, ownerId: string) {
   const { album } = myPhotos();
-  openForms.add(workId);
+  const withdraw = announceForm(workId);
+  const asOwn = (photo: LocalPhoto) => ({ ...photo, workId, record: { ...photo.record, ownerId } });
   const adopted = Promise.allSettled(
     heldIn(album)
-      .filter((photo) => photo.form === form && !openForms.has(photo.workId))
-      .filter((photo) => fateOf(photo.workId) === "open")
-      .map(({ id }) =>
-        album.update(id, (photo) => ({ ...photo, workId, record: { ...photo.record, ownerId } })),
-      ),
+      .filter((photo) => photo.form === form)
+      .map(async (photo) => (await closedUnsaved(photo.workId)) && album.update(photo.id, asOwn)),
   );
   return (interrupted = false) => {
-    openForms.delete(workId);
+    withdraw();
     if (interrupted) return;
-    void adopted.then(() => {
-      if (openForms.has(workId) || fateOf(workId) !== "open") return;
+    void adopted.then(async () => {
+      if (!(await closedUnsaved(workId))) return;
       const abandoned = heldIn(album).filter((photo) => photo.workId === workId);
       return Promise.allSettled(abandoned.map(({ id }) => album.remove(id)));
     });

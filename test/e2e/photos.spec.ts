@@ -217,3 +217,29 @@ test("photos follow a draft that is submitted on another device", async ({
   const result = await (await run.answer("Item 1", "Fail", "See the photo")).submit();
   await expect(failedItems(result).thumbnails("Uploaded")).toHaveCount(1, { timeout: 60_000 });
 });
+
+test("a form's entry and photo pass to another tab only once their own is gone", async ({
+  phone,
+  chain,
+  page,
+}) => {
+  const photosOn = (form) => new PhotosPage(form.page.locator("body"));
+  const logs = await (await phone.signInAs(chain.manager)).openLogs();
+  const form = await (await logs.openReading("Walk-in cooler")).type("38");
+  await photosOn(form).pick(await picture(page));
+  await expect(photosOn(form).thumbnails()).toHaveCount(1);
+
+  const otherLogs = await (await (await phone.newTab()).restart()).openLogs();
+  const blank = await otherLogs.openReading("Walk-in cooler");
+  await blank.trySave();
+  await expect(blank.alert("Enter the reading on the keypad")).toBeVisible();
+  await blank.tap("Back");
+  await expect(otherLogs.tile("Walk-in cooler")).toBeVisible();
+  await expect(photosOn(form).thumbnails()).toHaveCount(1);
+
+  await page.close();
+  await (await otherLogs.openReading("Walk-in cooler")).save();
+  await expect.poll(() => chain.all("photos")).toHaveLength(1);
+  const [{ ownerId }] = await chain.all("photos");
+  expect(await chain.all("tempLogs")).toMatchObject([{ id: ownerId, enteredValue: 38 }]);
+});
